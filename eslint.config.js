@@ -157,4 +157,6 @@ module.exports = defineConfig([
   ),
   // Outside the app, `use` is Playwright's fixture callback or Express's method, not React's hook.
   { files: ['e2e/**', 'server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright requires a destructuring pattern even in a fixture with no dependency.
+  { files: ['e2e/support/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
 ]);

@@ -1,11 +1,10 @@
-import type { ExpoConfig } from 'expo/config';
-
 const APPLICATION_ID = 'com.pawpact.app';
 const BRAND_COLOR = '#FF5722';
 const BRAND_TINT = '#FFF2EC';
 const CAMERA_PERMISSION = 'Pawpact uses the camera so you can add a photo to a check-in.';
 
-const config: ExpoConfig = {
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
   name: 'Pawpact',
   slug: 'pawpact',
   scheme: 'pawpact',
@@ -73,5 +72,3 @@ const config: ExpoConfig = {
   ],
   experiments: { typedRoutes: true },
 };
-
-export default config;

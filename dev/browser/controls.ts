@@ -1,0 +1,28 @@
+// The contract between the browser preview and the Playwright harness, which also imports this file.
+
+export const STORAGE_KEYS = {
+  /** Overrides the API address. */
+  apiUrl: 'dev.apiUrl',
+  clockOffsetMs: 'dev.clockOffsetMs',
+  /** 'true' hides the dev menu's handle. */
+  isMenuHidden: 'dev.isMenuHidden',
+  /** 'true' makes the network adapter report offline. It is read again on `online` and `offline`. */
+  isOffline: 'dev.isOffline',
+} as const;
+
+export const SECURE_STORAGE_PREFIX = 'dev.secure.';
+
+/** A window CustomEvent whose `detail` is the server clock's new offset in milliseconds. */
+export const CLOCK_OFFSET_EVENT = 'dev:clock-offset';
+
+export type DeviceCall = { name: string; args: unknown[] };
+
+declare global {
+  // eslint-disable-next-line no-var
+  var deviceCalls: DeviceCall[] | undefined;
+}
+
+/** Records a call that has no visible effect in a browser, such as a haptic. */
+export function recordDeviceCall(name: string, ...args: unknown[]): void {
+  (globalThis.deviceCalls ??= []).push({ name, args });
+}
