@@ -1,0 +1,23 @@
+/** Illustration colours. They are the same in the light and the dark theme. */
+export const artColors = {
+  ink: '#3B2A24',
+  white: '#FFFFFF',
+  paper: '#FFFDF9',
+  cream: '#FFF1DC',
+  sand: '#F3D5AC',
+  wood: '#B98558',
+  brand: '#FF5722',
+  brandDark: '#D63F0C',
+  coral: '#FF8A5C',
+  peach: '#FFB38F',
+  blush: '#FF9C8A',
+  rose: '#F2685F',
+  gold: '#FFC84D',
+  amber: '#F2A24C',
+  leaf: '#8CC56F',
+  teal: '#4DB6AC',
+  tealDark: '#35968D',
+  sky: '#5AB2F2',
+  slate: '#A5AEBC',
+  slateDark: '#7C8696',
+} as const;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Dots } from '../shapes/Dots';
+import { GradientPath } from '../shapes/GradientPath';
+import { Moon } from '../shapes/Moon';
+import { Sun } from '../shapes/Sun';
+import { SCENE_HEIGHT, SCENE_WIDTH } from './SceneFrame';
+import type { ScenePalette } from './scenePalettes';
+
+const MOONLIGHT = '#FFE9A8';
+const STARS = [
+  [200, 24, 1.5],
+  [252, 70, 1.2],
+  [338, 92, 1.5],
+  [130, 86, 1.2],
+  [34, 74, 1.4],
+  [88, 62, 1],
+  [246, 18, 1],
+  [342, 22, 1.2],
+  [150, 14, 1],
+  [60, 22, 1.3],
+] as const;
+
+type Props = { palette: ScenePalette; widthRatio: number };
+
+export function MeadowSky({ palette, widthRatio }: Props): ReactElement {
+  return (
+    <>
+      <GradientPath
+        d={`M0 0H${SCENE_WIDTH * widthRatio}V${SCENE_HEIGHT}H0z`}
+        colors={palette.sky}
+      />
+      {palette.sun ? (
+        <Sun x={304 * widthRatio} {...palette.sun} />
+      ) : (
+        <>
+          <Moon x={304 * widthRatio} y={54} color={MOONLIGHT} />
+          <Dots
+            circles={STARS.map(([x, y, radius]) => [x * widthRatio, y, radius])}
+            color={MOONLIGHT}
+          />
+        </>
+      )}
+    </>
+  );
+}
