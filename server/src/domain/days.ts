@@ -1,0 +1,32 @@
+import type { LocalDate } from './dates.js';
+
+export const CHECK_IN_STATUSES = ['valid', 'challenged', 'rejected'] as const;
+export type CheckInStatus = (typeof CHECK_IN_STATUSES)[number];
+
+export const CHECK_IN_SOURCES = ['manual', 'health', 'arrival'] as const;
+export type CheckInSource = (typeof CHECK_IN_SOURCES)[number];
+
+export const OFF_REASONS = ['unscheduled', 'holiday', 'not_member', 'ended'] as const;
+export type OffReason = (typeof OFF_REASONS)[number];
+
+export const DAY_STATUSES = ['kept', 'missed', 'pending', 'rest', 'off', 'hidden'] as const;
+export type DayStatus = (typeof DAY_STATUSES)[number];
+
+/** The part of a participant's stored day that scoring reads. */
+export interface ScorableDay {
+  date: LocalDate;
+  closesAt: Date;
+  offReason: OffReason | null;
+  checkIn: { status: CheckInStatus } | null;
+}
+
+/** `unkeptStatus` is the status of a due day that can no longer be kept. */
+export function getDayStatus(
+  day: ScorableDay,
+  now: Date,
+  unkeptStatus: 'missed' | 'rest',
+): DayStatus {
+  if (day.checkIn) return day.checkIn.status === 'rejected' ? unkeptStatus : 'kept';
+  if (day.offReason) return 'off';
+  return now > day.closesAt ? unkeptStatus : 'pending';
+}

@@ -1,0 +1,64 @@
+/** Every error code of the API, with its HTTP status. The app maps each code to the user's words. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  sign_in_code_incorrect: 400,
+  sign_in_code_expired: 400,
+  sign_in_attempts_exceeded: 400,
+  apple_token_invalid: 400,
+  unauthorized: 401,
+  pro_required_money_pact: 402,
+  pro_required_members: 402,
+  pro_required_round_length: 402,
+  pro_required_species: 402,
+  onboarding_required: 403,
+  owner_required: 403,
+  not_found: 404,
+  invite_not_found: 404,
+  request_not_found: 404,
+  id_conflict: 409,
+  pact_full: 409,
+  pact_ended: 409,
+  not_enough_members: 409,
+  round_in_progress: 409,
+  already_checked_in: 409,
+  payload_too_large: 413,
+  check_in_not_due: 422,
+  check_in_too_early: 422,
+  check_in_too_late: 422,
+  check_in_in_future: 422,
+  check_in_source_not_allowed: 422,
+  manual_arrival_not_allowed: 422,
+  workout_too_short: 422,
+  cheer_not_allowed: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+  mail_unavailable: 503,
+  apple_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+interface ApiErrorOptions extends ErrorOptions {
+  /** Dotted path of the request field that caused the error. */
+  field?: string;
+  retryAfterSeconds?: number;
+}
+
+/** An expected failure. Its code, message and field are sent to the client. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly field: string | undefined;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(code: ErrorCode, message: string, options: ApiErrorOptions = {}) {
+    super(message, options);
+    this.code = code;
+    this.field = options.field;
+    this.retryAfterSeconds = options.retryAfterSeconds;
+  }
+}
+
+export function createFieldError(field: string, reason: string): ApiError {
+  return new ApiError('invalid_request', `${field}: ${reason}`, { field });
+}

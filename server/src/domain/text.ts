@@ -1,0 +1,6 @@
+const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+
+/** Splits `text` into user-perceived characters, so that an emoji sequence is one element. */
+export function splitGraphemes(text: string): string[] {
+  return Array.from(segmenter.segment(text), ({ segment }) => segment);
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { CHECK_IN_SOURCES, CHECK_IN_STATUSES } from '../../domain/days.js';
+import { LIMITS } from '../../domain/limits.js';
+import {
+  DateSchema,
+  IdSchema,
+  InstantInputSchema,
+  InstantSchema,
+  SealSchema,
+} from '../../http/fields.js';
+
+const CheckInSourceSchema = z.enum(CHECK_IN_SOURCES).meta({ id: 'CheckInSource' });
+
+export const CheckInSchema = z
+  .object({
+    id: IdSchema,
+    pactId: IdSchema,
+    roundId: IdSchema,
+    userId: IdSchema,
+    date: DateSchema,
+    seal: z.string(),
+    checkedInAt: InstantSchema.meta({ description: 'The device time.' }),
+    receivedAt: InstantSchema,
+    isSyncedLater: z.boolean(),
+    status: z.enum(CHECK_IN_STATUSES).meta({ id: 'CheckInStatus' }),
+    source: CheckInSourceSchema,
+    minutes: z.int().nullable(),
+    weightPctChange: z.number().nullable(),
+    photoId: IdSchema.nullable(),
+  })
+  .meta({ id: 'CheckIn' });
+export type CheckIn = z.infer<typeof CheckInSchema>;
+
+export const CheckInRequestSchema = z
+  .strictObject({
+    id: IdSchema,
+    roundId: IdSchema,
+    date: DateSchema,
+    seal: SealSchema,
+    checkedInAt: InstantInputSchema,
+    source: CheckInSourceSchema.optional(),
+    minutes: z.int().min(0).max(LIMITS.maxWorkoutMinutes).optional(),
+    weightPctChange: z
+      .number()
+      .min(-LIMITS.maxWeightPctChange)
+      .max(LIMITS.maxWeightPctChange)
+      .optional(),
+  })
+  .meta({ id: 'CheckInRequest' });
+export type CheckInRequest = z.infer<typeof CheckInRequestSchema>;

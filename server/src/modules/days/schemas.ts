@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { DAY_STATUSES, OFF_REASONS } from '../../domain/days.js';
+import { DateSchema, InstantSchema, TimeSchema } from '../../http/fields.js';
+import { CheckInSchema } from '../check-ins/schemas.js';
+
+const DayCheckInSchema = CheckInSchema.pick({
+  id: true,
+  seal: true,
+  checkedInAt: true,
+  isSyncedLater: true,
+  status: true,
+  source: true,
+  minutes: true,
+  weightPctChange: true,
+}).meta({ id: 'DayCheckIn' });
+export type DayCheckIn = z.infer<typeof DayCheckInSchema>;
+
+export const DaySchema = z
+  .object({
+    date: DateSchema,
+    status: z.enum(DAY_STATUSES).meta({ id: 'DayStatus' }),
+    opensAt: InstantSchema,
+    closesAt: InstantSchema.meta({ description: 'The last accepted instant.' }),
+    targetAt: InstantSchema.nullable(),
+    timeZone: z.string(),
+    opensLabel: TimeSchema,
+    closesLabel: TimeSchema,
+    offReason: z.enum(OFF_REASONS).nullable(),
+    holidayName: z.string().nullable(),
+    checkIn: z.union([DayCheckInSchema, z.null()]),
+  })
+  .meta({ id: 'Day' });
+export type Day = z.infer<typeof DaySchema>;
+
+export const WorkoutWeekSchema = z
+  .object({
+    startDate: DateSchema,
+    endDate: DateSchema,
+    requiredCount: z.int(),
+    sessionCount: z.int(),
+    missCount: z.int(),
+  })
+  .meta({ id: 'WorkoutWeek' });

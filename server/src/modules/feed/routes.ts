@@ -1,0 +1,19 @@
+import { defineRoute } from '../../http/route.js';
+import { PactParamsSchema } from '../pacts/schemas.js';
+import { FeedPageSchema, FeedQuerySchema } from './schemas.js';
+import { getFeedPage } from './service.js';
+
+export const feedRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/pacts/{pactId}/feed',
+    operationId: 'getFeedPage',
+    summary: "Page through a pact's check-ins and their cheers, newest first",
+    access: 'onboarded',
+    params: PactParamsSchema,
+    query: FeedQuerySchema,
+    response: FeedPageSchema,
+    handle: ({ dependencies, caller, params, query }) =>
+      getFeedPage(dependencies, caller, params.pactId, query.cursor),
+  }),
+];

@@ -1,0 +1,17 @@
+import { definePage } from '../../http/route.js';
+import { renderPrivacyPage, renderTermsPage } from './pages.js';
+
+export const legalRoutes = [
+  definePage({
+    path: '/terms',
+    operationId: 'getTermsPage',
+    summary: 'The terms of use',
+    render: renderTermsPage,
+  }),
+  definePage({
+    path: '/privacy',
+    operationId: 'getPrivacyPage',
+    summary: 'The privacy policy',
+    render: renderPrivacyPage,
+  }),
+];

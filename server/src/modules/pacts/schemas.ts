@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { DateSchema, IdSchema } from '../../http/fields.js';
+import { DaySchema, WorkoutWeekSchema } from '../days/schemas.js';
+import { HolidaySchema } from '../holidays/schemas.js';
+import { JoinRequestSchema } from '../memberships/schemas.js';
+import { RoundSchema } from '../rounds/schemas.js';
+import { PersonSchema } from '../users/schemas.js';
+import { TermsSchema } from './terms-schemas.js';
+
+export const PactParamsSchema = z.object({ pactId: IdSchema });
+
+export const PactStateSchema = z
+  .enum(['recruiting', 'active', 'ended', 'archived'])
+  .meta({ id: 'PactState' });
+export type PactState = z.infer<typeof PactStateSchema>;
+
+const MemberPreviewSchema = z
+  .object({ ...PersonSchema.shape, lastKeptDate: DateSchema.nullable() })
+  .meta({ id: 'MemberPreview' });
+
+const PactRoundSchema = z
+  .object({ ...RoundSchema.shape, days: z.array(DaySchema), weeks: z.array(WorkoutWeekSchema) })
+  .meta({ id: 'PactRound', description: "The latest round, with the caller's days and weeks." });
+export type PactRound = z.infer<typeof PactRoundSchema>;
+
+export const PactSchema = z
+  .object({
+    id: IdSchema,
+    state: PactStateSchema,
+    terms: TermsSchema,
+    timeZone: z.string().nullable(),
+    owner: PersonSchema,
+    isOwner: z.boolean(),
+    membership: z.enum(['requested', 'active']),
+    memberCount: z.int(),
+    members: z.array(MemberPreviewSchema),
+    invite: z.object({ code: z.string(), url: z.string() }).nullable(),
+    round: z.union([PactRoundSchema, z.null()]),
+  })
+  .meta({ id: 'Pact' });
+export type Pact = z.infer<typeof PactSchema>;
+
+export const PactListSchema = z.object({ pacts: z.array(PactSchema) }).meta({ id: 'PactList' });
+
+export const CreatePactRequestSchema = z
+  .strictObject({ id: IdSchema, terms: TermsSchema })
+  .meta({ id: 'CreatePactRequest' });
+export type CreatePactRequest = z.infer<typeof CreatePactRequestSchema>;
+
+const GridRowSchema = z
+  .object({
+    person: z.union([PersonSchema, z.null()]),
+    participantId: IdSchema,
+    hasLeft: z.boolean(),
+    days: z.array(DaySchema),
+    weeks: z.array(WorkoutWeekSchema),
+    keptCount: z.int(),
+    missCount: z.int(),
+  })
+  .meta({ id: 'GridRow' });
+export type GridRow = z.infer<typeof GridRowSchema>;
+
+export const PactDetailSchema = z
+  .object({
+    pact: PactSchema,
+    joinRequests: z.array(JoinRequestSchema),
+    grid: z.array(GridRowSchema),
+    holidays: z.array(HolidaySchema),
+    rounds: z.array(RoundSchema),
+  })
+  .meta({ id: 'PactDetail' });
+export type PactDetail = z.infer<typeof PactDetailSchema>;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { IdSchema, InstantSchema } from '../../http/fields.js';
+import { PactSchema } from '../pacts/schemas.js';
+import { RoundSchema } from '../rounds/schemas.js';
+import { PersonSchema } from '../users/schemas.js';
+
+const StandingSchema = z
+  .object({
+    participantId: IdSchema,
+    person: z.union([PersonSchema, z.null()]),
+    hasLeft: z.boolean(),
+    rank: z.int(),
+    keptCount: z.int(),
+    dueCount: z.int(),
+    missCount: z.int(),
+    isTreater: z.boolean(),
+  })
+  .meta({ id: 'Standing' });
+
+export const RecapSchema = z
+  .object({
+    pact: PactSchema.pick({ id: true, state: true, terms: true, isOwner: true }),
+    round: RoundSchema,
+    outcome: z.enum(['treaters', 'nobody', 'everyone']),
+    standings: z.array(StandingSchema),
+    keptCount: z.int(),
+    dueCount: z.int(),
+    revisedAt: InstantSchema.nullable(),
+  })
+  .meta({ id: 'Recap' });
+export type Recap = z.infer<typeof RecapSchema>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { LIMITS } from '../../domain/limits.js';
+import { isRoundLength } from '../../domain/plans.js';
+import { DateSchema, IdSchema, InstantSchema } from '../../http/fields.js';
+import { HolidaySchema } from '../holidays/schemas.js';
+
+export const RoundParamsSchema = z.object({ roundId: IdSchema });
+
+const ROUND_DAYS_MESSAGE = `must be 1 to ${LIMITS.freeMaxRoundDays}, or a Pro length`;
+
+export const RoundDaysSchema = z.int().min(1).refine(isRoundLength, ROUND_DAYS_MESSAGE);
+
+export const RoundSchema = z
+  .object({
+    id: IdSchema,
+    index: z.int().meta({ description: 'The first round is 1.' }),
+    state: z.enum(['active', 'voting', 'recap', 'closed']).meta({ id: 'RoundState' }),
+    startDate: DateSchema,
+    endDate: DateSchema,
+    endsAt: InstantSchema,
+  })
+  .meta({ id: 'Round' });
+export type Round = z.infer<typeof RoundSchema>;
+
+export const StartRoundRequestSchema = z
+  .strictObject({ roundDays: RoundDaysSchema })
+  .meta({ id: 'StartRoundRequest' });
+
+export const RoundPreviewQuerySchema = z.strictObject({
+  roundDays: z.coerce.number().int().min(1).refine(isRoundLength, ROUND_DAYS_MESSAGE),
+});
+
+export const RoundPreviewSchema = z
+  .object({ startDate: DateSchema, endDate: DateSchema, holidays: z.array(HolidaySchema) })
+  .meta({ id: 'RoundPreview' });
+export type RoundPreview = z.infer<typeof RoundPreviewSchema>;

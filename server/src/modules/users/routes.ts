@@ -1,0 +1,35 @@
+import { defineRoute } from '../../http/route.js';
+import { PetSchema, UpdateUserRequestSchema, UserSchema } from './schemas.js';
+import { getUser, savePet, updateUser } from './service.js';
+
+export const userRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/me',
+    operationId: 'getUser',
+    summary: 'Get the signed-in user',
+    access: 'session',
+    response: UserSchema,
+    handle: ({ dependencies, caller }) => getUser(dependencies, caller.id),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me',
+    operationId: 'updateUser',
+    summary: 'Change the display name or the time zone',
+    access: 'session',
+    body: UpdateUserRequestSchema,
+    response: UserSchema,
+    handle: ({ dependencies, caller, body }) => updateUser(dependencies, caller.id, body),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/pet',
+    operationId: 'savePet',
+    summary: 'Hatch or change the pet',
+    access: 'session',
+    body: PetSchema,
+    response: UserSchema,
+    handle: ({ dependencies, caller, body }) => savePet(dependencies, caller, body),
+  }),
+];
