@@ -1,3 +1,6 @@
+// The builders in test/ describe times in UTC, and the app formats times in the host's zone.
+process.env.TZ = 'UTC';
+
 // These packages publish untranspiled ES modules, JSX or Flow.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',

@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { resetStores } from '@test/zustandMock';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -13,3 +17,18 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => jest.requireActual('@test/socketMock'));
+jest.mock('zustand', () => ({
+  ...jest.requireActual('zustand'),
+  create: jest.requireActual('@test/zustandMock').create,
+}));
+// The preset's native module stub returns undefined for every UUID.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
+
+beforeEach(async () => {
+  resetStores();
+  await AsyncStorage.clear();
+});

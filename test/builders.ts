@@ -1,6 +1,5 @@
-import type { components } from '@/shared/api/schema.gen';
+import type { Schemas } from '@/shared/api/types';
 
-type Schemas = components['schemas'];
 type Builder<Name extends keyof Schemas> = (overrides?: Partial<Schemas[Name]>) => Schemas[Name];
 type PactRound = NonNullable<Schemas['Pact']['round']>;
 

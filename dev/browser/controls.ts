@@ -6,11 +6,13 @@ export const STORAGE_KEYS = {
   clockOffsetMs: 'dev.clockOffsetMs',
   /** 'true' hides the dev menu's handle. */
   isMenuHidden: 'dev.isMenuHidden',
-  /** 'true' makes the network adapter report offline. It is read again on `online` and `offline`. */
+  /** 'true' makes the network adapter report offline. It is read on NETWORK_CHANGE_EVENT. */
   isOffline: 'dev.isOffline',
 } as const;
 
 export const SECURE_STORAGE_PREFIX = 'dev.secure.';
+
+export const NETWORK_CHANGE_EVENT = 'dev:network-change';
 
 /** A window CustomEvent whose `detail` is the server clock's new offset in milliseconds. */
 export const CLOCK_OFFSET_EVENT = 'dev:clock-offset';
@@ -18,7 +20,6 @@ export const CLOCK_OFFSET_EVENT = 'dev:clock-offset';
 export type DeviceCall = { name: string; args: unknown[] };
 
 declare global {
-  // eslint-disable-next-line no-var
   var deviceCalls: DeviceCall[] | undefined;
 }
 

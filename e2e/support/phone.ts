@@ -1,6 +1,13 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
-import { SECURE_STORAGE_PREFIX, STORAGE_KEYS, type DeviceCall } from '../../dev/browser/controls';
+import { buildSecureStorageEntries } from '@test/storedSession';
+
+import {
+  NETWORK_CHANGE_EVENT,
+  SECURE_STORAGE_PREFIX,
+  STORAGE_KEYS,
+  type DeviceCall,
+} from '../../dev/browser/controls';
 import { startApiProxy } from './apiProxy';
 import type { TestUser } from './scenarios';
 import { DEFAULT_TIME_ZONE, type ClockState, type TestServer } from './testServer';
@@ -43,12 +50,14 @@ export async function launchPhone(
 ): Promise<Phone> {
   const proxy = await startApiProxy(server.port);
   const { offsetMs } = await server.api.get<ClockState>('/dev/clock');
-  const storedValues = {
+  const storedValues: Record<string, string> = {
     [STORAGE_KEYS.apiUrl]: proxy.url,
     [STORAGE_KEYS.clockOffsetMs]: String(offsetMs),
     [STORAGE_KEYS.isMenuHidden]: 'true',
-    ...(user && { [`${SECURE_STORAGE_PREFIX}session`]: JSON.stringify(user.session) }),
   };
+  for (const [key, value] of user ? buildSecureStorageEntries(user.session) : []) {
+    storedValues[SECURE_STORAGE_PREFIX + key] = value;
+  }
   const localStorageItems = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     baseURL: webUrl,
@@ -66,11 +75,11 @@ export async function launchPhone(
   async function setOffline(isOffline: boolean): Promise<void> {
     proxy.setReachable(!isOffline);
     await page.evaluate(
-      ([storageKey, value]) => {
+      ([storageKey, value, eventName]) => {
         localStorage.setItem(storageKey, String(value));
-        window.dispatchEvent(new Event(value ? 'offline' : 'online'));
+        window.dispatchEvent(new Event(eventName));
       },
-      [STORAGE_KEYS.isOffline, isOffline] as const,
+      [STORAGE_KEYS.isOffline, isOffline, NETWORK_CHANGE_EVENT] as const,
     );
   }
 

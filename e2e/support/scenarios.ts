@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { components } from '@/shared/api/schema.gen';
+import type { Schemas } from '@/shared/api/types';
 import { buildTerms } from '@test/builders';
 
 import { createApiClient, type ApiClient } from './apiClient';
 import { DEFAULT_TIME_ZONE, type ClockState, type TestServer } from './testServer';
 
-type Schemas = components['schemas'];
 type Pact = Schemas['Pact'];
 
 export type TestUser = {

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import ModalDateTimePicker from 'react-native-modal-datetime-picker';
+
+import type { DateTimePickerProps } from '@/shared/adapters/DateTimePicker';
+import { t } from '@/shared/i18n/i18n';
+
+export function DateTimePicker({
+  mode,
+  initialValue,
+  minimumValue,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): ReactNode {
+  return (
+    <ModalDateTimePicker
+      isVisible
+      is24Hour
+      mode={mode}
+      date={initialValue}
+      minimumDate={minimumValue}
+      confirmTextIOS={t('common.done')}
+      cancelTextIOS={t('common.cancel')}
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { Adapters } from '@/shared/adapters/Adapters';
+import type { Clock } from '@/shared/adapters/Clock';
+import type { Network } from '@/shared/adapters/Network';
+import type { SecureStorage } from '@/shared/adapters/SecureStorage';
+
+import { createOffsetClock } from '../dev/offsetClock';
+import { TextDateTimePicker } from '../dev/TextDateTimePicker';
+import { NOW } from './builders';
+
+export type FakeClock = Clock & { setNow(instant: string): void };
+export type FakeNetwork = Network & { setOnline(isOnline: boolean): void };
+export type FakeAdapters = Adapters & { clock: FakeClock; network: FakeNetwork };
+
+/** Starts at `instant` and ticks with Jest's timers. */
+export function createFakeClock(instant = NOW): FakeClock {
+  const clock = createOffsetClock();
+  const setNow = (value: string) => clock.setOffset(Date.parse(value) - Date.now());
+  setNow(instant);
+  return { ...clock, setNow };
+}
+
+export function createFakeNetwork(isInitiallyOnline = true): FakeNetwork {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = isInitiallyOnline;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}
+
+export function createFakeSecureStorage(entries: [string, string][] = []): SecureStorage {
+  const values = new Map(entries);
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeAdapters {
+  return {
+    apiUrl: 'https://api.example.com',
+    appleSignIn: {
+      isAvailable: jest.fn(async () => true),
+      requestCredential: jest.fn(async () => ({ identityToken: 'apple-token', nonce: 'nonce' })),
+    },
+    clock: createFakeClock(),
+    DateTimePicker: TextDateTimePicker,
+    haptics: { playEffect: jest.fn() },
+    locale: { getTimeZone: () => 'UTC', getRegionCode: () => 'US' },
+    network: createFakeNetwork(),
+    secureStorage: createFakeSecureStorage(),
+    sharing: { shareText: jest.fn(async () => {}), shareViewImage: jest.fn(async () => {}) },
+    ...overrides,
+  };
+}
