@@ -4,8 +4,7 @@ import { ArtFrame, type ArtProps } from '../ArtFrame';
 import { Canvas } from '../Canvas';
 import { KeyframeLayer } from '../motion/KeyframeLayer';
 import { createTrack, type Keyframes } from '../motion/keyframes';
-import { GroundShadow } from '../shapes/GroundShadow';
-import { FEET_ORIGIN } from './createIdleLoops';
+import { GROUND_ORIGIN, GroundShadow } from '../shapes/GroundShadow';
 import { IdlePet } from './IdlePet';
 import { DEFAULT_PERSONALITY, MOTION_PROFILES } from './motionProfiles';
 import { RisingHearts } from './RisingHearts';
@@ -25,13 +24,13 @@ const JUMP_START = 0.08;
 const JUMP_END = 0.68;
 
 const SHADOW_KEYFRAMES: Keyframes = {
-  origin: FEET_ORIGIN,
+  origin: GROUND_ORIGIN,
   scale: createTrack([1, 0.7, 1, 0.85, 1], JUMP_START, JUMP_END),
 };
 
 function createJumpKeyframes(jumpHeight: number): Keyframes {
   return {
-    origin: FEET_ORIGIN,
+    origin: GROUND_ORIGIN,
     translateY: createTrack([0, -jumpHeight, 0, -jumpHeight / 2, 0], JUMP_START, JUMP_END),
     rotate: createTrack([0, -5, 0, 4, 0], JUMP_START, JUMP_END),
     scaleY: [[0, 1], ...createTrack([0.9, 1.05, 0.92, 1.03, 0.95], JUMP_START, JUMP_END), [0.8, 1]],

@@ -7,8 +7,7 @@ import { createTrack, type Keyframes } from '../motion/keyframes';
 import { type Loop, LoopLayer } from '../motion/LoopLayer';
 import { SparkleBurst } from '../motion/SparkleBurst';
 import { useTimeline } from '../motion/useTimeline';
-import { GroundShadow } from '../shapes/GroundShadow';
-import { FEET_ORIGIN } from './createIdleLoops';
+import { GROUND_ORIGIN, GroundShadow } from '../shapes/GroundShadow';
 import { EggCrack, EggShell } from './parts/EggShell';
 import { PetFigure } from './PetFigure';
 import type { Species } from './types';
@@ -21,11 +20,11 @@ const SHELL_END = 0.76;
 
 const WOBBLE: Loop = {
   durationMs: 2400,
-  origin: FEET_ORIGIN,
+  origin: GROUND_ORIGIN,
   rotate: createTrack([0, -6, 5, -3, 2, 0], 0.2, 0.7),
 };
 const SHAKE: Keyframes = {
-  origin: FEET_ORIGIN,
+  origin: GROUND_ORIGIN,
   rotate: createTrack([0, -5, 5, 0, 0, -8, 8, -10, 10, -11, 11, 0], 0, BREAK - 0.04),
   scaleY: createTrack([1, 0.9, 1], BREAK - 0.08, BREAK + 0.02),
 };
@@ -39,7 +38,7 @@ const CRACK: Keyframes = {
 };
 const SHADOW: Keyframes = { opacity: createTrack([1, 0], BREAK, SHELL_END) };
 const PET: Keyframes = {
-  origin: FEET_ORIGIN,
+  origin: GROUND_ORIGIN,
   opacity: createTrack([0, 1], BREAK, BREAK + 0.02),
   scale: createTrack([0.5, 1.1, 0.97, 1], BREAK, 0.9),
   translateY: createTrack([-10, -20, 0], BREAK, 0.8),

@@ -1,10 +1,9 @@
 import { createTrack } from '../motion/keyframes';
 import type { Loop } from '../motion/LoopLayer';
+import { GROUND_ORIGIN } from '../shapes/GroundShadow';
 import type { MotionProfile } from './motionProfiles';
 import { CARING_TILT_DEGREES, NECK_ORIGIN } from './parts/Head';
 import type { Expression } from './types';
-
-export const FEET_ORIGIN = [100, 186] as const;
 
 const SLEEP_BREATH_MS = 4800;
 const BLINK_MS = 220;
@@ -34,7 +33,7 @@ export function createIdleLoops(profile: MotionProfile, expression: Expression):
   return {
     breath: {
       durationMs: expression === 'sleepy' ? SLEEP_BREATH_MS : profile.breathMs,
-      origin: FEET_ORIGIN,
+      origin: GROUND_ORIGIN,
       scaleY: createTrack([1, 1.025, 1]),
     },
     tail: {

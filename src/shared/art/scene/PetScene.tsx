@@ -1,6 +1,8 @@
 import { memo, type ReactElement, useState } from 'react';
 
 import { Canvas, CANVAS_SIZE } from '../Canvas';
+import type { DecorationId } from '../decorations/decorationIds';
+import { SceneDecorations } from '../decorations/SceneDecorations';
 import { createTrack } from '../motion/keyframes';
 import { type Loop, LoopLayer } from '../motion/LoopLayer';
 import { Cloud } from '../shapes/Cloud';
@@ -14,11 +16,16 @@ const CLOUD_DRIFT: Loop = { durationMs: 44_000, translateX: createTrack([0, -56,
 
 type MeadowProps = {
   timeOfDay: TimeOfDay;
+  decorations?: readonly DecorationId[];
   /** Hills stretch and objects spread by this ratio, so that no width crops or distorts an object. */
   widthRatio: number;
 };
 
-const Meadow = memo(function Meadow({ timeOfDay, widthRatio }: MeadowProps): ReactElement {
+const Meadow = memo(function Meadow({
+  timeOfDay,
+  decorations = [],
+  widthRatio,
+}: MeadowProps): ReactElement {
   const palette = SCENE_PALETTES[timeOfDay];
   const viewBox = `0 0 ${SCENE_WIDTH * widthRatio} ${SCENE_HEIGHT}`;
   return (
@@ -33,21 +40,26 @@ const Meadow = memo(function Meadow({ timeOfDay, widthRatio }: MeadowProps): Rea
       </LoopLayer>
       <Canvas viewBox={viewBox}>
         <MeadowLand palette={palette} widthRatio={widthRatio} />
+        <SceneDecorations
+          decorations={decorations}
+          darkness={palette.darkness}
+          widthRatio={widthRatio}
+        />
       </Canvas>
     </>
   );
 });
 
-type Props = SceneProps & { timeOfDay: TimeOfDay };
+type Props = SceneProps & Omit<MeadowProps, 'widthRatio'>;
 
-export function PetScene({ timeOfDay, height = SCENE_HEIGHT, children }: Props): ReactElement {
+export function PetScene({ height = SCENE_HEIGHT, children, ...meadowProps }: Props): ReactElement {
   const [width, setWidth] = useState(SCENE_WIDTH);
   const widthRatio = width / SCENE_WIDTH / (height / SCENE_HEIGHT);
   return (
     <SceneFrame
       height={height}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      artwork={<Meadow timeOfDay={timeOfDay} widthRatio={widthRatio} />}
+      artwork={<Meadow {...meadowProps} widthRatio={widthRatio} />}
     >
       {children}
     </SceneFrame>

@@ -11,6 +11,8 @@ export type ScenePalette = {
   trunk: string;
   foliage: string;
   foliageHighlight: string;
+  /** From 0 to 1: how far decorations are shaded towards the colour of the night. */
+  darkness: number;
 };
 
 export const SCENE_PALETTES: Record<TimeOfDay, ScenePalette> = {
@@ -24,6 +26,7 @@ export const SCENE_PALETTES: Record<TimeOfDay, ScenePalette> = {
     trunk: '#AD8062',
     foliage: '#82BC7C',
     foliageHighlight: '#A0CF92',
+    darkness: 0,
   },
   day: {
     sky: ['#FFE2CF', '#FFF6E3'],
@@ -35,6 +38,7 @@ export const SCENE_PALETTES: Record<TimeOfDay, ScenePalette> = {
     trunk: '#B98558',
     foliage: '#8CC56F',
     foliageHighlight: '#A5D383',
+    darkness: 0,
   },
   dusk: {
     sky: ['#7D6BB3', '#EE92A0', '#FFC48A', '#FFC48A'],
@@ -46,6 +50,7 @@ export const SCENE_PALETTES: Record<TimeOfDay, ScenePalette> = {
     trunk: '#7A5647',
     foliage: '#557F5F',
     foliageHighlight: '#6E9668',
+    darkness: 0.25,
   },
   night: {
     sky: ['#1D2145', '#3D3566'],
@@ -56,5 +61,6 @@ export const SCENE_PALETTES: Record<TimeOfDay, ScenePalette> = {
     trunk: '#3D3550',
     foliage: '#2A4F57',
     foliageHighlight: '#3A6A66',
+    darkness: 0.6,
   },
 };

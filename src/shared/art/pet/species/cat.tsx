@@ -47,6 +47,7 @@ export const cat: SpeciesArt = {
         d="M43 104q22 0 37-6q12-6 17-22q3-6 6 0q5 16 17 22q15 6 37 6c-7 15-28 24-57 24s-50-9-57-24z"
         fill={LIGHT_FUR}
       />
+      <Stroke d="M43 104c7 15 28 24 57 24s50-9 57-24" color="#E3E6EB" width={1} />
       <Stroke d="M100 42v15M88 44l2 10M112 44l-2 10" color="#7C8696" width={4.5} />
       <Mirrored>
         <Stroke d="M50 95l-18-3M50 102l-17 4" color="#6B7483" width={1.8} />

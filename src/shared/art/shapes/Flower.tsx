@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Circle } from 'react-native-svg';
+
+import { artColors } from '../artColors';
+import { Dots } from './Dots';
+import { Positioned, type ShapeProps } from './Positioned';
+
+/** Five petals, 12 units wide, centred on its position. */
+export function Flower({ color, ...position }: ShapeProps): ReactElement {
+  return (
+    <Positioned {...position}>
+      <Dots
+        circles={[
+          [0, -3.6, 2.7],
+          [3.4, -1.1, 2.7],
+          [2.1, 2.9, 2.7],
+          [-2.1, 2.9, 2.7],
+          [-3.4, -1.1, 2.7],
+        ]}
+        color={color}
+      />
+      <Circle r={2} fill={artColors.gold} />
+    </Positioned>
+  );
+}
