@@ -1,7 +1,7 @@
 // The builders in test/ describe times in UTC, and the app formats times in the host's zone.
 process.env.TZ = 'UTC';
 
-// These packages publish untranspiled ES modules, JSX or Flow.
+// These packages publish untranspiled ES modules, JSX, Flow or assets.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'gifted-charts-core',
+  'pretendard-std',
 ];
 
 function createProject(platform) {
@@ -28,6 +29,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // The first screen test of a run transforms the whole app while its timer is running.
+  // React Native loads its components lazily, so a cold cache is filled inside the first test.
   testTimeout: 60_000,
 };

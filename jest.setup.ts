@@ -8,6 +8,13 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Reanimated's own mock lacks useReducedMotion and recreates shared values on each render.
+// Reduced motion stops the endless idle animations, which would run on every timer advance.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 // The real sheet never finishes opening under renderRouter.
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

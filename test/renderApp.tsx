@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, renderRouter, waitFor } from 'expo-router/testing-library';
+import { act, getMockContext, renderRouter, waitFor } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import { AdaptersContext } from '@/shared/adapters/AdaptersContext';
@@ -16,6 +16,10 @@ type Options = {
   session?: Schemas['Session'] | null;
   adapters?: Partial<FakeAdapters>;
 };
+
+// Loading the routes on import keeps their transformation out of the first test's timeout.
+const routeContext = getMockContext('./app');
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 beforeEach(() => {
   queryClient.clear();
