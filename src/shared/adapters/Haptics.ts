@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'stamp' | 'success';
+
+export type Haptics = {
+  playEffect: (effect: HapticEffect) => void;
+};
