@@ -1,0 +1,17 @@
+import type { components } from './schema.gen';
+
+/** The API's request, response and socket payload types, by their OpenAPI names. */
+export type Schemas = components['schemas'];
+
+export type Cheer = Schemas['Cheer'];
+export type CheckIn = Schemas['CheckIn'];
+export type Day = Schemas['Day'];
+export type FeedItem = Schemas['FeedItem'];
+export type Habit = Schemas['Habit'];
+export type Home = Schemas['Home'];
+export type Pact = Schemas['Pact'];
+export type PactDetail = Schemas['PactDetail'];
+export type Person = Schemas['Person'];
+export type Round = Schemas['Round'];
+export type Terms = Schemas['Terms'];
+export type User = Schemas['User'];

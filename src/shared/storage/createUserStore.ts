@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+
+import { getUserStorageKey } from './userStorageKeys';
+
+export type UserStore<Value> = {
+  useValue: () => Value;
+  getValue: () => Value;
+  /** Applies the change at once and resolves when it is on disk. */
+  updateValue: (update: (value: Value) => Value) => Promise<void>;
+  loadUser: (userId: string) => Promise<void>;
+  /** Forgets the value in memory. The stored copy stays for the user's next sign-in. */
+  unloadUser: () => void;
+};
+
+type StoredValue<Value> = { version: number; value: Value };
+
+/** Written with every value, for a later release to migrate from. */
+const FORMAT_VERSION = 1;
+
+/** Device-only data of the signed-in user. List each store in `shell/userStores.ts`. */
+export function createUserStore<Value>(name: string, emptyValue: Value): UserStore<Value> {
+  const useStore = create<{ storageKey: string | null; value: Value }>(() => ({
+    storageKey: null,
+    value: emptyValue,
+  }));
+
+  async function readValue(storageKey: string): Promise<Value> {
+    const text = await AsyncStorage.getItem(storageKey);
+    if (text === null) return emptyValue;
+    try {
+      return (JSON.parse(text) as StoredValue<Value>).value;
+    } catch (error) {
+      console.warn(`Copied the unreadable value of ${name} to a backup key.`, error);
+      await AsyncStorage.setItem(`${storageKey}.backup`, text);
+      return emptyValue;
+    }
+  }
+
+  return {
+    useValue: () => useStore((state) => state.value),
+    getValue: () => useStore.getState().value,
+    updateValue: async (update) => {
+      const { storageKey, value } = useStore.getState();
+      if (storageKey === null) throw new Error(`The store ${name} has no user loaded.`);
+      const stored: StoredValue<Value> = { version: FORMAT_VERSION, value: update(value) };
+      useStore.setState({ value: stored.value });
+      await AsyncStorage.setItem(storageKey, JSON.stringify(stored));
+    },
+    loadUser: async (userId) => {
+      const storageKey = getUserStorageKey(userId, name);
+      useStore.setState({ storageKey, value: await readValue(storageKey) });
+    },
+    unloadUser: () => useStore.setState({ storageKey: null, value: emptyValue }),
+  };
+}
