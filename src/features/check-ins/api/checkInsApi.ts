@@ -1,0 +1,6 @@
+import { callApi } from '@/shared/api/callApi';
+import type { CheckIn, Schemas } from '@/shared/api/types';
+
+export function createCheckIn(body: Schemas['CheckInRequest']): Promise<CheckIn> {
+  return callApi('post', '/checkins', { body });
+}

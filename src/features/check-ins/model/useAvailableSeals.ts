@@ -1,0 +1,5 @@
+const STARTER_SEALS = ['🐾', '💪', '🔥', '☀️', '🌱', '⭐'];
+
+export function useAvailableSeals(): readonly string[] {
+  return STARTER_SEALS;
+}

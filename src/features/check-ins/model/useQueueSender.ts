@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { useConnectivity } from '@/shared/api/connectivity';
+import { getRetryDelayMs } from '@/shared/api/getRetryDelayMs';
+
+import { checkInQueueStore, isUnsent } from './checkInQueue';
+import { sendQueuedCheckIns } from './sendQueuedCheckIns';
+
+/** Sends the queue whenever it has entries, with backoff that restarts when the network returns. */
+export function useQueueSender(): void {
+  const unsentCount = checkInQueueStore.useValue().filter(isUnsent).length;
+  const { isDeviceOnline, isServerReachable } = useConnectivity();
+
+  useEffect(() => {
+    if (unsentCount === 0 || !isDeviceOnline) return;
+    let isCancelled = false;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function attemptSend(failureCount: number): void {
+      sendQueuedCheckIns().catch(() => {
+        if (isCancelled) return;
+        retryTimer = setTimeout(() => attemptSend(failureCount + 1), getRetryDelayMs(failureCount));
+      });
+    }
+
+    attemptSend(0);
+    return () => {
+      isCancelled = true;
+      clearTimeout(retryTimer);
+    };
+  }, [unsentCount, isDeviceOnline, isServerReachable]);
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+
+import type { CheckInDetails } from '@/features/pact-types/PactTypeDefinition';
+import { isInsideWindow } from '@/features/pacts/model/dayState';
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import type { Day, Pact } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { showToast } from '@/shared/ui/toast';
+
+import { enqueueCheckIn } from './checkInQueue';
+
+type Submission = {
+  isSubmitted: boolean;
+  submitCheckIn: (day: Day, seal: string, details: CheckInDetails) => void;
+};
+
+/** Queues one check-in for `pact`, with the time of the tap. */
+export function useSubmitCheckIn(pact: Pact): Submission {
+  const { clock } = useAdapters();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  // State is too late for a second tap within the same frame.
+  const isSubmittedRef = useRef(false);
+
+  function submitCheckIn(day: Day, seal: string, details: CheckInDetails): void {
+    if (isSubmittedRef.current) return;
+    const now = clock.getNow();
+    if (!pact.round || !isInsideWindow(day, now)) {
+      showToast(t('checkIns.windowClosed'), 'error');
+      return;
+    }
+    isSubmittedRef.current = true;
+    setIsSubmitted(true);
+    enqueueCheckIn({
+      pactId: pact.id,
+      pactTitle: pact.terms.title,
+      request: {
+        id: randomUUID(),
+        roundId: pact.round.id,
+        date: day.date,
+        seal,
+        checkedInAt: now.toISOString(),
+        ...details,
+      },
+    }).catch(() => showToast(t('checkIns.saveFailed'), 'error'));
+  }
+
+  return { isSubmitted, submitCheckIn };
+}

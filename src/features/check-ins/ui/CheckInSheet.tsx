@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+
+import { getPactType } from '@/features/pact-types/pactTypes';
+import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
+import type { Pact } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { formatWeekday, toDateString } from '@/shared/time/format';
+import { useNow } from '@/shared/time/useNow';
+import { Button } from '@/shared/ui/Button';
+import { Notice } from '@/shared/ui/Notice';
+import { SealPicker } from '@/shared/ui/SealPicker';
+import { Sheet } from '@/shared/ui/Sheet';
+
+import { useAvailableSeals } from '../model/useAvailableSeals';
+import { useSubmitCheckIn } from '../model/useSubmitCheckIn';
+import { OneTapForm } from './OneTapForm';
+import { SealPreview } from './SealPreview';
+import { SealStamp } from './SealStamp';
+
+type Props = { pact: Pact; onClose: () => void };
+
+export function CheckInSheet({ pact, onClose }: Props): ReactNode {
+  const { habit, title } = pact.terms;
+  const { defaultSeal, DayAccessory, CheckInForm = OneTapForm } = getPactType(habit.type);
+  const now = useNow();
+  const { badge, today } = getPactPresentation(pact, now);
+  const seals = useAvailableSeals();
+  const [seal, setSeal] = useState(defaultSeal);
+  const { isSubmitted, submitCheckIn } = useSubmitCheckIn(pact);
+
+  function renderContent(): ReactNode {
+    if (isSubmitted) return <SealStamp seal={seal} onFinished={onClose} />;
+    if (today?.state !== 'open') {
+      return (
+        <>
+          <Notice icon="time-outline" text={t('checkIns.notOpen')} />
+          <Button title={t('common.done')} variant="outlined" onPress={onClose} />
+        </>
+      );
+    }
+    return (
+      <>
+        <SealPreview seal={seal} />
+        <SealPicker seals={seals} value={seal} onChange={setSeal} />
+        <CheckInForm
+          pact={pact}
+          habit={habit}
+          day={today.day}
+          onSubmit={(details) => submitCheckIn(today.day, seal, details)}
+        >
+          {null}
+        </CheckInForm>
+      </>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('checkIns.title', { weekday: formatWeekday(today?.day.date ?? toDateString(now)) })}
+      subtitle={t('checkIns.subtitle', { title, status: badge.text })}
+      accessory={today && DayAccessory && <DayAccessory pact={pact} day={today.day} />}
+      onClose={onClose}
+    >
+      {renderContent()}
+    </Sheet>
+  );
+}

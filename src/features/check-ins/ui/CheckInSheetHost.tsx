@@ -1,0 +1,16 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { closeCheckInSheet, useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
+
+import { useHome } from '../model/useQueuedViews';
+import { CheckInSheet } from './CheckInSheet';
+
+export function CheckInSheetHost(): ReactNode {
+  const pactId = useCheckInSheetStore((state) => state.pactId);
+  const pact = useHome().data?.pacts.find(({ id }) => id === pactId);
+
+  // A sheet that is open at sign-out must not reopen for the next account.
+  useEffect(() => closeCheckInSheet, []);
+
+  return pact && <CheckInSheet key={pact.id} pact={pact} onClose={closeCheckInSheet} />;
+}

@@ -1,0 +1,18 @@
+import { t } from '@/shared/i18n/i18n';
+import { formatClockTime } from '@/shared/time/format';
+
+import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { wakeSetup } from './setup';
+
+export const wakeDefinition: PactTypeDefinition<'wake'> = {
+  icon: 'sunny',
+  tone: 'warning',
+  defaultSeal: '☀️',
+  hasRestDays: false,
+  setup: wakeSetup,
+  summarizeHabit: ({ time }) => t('pactTypes.wake.summary', { time: formatClockTime(time) }),
+  getFacts: ({ time }) => [
+    { icon: 'alarm-outline', name: t('pactTypes.wake.timeFact'), value: formatClockTime(time) },
+  ],
+  getRules: ({ time }) => [t('pactTypes.wake.windowRule', { time: formatClockTime(time) })],
+};

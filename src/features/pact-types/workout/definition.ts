@@ -1,0 +1,24 @@
+import { t } from '@/shared/i18n/i18n';
+
+import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { workoutSetup } from './setup';
+
+export const workoutDefinition: PactTypeDefinition<'workout'> = {
+  icon: 'barbell',
+  tone: 'info',
+  defaultSeal: '💪',
+  hasRestDays: true,
+  setup: workoutSetup,
+  summarizeHabit: (habit) => t('pactTypes.workout.summary', habit),
+  getFacts: (habit) => [
+    {
+      icon: 'barbell-outline',
+      name: t('pactTypes.workout.goalFact'),
+      value: t('pactTypes.workout.goalValue', habit),
+    },
+  ],
+  getRules: (habit) => [
+    t('pactTypes.workout.windowRule', habit),
+    t('pactTypes.workout.shortfallRule', habit),
+  ],
+};

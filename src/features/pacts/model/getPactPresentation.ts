@@ -1,0 +1,117 @@
+import { addDays } from 'date-fns';
+
+import { LIMITS } from '@/shared/api/limits.gen';
+import type { Day, Pact } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { formatDate, formatTime, formatTimeUntil, toDateString } from '@/shared/time/format';
+import type { PillProps } from '@/shared/ui/Pill';
+
+import { findCurrentDay, getDayState, type DayState } from './dayState';
+
+export type PactAction = 'cancelRequest' | 'invite' | 'startRound' | 'checkIn' | 'viewRecap';
+
+export type PactPresentation = {
+  badge: PillProps;
+  /** The main thing the viewer can do now. */
+  action: PactAction | null;
+  secondaryAction: PactAction | null;
+  /** The viewer's day, when the running round has one due now. */
+  today: { day: Day; state: DayState } | null;
+};
+
+type ViewerRound = NonNullable<Pact['round']>;
+
+const URGENT_TIME_LEFT_MS = 2 * 60 * 60 * 1000;
+
+function present(
+  badge: PillProps,
+  action: PactAction | null = null,
+  secondaryAction: PactAction | null = null,
+): PactPresentation {
+  return { badge, action, secondaryAction, today: null };
+}
+
+function getDayBadge(day: Day, state: DayState, now: Date): PillProps {
+  switch (state) {
+    case 'upcoming':
+      return { text: t('pacts.badge.opensAt', { time: formatTime(day.opensAt) }), icon: 'time' };
+    case 'open':
+      return {
+        text: t('pacts.badge.timeLeft', { duration: formatTimeUntil(day.closesAt, now) }),
+        tone:
+          Date.parse(day.closesAt) - now.getTime() <= URGENT_TIME_LEFT_MS ? 'warning' : 'neutral',
+        icon: 'time',
+      };
+    case 'kept':
+      return {
+        text: t('pacts.badge.keptAt', { time: formatTime(day.checkIn?.checkedInAt ?? now) }),
+        tone: 'success',
+        icon: 'checkmark',
+      };
+    case 'missed':
+    case 'hidden':
+      return { text: t('pacts.badge.missed'), icon: 'moon' };
+    case 'rest':
+    case 'off':
+      return { text: day.holidayName ?? t('pacts.badge.dayOff'), icon: 'cafe' };
+  }
+}
+
+function presentRunningRound(pact: Pact, round: ViewerRound, now: Date): PactPresentation {
+  const day = findCurrentDay(round.days, now);
+  if (day && day.offReason !== 'not_member') {
+    const state = getDayState(pact, day, now);
+    return {
+      ...present(getDayBadge(day, state, now), state === 'open' ? 'checkIn' : null, 'invite'),
+      today: state === 'off' ? null : { day, state },
+    };
+  }
+
+  const firstDay = round.days.find((each) => getDayState(pact, each, now) === 'upcoming');
+  if (!firstDay) return present({ text: t('pacts.badge.finishing'), icon: 'hourglass' });
+  const text =
+    firstDay.date === toDateString(addDays(now, 1))
+      ? t('pacts.badge.startsTomorrow')
+      : t('pacts.badge.startsOn', { date: formatDate(firstDay.date) });
+  return present({ text, tone: 'info', icon: 'flag' }, null, 'invite');
+}
+
+function presentRound(pact: Pact, round: ViewerRound, now: Date): PactPresentation {
+  const ownerAction = pact.isOwner ? 'startRound' : null;
+  switch (round.state) {
+    case 'active':
+      return presentRunningRound(pact, round, now);
+    case 'voting':
+      return present({ text: t('pacts.badge.voting'), tone: 'violet' }, 'viewRecap', ownerAction);
+    case 'recap':
+      return present({ text: t('pacts.badge.recap'), tone: 'brand' }, 'viewRecap', ownerAction);
+    case 'closed': {
+      const badge = { text: t('pacts.badge.betweenRounds') };
+      return ownerAction ? present(badge, ownerAction, 'viewRecap') : present(badge, 'viewRecap');
+    }
+  }
+}
+
+function presentRecruiting(pact: Pact): PactPresentation {
+  if (!pact.isOwner) {
+    return present({ text: t('pacts.badge.waitingForStart'), tone: 'info' }, null, 'invite');
+  }
+  return pact.memberCount < LIMITS.minMembers
+    ? present({ text: t('pacts.badge.needsFriends'), tone: 'info' }, 'invite')
+    : present({ text: t('pacts.badge.readyToStart'), tone: 'success' }, 'startRound', 'invite');
+}
+
+/** The one status policy: every card and action bar renders its result. */
+export function getPactPresentation(pact: Pact, now: Date): PactPresentation {
+  if (pact.membership === 'requested') {
+    return present({ text: t('pacts.badge.requested'), tone: 'warning' }, 'cancelRequest');
+  }
+  switch (pact.state) {
+    case 'recruiting':
+    case 'active':
+      return pact.round ? presentRound(pact, pact.round, now) : presentRecruiting(pact);
+    case 'ended':
+    case 'archived':
+      return present({ text: t(`pacts.badge.${pact.state}`) }, pact.round && 'viewRecap');
+  }
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPactType } from '@/features/pact-types/pactTypes';
+import type { Pact } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { useTheme } from '@/shared/theme/useTheme';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { IconTile } from '@/shared/ui/IconTile';
+import { Pill } from '@/shared/ui/Pill';
+import { Seal } from '@/shared/ui/Seal';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { describeDays } from '../model/describeTerms';
+import { getPactPresentation } from '../model/getPactPresentation';
+import { getRoundProgress } from '../model/getRoundProgress';
+import { usePactActionButton } from '../model/usePactActionButton';
+import { MemberProgress } from './MemberProgress';
+
+type Props = { pact: Pact; now: Date };
+
+function getSubtitle({ terms, round }: Pact, now: Date): string {
+  const progress = round?.state === 'active' ? getRoundProgress(round, now) : null;
+  return t('pacts.card.subtitle', {
+    summary: getPactType(terms.habit.type).summarizeHabit(terms.habit),
+    detail: progress?.dayNumber ? t('pacts.card.dayNumber', progress) : describeDays(terms.days),
+  });
+}
+
+export function PactCard({ pact, now }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { icon, tone, DayAccessory } = getPactType(pact.terms.habit.type);
+  const { badge, action, today } = getPactPresentation(pact, now);
+  const getActionButton = usePactActionButton(pact);
+  const { title } = pact.terms;
+  const subtitle = getSubtitle(pact, now);
+
+  const buttonProps = action && getActionButton(action);
+  const button = buttonProps && (
+    <Button
+      {...buttonProps}
+      size="medium"
+      variant={action === 'checkIn' && !DayAccessory ? 'filled' : 'tinted'}
+      label={t('pacts.card.actionLabel', { action: buttonProps.title, title })}
+    />
+  );
+  const accessory = today && DayAccessory && <DayAccessory pact={pact} day={today.day} />;
+  const keptCheckIn = today?.state === 'kept' && today.day.checkIn;
+  const seal = keptCheckIn && <Seal emoji={keptCheckIn.seal} size={44} />;
+
+  // The card's own control lies behind the content, because a button must not contain a button.
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={t('pacts.card.label', { title, subtitle, status: badge.text })}
+        onPress={() => router.push(`/pact/${pact.id}`)}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={{ backgroundColor: colors.mutedFill }}
+      />
+      <Row gap="md" style={styles.controls}>
+        <Row fill gap="md" aria-hidden style={styles.passive}>
+          <IconTile icon={icon} tone={tone} />
+          <Column fill>
+            <Text variant="label" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="caption" tone="neutral">
+              {subtitle}
+            </Text>
+          </Column>
+        </Row>
+        {accessory || seal ? <View style={styles.passive}>{accessory || seal}</View> : button}
+      </Row>
+      <Row style={styles.controls}>
+        <Column fill style={styles.passive}>
+          <MemberProgress pact={pact} date={today?.day.date ?? null} />
+        </Column>
+        {(accessory && button) || (
+          <View aria-hidden style={[styles.passive, styles.badge]}>
+            <Pill {...badge} />
+          </View>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 14, gap: space.md },
+  controls: { pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
+  badge: { maxWidth: '60%' },
+});

@@ -1,0 +1,19 @@
+import { callApi } from '@/shared/api/callApi';
+import { httpClient } from '@/shared/api/httpClient';
+import type { User } from '@/shared/api/types';
+
+export function fetchCurrentUser(): Promise<User> {
+  return callApi('get', '/me', {});
+}
+
+export function updateCurrentUser(body: {
+  displayName?: string;
+  timeZone?: string;
+}): Promise<User> {
+  return callApi('patch', '/me', { body });
+}
+
+export async function revokeSession(): Promise<void> {
+  // Its own signal exempts this request from the abort that ending the session triggers.
+  await httpClient.post('/auth/sign-out', undefined, { signal: new AbortController().signal });
+}
