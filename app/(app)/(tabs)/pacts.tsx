@@ -1,0 +1,1 @@
+export { PactListScreen as default } from '@/features/pact-list/PactListScreen';

@@ -1,0 +1,16 @@
+import { useCheckInEvents } from '@/features/check-ins/model/useCheckInEvents';
+import { useQueueSender } from '@/features/check-ins/model/useQueueSender';
+import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
+import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
+
+import { useSocketConnection } from './useSocketConnection';
+
+/** Runs what keeps a signed-in app current. It is a leaf, so its updates render no screen. */
+export function BackgroundSync(): null {
+  useSocketConnection();
+  useTimeZoneReport();
+  useQueueSender();
+  useCheckInEvents();
+  usePactRefresh();
+  return null;
+}

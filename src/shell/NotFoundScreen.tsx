@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { t } from '@/shared/i18n/i18n';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Screen } from '@/shared/ui/Screen';
+
+export function NotFoundScreen(): ReactNode {
+  return (
+    <Screen hidesOfflineBanner>
+      <EmptyState
+        illustration="search"
+        title={t('shell.notFound.title')}
+        message={t('shell.notFound.message')}
+        action={{ title: t('shell.notFound.action'), onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType, ReactNode } from 'react';
+
+import type { Adapters } from '@/shared/adapters/Adapters';
+import { AdaptersContext } from '@/shared/adapters/AdaptersContext';
+
+import { OverlayContext } from './OverlayContext';
+
+/** Starts the app on `adapters`. `Overlay` is drawn above every screen, inside the providers. */
+export function registerApp(adapters: Adapters, Overlay?: ComponentType): void {
+  void preventAutoHideAsync();
+
+  function App(): ReactNode {
+    return (
+      <AdaptersContext value={adapters}>
+        <OverlayContext value={Overlay && <Overlay />}>
+          <ExpoRoot context={require.context('../../app')} />
+        </OverlayContext>
+      </AdaptersContext>
+    );
+  }
+
+  registerRootComponent(App);
+}
