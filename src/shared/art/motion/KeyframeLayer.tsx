@@ -16,9 +16,9 @@ type Props = {
 /** Covers its parent and transforms `children` on the UI thread, so no SVG is redrawn. */
 export function KeyframeLayer({ size, progress, keyframes, children }: Props): ReactElement {
   const pointsPerUnit = size / CANVAS_SIZE;
-  const originStyle = keyframes.origin && {
-    transformOrigin: [...keyframes.origin.map((value) => value * pointsPerUnit), 0],
-  };
+  const transformOrigin = keyframes.origin
+    ? [...keyframes.origin.map((value) => value * pointsPerUnit), 0]
+    : 'center';
   const animatedStyle = useAnimatedStyle(() => {
     const value = progress.get();
     return {
@@ -34,7 +34,7 @@ export function KeyframeLayer({ size, progress, keyframes, children }: Props): R
   });
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, originStyle, animatedStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin }, animatedStyle]}>
       {children}
     </Animated.View>
   );
