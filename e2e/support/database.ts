@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { userInfo } from 'node:os';
 
 import { Client } from 'pg';
 
 export type TestDatabase = { url: string; client: Client; drop(): Promise<void> };
 
 function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost');
+  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost');
   url.pathname = databaseName;
+  // pg's default role comes from $USER, which may be unset.
+  url.username ||= process.env.PGUSER ?? userInfo().username;
   return url.href;
 }
 
