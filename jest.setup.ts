@@ -9,8 +9,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // Reanimated's own mock lacks useReducedMotion and recreates shared values on each render.
+// Expo Router's testing library installs it, so the replacement takes that module's name.
 // Reduced motion stops the endless idle animations, which would run on every timer advance.
-jest.mock('react-native-reanimated', () => ({
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
   __esModule: true,
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: () => true,
