@@ -42,6 +42,7 @@ module.exports = {
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
     // Each `false` below removes a permission that the plugin would request by default.
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/shared/adapters/Adapters';
 import type { Clock } from '@/shared/adapters/Clock';
+import type { Location, LocationPermission, Position } from '@/shared/adapters/Location';
 import type { Network } from '@/shared/adapters/Network';
 import type { SecureStorage } from '@/shared/adapters/SecureStorage';
 
@@ -35,6 +36,17 @@ export function createFakeNetwork(isInitiallyOnline = true): FakeNetwork {
   };
 }
 
+export function createFakeLocation(
+  position: Position = { latitude: 37.5665, longitude: 126.978, accuracyMeters: 10 },
+  permission: LocationPermission = 'granted',
+): Location {
+  return {
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => permission),
+    getPosition: jest.fn(async () => position),
+  };
+}
+
 export function createFakeSecureStorage(entries: [string, string][] = []): SecureStorage {
   const values = new Map(entries);
   return {
@@ -54,8 +66,11 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     clock: createFakeClock(),
     DateTimePicker: TextDateTimePicker,
     haptics: { playEffect: jest.fn() },
-    locale: { getTimeZone: () => 'UTC', getRegionCode: () => 'US' },
+    locale: { getTimeZone: () => 'UTC', getRegionCode: () => 'US', getCurrencyCode: () => 'USD' },
+    location: createFakeLocation(),
     network: createFakeNetwork(),
+    openAppSettings: jest.fn(async () => {}),
+    PlaceMap: null,
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareViewImage: jest.fn(async () => {}) },
     ...overrides,

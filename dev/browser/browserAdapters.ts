@@ -5,7 +5,9 @@ import { devApiUrl } from '../devApi';
 import { devClock } from '../devClock';
 import { TextDateTimePicker } from '../TextDateTimePicker';
 import { appleSignIn } from './appleSignIn';
+import { recordDeviceCall } from './controls';
 import { haptics } from './haptics';
+import { location } from './location';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -16,8 +18,12 @@ export const browserAdapters: Adapters = {
   clock: devClock,
   DateTimePicker: TextDateTimePicker,
   haptics,
-  locale,
+  // A browser reports no currency.
+  locale: { ...locale, getCurrencyCode: () => 'USD' },
+  location,
   network,
+  openAppSettings: async () => recordDeviceCall('openAppSettings'),
+  PlaceMap: null,
   secureStorage,
   sharing,
 };

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { Adapters } from '@/shared/adapters/Adapters';
 
 import { appleSignIn } from './appleSignIn';
@@ -5,6 +7,8 @@ import { clock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
 import { locale } from './locale';
+import { location } from './location';
+import { createPlaceMap } from './map/createPlaceMap';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
@@ -17,7 +21,13 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     DateTimePicker,
     haptics,
     locale,
+    location,
     network,
+    openAppSettings: () => Linking.openSettings(),
+    PlaceMap: createPlaceMap({
+      mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+      googleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
+    }),
     secureStorage,
     sharing,
   };

@@ -1,4 +1,5 @@
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
+import { placePinStore } from '@/features/places/model/placePins';
 
 /** The device-only data that is loaded for the signed-in user before the first screen. */
-export const userStores = [checkInQueueStore];
+export const userStores = [checkInQueueStore, placePinStore];

@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import type { Position } from '@/shared/adapters/Location';
+import { showErrorToast } from '@/shared/ui/toast';
+
+type Locator = {
+  isDenied: boolean;
+  isLocating: boolean;
+  /** True when the latest request had the permission but got no fix. */
+  hasFailed: boolean;
+  /** Asks for the permission if needed. Resolves to null when it is denied or no fix arrives. */
+  requestPosition: () => Promise<Position | null>;
+};
+
+export function useLocator(): Locator {
+  const { location } = useAdapters();
+  const [isDenied, setIsDenied] = useState(false);
+  const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
+
+  useEffect(() => {
+    function readPermission(): void {
+      location
+        .getPermission()
+        .then((permission) => setIsDenied(permission === 'denied'), showErrorToast);
+    }
+    readPermission();
+    // The user may return from Settings with another answer.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') readPermission();
+    });
+    return () => subscription.remove();
+  }, [location]);
+
+  async function requestPosition(): Promise<Position | null> {
+    setStatus('locating');
+    try {
+      const isGranted = (await location.requestPermission()) === 'granted';
+      setIsDenied(!isGranted);
+      const position = isGranted ? await location.getPosition() : null;
+      setStatus('idle');
+      return position;
+    } catch (error) {
+      console.warn('The location request failed.', error);
+      setStatus('failed');
+      return null;
+    }
+  }
+
+  return {
+    isDenied,
+    isLocating: status === 'locating',
+    hasFailed: status === 'failed',
+    requestPosition,
+  };
+}

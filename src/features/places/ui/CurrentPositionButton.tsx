@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Coordinates } from '@/shared/adapters/Location';
+import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
+import { Notice } from '@/shared/ui/Notice';
+import { Column } from '@/shared/ui/Stack';
+
+import { isAccurate } from '../model/checkArrival';
+import { useLocator } from '../model/useLocator';
+import { LocationDeniedNotice } from './LocationDeniedNotice';
+
+type Props = { onLocate: (coordinates: Coordinates) => void };
+
+export function CurrentPositionButton({ onLocate }: Props): ReactNode {
+  const { isDenied, isLocating, hasFailed, requestPosition } = useLocator();
+  const [isInaccurate, setIsInaccurate] = useState(false);
+
+  async function locateUser(): Promise<void> {
+    const position = await requestPosition();
+    setIsInaccurate(position !== null && !isAccurate(position));
+    if (position) onLocate({ latitude: position.latitude, longitude: position.longitude });
+  }
+
+  if (isDenied) return <LocationDeniedNotice />;
+  return (
+    <Column gap="sm" aria-live="polite">
+      <Button
+        title={t('places.picker.usePosition')}
+        icon="navigate"
+        variant="tinted"
+        size="medium"
+        isLoading={isLocating}
+        onPress={() => void locateUser()}
+      />
+      {hasFailed && <Notice icon="cloudy-outline" tone="warning" text={t('places.noFix')} />}
+      {isInaccurate && (
+        <Notice icon="radio-outline" tone="warning" text={t('places.picker.inaccurate')} />
+      )}
+    </Column>
+  );
+}
