@@ -1,0 +1,86 @@
+import { expect } from '@playwright/test';
+
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+import { createPact, createUser, requestToJoin, signInUser } from '../support/scenarios';
+
+test('home and the check-in sheet', async ({ server, openPhone }) => {
+  await server.seedDemo();
+  const { page } = await openPhone({ user: await signInUser(server, 'mina@example.com') });
+  const checkInButton = page.getByRole('button', { name: 'Check in: Early Birds' });
+  await expect(checkInButton).toBeVisible();
+  await capture(page, 'home');
+
+  await checkInButton.click();
+  await expect(page.getByText('Seal your Tuesday')).toBeVisible();
+  await capture(page, 'check-in');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(page, 'home-kept');
+
+  await page.getByRole('heading', { name: 'Your other pacts' }).scrollIntoViewIfNeeded();
+  await capture(page, 'home-scrolled');
+
+  await page.getByRole('tab', { name: 'Pacts' }).click();
+  await expect(page.getByRole('heading', { name: 'Going on' })).toBeVisible();
+  await capture(page, 'pacts');
+});
+
+test('home on a small phone at night, offline', async ({ server, clock, openPhone }) => {
+  await server.seedDemo();
+  await clock.set('2027-01-19T22:40:00-05:00');
+  const user = await signInUser(server, 'mina@example.com');
+  const phone = await openPhone({ user, viewport: { width: 320, height: 700 } });
+  await expect(phone.page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await phone.goOffline();
+  await capture(phone.page, 'home-320-offline');
+});
+
+test('empty states and a pending request', async ({ server, openPhone }) => {
+  const sora = await createUser(server, 'Sora', { pet: { species: 'cat' } });
+  const phone = await openPhone({ user: sora });
+  const { page } = phone;
+  await expect(page.getByText('Start your first pact')).toBeVisible();
+  await capture(page, 'home-empty');
+
+  await phone.restart('/pacts');
+  await expect(page.getByRole('heading', { name: 'Pacts' })).toBeVisible();
+  await capture(page, 'pacts-empty');
+
+  await requestToJoin(sora, await createPact(await createUser(server, 'Mina')));
+  await expect(page.getByRole('button', { name: /^Cancel request/ })).toBeVisible();
+  await capture(page, 'pacts-pending');
+});
+
+test('loading and error', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUser(server, 'Sora'), path: '/missing' });
+  const { page } = phone;
+  await expect(page.getByText('Nothing to sniff here')).toBeVisible();
+  await capture(page, 'not-found');
+
+  await page.route('**/home', () => {});
+  await phone.restart();
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture(page, 'home-loading');
+
+  await page.route('**/home', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
+  await phone.restart();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'home-error');
+});
+
+test('a refused check-in', async ({ server, openPhone }) => {
+  const { mina } = await createRunningPact(server);
+  const { page } = await openPhone({ user: mina });
+  await page.route('**/checkins', (route) =>
+    route.fulfill({ status: 422, json: { code: 'check_in_too_late', message: '' } }),
+  );
+  await page.getByRole('button', { name: /^Check in:/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(page, 'home-refused');
+});

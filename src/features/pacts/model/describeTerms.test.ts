@@ -1,0 +1,23 @@
+import { buildTerms } from '@test/builders';
+
+import { describeDays, getRuleSentences } from './describeTerms';
+
+test.each([
+  [[0, 1, 2, 3, 4, 5, 6], 'Every day'],
+  [[5, 4, 3, 2, 1], 'Weekdays'],
+  [[0, 6], 'Weekends'],
+  [[0, 1, 4], 'Mon, Thu, Sun'],
+])('days %j read as "%s"', (days, expected) => {
+  expect(describeDays(days)).toBe(expected);
+});
+
+test('the rules of a no-money pact never say owes or treats', () => {
+  expect(getRuleSentences(buildTerms({ stakes: null }), null, []).join()).not.toMatch(/owe|treat/i);
+});
+
+test('the rules list the holidays', () => {
+  const holidays = [{ date: '2027-01-18', name: 'Martin Luther King Jr. Day' }];
+  expect(getRuleSentences(buildTerms(), null, holidays)).toContain(
+    'Days off for everyone: Martin Luther King Jr. Day (Mon 18 Jan).',
+  );
+});
