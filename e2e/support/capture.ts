@@ -19,6 +19,13 @@ async function captureStableImage(page: Page, outputPath: string): Promise<void>
 export async function capture(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The change event is dispatched with the next frame, and React renders in a task after it.
+    await page.evaluate(
+      () =>
+        new Promise((resolve) =>
+          requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
+        ),
+    );
     await captureStableImage(page, path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.png`));
   }
 }

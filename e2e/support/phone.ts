@@ -9,6 +9,7 @@ import {
   type DeviceCall,
 } from '../../dev/browser/controls';
 import { startApiProxy } from './apiProxy';
+import { cacheMediaQueryResults } from './mediaQueries';
 import type { TestUser } from './scenarios';
 import { DEFAULT_TIME_ZONE, type ClockState, type TestServer } from './testServer';
 
@@ -66,6 +67,7 @@ export async function launchPhone(
     storageState: { cookies: [], origins: [{ origin: webUrl, localStorage: localStorageItems }] },
     ...(viewport && { viewport }),
   });
+  await context.addInitScript(cacheMediaQueryResults);
   const page = await context.newPage();
   page.on('pageerror', onPageError);
   const devTools = await context.newCDPSession(page);
