@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { OnboardingScreen as default } from '@/features/onboarding/OnboardingScreen';

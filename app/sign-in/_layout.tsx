@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/shell/StackLayout';
+export { SignInLayout as default } from '@/features/sign-in/SignInLayout';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { SignInScreen as default } from '@/features/sign-in/SignInScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { MeScreen as default } from '@/features/me/MeScreen';

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
 import type { SecureStorage } from '@/shared/adapters/SecureStorage';
+import { describeErrorCode } from '@/shared/api/getErrorMessage';
 import { setAuthorization } from '@/shared/api/httpClient';
-import { showErrorToast } from '@/shared/ui/toast';
+import { showErrorToast, showToast } from '@/shared/ui/toast';
 
 const SESSION_KEY = 'pawpact.session';
 
@@ -24,7 +25,10 @@ function activateSession(storage: SecureStorage, session: Session | null): void 
   setAuthorization(
     session && {
       token: session.token,
-      onUnauthorized: () => void clearSession(storage).catch(showErrorToast),
+      onUnauthorized: () => {
+        showToast(describeErrorCode('unauthorized'), 'error');
+        clearSession(storage).catch(showErrorToast);
+      },
     },
   );
   useSessionStore.setState({ isRestored: true, session });

@@ -1,0 +1,1 @@
+export { DisplayNameScreen as default } from '@/features/me/DisplayNameScreen';

@@ -1,0 +1,1 @@
+export { PetNameScreen as default } from '@/features/me/PetNameScreen';

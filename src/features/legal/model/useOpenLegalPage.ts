@@ -1,0 +1,12 @@
+import { openURL } from 'expo-linking';
+
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import { showErrorToast } from '@/shared/ui/toast';
+
+export type LegalPage = 'terms' | 'privacy';
+
+/** Returns the function that opens one of the server's legal pages in the browser. */
+export function useOpenLegalPage(): (page: LegalPage) => void {
+  const { apiUrl } = useAdapters();
+  return (page) => void openURL(`${apiUrl}/${page}`).catch(showErrorToast);
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { useCurrentUser, useUpdateDisplayName } from '@/features/session/model/useCurrentUser';
+import { DisplayNameField } from '@/features/session/ui/DisplayNameField';
+import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { t } from '@/shared/i18n/i18n';
+
+import { NameEditor } from './ui/NameEditor';
+import { NameEditorFallback } from './ui/NameEditorFallback';
+
+export function DisplayNameScreen(): ReactNode {
+  const query = useCurrentUser();
+  const mutation = useUpdateDisplayName();
+  const title = t('me.editName.displayNameTitle');
+  const user = query.data;
+  if (!user) return <NameEditorFallback title={title} query={query} />;
+
+  return (
+    <NameEditor
+      title={title}
+      illustration={<PetAvatar species={user.pet?.species ?? null} size={96} />}
+      savedName={user.displayName ?? ''}
+      mutation={mutation}
+      renderField={(fieldProps) => (
+        <DisplayNameField {...fieldProps} hint={t('me.editName.displayNameHint')} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { Header } from '@/shared/ui/Header';
+import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { Column } from '@/shared/ui/Stack';
+
+import { AboutSection } from './ui/AboutSection';
+import { AppVersion } from './ui/AppVersion';
+import { ProfileCard } from './ui/ProfileCard';
+import { ProfileSection } from './ui/ProfileSection';
+import { SignOutSection } from './ui/SignOutSection';
+
+function ProfileSkeleton(): ReactNode {
+  return (
+    <Column gap="xl">
+      <Skeleton height={112} />
+      <Skeleton height={160} />
+    </Column>
+  );
+}
+
+export function MeScreen(): ReactNode {
+  const query = useCurrentUser();
+  const user = query.data;
+
+  return (
+    <Screen header={<Header navigation="none" title={t('shell.tabs.me')} />}>
+      <ScrollContent onRefresh={query.refetch} contentContainerStyle={styles.content}>
+        {user ? (
+          <>
+            <ProfileCard user={user} />
+            <ProfileSection user={user} />
+          </>
+        ) : (
+          <QueryFallback query={query} size="section" skeleton={<ProfileSkeleton />} />
+        )}
+        <AboutSection />
+        <SignOutSection />
+        <AppVersion />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
+});

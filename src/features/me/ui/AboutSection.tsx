@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { useOpenLegalPage } from '@/features/legal/model/useOpenLegalPage';
+import { t } from '@/shared/i18n/i18n';
+import { Icon } from '@/shared/ui/Icon';
+import { IconTile } from '@/shared/ui/IconTile';
+import { ListRow } from '@/shared/ui/ListRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import { Section } from '@/shared/ui/Section';
+
+const LEGAL_ROWS = [
+  { page: 'terms', icon: 'document-text', tone: 'violet' },
+  { page: 'privacy', icon: 'lock-closed', tone: 'teal' },
+] as const;
+
+export function AboutSection(): ReactNode {
+  const openLegalPage = useOpenLegalPage();
+  return (
+    <Section title={t('me.about.title')}>
+      <RowGroup>
+        {LEGAL_ROWS.map(({ page, icon, tone }) => (
+          <ListRow
+            key={page}
+            title={t(`signIn.legal.${page}`)}
+            caption={t(`me.about.${page}`)}
+            leading={<IconTile icon={icon} tone={tone} />}
+            trailing={<Icon name="open-outline" size={18} />}
+            onPress={() => openLegalPage(page)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

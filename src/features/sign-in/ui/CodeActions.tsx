@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { t } from '@/shared/i18n/i18n';
+import { useNow } from '@/shared/time/useNow';
+import { BottomPanel } from '@/shared/ui/BottomPanel';
+import { Button } from '@/shared/ui/Button';
+import { Row } from '@/shared/ui/Stack';
+import { showErrorToast, showToast } from '@/shared/ui/toast';
+
+import { getSecondsUntilResend, useSendCode, type CodeRequest } from '../model/codeRequest';
+
+const COUNTDOWN_INTERVAL_MS = 1000;
+
+type Props = { request: CodeRequest };
+
+export function CodeActions({ request }: Props): ReactNode {
+  const sendCode = useSendCode();
+  const seconds = getSecondsUntilResend(request, useNow(COUNTDOWN_INTERVAL_MS));
+
+  function resendCode(): void {
+    sendCode.mutate(request.email, {
+      onSuccess: () => showToast(t('signIn.code.resent')),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <BottomPanel>
+      <Row style={styles.row}>
+        <Button
+          title={t('signIn.code.changeEmail')}
+          variant="outlined"
+          size="medium"
+          onPress={() => router.dismissTo('/sign-in/email')}
+          style={styles.button}
+        />
+        <Button
+          title={seconds > 0 ? t('signIn.code.resendIn', { seconds }) : t('signIn.code.resend')}
+          variant="tinted"
+          size="medium"
+          isDisabled={seconds > 0}
+          isLoading={sendCode.isPending}
+          onPress={resendCode}
+          style={styles.button}
+        />
+      </Row>
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: { flex: 1 },
+});
