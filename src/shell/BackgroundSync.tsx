@@ -1,5 +1,6 @@
 import { useCheckInEvents } from '@/features/check-ins/model/useCheckInEvents';
 import { useQueueSender } from '@/features/check-ins/model/useQueueSender';
+import { useFeedEvents } from '@/features/feed/model/useFeedEvents';
 import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
 import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
 
@@ -11,6 +12,7 @@ export function BackgroundSync(): null {
   useTimeZoneReport();
   useQueueSender();
   useCheckInEvents();
+  useFeedEvents();
   usePactRefresh();
   return null;
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { PactDetailScreen as default } from '@/features/pact-detail/PactDetailScreen';

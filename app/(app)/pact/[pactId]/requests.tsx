@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { RequestsScreen as default } from '@/features/pact-detail/RequestsScreen';

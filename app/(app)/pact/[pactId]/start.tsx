@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { StartRoundScreen as default } from '@/features/pact-detail/StartRoundScreen';

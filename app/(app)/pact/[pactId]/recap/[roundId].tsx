@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { RecapScreen as default } from '@/features/recap/RecapScreen';

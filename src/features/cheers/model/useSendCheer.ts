@@ -1,0 +1,47 @@
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import { cacheCheer } from '@/features/feed/model/feedQuery';
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import { getErrorMessage } from '@/shared/api/getErrorMessage';
+import type { Cheer } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { showToast } from '@/shared/ui/toast';
+
+import { createCheer } from '../api/cheersApi';
+import { isApplause } from './applause';
+import { setCheerDraft, type CheerDraft } from './cheerDrafts';
+import type { CheerTarget } from './cheerTarget';
+
+const MUTATION_KEY = ['cheer'];
+
+/** The cheers in flight. Screens draw them over the cached ones, so a failure needs no undo. */
+export function usePendingCheers(): Cheer[] {
+  return useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as Cheer,
+  });
+}
+
+export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void {
+  const { clock, haptics } = useAdapters();
+  const user = useCurrentUser().data;
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: createCheer,
+    meta: { showsOwnError: true },
+    onSuccess: cacheCheer,
+    onError: (error, cheer) => {
+      if (!isApplause(cheer)) setCheerDraft(cheer.from.id, cheer, cheer);
+      showToast(t('feed.cheers.failed', { reason: getErrorMessage(error) }), 'error');
+    },
+  });
+
+  return ({ targetName, ...target }, { id = randomUUID(), seal, text }) => {
+    if (!user?.displayName || !user.pet) throw new Error('A cheer requires an onboarded user.');
+    const from = { id: user.id, displayName: user.displayName, species: user.pet.species };
+    haptics.playEffect('selection');
+    mutate({ ...target, id, seal, text, from, createdAt: clock.getNow().toISOString() });
+  };
+}

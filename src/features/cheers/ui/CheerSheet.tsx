@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { useUserId } from '@/features/session/model/sessionStore';
+import { LIMITS } from '@/shared/api/limits.gen';
+import { t } from '@/shared/i18n/i18n';
+import { formatDate } from '@/shared/time/format';
+import { Button } from '@/shared/ui/Button';
+import { Chip } from '@/shared/ui/Chip';
+import { FormTextField } from '@/shared/ui/FormTextField';
+import { SealPicker } from '@/shared/ui/SealPicker';
+import { Sheet } from '@/shared/ui/Sheet';
+import { Row } from '@/shared/ui/Stack';
+
+import { APPLAUSE_SEAL } from '../model/applause';
+import { getCheerDraft, setCheerDraft } from '../model/cheerDrafts';
+import type { CheerTarget } from '../model/cheerTarget';
+import { useSendCheer } from '../model/useSendCheer';
+
+type Props = { target: CheerTarget; onClose: () => void };
+
+const DEFAULT_SEAL = '🧡';
+const SEALS = [DEFAULT_SEAL, APPLAUSE_SEAL, '🎉', '💪', '🔥', '🐾'];
+const PHRASE_KEYS = ['proud', 'keepGoing', 'easy', 'next'] as const;
+
+/** Closing the sheet, or a failed send, keeps the text for the next time it opens on `target`. */
+export function CheerSheet({ target, onClose }: Props): ReactNode {
+  const userId = useUserId();
+  const sendCheer = useSendCheer();
+  const [draft] = useState(() => getCheerDraft(userId, target));
+  const { control, getValues, setValue, handleSubmit } = useForm({
+    mode: 'onChange',
+    defaultValues: { seal: draft?.seal ?? DEFAULT_SEAL, text: draft?.text ?? '' },
+  });
+  const { field: sealField } = useController({ control, name: 'seal' });
+
+  function getCurrentDraft(): NonNullable<typeof draft> {
+    const seal = getValues('seal');
+    const text = getValues('text').trim();
+    return draft?.seal === seal && draft.text === text ? draft : { seal, text };
+  }
+
+  function closeWithDraft(): void {
+    setCheerDraft(userId, target, getCurrentDraft());
+    onClose();
+  }
+
+  function submitCheer(): void {
+    setCheerDraft(userId, target, undefined);
+    sendCheer(target, getCurrentDraft());
+    onClose();
+  }
+
+  function appendPhrase(phrase: string): void {
+    setValue('text', `${getValues('text').trim()} ${phrase}`.trim(), { shouldValidate: true });
+  }
+
+  return (
+    <Sheet
+      title={t('feed.cheers.title', { name: target.targetName })}
+      subtitle={formatDate(target.date, 'EEEE d MMMM')}
+      onClose={closeWithDraft}
+    >
+      <SealPicker seals={SEALS} value={sealField.value} onChange={sealField.onChange} />
+      <Row wrap>
+        {PHRASE_KEYS.map((key) => t(`feed.cheers.phrases.${key}`)).map((phrase) => (
+          <Chip key={phrase} text={phrase} onPress={() => appendPhrase(phrase)} />
+        ))}
+      </Row>
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('feed.cheers.field')}
+        placeholder={t('feed.cheers.placeholder')}
+        characterLimit={LIMITS.cheerTextLength}
+        multiline
+      />
+      <Button title={t('feed.cheers.send')} onPress={handleSubmit(submitCheer)} />
+    </Sheet>
+  );
+}

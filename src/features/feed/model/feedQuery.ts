@@ -1,0 +1,52 @@
+import type { UseInfiniteQueryOptions } from '@tanstack/react-query';
+
+import { getPactQueryKey } from '@/features/pacts/model/pactQueries';
+import { queryClient } from '@/shared/api/queryClient';
+import type { Cheer, FeedItem, Schemas } from '@/shared/api/types';
+
+import { fetchFeedPage } from '../api/feedApi';
+import { addCheer, addFeedItem, trimFeed, type Feed } from './feedUpdates';
+
+type FeedQuery = UseInfiniteQueryOptions<Schemas['FeedPage'], Error, Feed, string[], string | null>;
+
+export function getFeedQuery(pactId: string): FeedQuery & { staleTime: number } {
+  return {
+    queryKey: getPactQueryKey(pactId, 'feed'),
+    queryFn: ({ pageParam }) => fetchFeedPage(pactId, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    // A live update resets the age of the data, so the age does not show that it is complete.
+    staleTime: 0,
+  };
+}
+
+/** Bounds the persisted size of a feed that no screen shows. */
+export function trimCachedFeed(pactId: string): void {
+  queryClient.setQueriesData<Feed>(
+    { queryKey: getFeedQuery(pactId).queryKey, type: 'inactive' },
+    (feed) => feed && trimFeed(feed),
+  );
+}
+
+function updateCachedFeed(pactId: string, update: (feed: Feed) => Feed): void {
+  const query = getFeedQuery(pactId);
+
+  function applyUpdate(): void {
+    queryClient.setQueryData<Feed>(query.queryKey, (feed) => feed && update(feed));
+    trimCachedFeed(pactId);
+  }
+
+  applyUpdate();
+  // A response in flight can predate the update. The prefetch joins that request and sends none.
+  if (queryClient.isFetching({ queryKey: query.queryKey }) > 0) {
+    void queryClient.prefetchInfiniteQuery(query).then(applyUpdate);
+  }
+}
+
+export function cacheFeedItem(item: FeedItem): void {
+  updateCachedFeed(item.checkIn.pactId, (feed) => addFeedItem(feed, item));
+}
+
+export function cacheCheer(cheer: Cheer): void {
+  updateCachedFeed(cheer.pactId, (feed) => addCheer(feed, cheer));
+}

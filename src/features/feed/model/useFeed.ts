@@ -1,0 +1,49 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import type { Pact } from '@/shared/api/types';
+
+import { buildFeedRows, type FeedRow } from './buildFeedRows';
+import { getFeedQuery, trimCachedFeed } from './feedQuery';
+import { getFeedItems, type Feed } from './feedUpdates';
+
+export type FeedState = {
+  query: UseInfiniteQueryResult<Feed>;
+  rows: FeedRow[];
+  /** False before the first round, and for a viewer who is not a member yet. */
+  hasFeed: boolean;
+  loadNextPage: () => void;
+};
+
+export function useFeed(pact: Pact): FeedState {
+  const hasFeed = pact.membership === 'active' && pact.round !== null;
+  const query = useInfiniteQuery({ ...getFeedQuery(pact.id), enabled: hasFeed });
+  const { data: feed, hasNextPage, fetchNextPage } = query;
+  const unsentCheckIns = useUnsentCheckIns();
+  const isWall = pact.round?.days.some((day) => day.targetAt !== null) ?? false;
+
+  const rows = useMemo(() => {
+    const unsentItems = unsentCheckIns.flatMap((checkIn) => {
+      const person = pact.members.find(({ id }) => id === checkIn.userId);
+      return person && checkIn.pactId === pact.id ? [{ checkIn, person, cheers: [] }] : [];
+    });
+    const items = feed ? getFeedItems(feed) : [];
+    return buildFeedRows({ items, unsentItems, hasNextPage, isWall });
+  }, [feed, hasNextPage, isWall, pact.id, pact.members, unsentCheckIns]);
+
+  const canLoadNextPage = hasNextPage && query.fetchStatus === 'idle' && !query.isError;
+  // A wall starts with the earliest check-in, which is on the second page of a large pact.
+  const isNewestDatePartial = isWall && rows.filter(({ kind }) => kind === 'date').length === 1;
+  useEffect(() => {
+    if (canLoadNextPage && isNewestDatePartial) void fetchNextPage();
+  }, [canLoadNextPage, fetchNextPage, isNewestDatePartial]);
+
+  useEffect(() => () => trimCachedFeed(pact.id), [pact.id]);
+
+  function loadNextPage(): void {
+    if (canLoadNextPage) void fetchNextPage();
+  }
+
+  return { query, rows, hasFeed, loadNextPage };
+}

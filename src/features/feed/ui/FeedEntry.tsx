@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useUserId } from '@/features/session/model/sessionStore';
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import type { Day, Habit } from '@/shared/api/types';
+import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { EmphasisText } from '@/shared/ui/EmphasisText';
+import { Pill, type PillProps } from '@/shared/ui/Pill';
+import { Seal } from '@/shared/ui/Seal';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import type { FeedEntryRow } from '../model/buildFeedRows';
+import { getEntryCaption, isManualArrival } from '../model/describeFeedEntry';
+import { getPersonName } from '../model/getPersonName';
+
+type Props = {
+  row: FeedEntryRow;
+  habit: Habit;
+  /** The member's days in the latest round. */
+  days: readonly Day[];
+  /** Drawn under the check-in, aligned with its text. */
+  children: ReactNode;
+};
+
+const AVATAR_SIZE = 40;
+
+function getLabels({ item: { checkIn }, isUnsent }: FeedEntryRow, habit: Habit): PillProps[] {
+  const labels: PillProps[] = [];
+  if (isUnsent)
+    labels.push({ text: t('feed.unsent'), icon: 'cloud-upload-outline', tone: 'warning' });
+  if (checkIn.isSyncedLater)
+    labels.push({ text: t('feed.syncedLater'), icon: 'cloud-done-outline' });
+  if (isManualArrival(habit, checkIn)) {
+    labels.push({ text: t('feed.manualArrival'), icon: 'hand-left-outline' });
+  }
+  return labels;
+}
+
+export function FeedEntry({ row, habit, days, children }: Props): ReactNode {
+  const { locale } = useAdapters();
+  const { person, checkIn } = row.item;
+  const name = getPersonName(person, useUserId());
+  const labels = getLabels(row, habit);
+
+  return (
+    <Column style={styles.entry}>
+      <Row gap="md" accessible>
+        <PetAvatar species={person.species} size={AVATAR_SIZE} />
+        <Column fill>
+          <EmphasisText
+            text={t(row.isFirst ? 'feed.first' : `pactTypes.${habit.type}.feedLine`, { name })}
+            emphasis={name}
+            style={styles.line}
+          />
+          <Text variant="caption" tone="neutral">
+            {getEntryCaption(habit, checkIn, days, locale.getTimeZone())}
+          </Text>
+        </Column>
+        <Seal emoji={checkIn.seal} size={44} isMuted={checkIn.status === 'rejected'} />
+      </Row>
+      <Column style={styles.indented}>
+        {labels.length > 0 && (
+          <Row wrap gap="xs" style={styles.labels}>
+            {labels.map((label) => (
+              <Pill key={label.text} {...label} />
+            ))}
+          </Row>
+        )}
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { paddingVertical: 6 },
+  line: { fontSize: 15 },
+  indented: { paddingLeft: AVATAR_SIZE + space.md },
+  labels: { marginTop: 2 },
+});

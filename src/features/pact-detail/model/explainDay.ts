@@ -1,0 +1,105 @@
+import { formatCheckInTime, isManualArrival } from '@/features/feed/model/describeFeedEntry';
+import { getPactType } from '@/features/pact-types/pactTypes';
+import { getDayState, type DayState } from '@/features/pacts/model/dayState';
+import type { Day, Pact, Schemas } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import {
+  formatClockTime,
+  formatDate,
+  formatTimeUntil,
+  formatTimeZoneCity,
+} from '@/shared/time/format';
+import type { Fact } from '@/shared/ui/FactList';
+
+type DayContext = {
+  pact: Pact;
+  row: Schemas['GridRow'];
+  day: Day;
+  now: Date;
+  deviceTimeZone: string;
+};
+
+function explainDayOff({ row, day }: DayContext): string {
+  const { offReason, holidayName } = day;
+  if (offReason !== 'not_member') {
+    return t(`pactDetail.day.off.${offReason ?? 'unscheduled'}`, { holidayName });
+  }
+  const hasEarlierDueDay = row.days.some(({ date, status }) => date < day.date && status !== 'off');
+  return t(
+    row.hasLeft && hasEarlierDueDay ? 'pactDetail.day.off.left' : 'pactDetail.day.off.joinedLater',
+  );
+}
+
+function explainKeptDay({ pact, day, deviceTimeZone }: DayContext): string[] {
+  const { checkIn } = day;
+  if (!checkIn) return [];
+  const time = formatCheckInTime(checkIn, day.timeZone !== deviceTimeZone);
+  const reasons = [t('pactDetail.day.kept', { time })];
+  if (checkIn.isSyncedLater) reasons.push(t('pactDetail.day.syncedLater'));
+  if (isManualArrival(pact.terms.habit, checkIn)) reasons.push(t('pactDetail.day.manualArrival'));
+  return reasons;
+}
+
+function getReasons(context: DayContext, state: DayState): string[] {
+  const { day, now } = context;
+  if (day.checkIn?.status === 'rejected') return [t('pactDetail.day.rejected')];
+  switch (state) {
+    case 'kept':
+      return explainKeptDay(context);
+    case 'off':
+      return [explainDayOff(context)];
+    case 'missed':
+      return [t('pactDetail.day.missed', { closes: formatClockTime(day.closesLabel) })];
+    case 'open':
+      return [t('pactDetail.day.open', { duration: formatTimeUntil(day.closesAt, now) })];
+    case 'upcoming':
+    case 'rest':
+    case 'hidden':
+      return [t(`pactDetail.day.${state}`)];
+  }
+}
+
+/** "Mon 14:00", on the device's clock. */
+function formatDeviceTime(instant: string): string {
+  return formatDate(instant, 'EEE H:mm');
+}
+
+function getWindowFacts({ pact, day, deviceTimeZone }: DayContext): Fact[] {
+  const facts: Fact[] = [
+    {
+      icon: 'time-outline',
+      name: t('pactDetail.day.window'),
+      value: t('pactDetail.day.windowValue', {
+        opens: formatClockTime(day.opensLabel),
+        closes: formatClockTime(day.closesLabel),
+      }),
+    },
+    {
+      icon: 'globe-outline',
+      name: t('pactDetail.day.zone'),
+      value: t('pactDetail.day.zoneValue', { city: formatTimeZoneCity(day.timeZone) }),
+    },
+  ];
+  if (day.timeZone !== deviceTimeZone) {
+    const value = t('pactDetail.day.windowValue', {
+      opens: formatDeviceTime(day.opensAt),
+      closes: formatDeviceTime(day.closesAt),
+    });
+    facts.push({ icon: 'phone-portrait-outline', name: t('pactDetail.day.deviceWindow'), value });
+  }
+  const result = day.checkIn && getPactType(pact.terms.habit.type).describeCheckIn?.(day.checkIn);
+  if (result)
+    facts.push({ icon: 'stats-chart-outline', name: t('pactDetail.day.result'), value: result });
+  return facts;
+}
+
+/** Why a member's day has its state, and the window that applied. A day off has no window. */
+export function explainDay(context: DayContext): {
+  state: DayState;
+  reasons: string[];
+  facts: Fact[];
+} {
+  const state = getDayState(context.pact, context.day, context.now);
+  const facts = state === 'off' ? [] : getWindowFacts(context);
+  return { state, reasons: getReasons(context, state), facts };
+}

@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+
+import { useHomePact, usePactDetail } from '@/features/check-ins/model/useQueuedViews';
+import { isRefusal } from '@/shared/api/ApiError';
+import type { Pact, PactDetail } from '@/shared/api/types';
+
+export type RoutePact = {
+  query: UseQueryResult<PactDetail>;
+  /** From the detail, or from Home's cache until the detail has loaded. */
+  pact: Pact | undefined;
+  /** True when the server no longer shows the pact to the viewer, whatever is cached. */
+  isUnavailable: boolean;
+};
+
+/** The pact that the route's `pactId` names. */
+export function useRoutePact(): RoutePact {
+  const { pactId } = useLocalSearchParams<{ pactId: string }>();
+  const query = usePactDetail(pactId);
+  const homePact = useHomePact(pactId);
+  // A refusal from an earlier visit can predate a new join request.
+  const isUnavailable = query.isFetchedAfterMount && isRefusal(query.error);
+  return { query, isUnavailable, pact: isUnavailable ? undefined : (query.data?.pact ?? homePact) };
+}

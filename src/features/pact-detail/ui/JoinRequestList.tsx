@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { PactDetail } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
+import { Notice } from '@/shared/ui/Notice';
+import { RowGroup } from '@/shared/ui/RowGroup';
+
+import { isFull } from '../model/pactPredicates';
+import { JoinRequestRow } from './JoinRequestRow';
+
+type Props = {
+  detail: PactDetail;
+  now: Date;
+  /** Further requests are behind a link to the Requests screen. */
+  maxCount?: number;
+};
+
+export function JoinRequestList({
+  detail: { pact, joinRequests },
+  now,
+  maxCount = Infinity,
+}: Props): ReactNode {
+  const isPactFull = isFull(pact);
+  return (
+    <>
+      {isPactFull && (
+        <Notice
+          tone="warning"
+          icon="people-outline"
+          text={t('pactDetail.requests.full', { maxMembers: pact.terms.maxMembers })}
+        />
+      )}
+      <RowGroup>
+        {joinRequests.slice(0, maxCount).map((request) => (
+          <JoinRequestRow
+            key={request.person.id}
+            request={request}
+            isPactFull={isPactFull}
+            now={now}
+          />
+        ))}
+        {joinRequests.length > maxCount && (
+          <Button
+            variant="plain"
+            size="medium"
+            title={t('pactDetail.requests.seeAll', { count: joinRequests.length })}
+            onPress={() => router.push(`/pact/${pact.id}/requests`)}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

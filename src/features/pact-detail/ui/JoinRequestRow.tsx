@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '@/shared/api/types';
+import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { formatRelativeDate, formatTime, toDateString } from '@/shared/time/format';
+import { Button } from '@/shared/ui/Button';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import { useAnswerJoinRequest } from '../model/useAnswerJoinRequest';
+
+type Props = { request: Schemas['JoinRequest']; isPactFull: boolean; now: Date };
+
+export function JoinRequestRow({ request, isPactFull, now }: Props): ReactNode {
+  const { mutate, isPending, variables } = useAnswerJoinRequest(request);
+  const pendingAnswer = isPending ? variables : null;
+  const { displayName: name, species } = request.person;
+  const date = formatRelativeDate(toDateString(new Date(request.requestedAt)), now);
+
+  return (
+    <Row wrap style={styles.row}>
+      <Row style={styles.person}>
+        <PetAvatar species={species} size={40} />
+        <Column fill>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="neutral">
+            {t('pactDetail.requests.asked', { date, time: formatTime(request.requestedAt) })}
+          </Text>
+        </Column>
+      </Row>
+      <Row>
+        <Button
+          size="medium"
+          variant="outlined"
+          title={t('pactDetail.requests.deny')}
+          label={t('pactDetail.requests.denyLabel', { name })}
+          isLoading={pendingAnswer === 'deny'}
+          isDisabled={pendingAnswer === 'approve'}
+          onPress={() => mutate('deny')}
+        />
+        <Button
+          size="medium"
+          title={t('pactDetail.requests.approve')}
+          label={t('pactDetail.requests.approveLabel', { name })}
+          isLoading={pendingAnswer === 'approve'}
+          isDisabled={isPactFull || pendingAnswer === 'deny'}
+          onPress={() => mutate('approve')}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', padding: space.md },
+  person: { flexGrow: 1, flexBasis: 140 },
+});

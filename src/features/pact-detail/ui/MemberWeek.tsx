@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getPersonName } from '@/features/feed/model/getPersonName';
+import { getDayState } from '@/features/pacts/model/dayState';
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { Pact, Schemas } from '@/shared/api/types';
+import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { t } from '@/shared/i18n/i18n';
+import { MIN_TOUCH_SIZE } from '@/shared/theme/metrics';
+import { formatDate } from '@/shared/time/format';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { DayMark } from './DayMark';
+import { GridLine } from './GridLine';
+
+type Props = {
+  pact: Pact;
+  row: Schemas['GridRow'];
+  dates: readonly string[];
+  now: Date;
+  onSelectDate: (date: string) => void;
+};
+
+export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): ReactNode {
+  const name = getPersonName(row.person, useUserId());
+
+  function renderCell(date: string): ReactNode {
+    const day = row.days.find((each) => each.date === date);
+    if (!day) return null;
+    const state = getDayState(pact, day, now);
+    const label = t('pactDetail.grid.cell', {
+      name,
+      date: formatDate(date, 'EEEE d MMMM'),
+      state: t(`pactDetail.dayState.${state}`),
+    });
+    return (
+      <Touchable label={label} onPress={() => onSelectDate(date)} style={styles.cell}>
+        <DayMark state={state} seal={day.checkIn?.seal} size={29} />
+      </Touchable>
+    );
+  }
+
+  const heading = (
+    <Row style={styles.heading}>
+      <PetAvatar species={row.person?.species ?? null} size={26} isMuted={row.hasLeft} />
+      <Column fill>
+        <Text variant="bodyStrong" tone={row.hasLeft ? 'neutral' : undefined} numberOfLines={1}>
+          {name}
+        </Text>
+        {row.hasLeft && (
+          <Text variant="caption" tone="neutral">
+            {t('pactDetail.grid.hasLeft')}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+  return <GridLine heading={heading} dates={dates} renderCell={renderCell} />;
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 6 },
+  cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

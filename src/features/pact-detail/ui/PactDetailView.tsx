@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CheckInCheers } from '@/features/cheers/ui/CheckInCheers';
+import type { FeedRow } from '@/features/feed/model/buildFeedRows';
+import { useFeed } from '@/features/feed/model/useFeed';
+import { FeedDateHeading } from '@/features/feed/ui/FeedDateHeading';
+import { FeedEntry } from '@/features/feed/ui/FeedEntry';
+import { FeedFooter } from '@/features/feed/ui/FeedFooter';
+import { invalidatePact } from '@/features/pacts/model/pactQueries';
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { Pact, PactDetail } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { GUTTER, space } from '@/shared/theme/metrics';
+import { useNow } from '@/shared/time/useNow';
+import { Header } from '@/shared/ui/Header';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Screen } from '@/shared/ui/Screen';
+import { useRefreshControl } from '@/shared/ui/useRefreshControl';
+
+import type { DetailSheet } from '../model/DetailSheet';
+import { canCheerPerson, isParticipating } from '../model/pactPredicates';
+import { DetailSheetHost } from './DetailSheetHost';
+import { PactActionBar } from './PactActionBar';
+import { PactOverview } from './PactOverview';
+
+type Props = { pact: Pact; detailQuery: UseQueryResult<PactDetail> };
+
+/** The scroll offset at which the large title has left the screen. */
+const TITLE_SCROLL_OFFSET = 68;
+
+export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
+  const now = useNow();
+  const userId = useUserId();
+  const feed = useFeed(pact);
+  const refreshControl = useRefreshControl(() => invalidatePact(pact.id));
+  const [sheet, setSheet] = useState<DetailSheet | null>(null);
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const detail = detailQuery.data;
+
+  function renderRow({ item: row }: { item: FeedRow }): ReactElement {
+    if (row.kind === 'date') return <FeedDateHeading date={row.date} now={now} />;
+    const { person } = row.item;
+    const days = detail?.grid.find((gridRow) => gridRow.person?.id === person.id)?.days ?? [];
+    return (
+      <FeedEntry row={row} habit={pact.terms.habit} days={days}>
+        <CheckInCheers
+          item={row.item}
+          canCheer={canCheerPerson(pact, person, userId)}
+          onWriteCheer={(target) => setSheet({ kind: 'cheer', target })}
+        />
+      </FeedEntry>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={isTitleHidden ? pact.terms.title : undefined}>
+          {isParticipating(pact) && (
+            <IconButton
+              icon="share-outline"
+              label={t('pactDetail.share')}
+              onPress={() => router.push(`/pact/${pact.id}/invite`)}
+            />
+          )}
+        </Header>
+      }
+      footer={<PactActionBar pact={pact} now={now} />}
+    >
+      <FlashList
+        testID="pact-detail-list"
+        data={feed.rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        ListHeaderComponent={
+          <PactOverview pact={pact} detailQuery={detailQuery} now={now} onOpenSheet={setSheet} />
+        }
+        ListFooterComponent={feed.hasFeed ? <FeedFooter feed={feed} /> : null}
+        onEndReached={feed.loadNextPage}
+        onEndReachedThreshold={1}
+        onScroll={({ nativeEvent }) =>
+          setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
+        // Anchoring to a feed row would scroll the overview away when a check-in arrives above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+      {sheet && (
+        <DetailSheetHost sheet={sheet} pact={pact} detail={detail} now={now} onChange={setSheet} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: space.xl },
+});

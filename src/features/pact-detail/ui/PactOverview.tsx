@@ -1,0 +1,106 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { RefusedCheckIns } from '@/features/check-ins/ui/RefusedCheckIns';
+import { getPactType } from '@/features/pact-types/pactTypes';
+import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
+import type { Pact, PactDetail } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { Notice } from '@/shared/ui/Notice';
+import { Pill } from '@/shared/ui/Pill';
+import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Section } from '@/shared/ui/Section';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import type { DetailSheet } from '../model/DetailSheet';
+import { DayGrid } from './DayGrid';
+import { JoinRequestList } from './JoinRequestList';
+import { RecruitingOverview } from './RecruitingOverview';
+import { RoundFactsCard } from './RoundFactsCard';
+
+type Props = {
+  pact: Pact;
+  detailQuery: UseQueryResult<PactDetail>;
+  now: Date;
+  onOpenSheet: (sheet: DetailSheet) => void;
+};
+
+const MAX_REQUEST_COUNT = 2;
+
+/** Everything above the feed's rows. */
+export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): ReactNode {
+  const detail = detailQuery.data;
+  const { habit, title } = pact.terms;
+  const { DetailSection } = getPactType(habit.type);
+  const isMember = pact.membership === 'active';
+  const round = isMember ? pact.round : null;
+
+  const typeSection = detail && isMember && DetailSection && (
+    <DetailSection detail={detail} habit={habit} />
+  );
+  const requests = detail && detail.joinRequests.length > 0 && (
+    <JoinRequestList detail={detail} now={now} maxCount={MAX_REQUEST_COUNT} />
+  );
+
+  return (
+    <Column gap="md">
+      <Row wrap>
+        <PactTypePill type={habit.type} />
+        {round && <Pill text={t('pactDetail.round', { index: round.index })} />}
+        {pact.isOwner && <Pill tone="brand" text={t('pactDetail.yourPact')} />}
+        {(pact.state === 'ended' || pact.state === 'archived') && (
+          <Pill text={t(`pacts.badge.${pact.state}`)} />
+        )}
+      </Row>
+      <Text variant="display" role="heading">
+        {title}
+      </Text>
+      {!isMember && (
+        <Notice
+          tone="warning"
+          icon="hourglass-outline"
+          text={t('pactDetail.requested', { name: pact.owner.displayName })}
+        />
+      )}
+      <RefusedCheckIns pactId={pact.id} />
+      {round ? (
+        <>
+          <RoundFactsCard
+            pact={pact}
+            round={round}
+            rounds={detail?.rounds ?? []}
+            now={now}
+            onOpenSheet={onOpenSheet}
+          />
+          {typeSection}
+          {requests}
+          {detail ? (
+            <DayGrid
+              key={round.id}
+              detail={detail}
+              round={round}
+              now={now}
+              onSelectDay={(participantId, date) =>
+                onOpenSheet({ kind: 'day', participantId, date })
+              }
+            />
+          ) : (
+            <QueryFallback
+              query={detailQuery}
+              size="section"
+              skeleton={<Skeleton height={220} />}
+            />
+          )}
+          <Section title={t(`pactTypes.${habit.type}.feedTitle`)} />
+        </>
+      ) : (
+        <RecruitingOverview pact={pact} holidays={detail?.holidays ?? []}>
+          {typeSection}
+          {requests}
+        </RecruitingOverview>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Round } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { IconTile } from '@/shared/ui/IconTile';
+import { ListRow } from '@/shared/ui/ListRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import { Sheet } from '@/shared/ui/Sheet';
+
+import { describeDateRange } from '../model/gridLayout';
+import { isFinished } from '../model/pactPredicates';
+
+type Props = { pactId: string; rounds: readonly Round[]; onClose: () => void };
+
+export function PastRoundsSheet({ pactId, rounds, onClose }: Props): ReactNode {
+  function openRecap(roundId: string): void {
+    onClose();
+    router.push(`/pact/${pactId}/recap/${roundId}`);
+  }
+
+  return (
+    <Sheet title={t('pactDetail.rounds.title')} onClose={onClose}>
+      <RowGroup>
+        {rounds.filter(isFinished).map(({ id, index, startDate, endDate }) => (
+          <ListRow
+            key={id}
+            leading={<IconTile icon="trophy" tone="warning" />}
+            title={t('pactDetail.round', { index })}
+            caption={describeDateRange([startDate, endDate])}
+            onPress={() => openRecap(id)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

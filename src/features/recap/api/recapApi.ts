@@ -1,0 +1,6 @@
+import { callApi } from '@/shared/api/callApi';
+import type { Schemas } from '@/shared/api/types';
+
+export function fetchRecap(roundId: string): Promise<Schemas['Recap']> {
+  return callApi('get', '/rounds/{roundId}/recap', { path: { roundId } });
+}

@@ -1,0 +1,41 @@
+import type { Schemas } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { formatList } from '@/shared/text/formatList';
+
+type Recap = Schemas['Recap'];
+type Standing = Schemas['Standing'];
+
+const MAX_NAME_COUNT = 3;
+
+/** Whom the recap is about, the viewer first: the treaters, or without stakes the winners. */
+export function getFeaturedStandings(recap: Recap, viewerId: string | null): Standing[] {
+  const featuresTreaters = recap.outcome === 'treaters' && recap.pact.terms.stakes !== null;
+  return recap.standings
+    .filter(({ isTreater, rank }) => (featuresTreaters ? isTreater : rank === 1))
+    .sort((a, b) => Number(b.person?.id === viewerId) - Number(a.person?.id === viewerId));
+}
+
+function formatNames(standings: readonly Standing[], viewerId: string | null): string {
+  const names = standings.map(({ person }) => {
+    if (!person) return t('recap.formerMember');
+    return person.id === viewerId ? t('recap.you') : person.displayName;
+  });
+  if (names.length <= MAX_NAME_COUNT) return formatList(names);
+  const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
+  return formatList([
+    ...shownNames,
+    t('recap.others', { count: names.length - shownNames.length }),
+  ]);
+}
+
+/** The headline never includes the forfeit, which is free text and fits no fixed sentence. */
+export function getRecapHeadline(recap: Recap, viewerId: string | null): string {
+  const names = formatNames(getFeaturedStandings(recap, viewerId), viewerId);
+  return t(`recap.${recap.pact.terms.stakes ? 'stakes' : 'noStakes'}.${recap.outcome}`, { names });
+}
+
+export function getRecapSummary({ pact, keptCount, dueCount }: Recap): string {
+  if (dueCount === 0) return t('recap.nothingDue');
+  const unit = t(`pactTypes.${pact.terms.habit.type}.dayUnit`, { count: dueCount });
+  return t('recap.together', { keptCount, dueCount, unit });
+}

@@ -1,0 +1,70 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { Schemas } from '@/shared/api/types';
+import { Confetti } from '@/shared/art/Confetti';
+import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
+import { SpotIllustration } from '@/shared/art/SpotIllustration';
+import { radius, space } from '@/shared/theme/metrics';
+import { useTheme } from '@/shared/theme/useTheme';
+import { Text } from '@/shared/ui/Text';
+
+import { getFeaturedStandings, getRecapHeadline, getRecapSummary } from '../model/describeRecap';
+
+type Props = { recap: Schemas['Recap'] };
+
+const MAX_PET_COUNT = 3;
+const PET_AREA_HEIGHT = 128;
+const GROUP_PET_SIZE = 104;
+
+export function RecapHero({ recap }: Props): ReactNode {
+  const { gradients } = useTheme();
+  const userId = useUserId();
+  const people = getFeaturedStandings(recap, userId)
+    .flatMap(({ person }) => person ?? [])
+    .slice(0, MAX_PET_COUNT);
+  const petSize = people.length > 1 ? GROUP_PET_SIZE : PET_AREA_HEIGHT;
+
+  return (
+    <LinearGradient
+      colors={gradients.hero}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.hero}
+    >
+      <View style={styles.confetti}>
+        <Confetti />
+      </View>
+      <View style={styles.pets}>
+        {people.length === 0 && <SpotIllustration name="friends" size={PET_AREA_HEIGHT} />}
+        {people.map(({ id, species }) => (
+          <View key={id} style={styles.pet}>
+            <AnimatedPet species={species} expression="happy" size={petSize} />
+          </View>
+        ))}
+      </View>
+      <Text variant="title" role="heading" align="center" style={styles.headline}>
+        {getRecapHeadline(recap, userId)}
+      </Text>
+      <Text tone="neutral" align="center">
+        {getRecapSummary(recap)}
+      </Text>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: 2, padding: space.lg, borderRadius: radius.xl, overflow: 'hidden' },
+  // A fixed height keeps the pieces clear of a headline of several lines.
+  confetti: { position: 'absolute', top: 0, left: 0, right: 0, height: 210 },
+  pets: {
+    height: PET_AREA_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  pet: { marginHorizontal: -space.md },
+  headline: { fontSize: 24, lineHeight: 30 },
+});

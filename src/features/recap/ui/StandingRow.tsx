@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getPersonName } from '@/features/feed/model/getPersonName';
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { Schemas } from '@/shared/api/types';
+import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { t } from '@/shared/i18n/i18n';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+type Props = { standing: Schemas['Standing']; hasStakes: boolean };
+
+export function StandingRow({ standing, hasStakes }: Props): ReactNode {
+  const { person, hasLeft, rank, keptCount, dueCount, missCount, isTreater } = standing;
+  const name = getPersonName(person, useUserId());
+  // Ranks follow misses, which the score does not show for a member who joined late or left.
+  const notes = [
+    hasLeft && person && t('recap.hasLeft'),
+    missCount > 0 && t('recap.misses', { count: missCount }),
+  ].filter(Boolean);
+  const label = [t('recap.standing', { rank, name, keptCount, dueCount }), ...notes].join(', ');
+
+  return (
+    <Row accessible role="listitem" aria-label={label} style={styles.row}>
+      <Text variant="bodyStrong" tone="neutral" style={styles.rank}>
+        {rank}
+      </Text>
+      <PetAvatar species={person?.species ?? null} size={32} isMuted={hasLeft} />
+      <Column style={styles.name}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        {notes.length > 0 && (
+          <Text variant="caption" tone="neutral">
+            {notes.join(' · ')}
+          </Text>
+        )}
+      </Column>
+      <Column aria-hidden style={styles.bar}>
+        <ProgressBar
+          value={keptCount}
+          maxValue={dueCount}
+          label={name}
+          tone={hasStakes && isTreater ? 'brand' : 'success'}
+        />
+      </Column>
+      <Text variant="caption" tone="neutral" align="right" style={styles.score}>
+        {t('recap.score', { keptCount, dueCount })}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 38 },
+  rank: { minWidth: 18 },
+  name: { flex: 4 },
+  bar: { flex: 5 },
+  score: { minWidth: 36 },
+});
