@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { EnterCodeScreen as default } from '@/features/join/EnterCodeScreen';

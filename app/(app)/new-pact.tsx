@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { NewPactScreen as default } from '@/features/new-pact/NewPactScreen';

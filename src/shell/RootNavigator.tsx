@@ -27,6 +27,7 @@ export function RootNavigator({ stage }: Props): ReactNode {
         <Stack.Protected guard={stage === 'onboarding'}>
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
+        <Stack.Screen name="join/[code]" options={{ animation: 'none' }} />
       </Stack>
     </ThemeProvider>
   );

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { InviteScreen as default } from '@/features/invites/InviteScreen';

@@ -1,5 +1,19 @@
+import { t } from '@/shared/i18n/i18n';
+
+import { createTitleQuestion } from '../setup/createTitleQuestion';
+import { EVERY_DAY, WEEKDAYS_ONLY } from '../setup/dayPresets';
 import type { PactSetup } from '../setup/PactSetup';
 
 export const customSetup: PactSetup<'custom'> = {
-  suggestion: { habit: { type: 'custom' }, days: [0, 1, 2, 3, 4, 5, 6] },
+  suggestion: { title: '', habit: { type: 'custom' }, days: EVERY_DAY.days },
+  requiredQuestions: [
+    createTitleQuestion('custom', t('newPact.custom.habit', { returnObjects: true })),
+  ],
+  optionalQuestions: [
+    {
+      id: 'custom.schedule',
+      prompts: [t('newPact.custom.daysPrompt')],
+      dayPresets: [EVERY_DAY, WEEKDAYS_ONLY],
+    },
+  ],
 };

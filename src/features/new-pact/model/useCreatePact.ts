@@ -1,0 +1,36 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { getPactType } from '@/features/pact-types/pactTypes';
+import type { PactDraft } from '@/features/pact-types/setup/PactSetup';
+import { getPactDetailQuery, invalidatePact } from '@/features/pacts/model/pactQueries';
+import { invalidateCurrentUser } from '@/features/session/model/useCurrentUser';
+import { queryClient } from '@/shared/api/queryClient';
+import type { Pact, PactDetail } from '@/shared/api/types';
+
+import { createPact } from '../api/newPactApi';
+import { extractTerms } from './pactDraft';
+
+export type CreatePactMutation = UseMutationResult<Pact, Error, PactDraft>;
+
+/** Every attempt sends the same id, so a retry after a lost response creates no second pact. */
+export function useCreatePact(): CreatePactMutation {
+  const [pactId] = useState(() => randomUUID());
+  return useMutation({
+    meta: { showsOwnError: true },
+    mutationFn: async (draft: PactDraft) => {
+      const pact = await createPact(pactId, extractTerms(draft));
+      await getPactType(draft.habit.type).setup.saveDeviceData?.(pact.id, draft);
+      return pact;
+    },
+    onSuccess: (pact) => {
+      // The invite screen opens with this instead of waiting for a second request.
+      const detail: PactDetail = { pact, joinRequests: [], grid: [], holidays: [], rounds: [] };
+      queryClient.setQueryData(getPactDetailQuery(pact.id).queryKey, detail);
+      void invalidatePact(pact.id);
+    },
+    // Both a new pact and a refusal can mean that the cached plan is out of date.
+    onSettled: () => void invalidateCurrentUser(),
+  });
+}

@@ -1,0 +1,25 @@
+import { useState, type ReactNode } from 'react';
+
+import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
+import { LIMITS } from '@/shared/api/limits.gen';
+import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
+import { Column } from '@/shared/ui/Stack';
+import { Stepper } from '@/shared/ui/Stepper';
+
+export function MemberLimitInput({ draft, plan, onAnswer }: AnswerInputProps): ReactNode {
+  const [maxMembers, setMaxMembers] = useState(Math.min(draft.maxMembers, plan.maxMembers));
+  return (
+    <Column gap="sm">
+      <Stepper
+        label={t('newPact.members.label')}
+        caption={t('newPact.members.caption', { maxMembers: plan.maxMembers })}
+        value={maxMembers}
+        minValue={LIMITS.minMembers}
+        maxValue={plan.maxMembers}
+        onChange={setMaxMembers}
+      />
+      <Button title={t('common.continue')} onPress={() => onAnswer({ maxMembers })} />
+    </Column>
+  );
+}

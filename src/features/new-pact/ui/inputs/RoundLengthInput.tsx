@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
+import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
+import { Row } from '@/shared/ui/Stack';
+
+export function RoundLengthInput({ draft, plan, onAnswer }: AnswerInputProps): ReactNode {
+  return (
+    <Row wrap>
+      {plan.roundDays.map((roundDays) => (
+        <Button
+          key={roundDays}
+          title={t('pacts.facts.roundDays', { count: roundDays })}
+          variant={roundDays === draft.roundDays ? 'tinted' : 'outlined'}
+          onPress={() => onAnswer({ roundDays })}
+          style={styles.option}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, minWidth: '30%' },
+});
