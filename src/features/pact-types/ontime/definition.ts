@@ -2,6 +2,8 @@ import { t } from '@/shared/i18n/i18n';
 import { formatClockTime } from '@/shared/time/format';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { ArrivalForm } from './ArrivalForm';
+import { PlaceSection } from './PlaceSection';
 import { ontimeSetup } from './setup';
 
 export const ontimeDefinition: PactTypeDefinition<'ontime'> = {
@@ -19,4 +21,7 @@ export const ontimeDefinition: PactTypeDefinition<'ontime'> = {
     t('pactTypes.ontime.windowRule', { time: formatClockTime(time) }),
     t(allowManualArrival ? 'pactTypes.ontime.manualRule' : 'pactTypes.ontime.noManualRule'),
   ],
+  describeCheckIn: ({ source }) => (source === 'manual' ? t('places.arrival.manualLabel') : null),
+  CheckInForm: ArrivalForm,
+  DetailSection: PlaceSection,
 };

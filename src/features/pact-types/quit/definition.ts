@@ -1,6 +1,7 @@
 import { t } from '@/shared/i18n/i18n';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { QuitSection } from './QuitSection';
 import { quitSetup } from './setup';
 
 export const quitDefinition: PactTypeDefinition<'quit'> = {
@@ -18,4 +19,5 @@ export const quitDefinition: PactTypeDefinition<'quit'> = {
     },
   ],
   getRules: () => [t('pactTypes.quit.windowRule')],
+  DetailSection: QuitSection,
 };

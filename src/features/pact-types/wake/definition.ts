@@ -3,6 +3,7 @@ import { formatClockTime } from '@/shared/time/format';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
 import { wakeSetup } from './setup';
+import { WakeSection } from './WakeSection';
 
 export const wakeDefinition: PactTypeDefinition<'wake'> = {
   icon: 'sunny',
@@ -15,4 +16,5 @@ export const wakeDefinition: PactTypeDefinition<'wake'> = {
     { icon: 'alarm-outline', name: t('pactTypes.wake.timeFact'), value: formatClockTime(time) },
   ],
   getRules: ({ time }) => [t('pactTypes.wake.windowRule', { time: formatClockTime(time) })],
+  DetailSection: WakeSection,
 };

@@ -1,7 +1,10 @@
+import { formatPercentChange } from '@/features/weight/model/percentChange';
 import { t } from '@/shared/i18n/i18n';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
 import { weightSetup } from './setup';
+import { WeighInForm } from './WeighInForm';
+import { WeightSection } from './WeightSection';
 
 export const weightDefinition: PactTypeDefinition<'weight'> = {
   icon: 'scale',
@@ -18,4 +21,8 @@ export const weightDefinition: PactTypeDefinition<'weight'> = {
     },
   ],
   getRules: () => [t('pactTypes.weight.windowRule'), t('pactTypes.weight.privacyRule')],
+  describeCheckIn: ({ weightPctChange }) =>
+    weightPctChange === null ? null : formatPercentChange(weightPctChange),
+  CheckInForm: WeighInForm,
+  DetailSection: WeightSection,
 };

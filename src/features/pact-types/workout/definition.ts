@@ -2,6 +2,9 @@ import { t } from '@/shared/i18n/i18n';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
 import { workoutSetup } from './setup';
+import { DayWeekRing } from './WeekRing';
+import { WorkoutForm } from './WorkoutForm';
+import { WorkoutSection } from './WorkoutSection';
 
 export const workoutDefinition: PactTypeDefinition<'workout'> = {
   icon: 'barbell',
@@ -21,4 +24,8 @@ export const workoutDefinition: PactTypeDefinition<'workout'> = {
     t('pactTypes.workout.windowRule', habit),
     t('pactTypes.workout.shortfallRule', habit),
   ],
+  describeCheckIn: ({ minutes }) => (minutes === null ? null : t('common.minutes', { minutes })),
+  CheckInForm: WorkoutForm,
+  DayAccessory: DayWeekRing,
+  DetailSection: WorkoutSection,
 };

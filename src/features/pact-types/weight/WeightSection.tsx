@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { BaselineRow } from '@/features/weight/ui/BaselineRow';
+import { t } from '@/shared/i18n/i18n';
+import { Card } from '@/shared/ui/Card';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Column } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import { useNamedRows } from '../model/useNamedRows';
+import type { DetailSectionProps } from '../PactTypeDefinition';
+import { hasWeighedIn } from './hasWeighedIn';
+import { TrendChart } from './TrendChart';
+import { TrendLegend } from './TrendLegend';
+import { getTrends, getWeighInDates } from './trends';
+
+export function WeightSection({ detail: { pact, grid } }: DetailSectionProps<'weight'>): ReactNode {
+  const trends = getTrends(useNamedRows(grid));
+  const dates = getWeighInDates(trends);
+  return (
+    <Column gap="md">
+      {dates.length === 0 ? (
+        <Card isFlush>
+          <EmptyState
+            size="section"
+            illustration="calendar"
+            title={t('weight.chart.emptyTitle')}
+            message={t('weight.chart.emptyMessage')}
+          />
+        </Card>
+      ) : (
+        <Card>
+          <Text variant="label" role="heading">
+            {t('weight.chart.title')}
+          </Text>
+          <TrendChart trends={trends} dates={dates} />
+          <TrendLegend trends={trends} />
+        </Card>
+      )}
+      <Card isFlush>
+        <BaselineRow pactId={pact.id} hasWeighedIn={hasWeighedIn(pact)} />
+      </Card>
+    </Column>
+  );
+}

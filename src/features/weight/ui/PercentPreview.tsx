@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import { formatPercentChange } from '../model/percentChange';
+import { convertWeight } from '../model/weights';
+import { useWeightUnit } from '../model/weightUnit';
+
+type Props = { percent: number | null; baselineKg: number; onEditBaseline: () => void };
+
+export function PercentPreview({ percent, baselineKg, onEditBaseline }: Props): ReactNode {
+  const unit = useWeightUnit();
+  const weight = Number(convertWeight(baselineKg, unit).toFixed(1));
+  return (
+    <Card tone="violet" style={styles.card}>
+      <Row>
+        <Column fill accessible aria-live="polite">
+          <Text variant="caption" tone="violet">
+            {t('weight.preview.title')}
+          </Text>
+          <Text variant="display" tone="violet">
+            {percent === null ? t('weight.preview.empty') : formatPercentChange(percent)}
+          </Text>
+        </Column>
+        <Button
+          title={t('weight.preview.baseline', { weight, unit })}
+          label={t('weight.preview.editBaseline', { weight, unit })}
+          icon="pencil"
+          variant="outlined"
+          size="medium"
+          onPress={onEditBaseline}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.md },
+  button: { maxWidth: '60%' },
+});

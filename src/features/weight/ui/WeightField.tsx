@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { typography } from '@/shared/theme/typography';
+import { Chip } from '@/shared/ui/Chip';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+import { TextField } from '@/shared/ui/TextField';
+import { showErrorToast } from '@/shared/ui/toast';
+
+import { WEIGHT_UNITS } from '../model/weights';
+import { useWeightUnit, weightUnitStore } from '../model/weightUnit';
+
+export type WeightValues = { text: string };
+
+type Props = {
+  control: Control<WeightValues>;
+  label: string;
+  findError: (text: string) => string | undefined;
+};
+
+export function WeightField({ control, label, findError }: Props): ReactNode {
+  const selectedUnit = useWeightUnit();
+  const { field, fieldState } = useController({
+    control,
+    name: 'text',
+    rules: { validate: findError },
+  });
+  // The message is derived on each render, because a change of unit can resolve or alter it.
+  const error = fieldState.invalid ? findError(field.value) : undefined;
+
+  return (
+    <Column gap="sm">
+      <Row style={styles.row}>
+        <Column fill>
+          <TextField
+            label={label}
+            value={field.value}
+            onChangeText={field.onChange}
+            keyboardType="decimal-pad"
+            placeholder={t('weight.placeholder')}
+            style={styles.input}
+          />
+        </Column>
+        <Row gap="xs" role="radiogroup" aria-label={t('weight.unit')} style={styles.units}>
+          {WEIGHT_UNITS.map((unit) => (
+            <Chip
+              key={unit}
+              role="radio"
+              text={t(`weight.units.${unit}`)}
+              isSelected={unit === selectedUnit}
+              onPress={() => void weightUnitStore.updateValue(() => unit).catch(showErrorToast)}
+            />
+          ))}
+        </Row>
+      </Row>
+      {error !== undefined && (
+        <Text variant="caption" tone="danger" aria-live="polite">
+          {error}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  input: { fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
+  units: { paddingBottom: space.xs },
+});
