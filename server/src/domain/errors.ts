@@ -62,3 +62,8 @@ export class ApiError extends Error {
 export function createFieldError(field: string, reason: string): ApiError {
   return new ApiError('invalid_request', `${field}: ${reason}`, { field });
 }
+
+/** For a client-generated id that belongs to another user's row. */
+export function createIdConflictError(): ApiError {
+  return new ApiError('id_conflict', 'id: is already in use', { field: 'id' });
+}

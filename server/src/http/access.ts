@@ -1,6 +1,7 @@
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies.js';
-import { authenticateSession, type SessionAccount } from '../modules/sessions/service.js';
+import type { SessionAccount } from '../modules/sessions/queries.js';
+import { authenticateSession } from '../modules/sessions/service.js';
 import { requireOnboarding, type Caller } from '../modules/users/caller.js';
 
 /** What a handler receives as `caller` at each access level. */

@@ -8,7 +8,7 @@ import type { Route } from './route.js';
 
 function describeRoute(route: Route): RouteConfig {
   const { method, path, operationId, summary, params, query, body, response } = route;
-  const successResponse = response
+  const successResponse: RouteConfig['responses'] = response
     ? { 200: { description: 'Success', content: { [route.contentType]: { schema: response } } } }
     : { 204: { description: 'Success' } };
   return {

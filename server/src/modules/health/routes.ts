@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { execute } from '../../db/queries.js';
 import { defineRoute } from '../../http/route.js';
+import { getHealth } from './service.js';
 
 export const healthRoutes = [
   defineRoute({
@@ -10,9 +10,6 @@ export const healthRoutes = [
     summary: 'Respond with 200 when the database answers',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
-    async handle({ dependencies }) {
-      await execute(dependencies.pool, 'SELECT 1');
-      return { status: 'ok' as const };
-    },
+    handle: ({ dependencies }) => getHealth(dependencies),
   }),
 ];

@@ -22,6 +22,6 @@ export const inviteRoutes = [
     rateLimit: 'invitePageByIp',
     params: InviteParamsSchema,
     render: async ({ dependencies, params }) =>
-      renderInvitePage(await findInvitedPact(dependencies, params.code)),
+      renderInvitePage(await findInvitedPact(dependencies.pool, params.code)),
   }),
 ];

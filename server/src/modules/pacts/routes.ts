@@ -7,7 +7,8 @@ import {
   PactParamsSchema,
   PactSchema,
 } from './schemas.js';
-import { createPact, listPacts } from './service.js';
+import { createPact } from './service.js';
+import { listPacts } from './views.js';
 
 export const pactRoutes = [
   defineRoute({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { isRoundLength } from '../../domain/plans.js';
+import { ROUND_STATES } from '../../domain/round-states.js';
 import { DateSchema, IdSchema, InstantSchema } from '../../http/fields.js';
 import { HolidaySchema } from '../holidays/schemas.js';
 
@@ -14,7 +15,7 @@ export const RoundSchema = z
   .object({
     id: IdSchema,
     index: z.int().meta({ description: 'The first round is 1.' }),
-    state: z.enum(['active', 'voting', 'recap', 'closed']).meta({ id: 'RoundState' }),
+    state: z.enum(ROUND_STATES).meta({ id: 'RoundState' }),
     startDate: DateSchema,
     endDate: DateSchema,
     endsAt: InstantSchema,

@@ -1,0 +1,17 @@
+import pg from 'pg';
+import { ApiError } from '../domain/errors.js';
+
+/**
+ * SQLSTATE prefixes: connection exception, invalid authorization, unknown database, insufficient
+ * resources, database not accepting connections, and operator intervention (shutdown, timeout).
+ */
+const UNAVAILABLE_STATES = ['08', '28', '3D', '53', '55000', '57'];
+
+/** Throws `error` again, as `database_unavailable` unless PostgreSQL refused the statement itself. */
+export function rethrowDatabaseError(error: unknown): never {
+  const isStatementError =
+    error instanceof pg.DatabaseError &&
+    !UNAVAILABLE_STATES.some((prefix) => error.code?.startsWith(prefix));
+  if (isStatementError) throw error;
+  throw new ApiError('database_unavailable', 'The database is unavailable', { cause: error });
+}

@@ -1,0 +1,31 @@
+import type { Pool, PoolClient } from 'pg';
+import { rethrowDatabaseError } from './errors.js';
+import { execute } from './query.js';
+
+/**
+ * A client inside a transaction. To avoid deadlocks, every transaction locks rows in one order:
+ * a pact, then users by id, then rounds by id. Locks are `FOR NO KEY UPDATE`, which does not
+ * block the foreign key checks of other transactions.
+ */
+export type Transaction = PoolClient;
+
+export async function runTransaction<Result>(
+  pool: Pool,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowDatabaseError);
+  try {
+    await execute(client, 'BEGIN');
+    const result = await callback(client);
+    await execute(client, 'COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // Releasing a client with an error destroys it, which also aborts its transaction.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
+    throw error;
+  }
+}

@@ -1,0 +1,46 @@
+import type { JWTVerifyGetKey } from 'jose';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import { createPool } from './db/pool.js';
+import { createRateLimiter, type RateLimiter } from './http/rate-limits.js';
+import { createLogger } from './logger.js';
+import { createMailer, type Mailer } from './mail/mailer.js';
+import { createPublisher, type Publisher } from './realtime/publisher.js';
+import { createSocketServer, type SocketServer } from './realtime/socket-server.js';
+
+export interface Clock {
+  now: () => Date;
+}
+
+/** What an entry point chooses: real implementations in production, stand-ins in development. */
+interface Adapters {
+  clock: Clock;
+  appleKeys: JWTVerifyGetKey;
+}
+
+export interface Dependencies extends Adapters {
+  config: Config;
+  logger: Logger;
+  pool: Pool;
+  mailer: Mailer;
+  rateLimiter: RateLimiter;
+  socketServer: SocketServer;
+  publisher: Publisher;
+}
+
+export function createDependencies(config: Config, adapters: Adapters): Dependencies {
+  const logger = createLogger(config.LOG_LEVEL);
+  const pool = createPool(config, logger);
+  const socketServer = createSocketServer(pool, logger);
+  return {
+    ...adapters,
+    config,
+    logger,
+    pool,
+    mailer: createMailer(config),
+    rateLimiter: createRateLimiter(pool),
+    socketServer,
+    publisher: createPublisher(socketServer),
+  };
+}

@@ -1,0 +1,85 @@
+import { groupBy, sumBy } from './collections.js';
+import { addDays, countDaysBetween, type LocalDate } from './dates.js';
+import { getDayStatus, type DayStatus, type ScorableDay } from './days.js';
+
+const DAYS_PER_WEEK = 7;
+
+interface Week {
+  startDate: LocalDate;
+  endDate: LocalDate;
+  requiredCount: number;
+  sessionCount: number;
+  missCount: number;
+}
+
+/** One participant's result in one round, so far. */
+export interface Scorecard<Day> {
+  days: (Day & { status: DayStatus })[];
+  weeks: Week[];
+  keptCount: number;
+  missCount: number;
+  /** The dates that break the streak. */
+  missedDates: LocalDate[];
+}
+
+/** `days` are consecutive dates of one participant, in order. */
+export type ScoringRule = <Day extends ScorableDay>(
+  days: Day[],
+  roundStartDate: LocalDate,
+  now: Date,
+) => Scorecard<Day>;
+
+function filterByStatus<Day extends { status: DayStatus }>(days: Day[], status: DayStatus): Day[] {
+  return days.filter((day) => day.status === status);
+}
+
+/** Every due date without a valid check-in is one miss. */
+export const scoreDaily: ScoringRule = (storedDays, _roundStartDate, now) => {
+  const days = storedDays.map((day) => ({ ...day, status: getDayStatus(day, now, 'missed') }));
+  const missedDates = filterByStatus(days, 'missed').map((day) => day.date);
+  const keptCount = filterByStatus(days, 'kept').length;
+  return { days, weeks: [], keptCount, missCount: missedDates.length, missedDates };
+};
+
+function scoreWeek(
+  startDate: LocalDate,
+  days: (ScorableDay & { status: DayStatus })[],
+  weeklyTarget: number,
+  now: Date,
+): Week {
+  const proratedTarget = Math.round((weeklyTarget * days.length) / DAYS_PER_WEEK);
+  const eligibleCount = days.filter((day) => day.offReason === null).length;
+  const requiredCount = Math.min(proratedTarget, eligibleCount);
+  const sessionCount = filterByStatus(days, 'kept').length;
+  const hasEnded = days.every((day) => now > day.closesAt);
+  return {
+    startDate,
+    endDate: addDays(startDate, days.length - 1),
+    requiredCount,
+    sessionCount,
+    missCount: hasEnded ? Math.max(0, requiredCount - sessionCount) : 0,
+  };
+}
+
+/**
+ * Weeks are 7-day blocks from the round's start. When a week ends, its shortfall counts as misses
+ * on its last date. Sessions above a week's requirement do not add to `keptCount`.
+ */
+export function createWeeklyScoringRule(weeklyTarget: number): ScoringRule {
+  return (storedDays, roundStartDate, now) => {
+    const days = storedDays.map((day) => ({ ...day, status: getDayStatus(day, now, 'rest') }));
+    const daysByWeekStart = groupBy(days, ({ date }) =>
+      addDays(date, -(countDaysBetween(roundStartDate, date) % DAYS_PER_WEEK)),
+    );
+    const weeks = [...daysByWeekStart].map(([startDate, weekDays]) =>
+      scoreWeek(startDate, weekDays, weeklyTarget, now),
+    );
+    return {
+      days,
+      weeks,
+      keptCount: sumBy(weeks, (week) => Math.min(week.sessionCount, week.requiredCount)),
+      missCount: sumBy(weeks, (week) => week.missCount),
+      missedDates: weeks.filter((week) => week.missCount > 0).map((week) => week.endDate),
+    };
+  };
+}

@@ -1,0 +1,55 @@
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { rethrowDatabaseError } from '../db/errors.js';
+import { SECOND_MS } from '../domain/dates.js';
+import { ApiError } from '../domain/errors.js';
+import { hashText } from '../hash.js';
+
+/** `points` requests per `duration` seconds. Limits by IP fit 30 people on one Wi-Fi network. */
+export const RATE_LIMITS = {
+  signInCodeByEmail: { points: 10, duration: 3600 },
+  signInCodeByIp: { points: 150, duration: 600 },
+  signInByIp: { points: 300, duration: 600 },
+  invitePageByIp: { points: 200, duration: 600 },
+  inviteLookup: { points: 60, duration: 600 },
+  pactCreation: { points: 60, duration: 3600 },
+  cheer: { points: 120, duration: 600 },
+};
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export interface RateLimiter {
+  /** Counts one request for `key`, and throws `rate_limited` above the limit. */
+  consume: (name: RateLimitName, key: string) => Promise<void>;
+}
+
+export function createRateLimiter(pool: Pool): RateLimiter {
+  const limiters = Object.fromEntries(
+    Object.entries(RATE_LIMITS).map(([name, limit]) => [
+      name,
+      new RateLimiterPostgres({
+        ...limit,
+        keyPrefix: name,
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+      }),
+    ]),
+  ) as Record<RateLimitName, RateLimiterPostgres>;
+
+  return {
+    async consume(name, key) {
+      try {
+        // Hashed, so that the table holds no e-mail address, IP address or user id.
+        await limiters[name].consume(hashText(key));
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) rethrowDatabaseError(rejection);
+        const { points, duration } = RATE_LIMITS[name];
+        throw new ApiError('rate_limited', `At most ${points} requests in ${duration} seconds`, {
+          retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS),
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { queryOptionalRow, type Database } from '../../db/query.js';
+import type { Transaction } from '../../db/transaction.js';
+import type { LocalDate } from '../../domain/dates.js';
+import { ROUND_COLUMNS, type RoundRecord } from '../rounds/queries.js';
+import type { CheckIn } from './schemas.js';
+
+export const CHECK_IN_COLUMNS = `
+  check_ins.id, check_ins.pact_id AS "pactId", check_ins.round_id AS "roundId",
+  check_ins.user_id AS "userId", check_ins.date, check_ins.seal,
+  check_ins.checked_in_at AS "checkedInAt", check_ins.received_at AS "receivedAt",
+  check_ins.is_synced_later AS "isSyncedLater", check_ins.status, check_ins.source,
+  check_ins.minutes, check_ins.weight_pct_change AS "weightPctChange", NULL AS "photoId"`;
+
+/** A round with one member's window on one date. The window is null when nothing is due. */
+export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (
+    | { participantId: string; opensAt: Date; closesAt: Date }
+    | { participantId: null; opensAt: null; closesAt: null }
+  );
+
+/** Locks the round. Returns null unless `userId` is an active member of its pact. */
+export function lockCheckInTarget(
+  transaction: Transaction,
+  userId: string,
+  request: { id: string; roundId: string; date: LocalDate },
+): Promise<CheckInTarget | null> {
+  return queryOptionalRow(
+    transaction,
+    `SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
+       round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
+       EXISTS (SELECT FROM check_ins WHERE id = $4) AS "isIdUsed"
+     FROM rounds
+     JOIN memberships ON memberships.pact_id = rounds.pact_id
+       AND memberships.user_id = $1 AND memberships.status = 'active'
+     LEFT JOIN participants ON participants.round_id = rounds.id AND participants.user_id = $1
+     LEFT JOIN round_days ON round_days.participant_id = participants.id
+       AND round_days.date = $3 AND round_days.off_reason IS NULL
+     WHERE rounds.id = $2
+     FOR NO KEY UPDATE OF rounds`,
+    [userId, request.roundId, request.date, request.id],
+  );
+}
+
+/** Returns null when the id is taken or the day already has a check-in. */
+export function insertCheckIn(
+  transaction: Transaction,
+  participantId: string,
+  checkIn: Omit<CheckIn, 'status' | 'photoId'>,
+): Promise<CheckIn | null> {
+  const { id, pactId, roundId, userId, date, seal, source, minutes, weightPctChange } = checkIn;
+  const { checkedInAt, receivedAt, isSyncedLater } = checkIn;
+  return queryOptionalRow(
+    transaction,
+    `INSERT INTO check_ins (participant_id, id, pact_id, round_id, user_id, date, seal,
+       source, minutes, weight_pct_change, checked_in_at, received_at, is_synced_later)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+     ON CONFLICT DO NOTHING
+     RETURNING ${CHECK_IN_COLUMNS}`,
+    [
+      ...[participantId, id, pactId, roundId, userId, date, seal],
+      ...[source, minutes, weightPctChange, checkedInAt, receivedAt, isSyncedLater],
+    ],
+  );
+}
+
+export function findCheckIn(database: Database, checkInId: string): Promise<CheckIn | null> {
+  return queryOptionalRow(database, `SELECT ${CHECK_IN_COLUMNS} FROM check_ins WHERE id = $1`, [
+    checkInId,
+  ]);
+}

@@ -1,0 +1,115 @@
+import { execute, queryRows, type Database } from '../../db/query.js';
+import type { Transaction } from '../../db/transaction.js';
+import { groupBy } from '../../domain/collections.js';
+import type { Habit } from '../../domain/habits/registry.js';
+import type { DayWindow, ScheduledDay } from '../../domain/schedule.js';
+import type { Day, DayCheckIn } from './schemas.js';
+
+export type StoredDay = Omit<Day, 'status'>;
+
+interface DayRow extends ScheduledDay {
+  participantId: string;
+  /** Its instant is a string, because it arrives inside JSON. */
+  checkIn: (Omit<DayCheckIn, 'checkedInAt'> & { checkedInAt: string }) | null;
+}
+
+function toStoredDay({ participantId, checkIn, ...day }: DayRow): StoredDay {
+  return { ...day, checkIn: checkIn && { ...checkIn, checkedInAt: new Date(checkIn.checkedInAt) } };
+}
+
+/** Each participant's days with their check-ins, in date order. */
+export async function listDaysByParticipant(
+  database: Database,
+  participantIds: string[],
+): Promise<Map<string, StoredDay[]>> {
+  const rows = await queryRows<DayRow>(
+    database,
+    `SELECT participant_id AS "participantId", date, opens_at AS "opensAt", closes_at AS "closesAt",
+       target_at AS "targetAt", time_zone AS "timeZone", opens_label AS "opensLabel",
+       closes_label AS "closesLabel", off_reason AS "offReason", holiday_name AS "holidayName",
+       (SELECT json_build_object(
+           'id', id, 'seal', seal, 'checkedInAt', checked_in_at, 'isSyncedLater', is_synced_later,
+           'status', status, 'source', source, 'minutes', minutes,
+           'weightPctChange', weight_pct_change)
+        FROM check_ins
+        WHERE participant_id = round_days.participant_id AND date = round_days.date) AS "checkIn"
+     FROM round_days WHERE participant_id = ANY ($1) ORDER BY date`,
+    [participantIds],
+  );
+  const groups = [...groupBy(rows, (row) => row.participantId)];
+  return new Map(groups.map(([participantId, days]) => [participantId, days.map(toStoredDay)]));
+}
+
+const WINDOW_RECORD = `
+  date date, "opensAt" timestamptz, "closesAt" timestamptz, "targetAt" timestamptz,
+  "timeZone" text, "opensLabel" text, "closesLabel" text`;
+
+/** Adds each of `userIds` to the round, with the same `days`. */
+export async function insertParticipants(
+  transaction: Transaction,
+  roundId: string,
+  userIds: string[],
+  days: ScheduledDay[],
+): Promise<void> {
+  await execute(
+    transaction,
+    `WITH participant AS (
+       INSERT INTO participants (round_id, user_id) SELECT $1, unnest($2::uuid[]) RETURNING id, user_id
+     )
+     INSERT INTO round_days (participant_id, user_id, date, opens_at, closes_at, target_at,
+       time_zone, opens_label, closes_label, off_reason, holiday_name)
+     SELECT participant.id, participant.user_id, day.*
+     FROM participant,
+       json_to_recordset($3) AS day (${WINDOW_RECORD}, "offReason" text, "holidayName" text)`,
+    [roundId, userIds, JSON.stringify(days)],
+  );
+}
+
+type ParticipantWindow = DayWindow & { participantId: string };
+
+/** The days of `userId` in `roundIds` that follow the user's own zone. */
+export function listMovableDays(
+  transaction: Transaction,
+  userId: string,
+  roundIds: string[],
+): Promise<(Pick<ParticipantWindow, 'participantId' | 'date' | 'opensAt'> & { habit: Habit })[]> {
+  return queryRows(
+    transaction,
+    `SELECT participants.id AS "participantId", round_days.date, round_days.opens_at AS "opensAt",
+       pacts.habit
+     FROM participants
+     JOIN round_days ON round_days.participant_id = participants.id
+     JOIN rounds ON rounds.id = participants.round_id
+     JOIN pacts ON pacts.id = rounds.pact_id
+     WHERE participants.user_id = $1 AND rounds.id = ANY ($2) AND pacts.time_zone IS NULL`,
+    [userId, roundIds],
+  );
+}
+
+export async function updateWindows(
+  transaction: Transaction,
+  windows: ParticipantWindow[],
+): Promise<void> {
+  await execute(
+    transaction,
+    `UPDATE round_days SET opens_at = day."opensAt", closes_at = day."closesAt",
+       target_at = day."targetAt", time_zone = day."timeZone",
+       opens_label = day."opensLabel", closes_label = day."closesLabel"
+     FROM json_to_recordset($1) AS day (${WINDOW_RECORD}, "participantId" uuid)
+     WHERE round_days.participant_id = day."participantId" AND round_days.date = day.date`,
+    [JSON.stringify(windows)],
+  );
+}
+
+export function listLastDays(
+  database: Database,
+  round: { id: string; endDate: string },
+): Promise<Pick<DayWindow, 'date' | 'timeZone' | 'closesAt'>[]> {
+  return queryRows(
+    database,
+    `SELECT DISTINCT date, time_zone AS "timeZone", closes_at AS "closesAt"
+     FROM participants JOIN round_days ON round_days.participant_id = participants.id
+     WHERE participants.round_id = $1 AND round_days.date = $2`,
+    [round.id, round.endDate],
+  );
+}

@@ -1,0 +1,32 @@
+import type { Dependencies } from '../../dependencies.js';
+import { sumBy } from '../../domain/collections.js';
+import { computeStandings } from '../../domain/standings.js';
+import { requireRoundMember } from '../rounds/access.js';
+import { toRound } from '../rounds/queries.js';
+import { scoreParticipants } from '../rounds/scores.js';
+import type { Caller } from '../users/caller.js';
+import type { Recap } from './schemas.js';
+
+export async function getRecap(
+  { pool, clock }: Dependencies,
+  viewer: Caller,
+  roundId: string,
+): Promise<Recap> {
+  const { round, pact } = await requireRoundMember(pool, roundId, viewer.id);
+  const participants = await scoreParticipants(pool, round, clock.now());
+  const { outcome, standings } = computeStandings(
+    participants.map(({ participantId, person, hasLeft, score }) => {
+      return { participantId, person, hasLeft, ...score };
+    }),
+  );
+  const { id, state, terms, owner } = pact;
+  return {
+    pact: { id, state, terms, isOwner: owner.id === viewer.id },
+    round: toRound(round),
+    outcome,
+    standings,
+    keptCount: sumBy(standings, (standing) => standing.keptCount),
+    dueCount: sumBy(standings, (standing) => standing.dueCount),
+    revisedAt: round.revisedAt,
+  };
+}

@@ -1,0 +1,58 @@
+import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import type { Transaction } from '../../db/transaction.js';
+import type { Score } from '../../domain/standings.js';
+import type { Person } from '../users/schemas.js';
+
+export interface Participant {
+  participantId: string;
+  /** Null once the account is deleted. */
+  person: Person | null;
+  hasLeft: boolean;
+  /** Null until the recap begins. */
+  storedScore: Score | null;
+}
+
+/** In the order of joining the pact. */
+export function listParticipants(database: Database, roundId: string): Promise<Participant[]> {
+  return queryRows(
+    database,
+    `SELECT participants.id AS "participantId", people.person, participants.has_left AS "hasLeft",
+       CASE WHEN kept_count IS NOT NULL
+         THEN json_build_object('keptCount', kept_count, 'missCount', miss_count)
+       END AS "storedScore"
+     FROM participants
+     JOIN rounds ON rounds.id = participants.round_id
+     LEFT JOIN people ON people.id = participants.user_id
+     LEFT JOIN memberships
+       ON memberships.pact_id = rounds.pact_id AND memberships.user_id = participants.user_id
+     WHERE participants.round_id = $1
+     ORDER BY memberships.joined_at, participants.id`,
+    [roundId],
+  );
+}
+
+export async function findParticipantId(
+  database: Database,
+  roundId: string,
+  userId: string,
+): Promise<string | null> {
+  const row = await queryOptionalRow<{ id: string }>(
+    database,
+    'SELECT id FROM participants WHERE round_id = $1 AND user_id = $2',
+    [roundId, userId],
+  );
+  return row?.id ?? null;
+}
+
+export async function updateScores(
+  transaction: Transaction,
+  scores: (Score & { participantId: string })[],
+): Promise<void> {
+  await execute(
+    transaction,
+    `UPDATE participants SET kept_count = score."keptCount", miss_count = score."missCount"
+     FROM json_to_recordset($1) AS score ("participantId" uuid, "keptCount" int, "missCount" int)
+     WHERE participants.id = score."participantId"`,
+    [JSON.stringify(scores)],
+  );
+}

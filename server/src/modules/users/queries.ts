@@ -1,0 +1,48 @@
+import { execute, queryRow, type Database } from '../../db/query.js';
+import type { Transaction } from '../../db/transaction.js';
+import type { Pet, User } from './schemas.js';
+
+export type Account = Omit<User, 'plan'>;
+
+export const ACCOUNT_COLUMNS = `
+  users.id, users.email, users.display_name AS "displayName", users.time_zone AS "timeZone",
+  users.created_at AS "createdAt", users.pro_until AS "proUntil",
+  (SELECT json_build_object('name', name, 'species', species)
+   FROM pets WHERE user_id = users.id) AS pet`;
+
+export function getAccount(database: Database, userId: string): Promise<Account> {
+  return queryRow(database, `SELECT ${ACCOUNT_COLUMNS} FROM users WHERE id = $1`, [userId]);
+}
+
+export function lockAccount(transaction: Transaction, userId: string): Promise<Account> {
+  return queryRow(
+    transaction,
+    `SELECT ${ACCOUNT_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [userId],
+  );
+}
+
+export async function updateProfile(
+  transaction: Transaction,
+  profile: Pick<Account, 'id' | 'displayName' | 'timeZone'>,
+): Promise<void> {
+  await execute(transaction, 'UPDATE users SET display_name = $2, time_zone = $3 WHERE id = $1', [
+    profile.id,
+    profile.displayName,
+    profile.timeZone,
+  ]);
+}
+
+export async function upsertPet(
+  database: Database,
+  userId: string,
+  pet: Pet,
+  now: Date,
+): Promise<void> {
+  await execute(
+    database,
+    `INSERT INTO pets (user_id, species, name, created_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id) DO UPDATE SET species = $2, name = $3`,
+    [userId, pet.species, pet.name, now],
+  );
+}

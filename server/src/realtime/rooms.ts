@@ -1,0 +1,3 @@
+export const getUserRoom = (userId: string): string => `user:${userId}`;
+export const getSessionRoom = (sessionId: string): string => `session:${sessionId}`;
+export const getPactRoom = (pactId: string): string => `pact:${pactId}`;
