@@ -1,8 +1,14 @@
-import type { DayState } from '@/features/pacts/model/dayState';
+import { isInsideWindow, type DayState } from '@/features/pacts/model/dayState';
 import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
 import type { Day, Pact } from '@/shared/api/types';
 
 export type DuePact = { pact: Pact; day: Day; state: DayState };
+
+/** Open windows come first, then those that open later, then the closed ones. */
+function getWindowRank(day: Day, now: Date): number {
+  if (isInsideWindow(day, now)) return 0;
+  return now.getTime() < Date.parse(day.opensAt) ? 1 : 2;
+}
 
 /**
  * Splits pacts into those with a day due now and the rest. The due ones are ordered by their
@@ -21,8 +27,8 @@ export function groupHomePacts(
   }
   duePacts.sort(
     ({ day: first }, { day: second }) =>
-      Date.parse(first.closesAt) - Date.parse(second.closesAt) ||
-      Date.parse(first.opensAt) - Date.parse(second.opensAt),
+      getWindowRank(first, now) - getWindowRank(second, now) ||
+      Date.parse(first.closesAt) - Date.parse(second.closesAt),
   );
   return { duePacts, otherPacts };
 }
