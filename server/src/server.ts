@@ -7,7 +7,7 @@ import { acceptConnections } from './realtime/connections.js';
 
 const IDLE_CONNECTION_POLL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting connections, finishes the requests in flight and closes the pool. */
   stop: () => Promise<void>;

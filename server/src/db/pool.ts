@@ -16,6 +16,8 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Covers a server that no longer answers, and so cannot apply statement_timeout.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types,
   });

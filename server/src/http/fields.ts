@@ -24,6 +24,13 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1, 'must not be empty');
 }
 
+/** For a named component. With `.nullable()`, the OpenAPI generator makes the component itself nullable. */
+export function createNullableSchema<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodUnion<[Schema, z.ZodNull]> {
+  return z.union([schema, z.null()]);
+}
+
 export const IdSchema = z.uuid().toLowerCase();
 
 export const SealSchema = createTextSchema(1).refine(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_STATUSES, OFF_REASONS } from '../../domain/days.js';
-import { DateSchema, InstantSchema, TimeSchema } from '../../http/fields.js';
+import { createNullableSchema, DateSchema, InstantSchema, TimeSchema } from '../../http/fields.js';
 import { CheckInSchema } from '../check-ins/schemas.js';
 
 const DayCheckInSchema = CheckInSchema.pick({
@@ -27,7 +27,7 @@ export const DaySchema = z
     closesLabel: TimeSchema,
     offReason: z.enum(OFF_REASONS).nullable(),
     holidayName: z.string().nullable(),
-    checkIn: z.union([DayCheckInSchema, z.null()]),
+    checkIn: createNullableSchema(DayCheckInSchema),
   })
   .meta({ id: 'Day' });
 export type Day = z.infer<typeof DaySchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DateSchema, IdSchema } from '../../http/fields.js';
+import { createNullableSchema, DateSchema, IdSchema } from '../../http/fields.js';
 import { DaySchema, WorkoutWeekSchema } from '../days/schemas.js';
 import { HolidaySchema } from '../holidays/schemas.js';
 import { JoinRequestSchema } from '../memberships/schemas.js';
@@ -35,7 +35,7 @@ export const PactSchema = z
     memberCount: z.int(),
     members: z.array(MemberPreviewSchema),
     invite: z.object({ code: z.string(), url: z.string() }).nullable(),
-    round: z.union([PactRoundSchema, z.null()]),
+    round: createNullableSchema(PactRoundSchema),
   })
   .meta({ id: 'Pact' });
 export type Pact = z.infer<typeof PactSchema>;
@@ -49,7 +49,7 @@ export type CreatePactRequest = z.infer<typeof CreatePactRequestSchema>;
 
 const GridRowSchema = z
   .object({
-    person: z.union([PersonSchema, z.null()]),
+    person: createNullableSchema(PersonSchema),
     participantId: IdSchema,
     hasLeft: z.boolean(),
     days: z.array(DaySchema),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
-import { createRequiredTextSchema, createTextSchema, TimeSchema } from '../../http/fields.js';
+import {
+  createNullableSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  TimeSchema,
+} from '../../http/fields.js';
 import { HolidayRegionCodeSchema } from '../holidays/schemas.js';
 import { RoundDaysSchema } from '../rounds/schemas.js';
 
@@ -53,7 +58,7 @@ export const TermsSchema = z
     holidayRegion: HolidayRegionCodeSchema.nullable(),
     roundDays: RoundDaysSchema,
     maxMembers: z.int().min(LIMITS.minMembers).max(LIMITS.proMaxMembers),
-    stakes: z.union([StakesSchema, z.null()]),
+    stakes: createNullableSchema(StakesSchema),
   })
   .meta({ id: 'Terms' });
 export type Terms = z.infer<typeof TermsSchema>;

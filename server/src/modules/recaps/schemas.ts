@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { IdSchema, InstantSchema } from '../../http/fields.js';
+import { createNullableSchema, IdSchema, InstantSchema } from '../../http/fields.js';
 import { PactSchema } from '../pacts/schemas.js';
 import { RoundSchema } from '../rounds/schemas.js';
 import { PersonSchema } from '../users/schemas.js';
@@ -7,7 +7,7 @@ import { PersonSchema } from '../users/schemas.js';
 const StandingSchema = z
   .object({
     participantId: IdSchema,
-    person: z.union([PersonSchema, z.null()]),
+    person: createNullableSchema(PersonSchema),
     hasLeft: z.boolean(),
     rank: z.int(),
     keptCount: z.int(),

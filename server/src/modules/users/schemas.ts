@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../domain/limits.js';
 import { SPECIES } from '../../domain/plans.js';
 import {
+  createNullableSchema,
   createRequiredTextSchema,
   IdSchema,
   InstantSchema,
@@ -28,7 +29,7 @@ export const UserSchema = z
     timeZone: z.string(),
     createdAt: InstantSchema,
     proUntil: InstantSchema.nullable(),
-    pet: z.union([PetSchema, z.null()]),
+    pet: createNullableSchema(PetSchema),
     plan: z.object({
       maxMembers: z.int(),
       roundDays: z.array(z.int()),

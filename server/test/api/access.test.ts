@@ -1,0 +1,70 @@
+import { describe, expect, test } from 'vitest';
+import { routes } from '../../src/routes.js';
+import { anonymous, createClient, expectError } from '../support/client.js';
+import { createSampleRequest } from '../support/sample-requests.js';
+import { setUpServer } from '../support/server.js';
+import { createUser, signIn } from '../support/users.js';
+
+setUpServer();
+
+const selectRoutes = (operationIds: string[]) =>
+  routes.filter((route) => operationIds.includes(route.operationId));
+
+test('only sign-in, health and the HTML pages are public', () => {
+  const publicPaths = routes.filter((route) => route.access === 'public').map(({ path }) => path);
+  expect(publicPaths).toEqual([
+    '/health',
+    '/auth/email/request',
+    '/auth/email/verify',
+    '/auth/apple',
+    '/join/{code}',
+    '/terms',
+    '/privacy',
+  ]);
+});
+
+describe.each(routes.filter((route) => route.access !== 'public'))('$operationId', (route) => {
+  test('refuses a request without a token', async () => {
+    expectError(await anonymous.send(route.method, route.path), 401, 'unauthorized');
+  });
+
+  test('refuses an unknown token', async () => {
+    expectError(await createClient('unknown').send(route.method, route.path), 401, 'unauthorized');
+  });
+});
+
+test.each(routes.filter((route) => route.access === 'onboarded'))(
+  '$operationId refuses an account without a name and a pet',
+  async (route) => {
+    const user = await signIn('new@example.com');
+    expectError(await user.send(route.method, route.path), 403, 'onboarding_required');
+  },
+);
+
+const memberRoutes = routes.filter(
+  (route) =>
+    (/\{(pactId|roundId)\}/.test(route.path) && !route.path.endsWith('/join')) ||
+    ['createCheckIn', 'createCheer'].includes(route.operationId),
+);
+
+test.each(memberRoutes)('$operationId responds with 404 to a non-member', async (route) => {
+  const { path, body } = await createSampleRequest(route);
+  const stranger = await createUser();
+  expectError(await stranger.send(route.method, path, body), 404, 'not_found');
+});
+
+test.each(memberRoutes.filter((route) => route.operationId !== 'getPactDetail'))(
+  '$operationId responds with 404 to a pending requester',
+  async (route) => {
+    const { requester, path, body } = await createSampleRequest(route);
+    expectError(await requester.send(route.method, path, body), 404, 'not_found');
+  },
+);
+
+test.each(selectRoutes(['approveRequest', 'denyRequest', 'previewRound', 'startRound']))(
+  '$operationId refuses a member who is not the owner',
+  async (route) => {
+    const { friend, path, body } = await createSampleRequest(route);
+    expectError(await friend.send(route.method, path, body), 403, 'owner_required');
+  },
+);

@@ -1,0 +1,125 @@
+import { describe, expect, test } from 'vitest';
+import { routes } from '../../src/routes.js';
+import { anonymous, expectError } from '../support/client.js';
+import { buildPactRequest, createPact, sendCheckIn, startPact } from '../support/pacts.js';
+import { createSampleRequest } from '../support/sample-requests.js';
+import { setUpServer } from '../support/server.js';
+import { createUser } from '../support/users.js';
+
+setUpServer();
+
+/** One copy of `value` for each string in it, with a NUL character added to that string. */
+function listNulVariants(value: unknown, path: string[] = []): { field: string; body: unknown }[] {
+  if (typeof value === 'string') return [{ field: path.join('.'), body: `${value}\0` }];
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return [];
+  return Object.entries(value).flatMap(([key, child]) =>
+    listNulVariants(child, [...path, key]).map(({ field, body }) => ({
+      field,
+      body: { ...value, [key]: body },
+    })),
+  );
+}
+
+describe.each(routes.filter((route) => route.body))('$operationId', (route) => {
+  test('names the text field that contains a NUL character', async () => {
+    const sample = await createSampleRequest(route);
+    const variants = listNulVariants(sample.body);
+    const errors = [];
+    for (const { body } of variants) {
+      const response = await sample.user.send(route.method, sample.path, body as object);
+      errors.push([response.status, response.body.field]);
+    }
+    expect(errors).toEqual(variants.map(({ field }) => [400, field]));
+  });
+
+  test('names an unknown field', async () => {
+    const { user, path, body } = await createSampleRequest(route);
+    const response = await user.send(route.method, path, { ...body, weightKg: 78 });
+    expectError(response, 400, 'invalid_request', 'weightKg');
+  });
+});
+
+test.each(routes.filter((route) => route.params))(
+  '$operationId names a malformed path parameter',
+  async (route) => {
+    const { user, body, buildPath } = await createSampleRequest(route);
+    for (const name of Object.keys(route.params?.shape ?? {})) {
+      const response = await user.send(route.method, buildPath({ [name]: 'x%00' }), body);
+      expectError(response, 400, 'invalid_request', name);
+    }
+  },
+);
+
+test.each([['{"email":'], ['[]'], ['null'], [undefined]])('refuses the body %j', async (body) => {
+  const response = await anonymous.send('post', '/auth/email/request', body);
+  expectError(response, 400, 'invalid_request', 'body');
+});
+
+test('refuses an oversized body', async () => {
+  const response = await anonymous.send('post', '/auth/email/request', {
+    email: 'a'.repeat(40_000),
+  });
+  expectError(response, 413, 'payload_too_large');
+});
+
+test('refuses invalid percent-encoding', async () => {
+  expectError(await anonymous.send('get', '/join/%E0%A4%A'), 400, 'invalid_request', 'path');
+});
+
+test('responds to an unknown path in the error format', async () => {
+  expectError(await anonymous.send('get', '/unknown'), 404, 'not_found');
+});
+
+test.each(['Mars/Olympus', '+09:00', '', '2027-01-11T00:00[UTC]'])(
+  'refuses the time zone %j',
+  async (timeZone) => {
+    const user = await createUser();
+    expectError(await user.send('patch', '/me', { timeZone }), 400, 'invalid_request', 'timeZone');
+  },
+);
+
+test.each([
+  ['blank', '   '],
+  ['too long', 'a'.repeat(25)],
+  ['an unpaired surrogate', 'Sam\ud83d'],
+  ['one character with 500 combining marks', `a${'\u0301'.repeat(500)}`],
+])('refuses a display name that is %s', async (_description, displayName) => {
+  const user = await createUser();
+  const response = await user.send('patch', '/me', { displayName });
+  expectError(response, 400, 'invalid_request', 'displayName');
+});
+
+test.each([
+  ['terms.days', { days: [] }],
+  ['terms.days.0', { days: [7] }],
+  ['terms.roundDays', { roundDays: 20 }],
+  ['terms.maxMembers', { maxMembers: 1 }],
+  ['terms.holidayRegion', { holidayRegion: 'ZZ' }],
+  ['terms.habit.time', { habit: { type: 'wake', time: '24:00' } }],
+  ['terms.habit.type', { habit: { type: 'yoga' } }],
+  ['terms.habit.latitude', { habit: { type: 'custom', latitude: 37.5 } }],
+  ['terms.stakes.text', { stakes: { text: '', amountNote: null } }],
+  ['terms.stakes.amountNote', { stakes: { text: 'Dinner', amountNote: 20 } }],
+])('names %s in the terms %j', async (field, terms) => {
+  const user = await createUser();
+  const response = await user.send('post', '/pacts', buildPactRequest(terms as object));
+  expectError(response, 400, 'invalid_request', field);
+});
+
+test.each([
+  ['date', '2027-02-30'],
+  ['date', '0000-01-01'],
+  ['checkedInAt', '2027-01-11 05:00'],
+  ['seal', 'A'],
+  ['seal', '🐾🐾'],
+])('refuses a check-in whose %s is %j', async (field, value) => {
+  const { owner, round } = await startPact();
+  expectError(await sendCheckIn(owner, round, { [field]: value }), 400, 'invalid_request', field);
+});
+
+test('refuses a malformed feed cursor', async () => {
+  const owner = await createUser();
+  const pact = await createPact(owner);
+  const response = await owner.send('get', `/pacts/${pact.id}/feed?cursor=abc`);
+  expectError(response, 400, 'invalid_request', 'cursor');
+});

@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { seedDemo } from '../dev/demo/seed.js';
+import { server, setTime, setUpServer } from './support/server.js';
+import { signIn } from './support/users.js';
+
+setUpServer();
+
+test.each([
+  ['just after midnight', 'Asia/Seoul', '2027-01-14T00:00:30+09:00', 12],
+  ['in the wake window, after a clock change', 'America/New_York', '2027-03-16T06:52:00-04:00', 12],
+  ['late in the evening', 'America/Los_Angeles', '2027-11-09T23:55:00-08:00', 13],
+])('the demo can be seeded %s', async (_description, timeZone, now, streakCount) => {
+  setTime(now);
+  await seedDemo(server.dependencies, timeZone);
+  const home = await (await signIn('mina@example.com', timeZone)).get('/home');
+  expect(home).toMatchObject({
+    streak: { count: streakCount },
+    pacts: { length: 8 },
+    joinRequests: [{ person: { displayName: 'Sora' } }],
+  });
+});

@@ -1,0 +1,70 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { expect, onTestFinished, test } from 'vitest';
+import { replaceDatabaseName } from '../dev/database.js';
+import { createClient } from './support/client.js';
+import { getSettings, querySql, server, setUpServer } from './support/server.js';
+
+setUpServer();
+
+function runEntry(file: string, settings: Record<string, string>) {
+  const options = {
+    env: { PGPASSWORD: process.env.PGPASSWORD, ...settings },
+    cwd: new URL('..', import.meta.url),
+  };
+  const child = spawn(process.execPath, ['--import', 'tsx', file], options);
+  onTestFinished(() => void child.kill());
+  const entry = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (chunk) => (entry.output += chunk));
+  }
+  return entry;
+}
+
+async function waitForPort(entry: { output: string }) {
+  await expect.poll(() => entry.output, { timeout: 50_000 }).toContain('listening');
+  return /(?:"port":|localhost:)(\d+)/.exec(entry.output)?.[1];
+}
+
+test('the production entry names each missing or invalid setting', async () => {
+  const entry = runEntry('src/main.ts', { ...getSettings(), SMTP_URL: '', PORT: 'eighty' });
+  expect(await entry.exitCode).toBe(1);
+  expect(entry.output).toMatch(/SMTP_URL is missing\s+PORT is invalid/);
+});
+
+test('SIGTERM lets a request in flight finish', async () => {
+  const entry = runEntry('src/main.ts', { ...getSettings(), LOG_LEVEL: 'info' });
+  const client = createClient('', `http://127.0.0.1:${await waitForPort(entry)}`);
+  const lockHolder = await server.dependencies.pool.connect();
+  await lockHolder.query('BEGIN; LOCK TABLE rate_limits');
+  const request = client.send('get', '/join/ABC010').then((response) => response.status);
+  const waitingQuery = `SELECT FROM pg_locks WHERE relation = 'rate_limits'::regclass AND NOT granted`;
+  await expect.poll(() => querySql(waitingQuery)).not.toHaveLength(0);
+
+  entry.child.kill('SIGTERM');
+  await expect.poll(() => client.get('/health').catch(() => 'refused')).toBe('refused');
+  await lockHolder.query('COMMIT');
+  lockHolder.release();
+  expect([await request, await entry.exitCode]).toEqual([404, 0]);
+});
+
+test('the dev entry says what to set when it cannot use the database', async () => {
+  const url = new URL(replaceDatabaseName(server.database.url, 'postgres'));
+  url.username = 'pawpact_absent_role';
+  const entry = runEntry('dev/main.ts', { DATABASE_URL: url.href });
+  expect(await entry.exitCode).toBe(1);
+  expect(entry.output).toContain('set DATABASE_URL');
+});
+
+test("the dev entry's clock offset survives a restart", async () => {
+  const settings = { DATABASE_URL: server.database.url, PORT: '0', SEED_DEMO: 'false' };
+  const first = runEntry('dev/main.ts', settings);
+  const firstClient = createClient('', `http://127.0.0.1:${await waitForPort(first)}`);
+  await firstClient.post('/dev/clock', { advanceMs: 5000 });
+  first.child.kill();
+  await first.exitCode;
+
+  const second = runEntry('dev/main.ts', settings);
+  const secondClient = createClient('', `http://127.0.0.1:${await waitForPort(second)}`);
+  expect((await secondClient.get('/dev/clock')).offsetMs).toBe(5000);
+}, 120_000);

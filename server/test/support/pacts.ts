@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type { Pact } from '../../src/modules/pacts/schemas.js';
+import type { Terms } from '../../src/modules/pacts/terms-schemas.js';
+import { getTime, setTime } from './server.js';
+import { createUser, type TestUser } from './users.js';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5];
+export const STAKES = { text: 'Dinner', amountNote: null };
+
+/** By default, a daily custom pact of 7 days without stakes. */
+export function buildPactRequest(terms: Partial<Terms> = {}) {
+  const defaults = {
+    title: 'Read daily',
+    habit: { type: 'custom' },
+    days: [0, ...WEEKDAYS, 6],
+    holidayRegion: null,
+    roundDays: 7,
+    maxMembers: 6,
+    stakes: null,
+  };
+  return { id: randomUUID(), terms: { ...defaults, ...terms } };
+}
+
+export function createPact(owner: TestUser, terms: Partial<Terms> = {}) {
+  return owner.post('/pacts', buildPactRequest(terms));
+}
+
+export function requestToJoin(user: TestUser, pact: Pact) {
+  return user.post(`/pacts/${pact.id}/join`, { code: pact.invite?.code });
+}
+
+export function sendApproval(owner: TestUser, pact: Pact, user: TestUser) {
+  return owner.send('post', `/pacts/${pact.id}/requests/${user.id}/approve`);
+}
+
+export async function addMember(owner: TestUser, pact: Pact, user: TestUser) {
+  await requestToJoin(user, pact);
+  await sendApproval(owner, pact, user).expect(204);
+}
+
+export function sendRoundStart(owner: TestUser, pact: Pact, roundDays = pact.terms.roundDays) {
+  return owner.send('post', `/pacts/${pact.id}/rounds`, { roundDays });
+}
+
+interface Members {
+  owner?: TestUser;
+  friend?: TestUser;
+}
+
+/** A recruiting pact of two members. */
+export async function createSharedPact(terms: Partial<Terms> = {}, members: Members = {}) {
+  const owner = members.owner ?? (await createUser({ displayName: 'Mina' }));
+  const friend = members.friend ?? (await createUser({ displayName: 'Joon' }));
+  const pact = await createPact(owner, terms);
+  await addMember(owner, pact, friend);
+  return { owner, friend, pact };
+}
+
+/** A pact of two members whose first round has just started. */
+export async function startPact(terms: Partial<Terms> = {}, members: Members = {}) {
+  const { owner, friend, pact } = await createSharedPact(terms, members);
+  const { body: round } = await sendRoundStart(owner, pact).expect(200);
+  return { owner, friend, pact, round };
+}
+
+/** By default, a check-in at the current time for the current UTC date. */
+export function buildCheckIn(round: { id: string }, fields: Record<string, unknown> = {}) {
+  const checkedInAt = String(fields.checkedInAt ?? getTime().toISOString());
+  const date = checkedInAt.slice(0, 10);
+  return { id: randomUUID(), roundId: round.id, date, seal: '🐾', checkedInAt, ...fields };
+}
+
+export function sendCheckIn(user: TestUser, round: { id: string }, fields = {}) {
+  return user.send('post', '/checkins', buildCheckIn(round, fields));
+}
+
+/** Checks in at noon UTC on each of these days of January 2027, and leaves the clock there. */
+export async function keepDays(user: TestUser, round: { id: string }, days: number[], fields = {}) {
+  for (const day of days) {
+    setTime(new Date(Date.UTC(2027, 0, day, 12)));
+    await sendCheckIn(user, round, fields).expect(200);
+  }
+}
+
+export function buildCheer(target: TestUser, round: { id: string }, fields = {}) {
+  const cheer = { date: getTime().toISOString().slice(0, 10), seal: '👏', text: '', ...fields };
+  return { id: randomUUID(), roundId: round.id, targetUserId: target.id, ...cheer };
+}
+
+/** The latest round, with the user's own days and weeks. */
+export async function getOwnRound(user: TestUser, pact: { id: string }) {
+  return (await user.get(`/pacts/${pact.id}`)).pact.round;
+}
+
+export async function listStatuses(user: TestUser, pact: { id: string }) {
+  return (await getOwnRound(user, pact)).days.map((day: { status: string }) => day.status);
+}
