@@ -24,6 +24,7 @@ export const buildUser: Builder<'User'> = (overrides) => ({
   timeZone: 'UTC',
   createdAt: '2027-01-01T09:00:00.000Z',
   proUntil: null,
+  usageStats: false,
   pet: { name: 'Mochi', species: 'shiba' },
   plan: { maxMembers: 12, roundDays: [3, 7, 14], canCreateMoneyPact: true },
   ...overrides,
@@ -68,6 +69,7 @@ export const buildRound: Builder<'Round'> = (overrides) => ({
   startDate: TODAY,
   endDate: '2027-01-21',
   endsAt: '2027-01-21T23:59:59.999Z',
+  settlesAt: '2027-01-21T23:59:59.999Z',
   ...overrides,
 });
 
@@ -104,6 +106,10 @@ export const buildHome: Builder<'Home'> = (overrides) => ({
   streak: { count: 0, lastKeptDate: null },
   pacts: [],
   joinRequests: [],
+  helpRequests: [],
+  challenges: [],
+  hasUnseenMiss: false,
+  unreadCount: 0,
   ...overrides,
 });
 
@@ -124,6 +130,8 @@ export const buildPactDetail: Builder<'PactDetail'> = (overrides) => ({
   grid: [buildGridRow(), buildGridRow({ person: buildFriend(), participantId: 'participant-2' })],
   holidays: [],
   rounds: [buildRound()],
+  challenges: [],
+  recentMisses: [],
   ...overrides,
 });
 
@@ -181,6 +189,8 @@ export const buildFeedItem: Builder<'FeedItem'> = ({
   checkIn: buildCheckIn({ userId: person.id }),
   person,
   cheers: [],
+  challenge: null,
+  challengeableUntil: '2027-01-20T12:00:00.000Z',
   ...overrides,
 });
 
@@ -207,5 +217,74 @@ export const buildRecap: Builder<'Recap'> = (overrides) => ({
   keptCount: 6,
   dueCount: 6,
   revisedAt: null,
+  challenges: [],
+  meal: { slots: [] },
+  ...overrides,
+});
+
+export const buildPactSummary: Builder<'PactSummary'> = (overrides) => ({
+  id: 'pact-1',
+  title: buildTerms().title,
+  habit: buildTerms().habit,
+  hasMoney: false,
+  ...overrides,
+});
+
+export const buildChallenge: Builder<'Challenge'> = (overrides) => ({
+  id: 'challenge-1',
+  pact: buildPactSummary(),
+  roundId: 'round-1',
+  checkIn: buildCheckIn({ userId: 'user-2', status: 'challenged' }),
+  person: buildFriend(),
+  openedBy: buildPerson({ id: 'user-3', displayName: 'Ava' }),
+  reason: 'That photo is from last week',
+  openedAt: NOW,
+  closesAt: '2027-01-20T12:00:00.000Z',
+  resolvedAt: null,
+  tally: { yesCount: 0, noCount: 0, remainingCount: 3 },
+  viewerVote: null,
+  canVote: true,
+  outcome: 'open',
+  ...overrides,
+});
+
+export const buildHelpRequest: Builder<'HelpRequest'> = (overrides) => ({
+  id: 'help-1',
+  pact: buildPactSummary({ title: 'No Sugar Club', habit: { type: 'quit' } }),
+  person: buildPerson(),
+  createdAt: NOW,
+  replies: [],
+  ...overrides,
+});
+
+export const buildHelpReply: Builder<'HelpReply'> = (overrides) => ({
+  id: 'help-reply-1',
+  helpRequestId: 'help-1',
+  pactId: 'pact-1',
+  from: buildFriend(),
+  seal: '💪',
+  text: 'You’ve got this',
+  createdAt: NOW,
+  ...overrides,
+});
+
+export const buildMiss: Builder<'Miss'> = (overrides) => ({
+  pact: buildPactSummary(),
+  person: buildPerson(),
+  roundId: 'round-1',
+  date: '2027-01-18',
+  kind: 'missed_day',
+  missCount: 1,
+  messages: [],
+  ...overrides,
+});
+
+export const buildMealSlot: Builder<'MealSlot'> = (overrides) => ({
+  id: 'slot-1',
+  startsAt: '2027-01-23T19:00:00.000Z',
+  isPicked: false,
+  isConfirmed: false,
+  pickCount: 0,
+  pickedBy: [],
   ...overrides,
 });

@@ -26,7 +26,8 @@ export function useFeed(pact: Pact): FeedState {
   const rows = useMemo(() => {
     const unsentItems = unsentCheckIns.flatMap((checkIn) => {
       const person = pact.members.find(({ id }) => id === checkIn.userId);
-      return person && checkIn.pactId === pact.id ? [{ checkIn, person, cheers: [] }] : [];
+      if (!person || checkIn.pactId !== pact.id) return [];
+      return [{ checkIn, person, cheers: [], challenge: null, challengeableUntil: null }];
     });
     const items = feed ? getFeedItems(feed) : [];
     return buildFeedRows({ items, unsentItems, hasNextPage, isWall });

@@ -26,7 +26,15 @@ export function useCreatePact(): CreatePactMutation {
     },
     onSuccess: (pact) => {
       // The invite screen opens with this instead of waiting for a second request.
-      const detail: PactDetail = { pact, joinRequests: [], grid: [], holidays: [], rounds: [] };
+      const detail: PactDetail = {
+        pact,
+        joinRequests: [],
+        grid: [],
+        holidays: [],
+        rounds: [],
+        challenges: [],
+        recentMisses: [],
+      };
       queryClient.setQueryData(getPactDetailQuery(pact.id).queryKey, detail);
       void invalidatePact(pact.id);
     },
