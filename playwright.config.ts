@@ -1,7 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts a page in half the CPU time.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const executablePath =
@@ -24,7 +30,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    contextOptions: { reducedMotion: 'reduce' },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
@@ -37,7 +44,7 @@ export default defineConfig({
     {
       name: 'screenshots',
       testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });
