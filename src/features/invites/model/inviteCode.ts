@@ -9,7 +9,7 @@ const CODE_IN_TEXT = new RegExp(
 
 /** Returns the code in a typed code, an invite link or a whole share message, or null. */
 export function parseInviteCode(text: string): string | null {
-  const upperCaseText = text.toUpperCase();
+  const upperCaseText = text.normalize('NFKC').toUpperCase();
   const compactText = upperCaseText.replace(SEPARATORS, '');
   if (BARE_CODE.test(compactText)) return compactText;
 
