@@ -51,6 +51,7 @@ test('wake-up and the common questions', async ({ phone: { page } }) => {
   await expect(page.getByRole('button', { name: /Holidays off, United States/ })).toBeVisible();
   await captureQuestion(page, 'holidays', 'Use another country’s holidays');
   await page.getByLabel('Country or region').fill('atlantis');
+  await expect(page.getByText('Nothing by that name')).toBeInViewport();
   await capture(page, 'new-pact-regions-empty');
   await page.getByLabel('Country or region').fill('land');
   await captureQuestion(page, 'regions', 'Finland');

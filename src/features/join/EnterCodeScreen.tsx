@@ -9,14 +9,16 @@ import { parseInviteCode } from '@/features/invites/model/inviteCode';
 import { getInvitationPath } from '@/features/invites/model/pendingInvite';
 import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import { LIMITS } from '@/shared/api/limits.gen';
+import { SpotIllustration } from '@/shared/art/SpotIllustration';
 import { t } from '@/shared/i18n/i18n';
 import { fontFamily } from '@/shared/theme/typography';
 import { ActionBar } from '@/shared/ui/ActionBar';
-import { EmptyState } from '@/shared/ui/EmptyState';
 import { FormTextField } from '@/shared/ui/FormTextField';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
 import { showErrorToast } from '@/shared/ui/toast';
 
 import { fetchInvite } from './api/joinApi';
@@ -64,12 +66,15 @@ export function EnterCodeScreen(): ReactNode {
       }
     >
       <ScrollContent>
-        <EmptyState
-          size="section"
-          illustration="mail"
-          title={t('join.code.heading')}
-          message={t('join.code.message')}
-        />
+        <Row gap="md">
+          <SpotIllustration name="mail" size={80} />
+          <Column fill gap="xs">
+            <Text variant="title" role="heading">
+              {t('join.code.heading')}
+            </Text>
+            <Text tone="neutral">{t('join.code.message')}</Text>
+          </Column>
+        </Row>
         <FormTextField
           control={control}
           name="text"

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { apiMock } from '@test/apiMock';
 import { buildInvite, buildSession, buildUser } from '@test/builders';
@@ -10,6 +11,12 @@ beforeEach(() => {
 
 test('opens Join from a cold start', async () => {
   await renderApp('/join/k7m2qx');
+  expect(await screen.findByRole('button', { name: 'I agree' })).toBeOnTheScreen();
+});
+
+test('opens Join while the app is running', async () => {
+  await renderApp('/pacts');
+  await act(async () => router.navigate('/join/K7M2QX'));
   expect(await screen.findByRole('button', { name: 'I agree' })).toBeOnTheScreen();
 });
 

@@ -53,6 +53,13 @@ test.each(['sugar', 'No sugar'])('giving up %j names the pact "No sugar"', async
   expect((await confirmPact()).terms.title).toBe('No sugar');
 });
 
+test('title ideas for a quit pact name what is given up', async () => {
+  await pressButtons('Give something up');
+  await answerWithText('Giving up', 'Sugar');
+  await pressButtons('Set it up my way');
+  expect(screen.getByRole('radio', { name: 'No Sugar Club' })).toBeOnTheScreen();
+});
+
 test('a weight pact sends the picked weigh days', async () => {
   await goToWeighDays();
   pickDays('Thursday', 'Sunday');

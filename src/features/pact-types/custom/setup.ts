@@ -7,7 +7,10 @@ import type { PactSetup } from '../setup/PactSetup';
 export const customSetup: PactSetup<'custom'> = {
   suggestion: { title: '', habit: { type: 'custom' }, days: EVERY_DAY.days },
   requiredQuestions: [
-    createTitleQuestion('custom', t('newPact.custom.habit', { returnObjects: true })),
+    createTitleQuestion('custom', {
+      getIdeas: () => t('newPact.custom.habitIdeas', { returnObjects: true }),
+      wording: t('newPact.custom.habit', { returnObjects: true }),
+    }),
   ],
   optionalQuestions: [
     {

@@ -35,7 +35,7 @@ export const ontimeSetup: PactSetup<'ontime'> = {
   ],
   optionalQuestions: [
     createTitleQuestion('ontime', {
-      ideas: t('newPact.ontime.titleIdeas', { returnObjects: true }),
+      getIdeas: () => t('newPact.ontime.titleIdeas', { returnObjects: true }),
     }),
     {
       id: 'ontime.manualArrival',

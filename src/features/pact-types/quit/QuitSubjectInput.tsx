@@ -6,19 +6,15 @@ import { countCharacters } from '@/shared/text/countCharacters';
 
 import type { AnswerInputProps } from '../setup/PactSetup';
 import { TextAnswerForm } from '../setup/TextAnswerForm';
-
-/** "No sugar", from either "sugar" or "no sugar". */
-function formatTitle(subject: string): string {
-  return t('newPact.quit.title', { subject: subject.replace(/^no\s+/i, '') });
-}
+import { formatQuitTitle } from './formatQuitTitle';
 
 export function QuitSubjectInput({ draft, onAnswer }: AnswerInputProps<'quit'>): ReactNode {
   return (
     <TextAnswerForm
       strings={t('newPact.quit.subject', { returnObjects: true })}
-      characterLimit={LIMITS.pactTitleLength - countCharacters(formatTitle(''))}
+      characterLimit={LIMITS.pactTitleLength - countCharacters(formatQuitTitle(''))}
       initialText={draft.quitSubject ?? ''}
-      onSubmit={(quitSubject) => onAnswer({ quitSubject, title: formatTitle(quitSubject) })}
+      onSubmit={(quitSubject) => onAnswer({ quitSubject, title: formatQuitTitle(quitSubject) })}
     />
   );
 }

@@ -4,20 +4,23 @@ import { LIMITS } from '@/shared/api/limits.gen';
 import { t } from '@/shared/i18n/i18n';
 
 import type { PactType } from '../PactTypeDefinition';
-import type { AnswerInputProps, SetupQuestion } from './PactSetup';
+import type { AnswerInputProps, PactDraft, SetupQuestion } from './PactSetup';
 import { TextAnswerForm, type TextAnswerStrings } from './TextAnswerForm';
 
-/** The question that sets the title. `overrides` replaces the general wording. */
+type Options<Type extends PactType> = {
+  getIdeas: (draft: PactDraft<Type>) => readonly string[];
+  /** Replaces the general wording. */
+  wording?: Omit<TextAnswerStrings, 'ideas'> & { prompt: string };
+};
+
 export function createTitleQuestion<Type extends PactType>(
   type: Type,
-  overrides: Partial<TextAnswerStrings & { prompt: string }> & Pick<TextAnswerStrings, 'ideas'>,
+  { getIdeas, wording = t('newPact.name', { returnObjects: true }) }: Options<Type>,
 ): SetupQuestion<Type> {
-  const { prompt, ...strings } = { ...t('newPact.name', { returnObjects: true }), ...overrides };
-
   function TitleInput({ draft, onAnswer }: AnswerInputProps<Type>): ReactNode {
     return (
       <TextAnswerForm
-        strings={strings}
+        strings={{ ...wording, ideas: getIdeas(draft) }}
         characterLimit={LIMITS.pactTitleLength}
         initialText={draft.title}
         onSubmit={(title) => onAnswer({ title })}
@@ -27,7 +30,7 @@ export function createTitleQuestion<Type extends PactType>(
 
   return {
     id: `${type}.title`,
-    prompts: [prompt],
+    prompts: [wording.prompt],
     describeAnswer: (draft) => draft.title,
     Input: TitleInput,
   };

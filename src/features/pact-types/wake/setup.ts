@@ -14,7 +14,9 @@ export const wakeSetup: PactSetup<'wake'> = {
   },
   requiredQuestions: [],
   optionalQuestions: [
-    createTitleQuestion('wake', { ideas: t('newPact.wake.titleIdeas', { returnObjects: true }) }),
+    createTitleQuestion('wake', {
+      getIdeas: () => t('newPact.wake.titleIdeas', { returnObjects: true }),
+    }),
     {
       id: 'wake.time',
       prompts: [t('newPact.wake.timePrompt')],

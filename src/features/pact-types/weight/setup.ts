@@ -1,7 +1,6 @@
 import { t } from '@/shared/i18n/i18n';
 
 import { createTitleQuestion } from '../setup/createTitleQuestion';
-import { EVERY_DAY } from '../setup/dayPresets';
 import type { DayPreset, PactSetup } from '../setup/PactSetup';
 
 const ONCE_A_WEEK: DayPreset = { label: t('newPact.weight.mondays'), days: [1] };
@@ -16,12 +15,12 @@ export const weightSetup: PactSetup<'weight'> = {
   requiredQuestions: [],
   optionalQuestions: [
     createTitleQuestion('weight', {
-      ideas: t('newPact.weight.titleIdeas', { returnObjects: true }),
+      getIdeas: () => t('newPact.weight.titleIdeas', { returnObjects: true }),
     }),
     {
       id: 'weight.schedule',
       prompts: t('newPact.weight.daysPrompts', { returnObjects: true }),
-      dayPresets: [ONCE_A_WEEK, TWICE_A_WEEK, EVERY_DAY],
+      dayPresets: [ONCE_A_WEEK, TWICE_A_WEEK],
     },
   ],
 };

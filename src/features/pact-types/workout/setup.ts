@@ -14,7 +14,7 @@ export const workoutSetup: PactSetup<'workout'> = {
   requiredQuestions: [],
   optionalQuestions: [
     createTitleQuestion('workout', {
-      ideas: t('newPact.workout.titleIdeas', { returnObjects: true }),
+      getIdeas: () => t('newPact.workout.titleIdeas', { returnObjects: true }),
     }),
     {
       id: 'workout.schedule',

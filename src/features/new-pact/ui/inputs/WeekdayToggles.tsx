@@ -43,8 +43,9 @@ export function WeekdayToggles({ days, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -space.xs / 2 },
-  target: { flex: 1, paddingHorizontal: space.xs / 2 },
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -space.xs / 2 },
+  // On a narrow phone the minimum width makes the row extend into the gutters.
+  target: { flex: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: space.xs / 2 },
   toggle: {
     minHeight: MIN_TOUCH_SIZE + space.xs,
     borderRadius: radius.md,
