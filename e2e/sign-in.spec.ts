@@ -64,7 +64,7 @@ test('a new code replaces an expired one', async ({ openPhone, server, clock }) 
   await clock.advance({ minutes: 11 });
   await getCodeInput(page).fill(expiredCode);
   await expect(page.getByText('That code has expired')).toBeVisible();
-  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await page.getByRole('button', { name: 'Resend code' }).click();
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
   await getCodeInput(page).fill(await readSignInCode(server, EMAIL, 2));
   await expectHomeWithPet(page, 'Mochi');

@@ -4,11 +4,12 @@ import { getUserStorageKey } from '@/shared/storage/userStorageKeys';
 
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
 import { createUser } from '../support/scenarios';
 
 test('me', async ({ openPhone, server }) => {
   const user = await createUser(server, 'Mina', { email: 'mina@example.com' });
-  const { page, goOffline } = await openPhone({ user, path: '/me' });
+  const { page } = await openPhone({ user, path: '/me' });
   await expect(page.getByText('Member since')).toBeVisible();
   await capture(page, 'me');
 
@@ -26,10 +27,9 @@ test('me', async ({ openPhone, server }) => {
   await capture(page, 'me-discard');
   await page.getByRole('button', { name: 'Discard' }).click();
 
-  await goOffline();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sign out?')).toBeInViewport();
-  await capture(page, 'me-sign-out-offline');
+  await capture(page, 'me-sign-out');
 });
 
 test('me with long names on a small phone', async ({ openPhone, server }) => {
@@ -56,4 +56,16 @@ test('me without a cached profile', async ({ openPhone, server }) => {
   await goOffline();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await capture(page, 'me-offline-empty');
+});
+
+test('sign-out with an unsent check-in', async ({ openPhone, server }) => {
+  const { mina } = await createRunningPact(server);
+  const { page, goOffline } = await openPhone({ user: mina });
+  await page.getByRole('button', { name: 'Check in: Read 20 pages' }).click();
+  await goOffline();
+  await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText('1 check-in hasn’t been sent yet.')).toBeInViewport();
+  await capture(page, 'me-sign-out-unsent');
 });

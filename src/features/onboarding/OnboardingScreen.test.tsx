@@ -139,6 +139,6 @@ test('signs out of a wrong account', async () => {
   apiMock.onPost('/auth/sign-out').reply(204);
   await renderOnboarding();
   await screen.findByText('Signed in as mina@example.com');
-  await pressButton('Not you? Sign out');
+  fireEvent.press(screen.getByRole('button', { name: 'Not you? Sign out' }));
   expect(await screen.findByText('Continue with Apple')).toBeOnTheScreen();
 });

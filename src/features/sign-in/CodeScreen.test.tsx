@@ -70,13 +70,13 @@ test('retries the same code after a connection failure', async () => {
 
 test('disables resending during the countdown', async () => {
   await renderCodeScreen();
-  expect(screen.getByRole('button', { name: /^New code in \d+ s$/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Resend in \d+ s$/ })).toBeDisabled();
 });
 
 test('sends a new code after the countdown', async () => {
   const app = await renderCodeScreen();
   await app.setNow(AFTER_COUNTDOWN);
-  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Resend code' }));
   await screen.findByText('A new code is on its way.');
   expect(getRequestBodies('post', '/auth/email/request')).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { showErrorToast } from '@/shared/ui/toast';
@@ -8,5 +8,5 @@ export type LegalPage = 'terms' | 'privacy';
 /** Returns the function that opens one of the server's legal pages in the browser. */
 export function useOpenLegalPage(): (page: LegalPage) => void {
   const { apiUrl } = useAdapters();
-  return (page) => void openURL(`${apiUrl}/${page}`).catch(showErrorToast);
+  return (page) => void Linking.openURL(`${apiUrl}/${page}`).catch(showErrorToast);
 }

@@ -29,10 +29,10 @@ export function DisplayNameStep({ draft, user }: Props): ReactNode {
         message={t('onboarding.displayName.message')}
       />
       <DisplayNameField control={control} onSubmit={submitName} />
-      <CenteredArt>
-        <SpotIllustration name="friends" size={180} />
-      </CenteredArt>
       <SwitchAccount email={user.email} />
+      <CenteredArt>
+        <SpotIllustration name="friends" size={200} />
+      </CenteredArt>
     </StepScreen>
   );
 }

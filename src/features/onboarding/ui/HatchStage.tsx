@@ -35,8 +35,8 @@ const styles = StyleSheet.create({
   halo: {
     ...StyleSheet.absoluteFillObject,
     borderRadius: radius.full,
-    backgroundColor: artColors.gold,
-    opacity: 0.14,
+    backgroundColor: artColors.coral,
+    opacity: 0.2,
   },
   innerHalo: { transform: [{ scale: 0.78 }] },
   // The height fits two lines of both texts, so a longer heading does not move the picture.

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 
 import { cacheCurrentUser } from '@/features/session/model/useCurrentUser';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import { HatchingEgg } from '@/shared/art/pet/HatchingEgg';
 import { t } from '@/shared/i18n/i18n';
-import { Notice } from '@/shared/ui/Notice';
 import { Touchable } from '@/shared/ui/Touchable';
 
 import type { OnboardingDraft } from '../model/onboardingDraft';
@@ -36,6 +34,7 @@ export function HatchStep({ draft }: Props): ReactNode {
     <StepScreen
       step="hatch"
       isFinal={isStarted}
+      error={error}
       action={{
         title: t('onboarding.hatch.submit', { petName }),
         isLoading: isStarted,
@@ -60,7 +59,6 @@ export function HatchStep({ draft }: Props): ReactNode {
           </Touchable>
         )}
       />
-      {error && <Notice icon="alert-circle" tone="warning" text={getErrorMessage(error)} />}
     </StepScreen>
   );
 }

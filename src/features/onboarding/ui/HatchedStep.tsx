@@ -29,7 +29,7 @@ export function HatchedStep({ displayName, pet }: Props): ReactNode {
     >
       <HatchStage
         title={t('onboarding.hatched.title', { petName: pet.name })}
-        message={t('onboarding.hatched.message', { petName: pet.name, displayName })}
+        message={t('onboarding.hatched.message', { displayName })}
         renderArt={(size) => (
           <AnimatedPet
             species={pet.species}

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import { t } from '@/shared/i18n/i18n';
 import { useAndroidBackButton } from '@/shared/navigation/useAndroidBackButton';
 import { MIN_TOUCH_SIZE, radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
-import { ActionBar } from '@/shared/ui/ActionBar';
-import type { ButtonProps } from '@/shared/ui/Button';
+import { BottomPanel } from '@/shared/ui/BottomPanel';
+import { Button, type ButtonProps } from '@/shared/ui/Button';
 import { Header } from '@/shared/ui/Header';
+import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Row } from '@/shared/ui/Stack';
@@ -45,12 +47,14 @@ function BackHeader({ previousStep, children }: BackHeaderProps): ReactNode {
 type Props = {
   step: OnboardingStep;
   action: ButtonProps;
+  /** The failure of `action`. It is shown above the button, so it needs no scrolling. */
+  error?: Error | null;
   /** Removes the way back, once the answers are being saved. */
   isFinal?: boolean;
   children: ReactNode;
 };
 
-export function StepScreen({ step, action, isFinal, children }: Props): ReactNode {
+export function StepScreen({ step, action, error, isFinal, children }: Props): ReactNode {
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
   const previousStep = isFinal ? undefined : ONBOARDING_STEPS[stepIndex - 1];
   const progress = <StepProgress stepIndex={stepIndex} />;
@@ -59,9 +63,15 @@ export function StepScreen({ step, action, isFinal, children }: Props): ReactNod
   ) : (
     <Header navigation="none" title={<View style={styles.withoutBack}>{progress}</View>} />
   );
+  const footer = (
+    <BottomPanel>
+      {error && <Notice icon="alert-circle" tone="warning" text={getErrorMessage(error)} />}
+      <Button {...action} />
+    </BottomPanel>
+  );
 
   return (
-    <Screen hasGradient hidesOfflineBanner header={header} footer={<ActionBar primary={action} />}>
+    <Screen hasGradient hidesOfflineBanner header={header} footer={footer}>
       <ScrollContent contentContainerStyle={styles.content}>{children}</ScrollContent>
     </Screen>
   );

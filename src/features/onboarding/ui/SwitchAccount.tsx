@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useSignOut } from '@/features/session/model/useSignOut';
 import { t } from '@/shared/i18n/i18n';
@@ -12,7 +11,7 @@ type Props = { email: string | null };
 export function SwitchAccount({ email }: Props): ReactNode {
   const signOut = useSignOut();
   return (
-    <Column style={styles.container}>
+    <Column>
       {email !== null && (
         <Text variant="caption" tone="neutral" align="center">
           {t('onboarding.signedInAs', { email })}
@@ -22,7 +21,3 @@ export function SwitchAccount({ email }: Props): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { marginTop: 'auto' },
-});
