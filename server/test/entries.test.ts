@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { replaceDatabaseName } from '../dev/database.js';
+import { hashText } from '../src/hash.js';
 import { createClient } from './support/client.js';
 import { getSettings, querySql, server, setUpServer } from './support/server.js';
 
@@ -56,15 +57,24 @@ test('the dev entry says what to set when it cannot use the database', async () 
   expect(entry.output).toContain('set DATABASE_URL');
 });
 
-test("the dev entry's clock offset survives a restart", async () => {
+async function startDevEntry() {
   const settings = { DATABASE_URL: server.database.url, PORT: '0', SEED_DEMO: 'false' };
-  const first = runEntry('dev/main.ts', settings);
-  const firstClient = createClient('', `http://127.0.0.1:${await waitForPort(first)}`);
-  await firstClient.post('/dev/clock', { advanceMs: 5000 });
-  first.child.kill();
-  await first.exitCode;
+  const entry = runEntry('dev/main.ts', settings);
+  return { entry, client: createClient('', `http://127.0.0.1:${await waitForPort(entry)}`) };
+}
 
-  const second = runEntry('dev/main.ts', settings);
-  const secondClient = createClient('', `http://127.0.0.1:${await waitForPort(second)}`);
-  expect((await secondClient.get('/dev/clock')).offsetMs).toBe(5000);
+test("the dev entry's clock offset survives a restart", async () => {
+  const first = await startDevEntry();
+  await first.client.post('/dev/clock', { advanceMs: 5000 });
+  first.entry.child.kill();
+  await first.entry.exitCode;
+  const second = await startDevEntry();
+  expect((await second.client.get('/dev/clock')).offsetMs).toBe(5000);
 }, 120_000);
+
+test('the dev entry issues Apple tokens that the real verifier accepts', async () => {
+  const { client } = await startDevEntry();
+  const token = await client.post('/dev/apple-token', { nonceHash: hashText('nonce') });
+  const request = { ...token, nonce: 'nonce', timeZone: 'UTC' };
+  expect((await client.send('post', '/auth/apple', request)).status).toBe(200);
+});

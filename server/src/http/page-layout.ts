@@ -16,7 +16,7 @@ header b { color: #ff5722; font-weight: inherit; }
 main { max-width: 640px; margin: auto; padding: 32px 24px; background: var(--surface);
   border: 1px solid var(--border); border-radius: 24px; }
 main:has(.invite) { max-width: 420px; }
-h1 { margin: 0 0 8px; font-size: 28px; line-height: 1.2; }
+h1 { margin: 0 0 8px; font-size: clamp(22px, 7vw, 28px); line-height: 1.2; text-wrap: balance; }
 h2 { margin: 24px 0 4px; font-size: 18px; }
 p { margin: 0 0 8px; color: var(--muted); }
 .invite { text-align: center; }

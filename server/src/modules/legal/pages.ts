@@ -1,10 +1,9 @@
+import escapeHtml from 'escape-html';
 import { renderLayout } from '../../http/page-layout.js';
 import type { Page } from '../../http/route.js';
 
 /** Paragraphs by heading. */
 type Sections = Record<string, string>;
-
-const CONTACT = 'Write to the address that your sign-in codes come from.';
 
 const TERMS: Sections = {
   'Your account':
@@ -19,7 +18,6 @@ const TERMS: Sections = {
     'Joining a pact is always free. Pro is billed by your app store and renews until you cancel it there. When Pro ends, running rounds finish, and your pet and history stay.',
   'The service':
     'We work to keep Pawpact running and its records right, but provide it as it is, without a warranty. You can stop using it at any time.',
-  Questions: CONTACT,
 };
 
 const PRIVACY: Sections = {
@@ -34,21 +32,36 @@ const PRIVACY: Sections = {
     'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes. To slow down abuse, we briefly keep a scrambled form of your network address.',
   'How long we keep it':
     'We keep your data while you have an account. A sign-in code lasts 10 minutes, and a phone is signed out after at most six months without use.',
-  'Your choices': `You can ask to see, correct or delete your data. ${CONTACT}`,
+  'Your choices': 'You can ask us to show, correct or delete your data.',
 };
 
-function renderDocument(title: string, introduction: string, sections: Sections): Page {
-  const body = Object.entries(sections).map(
-    ([heading, text]) => `<h2>${heading}</h2><p>${text}</p>`,
+function renderDocument(
+  title: string,
+  introduction: string,
+  sections: Sections,
+  contact: string,
+): Page {
+  const body = Object.entries({ ...sections, Questions: `Write to ${contact}.` }).map(
+    ([heading, text]) => `<h2>${heading}</h2><p>${escapeHtml(text)}</p>`,
   );
   const content = `<h1>${title}</h1><p>${introduction}</p>${body.join('\n')}`;
   return { status: 200, html: renderLayout(title, introduction, content) };
 }
 
-export function renderTermsPage(): Page {
-  return renderDocument('Terms of Use', 'By using Pawpact, you agree to these terms.', TERMS);
+export function renderTermsPage(contact: string): Page {
+  return renderDocument(
+    'Terms of Use',
+    'By using Pawpact, you agree to these terms.',
+    TERMS,
+    contact,
+  );
 }
 
-export function renderPrivacyPage(): Page {
-  return renderDocument('Privacy Policy', 'Pawpact keeps only what your pacts need.', PRIVACY);
+export function renderPrivacyPage(contact: string): Page {
+  return renderDocument(
+    'Privacy Policy',
+    'Pawpact keeps only what your pacts need.',
+    PRIVACY,
+    contact,
+  );
 }

@@ -6,12 +6,12 @@ export const legalRoutes = [
     path: '/terms',
     operationId: 'getTermsPage',
     summary: 'The terms of use',
-    render: renderTermsPage,
+    render: ({ dependencies }) => renderTermsPage(dependencies.config.MAIL_FROM),
   }),
   definePage({
     path: '/privacy',
     operationId: 'getPrivacyPage',
     summary: 'The privacy policy',
-    render: renderPrivacyPage,
+    render: ({ dependencies }) => renderPrivacyPage(dependencies.config.MAIL_FROM),
   }),
 ];
