@@ -1,0 +1,146 @@
+import { expect, type Page } from '@playwright/test';
+
+import { openDemoPact } from '../steps/demoPact';
+import { openCheerSheet, scrollPactDetail } from '../steps/pactDetail';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+import { createPact, createUser, joinPact, requestToJoin } from '../support/scenarios';
+
+const SMALL_VIEWPORT = { width: 320, height: 700 };
+const LARGE_PACT = {
+  title: 'The Riverside Neighbourhood Running Club',
+  email: 'alexandria@example.com',
+};
+
+async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
+  await page.getByRole('button', { name: buttonName }).first().click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  await capture(page, name);
+  await page.touchscreen.tap(160, 20);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('pact detail and its sheets', async ({ server, openPhone }) => {
+  const { page } = await openDemoPact(server, openPhone, { title: 'Early Birds' });
+  await expect(page.getByText('This week')).toBeVisible();
+  await capture(page, 'detail');
+  await captureSheet(page, 'Rules', 'detail-rules');
+  await captureSheet(page, /^\d+ members$/, 'detail-members');
+  await captureSheet(page, 'Past rounds', 'detail-past-rounds');
+  await captureSheet(page, /^Joon, .*Kept$/, 'detail-day-kept');
+  await captureSheet(page, /^You, .*Day off$/, 'detail-day-off');
+  await page.getByRole('button', { name: 'Previous week' }).click();
+  await captureSheet(page, /Missed$/, 'detail-day-missed');
+
+  await scrollPactDetail(page, 560);
+  await expect(page.getByText(/got there first/).first()).toBeInViewport();
+  await capture(page, 'detail-wall');
+  const sheet = await openCheerSheet(page, 'Joon');
+  await sheet.getByRole('button', { name: 'Proud of you!' }).click();
+  await capture(page, 'cheer');
+  await sheet.getByRole('textbox').fill('🎉'.repeat(141));
+  await capture(page, 'cheer-too-long');
+});
+
+test('a workout pact', async ({ server, openPhone }) => {
+  const { page } = await openDemoPact(server, openPhone, { title: 'Gym Buddies' });
+  await page.getByRole('button', { name: 'Previous week' }).click();
+  await scrollPactDetail(page, 380);
+  await capture(page, 'detail-workout-grid');
+});
+
+test('thirty members', async ({ server, openPhone }) => {
+  const { page } = await openDemoPact(server, openPhone, LARGE_PACT);
+  await expect(page.getByText('This week')).toBeVisible();
+  await capture(page, 'detail-large');
+  await page.getByRole('button', { name: 'Show all 30' }).click();
+  await scrollPactDetail(page, 400);
+  await capture(page, 'detail-large-expanded');
+});
+
+test('thirty members on a small phone', async ({ server, openPhone }) => {
+  const { page } = await openDemoPact(server, openPhone, {
+    ...LARGE_PACT,
+    viewport: SMALL_VIEWPORT,
+  });
+  await expect(page.getByText('This week')).toBeVisible();
+  await capture(page, 'detail-320');
+  await captureSheet(page, '30 members', 'detail-320-members');
+  await scrollPactDetail(page, 380);
+  await capture(page, 'detail-320-grid');
+  await scrollPactDetail(page, 900);
+  await capture(page, 'detail-320-feed');
+});
+
+test('recruiting, requests and the start of a round', async ({ server, openPhone }) => {
+  const mina = await createUser(server, 'Mina');
+  const pact = await createPact(mina, { maxMembers: 3, roundDays: 14, holidayRegion: 'KR' });
+  const phone = await openPhone({ user: mina, path: `/pact/${pact.id}/start` });
+  const { page } = phone;
+  await expect(page.getByText('It takes two')).toBeVisible();
+  await capture(page, 'start-needs-friend');
+  await phone.restart(`/pact/${pact.id}/requests`);
+  await expect(page.getByText('No one’s waiting')).toBeVisible();
+  await capture(page, 'requests-empty');
+
+  await joinPact(await createUser(server, 'Joon', { pet: { species: 'cat' } }), pact, mina);
+  for (const name of ['Sora', 'Alexandria Featherstone', 'Noah']) {
+    await requestToJoin(await createUser(server, name), pact);
+  }
+  await expect(page.getByText('Noah')).toBeVisible();
+  await capture(page, 'requests');
+  await phone.restart(`/pact/${pact.id}`);
+  await expect(page.getByText('See all 3 requests')).toBeVisible();
+  await capture(page, 'detail-recruiting');
+  await page.getByRole('button', { name: 'Start round', exact: true }).click();
+  await expect(page.getByText('First day')).toBeVisible();
+  await capture(page, 'start-round');
+
+  await joinPact(await createUser(server, 'Ada'), pact, mina);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await phone.restart(`/pact/${pact.id}/requests`);
+  await expect(page.getByText(/places are taken/)).toBeVisible();
+  await capture(page, 'requests-320-full');
+});
+
+test('a pending request and a pact that is closed to the viewer', async ({ server, openPhone }) => {
+  const { mina, pact } = await createRunningPact(server);
+  const sora = await createUser(server, 'Sora');
+  await requestToJoin(sora, pact);
+  const { page } = await openPhone({ user: sora, path: `/pact/${pact.id}` });
+  await expect(page.getByText(/has your request/)).toBeVisible();
+  await capture(page, 'detail-requested');
+
+  await mina.api.post(`/pacts/${pact.id}/requests/${sora.id}/deny`);
+  await expect(page.getByText('This pact isn’t open to you')).toBeVisible();
+  await capture(page, 'detail-unavailable');
+});
+
+test('loading, error, empty and offline', async ({ server, openPhone }) => {
+  const { mina, pact } = await createRunningPact(server);
+  const phone = await openPhone({ user: mina });
+  const { page } = phone;
+  await page.route('**/pacts/**', () => {});
+  await page.getByRole('button', { name: /^Read 20 pages, / }).click({ position: { x: 20, y: 8 } });
+  await expect(page.getByLabel('Loading').first()).toBeVisible();
+  await capture(page, 'detail-loading');
+
+  await page.route('**/pacts/**', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
+  await phone.restart(`/pact/${pact.id}`);
+  await expect(page.getByText('That didn’t load').first()).toBeVisible();
+  await capture(page, 'detail-error');
+
+  await page.unroute('**/pacts/**');
+  await phone.restart(`/pact/${pact.id}`);
+  await expect(page.getByText('No seals yet')).toBeVisible();
+  await capture(page, 'detail-empty-feed');
+
+  await phone.goOffline();
+  await page.getByRole('button', { name: /^Check in · / }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(page, 'detail-offline-unsent');
+});
