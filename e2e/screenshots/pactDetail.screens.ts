@@ -32,9 +32,13 @@ test('pact detail and its sheets', async ({ server, openPhone }) => {
   await captureSheet(page, /^You, .*Day off$/, 'detail-day-off');
   await page.getByRole('button', { name: 'Previous week' }).click();
   await captureSheet(page, /Missed$/, 'detail-day-missed');
+});
 
+test('the morning wall and the cheer sheet', async ({ server, openPhone }) => {
+  const { page } = await openDemoPact(server, openPhone, { title: 'Early Birds' });
+  await expect(page.getByText('This week')).toBeVisible();
   await scrollPactDetail(page, 560);
-  await expect(page.getByText(/got there first/).first()).toBeInViewport();
+  await expect(page.getByText(/got up first/).first()).toBeInViewport();
   await capture(page, 'detail-wall');
   const sheet = await openCheerSheet(page, 'Joon');
   await sheet.getByRole('button', { name: 'Proud of you!' }).click();
@@ -88,7 +92,7 @@ test('recruiting, requests and the start of a round', async ({ server, openPhone
   for (const name of ['Sora', 'Alexandria Featherstone', 'Noah']) {
     await requestToJoin(await createUser(server, name), pact);
   }
-  await expect(page.getByText('Noah')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve Noah' })).toBeVisible();
   await capture(page, 'requests');
   await phone.restart(`/pact/${pact.id}`);
   await expect(page.getByText('See all 3 requests')).toBeVisible();

@@ -57,7 +57,7 @@ test('keeps a live check-in that a response in flight predates', async () => {
 test('shows a live cheer under its check-in', async () => {
   await renderFeed([buildFeedItem()]);
   await emitSocketEvent('cheer:new', buildCheer());
-  expect(await screen.findByText('Theo Nice one!')).toBeOnTheScreen();
+  expect(await screen.findByText('Theo Nice one! 👏')).toBeOnTheScreen();
 });
 
 test('labels a check-in that synced later', async () => {
@@ -92,7 +92,7 @@ test('sends a written cheer with trimmed text', async () => {
     .onPost('/cheers')
     .reply(({ data }) => [200, buildCheer({ ...JSON.parse(data), from: buildPerson() })]);
   await writeCheer(' Well done ');
-  await screen.findByText('You Well done');
+  await screen.findByText('You Well done 🧡');
   expect(getRequestBodies('post', '/cheers')).toEqual([
     {
       id: expect.any(String),
@@ -122,7 +122,7 @@ describe('after a failed cheer', () => {
   });
 
   test('removes the cheer from the feed', async () => {
-    await waitFor(() => expect(screen.queryByText('You Well done')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('You Well done 🧡')).toBeNull());
   });
 
   test('restores the typed text', () => {

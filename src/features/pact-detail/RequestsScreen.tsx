@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import type { PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { useNow } from '@/shared/time/useNow';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
@@ -29,7 +28,6 @@ function RequestsSkeleton(): ReactNode {
 }
 
 function RequestsContent({ detail }: { detail: PactDetail }): ReactNode {
-  const now = useNow();
   const { pact } = detail;
   if (!pact.isOwner) return <OwnerOnlyState pact={pact} />;
   if (detail.joinRequests.length === 0) {
@@ -44,7 +42,7 @@ function RequestsContent({ detail }: { detail: PactDetail }): ReactNode {
   }
   return (
     <Section title={pact.terms.title} caption={describeSeats(pact)}>
-      <JoinRequestList detail={detail} now={now} />
+      <JoinRequestList detail={detail} />
       {pact.round?.state === 'active' && (
         <Text tone="neutral">{t('pactDetail.requests.midRound')}</Text>
       )}

@@ -12,7 +12,7 @@ import { AvatarStack } from '@/shared/ui/AvatarStack';
 import { Pill } from '@/shared/ui/Pill';
 import { Row } from '@/shared/ui/Stack';
 
-import { APPLAUSE_SEAL, getApplauders, isApplause } from '../model/applause';
+import { APPLAUSE_SEAL, isApplause, summarizeApplause } from '../model/applause';
 import { toCheerTarget, type CheerTarget } from '../model/cheerTarget';
 import { usePendingCheers, useSendCheer } from '../model/useSendCheer';
 import { CheerButton } from './CheerButton';
@@ -30,9 +30,8 @@ export function CheckInCheers({ item, canCheer, onWriteCheer }: Props): ReactNod
   const { cheers } = usePendingCheers().reduce(addCheerToItem, item);
 
   const name = item.person.displayName;
-  const applauders = getApplauders(cheers);
+  const { applauders, text: applauseText } = summarizeApplause(cheers);
   const hasApplauded = applauders.some(({ id }) => id === userId);
-  const applauseText = `${APPLAUSE_SEAL} ${applauders.length || ''}`.trim();
   const messages = cheers.filter((cheer) => !isApplause(cheer));
   const visibleMessages = isExpanded ? messages : messages.slice(-COLLAPSED_MESSAGE_COUNT);
   const showAllTitle = t('feed.cheers.showAll', { count: messages.length });

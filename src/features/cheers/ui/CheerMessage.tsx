@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { getPersonName } from '@/features/feed/model/getPersonName';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Cheer } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { getPersonName } from '@/shared/text/getPersonName';
 import { radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
 import { EmphasisText } from '@/shared/ui/EmphasisText';
 import { Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
 
 type Props = { cheer: Cheer };
 
@@ -20,14 +19,9 @@ export function CheerMessage({ cheer: { from, seal, text } }: Props): ReactNode 
   return (
     <Row accessible style={styles.message}>
       <PetAvatar species={from.species} size={24} />
-      <Row style={[styles.bubble, { backgroundColor: colors.mutedFill }]}>
-        <EmphasisText
-          text={t('feed.cheers.line', { name, text })}
-          emphasis={name}
-          style={styles.text}
-        />
-        <Text>{seal}</Text>
-      </Row>
+      <View style={[styles.bubble, { backgroundColor: colors.mutedFill }]}>
+        <EmphasisText text={t('feed.cheers.line', { name, text, seal })} emphasis={name} />
+      </View>
     </Row>
   );
 }
@@ -41,5 +35,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderBottomLeftRadius: 4,
   },
-  text: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Day, Habit } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { getPersonName } from '@/shared/text/getPersonName';
 import { space } from '@/shared/theme/metrics';
 import { EmphasisText } from '@/shared/ui/EmphasisText';
 import { Pill, type PillProps } from '@/shared/ui/Pill';
@@ -15,7 +16,6 @@ import { Text } from '@/shared/ui/Text';
 
 import type { FeedEntryRow } from '../model/buildFeedRows';
 import { getEntryCaption, isManualArrival } from '../model/describeFeedEntry';
-import { getPersonName } from '../model/getPersonName';
 
 type Props = {
   row: FeedEntryRow;
@@ -44,6 +44,7 @@ export function FeedEntry({ row, habit, days, children }: Props): ReactNode {
   const { locale } = useAdapters();
   const { person, checkIn } = row.item;
   const name = getPersonName(person, useUserId());
+  const line = t(`pactTypes.${habit.type}.feedLine`, { name });
   const labels = getLabels(row, habit);
 
   return (
@@ -52,7 +53,7 @@ export function FeedEntry({ row, habit, days, children }: Props): ReactNode {
         <PetAvatar species={person.species} size={AVATAR_SIZE} />
         <Column fill>
           <EmphasisText
-            text={t(row.isFirst ? 'feed.first' : `pactTypes.${habit.type}.feedLine`, { name })}
+            text={row.isFirst ? t('feed.first', { line }) : line}
             emphasis={name}
             style={styles.line}
           />

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { CheerTarget } from '@/features/cheers/model/cheerTarget';
-import { getPersonName } from '@/features/feed/model/getPersonName';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Day, Pact, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { getPersonName } from '@/shared/text/getPersonName';
 import { formatDate } from '@/shared/time/format';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';

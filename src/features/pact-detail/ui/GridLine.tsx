@@ -31,6 +31,6 @@ export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  inlineHeading: { width: 92, paddingLeft: 6 },
+  inlineHeading: { width: 94, paddingLeft: 6, paddingRight: 2 },
   stackedHeading: { paddingLeft: 6, paddingTop: 4 },
 });

@@ -12,14 +12,12 @@ import { JoinRequestRow } from './JoinRequestRow';
 
 type Props = {
   detail: PactDetail;
-  now: Date;
   /** Further requests are behind a link to the Requests screen. */
   maxCount?: number;
 };
 
 export function JoinRequestList({
   detail: { pact, joinRequests },
-  now,
   maxCount = Infinity,
 }: Props): ReactNode {
   const isPactFull = isFull(pact);
@@ -34,12 +32,7 @@ export function JoinRequestList({
       )}
       <RowGroup>
         {joinRequests.slice(0, maxCount).map((request) => (
-          <JoinRequestRow
-            key={request.person.id}
-            request={request}
-            isPactFull={isPactFull}
-            now={now}
-          />
+          <JoinRequestRow key={request.person.id} request={request} isPactFull={isPactFull} />
         ))}
         {joinRequests.length > maxCount && (
           <Button

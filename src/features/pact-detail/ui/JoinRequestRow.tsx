@@ -5,20 +5,19 @@ import type { Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
-import { formatRelativeDate, formatTime, toDateString } from '@/shared/time/format';
+import { formatDate } from '@/shared/time/format';
 import { Button } from '@/shared/ui/Button';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { useAnswerJoinRequest } from '../model/useAnswerJoinRequest';
 
-type Props = { request: Schemas['JoinRequest']; isPactFull: boolean; now: Date };
+type Props = { request: Schemas['JoinRequest']; isPactFull: boolean };
 
-export function JoinRequestRow({ request, isPactFull, now }: Props): ReactNode {
+export function JoinRequestRow({ request, isPactFull }: Props): ReactNode {
   const { mutate, isPending, variables } = useAnswerJoinRequest(request);
   const pendingAnswer = isPending ? variables : null;
   const { displayName: name, species } = request.person;
-  const date = formatRelativeDate(toDateString(new Date(request.requestedAt)), now);
 
   return (
     <Row wrap style={styles.row}>
@@ -29,7 +28,7 @@ export function JoinRequestRow({ request, isPactFull, now }: Props): ReactNode {
             {name}
           </Text>
           <Text variant="caption" tone="neutral">
-            {t('pactDetail.requests.asked', { date, time: formatTime(request.requestedAt) })}
+            {t('pactDetail.requests.asked', { date: formatDate(request.requestedAt, 'd MMM') })}
           </Text>
         </Column>
       </Row>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { getPersonName } from '@/features/feed/model/getPersonName';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Pact, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { getPersonName } from '@/shared/text/getPersonName';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Pill } from '@/shared/ui/Pill';
 import { RowGroup } from '@/shared/ui/RowGroup';

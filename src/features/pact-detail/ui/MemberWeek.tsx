@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getPersonName } from '@/features/feed/model/getPersonName';
 import { getDayState } from '@/features/pacts/model/dayState';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Pact, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { getPersonName } from '@/shared/text/getPersonName';
 import { MIN_TOUCH_SIZE } from '@/shared/theme/metrics';
 import { formatDate } from '@/shared/time/format';
 import { Column, Row } from '@/shared/ui/Stack';

@@ -41,7 +41,7 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
     <DetailSection detail={detail} habit={habit} />
   );
   const requests = detail && detail.joinRequests.length > 0 && (
-    <JoinRequestList detail={detail} now={now} maxCount={MAX_REQUEST_COUNT} />
+    <JoinRequestList detail={detail} maxCount={MAX_REQUEST_COUNT} />
   );
 
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getPersonName } from '@/features/feed/model/getPersonName';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { getPersonName } from '@/shared/text/getPersonName';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';

@@ -1,5 +1,5 @@
-import type { Person } from '@/shared/api/types';
-import { t } from '@/shared/i18n/i18n';
+import type { Person } from '../api/types';
+import { t } from '../i18n/i18n';
 
 /** The display name, "You" for the viewer, or "Former member" for a deleted account. */
 export function getPersonName(person: Person | null, viewerId: string | null): string {
