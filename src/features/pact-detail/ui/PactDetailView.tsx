@@ -19,6 +19,8 @@ import { useNow } from '@/shared/time/useNow';
 import { Header } from '@/shared/ui/Header';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
+import { Section } from '@/shared/ui/Section';
+import { Column } from '@/shared/ui/Stack';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
 import type { DetailSheet } from '../model/DetailSheet';
@@ -40,6 +42,8 @@ export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
   const [sheet, setSheet] = useState<DetailSheet | null>(null);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const detail = detailQuery.data;
+  // While neither has loaded, the overview's fallback stands for the feed too.
+  const isFeedShown = feed.hasFeed && Boolean(detail ?? feed.query.data ?? feed.rows[0]);
 
   function renderRow({ item: row }: { item: FeedRow }): ReactElement {
     if (row.kind === 'date') return <FeedDateHeading date={row.date} now={now} />;
@@ -78,9 +82,12 @@ export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         ListHeaderComponent={
-          <PactOverview pact={pact} detailQuery={detailQuery} now={now} onOpenSheet={setSheet} />
+          <Column gap="md">
+            <PactOverview pact={pact} detailQuery={detailQuery} now={now} onOpenSheet={setSheet} />
+            {isFeedShown && <Section title={t(`pactTypes.${pact.terms.habit.type}.feedTitle`)} />}
+          </Column>
         }
-        ListFooterComponent={feed.hasFeed ? <FeedFooter feed={feed} /> : null}
+        ListFooterComponent={isFeedShown ? <FeedFooter feed={feed} /> : null}
         onEndReached={feed.loadNextPage}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) =>

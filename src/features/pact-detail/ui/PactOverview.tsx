@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { RefusedCheckIns } from '@/features/check-ins/ui/RefusedCheckIns';
 import { getPactType } from '@/features/pact-types/pactTypes';
+import { invalidatePact } from '@/features/pacts/model/pactQueries';
 import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Notice } from '@/shared/ui/Notice';
 import { Pill } from '@/shared/ui/Pill';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
-import { Section } from '@/shared/ui/Section';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
@@ -29,7 +29,7 @@ type Props = {
 
 const MAX_REQUEST_COUNT = 2;
 
-/** Everything above the feed's rows. */
+/** Everything above the feed. */
 export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): ReactNode {
   const detail = detailQuery.data;
   const { habit, title } = pact.terms;
@@ -88,12 +88,11 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
             />
           ) : (
             <QueryFallback
-              query={detailQuery}
+              query={{ ...detailQuery, refetch: () => invalidatePact(pact.id) }}
               size="section"
               skeleton={<Skeleton height={220} />}
             />
           )}
-          <Section title={t(`pactTypes.${habit.type}.feedTitle`)} />
         </>
       ) : (
         <RecruitingOverview pact={pact} holidays={detail?.holidays ?? []}>

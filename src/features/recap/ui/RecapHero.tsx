@@ -18,6 +18,7 @@ type Props = { recap: Schemas['Recap'] };
 const MAX_PET_COUNT = 3;
 const PET_AREA_HEIGHT = 128;
 const GROUP_PET_SIZE = 104;
+const MAX_LARGE_HEADLINE_LENGTH = 40;
 
 export function RecapHero({ recap }: Props): ReactNode {
   const { gradients } = useTheme();
@@ -25,6 +26,8 @@ export function RecapHero({ recap }: Props): ReactNode {
   const people = getFeaturedStandings(recap, userId)
     .flatMap(({ person }) => person ?? [])
     .slice(0, MAX_PET_COUNT);
+  const headline = getRecapHeadline(recap, userId);
+  const isHeadlineLong = headline.length > MAX_LARGE_HEADLINE_LENGTH;
   const petSize = people.length > 1 ? GROUP_PET_SIZE : PET_AREA_HEIGHT;
 
   return (
@@ -45,8 +48,8 @@ export function RecapHero({ recap }: Props): ReactNode {
           </View>
         ))}
       </View>
-      <Text variant="title" role="heading" align="center" style={styles.headline}>
-        {getRecapHeadline(recap, userId)}
+      <Text variant={isHeadlineLong ? 'heading' : 'title'} role="heading" align="center">
+        {headline}
       </Text>
       <Text tone="neutral" align="center">
         {getRecapSummary(recap)}
@@ -66,5 +69,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pet: { marginHorizontal: -space.md },
-  headline: { fontSize: 24, lineHeight: 30 },
 });

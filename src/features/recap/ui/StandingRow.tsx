@@ -27,18 +27,16 @@ export function StandingRow({ standing, hasStakes }: Props): ReactNode {
       <Text variant="bodyStrong" tone="neutral" style={styles.rank}>
         {rank}
       </Text>
-      <PetAvatar species={person?.species ?? null} size={32} isMuted={hasLeft} />
-      <Column style={styles.name}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {name}
-        </Text>
-        {notes.length > 0 && (
-          <Text variant="caption" tone="neutral">
-            {notes.join(' · ')}
+      <PetAvatar species={person?.species ?? null} size={36} isMuted={hasLeft} />
+      <Column fill gap="xs" aria-hidden>
+        <Row wrap style={styles.labels}>
+          <Text variant="bodyStrong" style={styles.name}>
+            {name}
           </Text>
-        )}
-      </Column>
-      <Column aria-hidden style={styles.bar}>
+          <Text variant="caption" tone="neutral">
+            {[...notes, t('recap.score', { keptCount, dueCount })].join(' · ')}
+          </Text>
+        </Row>
         <ProgressBar
           value={keptCount}
           maxValue={dueCount}
@@ -46,17 +44,13 @@ export function StandingRow({ standing, hasStakes }: Props): ReactNode {
           tone={hasStakes && isTreater ? 'brand' : 'success'}
         />
       </Column>
-      <Text variant="caption" tone="neutral" align="right" style={styles.score}>
-        {t('recap.score', { keptCount, dueCount })}
-      </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 38 },
+  row: { minHeight: 40 },
   rank: { minWidth: 18 },
-  name: { flex: 4 },
-  bar: { flex: 5 },
-  score: { minWidth: 36 },
+  labels: { justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
 });
