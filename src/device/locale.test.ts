@@ -19,3 +19,8 @@ test('takes the region from the preferred locale', () => {
   getLocales.mockReturnValue([{ regionCode: 'KR' }, { regionCode: 'US' }]);
   expect(locale.getRegionCode()).toBe('KR');
 });
+
+test('takes the currency from the preferred locale', () => {
+  getLocales.mockReturnValue([{ currencyCode: 'KRW' }, { currencyCode: 'USD' }]);
+  expect(locale.getCurrencyCode()).toBe('KRW');
+});

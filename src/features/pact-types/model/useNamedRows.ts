@@ -1,6 +1,6 @@
+import { getPersonName } from '@/features/feed/model/getPersonName';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Schemas } from '@/shared/api/types';
-import { t } from '@/shared/i18n/i18n';
 
 export type NamedRow = Schemas['GridRow'] & { name: string; isViewer: boolean };
 
@@ -8,12 +8,10 @@ export type NamedRow = Schemas['GridRow'] & { name: string; isViewer: boolean };
 export function useNamedRows(grid: readonly Schemas['GridRow'][]): NamedRow[] {
   const userId = useUserId();
   return grid
-    .map((row) => {
-      const isViewer = row.person?.id === userId;
-      const name = isViewer
-        ? t('common.you')
-        : (row.person?.displayName ?? t('common.formerMember'));
-      return { ...row, name, isViewer };
-    })
+    .map((row) => ({
+      ...row,
+      name: getPersonName(row.person, userId),
+      isViewer: row.person?.id === userId,
+    }))
     .sort((first, second) => Number(second.isViewer) - Number(first.isViewer));
 }

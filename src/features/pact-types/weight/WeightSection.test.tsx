@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCheckIn, buildDay, buildFriend, buildGridRow } from '@test/builders';
+import { buildHabitPact, fillField, pressControl, renderPactDetail } from '@test/renderPactType';
+
+const pact = buildHabitPact({ type: 'weight' });
+
+function buildMemberRow(displayName, weightPctChange, status = 'kept') {
+  return buildGridRow({
+    participantId: displayName,
+    person: buildFriend({ id: displayName, displayName }),
+    days: [buildDay({ status, checkIn: buildCheckIn({ weightPctChange }) })],
+  });
+}
+
+test('has an empty state before the first weigh-in', async () => {
+  await renderPactDetail({ pact });
+  expect(await screen.findByText('No weigh-ins yet')).toBeOnTheScreen();
+});
+
+test('reads out the viewer, then the others by percentage', async () => {
+  const grid = [buildMemberRow('Ada', 0.4), buildMemberRow('Theo', -2.5), buildGridRow()];
+  await renderPactDetail({ pact, grid });
+  expect((await screen.findAllByRole('listitem')).map((row) => row.props['aria-label'])).toEqual([
+    'You: No weigh-in yet',
+    'Theo: −2.5% on 19 January',
+    'Ada: +0.4% on 19 January',
+  ]);
+});
+
+test('leaves out a rejected weigh-in', async () => {
+  const grid = [buildMemberRow('Ada', -1), buildMemberRow('Theo', -9, 'missed')];
+  await renderPactDetail({ pact, grid });
+  expect(await screen.findByLabelText('Theo: No weigh-in yet')).toBeOnTheScreen();
+});
+
+test('collapses the legend of 30 members', async () => {
+  const grid = Array.from({ length: 30 }, (_, index) => buildMemberRow(`Member ${index}`, -1));
+  await renderPactDetail({ pact, grid });
+  expect(await screen.findAllByRole('listitem')).toHaveLength(5);
+});
+
+test('saves a baseline before the round starts', async () => {
+  await renderPactDetail({ pact: { ...pact, state: 'recruiting', round: null }, grid: [] });
+  await pressControl('Your starting weight, Not set on this phone yet');
+  await fillField('Starting weight', '176');
+  await pressControl('Save');
+  expect(await screen.findByText('Kept on this phone only')).toBeOnTheScreen();
+});
