@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Habit, Pact, PactDetail } from '@/shared/api/types';
 
@@ -16,7 +16,7 @@ export async function renderCheckInSheet(pact: Pact, adapters: Partial<FakeAdapt
   apiMock.onGet('/home').reply(200, buildHome({ pacts: [pact] }));
   apiMock.onPost('/checkins').reply(200, buildCheckIn());
   const app = await renderApp('/', { adapters });
-  fireEvent.press(await screen.findByLabelText(new RegExp(`: ${pact.terms.title}$`)));
+  await pressControl(new RegExp(`: ${pact.terms.title}$`));
   return app;
 }
 
@@ -29,12 +29,17 @@ export async function renderPactDetail(
   return renderApp(`/pact/${detail.pact.id}`, { adapters });
 }
 
+/** Runs the promises and immediates that an event has started. */
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(0));
+
 export async function pressControl(label: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByLabelText(label));
+  await flushUpdates();
 }
 
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
 }
 
 export async function waitForSentCheckIn(): Promise<unknown> {

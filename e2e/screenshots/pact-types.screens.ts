@@ -137,7 +137,9 @@ for (const { memberCount, viewport } of [
       await clock.advance({ days: 2 });
     }
     const { page } = await openPhone({ user: owner, path: `/pact/${pact.id}`, viewport });
-    await page.getByRole('button', { name: /^Your starting weight/ }).scrollIntoViewIfNeeded();
+    await page
+      .getByLabel(/^Chart of/)
+      .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
     await capture(page, `weight-chart-${memberCount}-members`);
   });
 }

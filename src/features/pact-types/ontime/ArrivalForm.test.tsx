@@ -86,7 +86,8 @@ test('notices a permission that was granted in Settings', async () => {
   const { adapters } = await renderDeniedSheet(false);
   await screen.findByText('Location is off');
   adapters.location.getPermission.mockResolvedValue('granted');
-  await act(async () => AppState.addEventListener.mock.lastCall[1]('active'));
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener('active')));
   expect(screen.queryByText('Location is off')).toBeNull();
 });
 

@@ -29,13 +29,13 @@ const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(du
 
 test('counts down to the opening', async () => {
   await renderAt('02:30:00');
-  expect(screen.getByRole('timer')).toHaveTextContent(/opens in1:30:00$/);
+  expect(screen.getByRole('timer')).toHaveTextContent(/opens in1 h 30 min$/);
 });
 
 test('counts down to the deadline by the second', async () => {
   await renderAt('06:52:00');
   await advanceTimers(1100);
-  expect(screen.getByRole('timer')).toHaveTextContent(/Time left to check in22:59$/);
+  expect(screen.getByRole('timer')).toHaveTextContent(/Time left to check in22 min 59 s$/);
 });
 
 test('moves to the next morning at the deadline', async () => {

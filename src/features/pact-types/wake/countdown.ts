@@ -23,16 +23,13 @@ export function getWakeSchedule(days: readonly Day[], now: Date): WakeSchedule {
   };
 }
 
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
-/** "22:59", "3:04:05" or "2 d 4 h" until `instant`. */
+/** "22 min 59 s", "3 h 4 min" or "2 d 4 h" until `instant`. Colons would read as a time of day. */
 export function formatCountdown(instant: string, now: Date): string {
   const totalSeconds = Math.max(0, Math.ceil((Date.parse(instant) - now.getTime()) / 1000));
-  const hours = Math.floor(totalSeconds / 3600);
-  if (hours >= 24)
-    return t('wake.daysAndHours', { days: Math.floor(hours / 24), hours: hours % 24 });
-  const minutesAndSeconds = `${padNumber(Math.floor(totalSeconds / 60) % 60)}:${padNumber(totalSeconds % 60)}`;
-  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+  const days = Math.floor(totalSeconds / 86_400);
+  const hours = Math.floor(totalSeconds / 3600) % 24;
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  if (days > 0) return t('wake.daysAndHours', { days, hours });
+  if (hours > 0) return t('common.hoursAndMinutes', { hours, minutes });
+  return t('wake.minutesAndSeconds', { minutes, seconds: totalSeconds % 60 });
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import type { Tone } from '@/shared/theme/tones';
@@ -68,8 +69,14 @@ function getContent({ status, placeName, isManualAllowed }: Props): Content {
 export function ArrivalStatusCard(props: Props): ReactNode {
   const { tones } = useTheme();
   const { icon, tone, title, message } = getContent(props);
+
+  // VoiceOver has no live regions, and the focus stays on the button below.
+  useEffect(() => {
+    if (tone === 'warning') AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [tone, title, message]);
+
   return (
-    <Card tone={tone} accessible aria-live="polite">
+    <Card tone={tone} accessible>
       <Row gap="md">
         <Icon name={icon} size={28} color={tones[tone].text} />
         <Column fill>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import type { Coordinates } from '@/shared/adapters/Location';
 import type { PlaceMapProps } from '@/shared/adapters/PlaceMap';
 import { t } from '@/shared/i18n/i18n';
 
@@ -17,7 +18,7 @@ const NO_OFFSET: GridOffset = { x: 0, y: 0 };
 /** Less than the sheet's own threshold, so that a drag on the grid activates first. */
 const PAN_MIN_DISTANCE = 6;
 
-/** Replaces the street map. Its parent changes its `key` to move it to a new `center`. */
+/** A plain grid that takes the street map's props. */
 export function PlaceGrid({
   center,
   pin,
@@ -28,6 +29,12 @@ export function PlaceGrid({
   const [cellMeters, setCellMeters] = useState(DEFAULT_CELL_METERS);
   const [anchor, setAnchor] = useState(center);
   const [dragOffset, setDragOffset] = useState(NO_OFFSET);
+  const [previousCenter, setPreviousCenter] = useState(center);
+  if (center !== previousCenter) {
+    setPreviousCenter(center);
+    centerOn(center);
+  }
+
   const metersPerPoint = cellMeters / CELL_SIZE;
   const viewport = anchor && {
     center: toCoordinates(
@@ -38,10 +45,14 @@ export function PlaceGrid({
   };
   const isInteractive = viewport !== null && onPinChange !== undefined;
 
+  function centerOn(coordinates: Coordinates | null): void {
+    setAnchor(coordinates);
+    setDragOffset(NO_OFFSET);
+  }
+
   function changeZoom(level: number): void {
     setCellMeters(CELL_METERS[level] ?? cellMeters);
-    setAnchor(pin ?? anchor);
-    setDragOffset(NO_OFFSET);
+    centerOn(pin ?? anchor);
   }
 
   const pan = Gesture.Pan()
@@ -52,7 +63,6 @@ export function PlaceGrid({
       setDragOffset(({ x, y }) => ({ x: x + changeX, y: y + changeY })),
     );
   const tap = Gesture.Tap()
-    .withTestId('place-grid-tap')
     .enabled(isInteractive)
     .runOnJS(true)
     .onStart(({ x, y }) => {

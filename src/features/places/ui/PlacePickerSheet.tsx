@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import type { Coordinates } from '@/shared/adapters/Location';
 import { t } from '@/shared/i18n/i18n';
@@ -12,6 +13,8 @@ import { ARRIVAL_RADIUS_METERS } from '../model/checkArrival';
 import { formatCoordinates, parseCoordinates } from '../model/coordinatesText';
 import { PlaceView } from './PlaceView';
 import { CurrentPositionButton } from './CurrentPositionButton';
+
+const MAP_SHARE_OF_WINDOW = 0.3;
 
 type Props = {
   placeName: string;
@@ -31,6 +34,7 @@ export function PlacePickerSheet({
   onConfirm,
   onClose,
 }: Props): ReactNode {
+  const windowHeight = useWindowDimensions().height;
   const { control, clearErrors, handleSubmit, setValue } = useForm({
     defaultValues: { text: initialValue ? formatCoordinates(initialValue) : '' },
   });
@@ -65,7 +69,7 @@ export function PlacePickerSheet({
     >
       <Card isFlush>
         <PlaceView
-          height={240}
+          height={Math.round(windowHeight * MAP_SHARE_OF_WINDOW)}
           center={center}
           pin={pin}
           emptyText={t('places.picker.empty')}

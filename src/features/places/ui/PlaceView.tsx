@@ -10,7 +10,6 @@ import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { ARRIVAL_RADIUS_METERS } from '../model/checkArrival';
-import { formatCoordinates } from '../model/coordinatesText';
 import { PlaceGrid } from './PlaceGrid';
 
 type Props = Pick<PlaceMapProps, 'center' | 'pin' | 'onPinChange'> & {
@@ -34,11 +33,7 @@ export function PlaceView({ height, emptyText, ...placeProps }: Props): ReactNod
         <PlaceMap {...placeProps} radiusMeters={ARRIVAL_RADIUS_METERS} onError={handleMapError} />
       ) : (
         <>
-          <PlaceGrid
-            key={center && formatCoordinates(center)}
-            {...placeProps}
-            radiusMeters={ARRIVAL_RADIUS_METERS}
-          />
+          <PlaceGrid {...placeProps} radiusMeters={ARRIVAL_RADIUS_METERS} />
           {!center && (
             <Column gap="xs" style={styles.empty}>
               <Icon name="location" size={32} color={tones.teal.graphic} />

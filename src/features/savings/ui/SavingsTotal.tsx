@@ -36,7 +36,12 @@ export function SavingsTotal({ detail, rate, onEdit }: Props): ReactNode {
             </Text>
           )}
         </Column>
-        <IconButton icon="pencil" variant="muted" label={t('quit.savings.edit')} onPress={onEdit} />
+        <IconButton
+          icon="create-outline"
+          variant="muted"
+          label={t('quit.savings.edit')}
+          onPress={onEdit}
+        />
       </Row>
       <Column>
         <Text variant="bodyStrong">

@@ -31,7 +31,7 @@ export function PercentPreview({ percent, baselineKg, onEditBaseline }: Props): 
         <Button
           title={t('weight.preview.baseline', { weight, unit })}
           label={t('weight.preview.editBaseline', { weight, unit })}
-          icon="pencil"
+          icon="create-outline"
           variant="outlined"
           size="medium"
           onPress={onEditBaseline}

@@ -41,7 +41,6 @@ export function WeightField({ control, label, findError }: Props): ReactNode {
             value={field.value}
             onChangeText={field.onChange}
             keyboardType="decimal-pad"
-            placeholder={t('weight.placeholder')}
             style={styles.input}
           />
         </Column>
