@@ -10,12 +10,12 @@ import { createUser } from './support/scenarios';
 
 /** Thursday 21 January is a scheduled day of every suggested setup. */
 const CASES = [
-  { type: 'wake', time: '06:50', expectedResult: 'Joon, Thu 21 Jan: Kept' },
-  { type: 'quit', time: '20:00', expectedResult: 'Joon, Thu 21 Jan: Kept' },
+  { type: 'wake', time: '06:50', expectedResult: 'Joon, Thursday 21 January: Kept' },
+  { type: 'quit', time: '20:00', expectedResult: 'Joon, Thursday 21 January: Kept' },
   { type: 'weight', time: '08:00', expectedResult: 'Joon: −2.5% on 21 January' },
   { type: 'workout', time: '18:00', expectedResult: 'Joon, 1 of 3 workouts' },
-  { type: 'ontime', time: '08:50', expectedResult: 'Joon, Thu 21 Jan: Kept' },
-  { type: 'custom', time: '12:00', expectedResult: 'Joon, Thu 21 Jan: Kept' },
+  { type: 'ontime', time: '08:50', expectedResult: 'Joon, Thursday 21 January: Kept' },
+  { type: 'custom', time: '12:00', expectedResult: 'Joon, Thursday 21 January: Kept' },
 ];
 
 for (const { type, time, expectedResult } of CASES) {
