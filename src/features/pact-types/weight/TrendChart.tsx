@@ -66,7 +66,6 @@ export function TrendChart({ trends, dates }: Props): ReactNode {
           initialSpacing={PLOT_PADDING}
           endSpacing={0}
           spacing={(plotWidth - 2 * PLOT_PADDING) / dates.length}
-          overflowBottom={PLOT_PADDING}
           disableScroll
           interpolateMissingValues={false}
           maxValue={stepPercent * sectionCount}

@@ -13,6 +13,8 @@ export type ChartAxis = { minPercent: number; stepPercent: number; sectionCount:
 const STEP_PERCENTS = [1, 2, 5, 10];
 const MAX_STEP_PERCENT = 25;
 const MAX_SECTION_COUNT = 4;
+/** The chart clips a dot that lies on its bottom edge. */
+const BOTTOM_MARGIN_STEPS = 0.1;
 
 function toWeighIns(days: readonly Day[]): WeighIn[] {
   return days.flatMap(({ date, status, checkIn }) => {
@@ -58,10 +60,10 @@ export function getChartPoints(
   return points;
 }
 
-/** The smallest axis in round steps that holds `percents` and the range −1 to 0. */
+/** The smallest axis in round steps that holds `percents` and 0. */
 export function getChartAxis(percents: readonly number[]): ChartAxis {
   function getAxis(stepPercent: number): ChartAxis {
-    const minStep = Math.floor(Math.min(-1, ...percents) / stepPercent);
+    const minStep = Math.floor(Math.min(0, ...percents) / stepPercent - BOTTOM_MARGIN_STEPS);
     const maxStep = Math.ceil(Math.max(0, ...percents) / stepPercent);
     return { minPercent: minStep * stepPercent, stepPercent, sectionCount: maxStep - minStep };
   }
