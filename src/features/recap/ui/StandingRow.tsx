@@ -28,7 +28,7 @@ export function StandingRow({ standing, hasStakes }: Props): ReactNode {
         {rank}
       </Text>
       <PetAvatar species={person?.species ?? null} size={36} isMuted={hasLeft} />
-      <Column fill gap="xs" aria-hidden>
+      <Column fill gap="xs">
         <Row wrap style={styles.labels}>
           <Text variant="bodyStrong" style={styles.name}>
             {name}
@@ -37,12 +37,14 @@ export function StandingRow({ standing, hasStakes }: Props): ReactNode {
             {[...notes, t('recap.score', { keptCount, dueCount })].join(' · ')}
           </Text>
         </Row>
-        <ProgressBar
-          value={keptCount}
-          maxValue={dueCount}
-          label={name}
-          tone={hasStakes && isTreater ? 'brand' : 'success'}
-        />
+        <Column aria-hidden>
+          <ProgressBar
+            value={keptCount}
+            maxValue={dueCount}
+            label={name}
+            tone={hasStakes && isTreater ? 'brand' : 'success'}
+          />
+        </Column>
       </Column>
     </Row>
   );
