@@ -16,7 +16,7 @@ export function getCreateRequests() {
 /** Presses the buttons named `titles` in order. A name may continue with a caption. */
 export async function pressButtons(...titles: string[]) {
   for (const title of titles) {
-    const button = await screen.findByRole('button', { name: new RegExp(`^${title}(,|$)`) });
+    const button = await screen.findByLabelText(new RegExp(`^${title}(,|$)`));
     await act(async () => fireEvent.press(button));
   }
 }
