@@ -1,6 +1,6 @@
-import { getPersonName } from '@/features/feed/model/getPersonName';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Schemas } from '@/shared/api/types';
+import { getPersonName } from '@/shared/text/getPersonName';
 
 export type NamedRow = Schemas['GridRow'] & { name: string; isViewer: boolean };
 
