@@ -1,0 +1,59 @@
+// The quit pact type imports this module, so an import from features/pacts would form a cycle.
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import { queryClient } from '@/shared/api/queryClient';
+import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+
+import {
+  fetchHelpRequest,
+  fetchHelpRequests,
+  type HelpReply,
+  type HelpRequest,
+} from '../api/helpApi';
+import { addReply, addRequest } from './helpRequests';
+
+const ROOT_KEY = 'help';
+
+export function getHelpRequestQuery(helpRequestId: string): UseQueryOptions<HelpRequest> {
+  return {
+    queryKey: [ROOT_KEY, 'request', helpRequestId],
+    queryFn: () => fetchHelpRequest(helpRequestId),
+    staleTime: 0,
+  };
+}
+
+export function getHelpListQuery(pactId: string): UseQueryOptions<HelpRequest[]> {
+  return {
+    queryKey: [ROOT_KEY, 'list', pactId],
+    queryFn: () => fetchHelpRequests(pactId),
+    staleTime: 0,
+  };
+}
+
+export function invalidateHelpQueries(): void {
+  void queryClient.invalidateQueries({ queryKey: [ROOT_KEY] });
+}
+
+/** Keeps a cached copy of `request`, which can have more replies than the argument. */
+export function cacheHelpRequest(request: HelpRequest): void {
+  queryClient.setQueryData<HelpRequest>(
+    getHelpRequestQuery(request.id).queryKey,
+    (cachedRequest) => cachedRequest ?? request,
+  );
+  queryClient.setQueryData<HelpRequest[]>(
+    getHelpListQuery(request.pact.id).queryKey,
+    (requests) => requests && addRequest(requests, request),
+  );
+  restartActiveFetches([ROOT_KEY]);
+}
+
+export function cacheHelpReply(reply: HelpReply): void {
+  queryClient.setQueryData<HelpRequest>(
+    getHelpRequestQuery(reply.helpRequestId).queryKey,
+    (request) => request && addReply(request, reply),
+  );
+  queryClient.setQueryData<HelpRequest[]>(getHelpListQuery(reply.pactId).queryKey, (requests) =>
+    requests?.map((request) => addReply(request, reply)),
+  );
+  restartActiveFetches([ROOT_KEY]);
+}
