@@ -23,3 +23,8 @@ export async function createAppleSigner(): Promise<AppleSigner> {
     },
   };
 }
+
+/** Accepts the signer's tokens, and passes any other, such as a real phone's, to `appleKeys`. */
+export function combineKeySets(signer: AppleSigner, appleKeys: JWTVerifyGetKey): JWTVerifyGetKey {
+  return (header, token) => (header.kid === HEADER.kid ? signer.keys : appleKeys)(header, token);
+}

@@ -1,5 +1,6 @@
 import cors from 'cors';
 import express from 'express';
+import { createRemoteJWKSet } from 'jose';
 import { createApp } from '../src/app.js';
 import { readConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrations.js';
@@ -9,9 +10,10 @@ import { createErrorHandler } from '../src/http/errors.js';
 import { createRouter } from '../src/http/router.js';
 import { settle } from '../src/jobs/settle.js';
 import { startWorker } from '../src/jobs/worker.js';
+import { APPLE_ISSUER, APPLE_KEYS_URL } from '../src/modules/auth/apple.js';
 import { exitWithError, stopOnSignal } from '../src/process.js';
 import { startServer } from '../src/server.js';
-import { createAppleSigner } from './apple-signer.js';
+import { combineKeySets, createAppleSigner } from './apple-signer.js';
 import { createOffsetClock, loadClockOffset } from './clock.js';
 import {
   createDatabaseIfAbsent,
@@ -45,7 +47,11 @@ async function main(): Promise<void> {
   });
   const clock = createOffsetClock();
   const appleSigner = await createAppleSigner();
-  const dependencies = createDependencies(config, { clock, appleKeys: appleSigner.keys });
+  const dependencies = createDependencies(config, {
+    clock,
+    appleKeys: combineKeySets(appleSigner, createRemoteJWKSet(APPLE_KEYS_URL)),
+    appleUrl: APPLE_ISSUER,
+  });
   await loadClockOffset(dependencies.pool, clock);
 
   const firstUser = await queryOptionalRow(dependencies.pool, 'SELECT id FROM users LIMIT 1');

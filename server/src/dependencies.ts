@@ -6,6 +6,7 @@ import { createPool } from './db/pool.js';
 import { createRateLimiter, type RateLimiter } from './http/rate-limits.js';
 import { createLogger } from './logger.js';
 import { createMailer, type Mailer } from './mail/mailer.js';
+import { createAppleClient, type AppleClient } from './modules/auth/apple-client.js';
 import { createPublisher, type Publisher } from './realtime/publisher.js';
 import { createSocketServer, type SocketServer } from './realtime/socket-server.js';
 
@@ -17,6 +18,8 @@ export interface Clock {
 interface Adapters {
   clock: Clock;
   appleKeys: JWTVerifyGetKey;
+  /** The origin of Apple's token endpoints. */
+  appleUrl: string;
 }
 
 export interface Dependencies extends Adapters {
@@ -24,6 +27,7 @@ export interface Dependencies extends Adapters {
   logger: Logger;
   pool: Pool;
   mailer: Mailer;
+  appleClient: AppleClient | null;
   rateLimiter: RateLimiter;
   socketServer: SocketServer;
   publisher: Publisher;
@@ -39,8 +43,9 @@ export function createDependencies(config: Config, adapters: Adapters): Dependen
     logger,
     pool,
     mailer: createMailer(config),
+    appleClient: createAppleClient(config, adapters),
     rateLimiter: createRateLimiter(pool),
     socketServer,
-    publisher: createPublisher(socketServer),
+    publisher: createPublisher(socketServer, pool),
   };
 }

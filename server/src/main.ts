@@ -3,7 +3,7 @@ import { createApp } from './app.js';
 import { readConfig } from './config.js';
 import { createDependencies } from './dependencies.js';
 import { startWorker } from './jobs/worker.js';
-import { APPLE_KEYS_URL } from './modules/auth/apple.js';
+import { APPLE_ISSUER, APPLE_KEYS_URL } from './modules/auth/apple.js';
 import { exitWithError, stopOnSignal } from './process.js';
 import { startServer } from './server.js';
 
@@ -11,6 +11,7 @@ async function main(): Promise<void> {
   const dependencies = createDependencies(readConfig(process.env), {
     clock: { now: () => new Date() },
     appleKeys: createRemoteJWKSet(APPLE_KEYS_URL),
+    appleUrl: APPLE_ISSUER,
   });
   const worker = await startWorker(dependencies);
   const server = await startServer(dependencies, createApp(dependencies));

@@ -1,17 +1,27 @@
 import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { blockRoutes } from './modules/blocks/routes.js';
+import { challengeRoutes } from './modules/challenges/routes.js';
 import { checkInRoutes } from './modules/check-ins/routes.js';
 import { cheerRoutes } from './modules/cheers/routes.js';
 import { feedRoutes } from './modules/feed/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { helpRoutes } from './modules/help/routes.js';
 import { holidayRoutes } from './modules/holidays/routes.js';
 import { homeRoutes } from './modules/home/routes.js';
+import { inboxRoutes } from './modules/inbox/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
 import { legalRoutes } from './modules/legal/routes.js';
+import { managementRoutes } from './modules/management/routes.js';
+import { mealRoutes } from './modules/meals/routes.js';
 import { membershipRoutes } from './modules/memberships/routes.js';
+import { missRoutes } from './modules/misses/routes.js';
 import { pactRoutes } from './modules/pacts/routes.js';
+import { photoRoutes } from './modules/photos/routes.js';
 import { recapRoutes } from './modules/recaps/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
 import { roundRoutes } from './modules/rounds/routes.js';
+import { usageStatsRoutes } from './modules/usage-stats/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
 /** Every route of the API. The Express app and openapi.json are both built from this list. */
@@ -28,6 +38,16 @@ export const routes: Route[] = [
   ...cheerRoutes,
   ...feedRoutes,
   ...recapRoutes,
+  ...photoRoutes,
+  ...helpRoutes,
+  ...challengeRoutes,
+  ...missRoutes,
+  ...mealRoutes,
+  ...managementRoutes,
+  ...inboxRoutes,
+  ...blockRoutes,
+  ...reportRoutes,
+  ...usageStatsRoutes,
   ...holidayRoutes,
   ...legalRoutes,
 ];

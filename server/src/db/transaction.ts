@@ -4,7 +4,7 @@ import { execute } from './query.js';
 
 /**
  * A client inside a transaction. To avoid deadlocks, every transaction locks rows in one order:
- * a pact, then users by id, then rounds by id. Locks are `FOR NO KEY UPDATE`, which does not
+ * pacts by id, then users by id, then rounds by id. Locks are `FOR NO KEY UPDATE`, which does not
  * block the foreign key checks of other transactions.
  */
 export type Transaction = PoolClient;

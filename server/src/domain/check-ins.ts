@@ -45,5 +45,9 @@ export function assertEligibleInput(
       throw createFieldError(field, `${reason} for the pact type ${round.habit.type}`);
     }
   }
+  if (input.photoId && !rules.hasPhotos) {
+    const message = `photoId: is not allowed for the pact type ${round.habit.type}`;
+    throw new ApiError('photo_not_allowed', message, { field: 'photoId' });
+  }
   rules.assertInput?.(input);
 }

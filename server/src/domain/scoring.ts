@@ -2,7 +2,7 @@ import { groupBy, sumBy } from './collections.js';
 import { addDays, countDaysBetween, type LocalDate } from './dates.js';
 import { getDayStatus, type DayStatus, type ScorableDay } from './days.js';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 interface Week {
   startDate: LocalDate;
@@ -49,8 +49,11 @@ function scoreWeek(
 ): Week {
   const proratedTarget = Math.round((weeklyTarget * days.length) / DAYS_PER_WEEK);
   const eligibleCount = days.filter((day) => day.offReason === null).length;
-  const requiredCount = Math.min(proratedTarget, eligibleCount);
   const sessionCount = filterByStatus(days, 'kept').length;
+  // Leaving, or the end of the pact, takes away the days on which a shortfall could be made up.
+  const lastOffReason = days.at(-1)?.offReason;
+  const isCutShort = lastOffReason === 'not_member' || lastOffReason === 'ended';
+  const requiredCount = Math.min(proratedTarget, isCutShort ? sessionCount : eligibleCount);
   const hasEnded = days.every((day) => now > day.closesAt);
   return {
     startDate,

@@ -6,8 +6,13 @@ import { SocketEventsSchema } from '../realtime/events.js';
 import { ErrorSchema } from './errors.js';
 import type { Route } from './route.js';
 
+function describeBody({ body, form }: Route): NonNullable<RouteConfig['request']>['body'] {
+  if (form) return { required: true, content: { 'multipart/form-data': { schema: form } } };
+  return body && { required: true, content: { 'application/json': { schema: body } } };
+}
+
 function describeRoute(route: Route): RouteConfig {
-  const { method, path, operationId, summary, params, query, body, response } = route;
+  const { method, path, operationId, summary, params, query, response } = route;
   const successResponse: RouteConfig['responses'] = response
     ? { 200: { description: 'Success', content: { [route.contentType]: { schema: response } } } }
     : { 204: { description: 'Success' } };
@@ -17,11 +22,7 @@ function describeRoute(route: Route): RouteConfig {
     operationId,
     summary,
     security: route.access === 'public' ? [] : [{ sessionToken: [] }],
-    request: {
-      params,
-      query,
-      body: body && { required: true, content: { 'application/json': { schema: body } } },
-    },
+    request: { params, query, body: describeBody(route) },
     responses: {
       ...successResponse,
       default: { description: 'Error', content: { 'application/json': { schema: ErrorSchema } } },

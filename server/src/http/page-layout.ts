@@ -19,6 +19,7 @@ main:has(.invite) { max-width: 420px; }
 h1 { margin: 0 0 8px; font-size: clamp(22px, 7vw, 28px); line-height: 1.2; text-wrap: balance; }
 h2 { margin: 24px 0 4px; font-size: 18px; }
 p { margin: 0 0 8px; color: var(--muted); }
+a { color: var(--accent); }
 .invite { text-align: center; }
 .seal { display: grid; place-items: center; width: 96px; height: 96px; margin: 0 auto 20px;
   border: 3px solid #ff5722; border-radius: 50%; background: var(--tint); rotate: -8deg;

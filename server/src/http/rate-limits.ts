@@ -3,6 +3,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rethrowDatabaseError } from '../db/errors.js';
 import { SECOND_MS } from '../domain/dates.js';
 import { ApiError } from '../domain/errors.js';
+import { LIMITS } from '../domain/limits.js';
 import { hashText } from '../hash.js';
 
 /** `points` requests per `duration` seconds. Limits by IP fit 30 people on one Wi-Fi network. */
@@ -14,6 +15,13 @@ export const RATE_LIMITS = {
   inviteLookup: { points: 60, duration: 600 },
   pactCreation: { points: 60, duration: 3600 },
   cheer: { points: 120, duration: 600 },
+  photoUpload: { points: LIMITS.photoUploadsPerHour, duration: 3600 },
+  helpRequest: { points: LIMITS.helpRequestsPerHour, duration: 3600 },
+  helpReply: { points: 60, duration: 600 },
+  challenge: { points: 30, duration: 3600 },
+  block: { points: 60, duration: 3600 },
+  report: { points: 20, duration: 3600 },
+  usageStats: { points: 60, duration: 3600 },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

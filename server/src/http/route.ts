@@ -5,7 +5,7 @@ import { authenticateCaller, type Access, type CallerByAccess } from './access.j
 import type { RateLimitName } from './rate-limits.js';
 import { parseInput } from './validation.js';
 
-interface RouteSpec<
+export interface RouteSpec<
   Level extends Access = Access,
   Params extends z.ZodObject = z.ZodObject,
   Query extends z.ZodObject = z.ZodObject,
@@ -27,7 +27,7 @@ interface RouteSpec<
   response?: Result;
 }
 
-interface RouteInput<Level extends Access, Params, Query, Body> {
+export interface RouteInput<Level extends Access, Params, Query, Body> {
   dependencies: Dependencies;
   caller: CallerByAccess[Level];
   params: z.output<Params>;
@@ -36,12 +36,15 @@ interface RouteInput<Level extends Access, Params, Query, Body> {
 }
 
 export interface Route extends RouteSpec {
-  contentType: 'application/json' | 'text/html';
+  /** Of a successful response. */
+  contentType: 'application/json' | 'text/html' | 'image/jpeg';
+  /** The parts of a multipart body. */
+  form?: z.ZodObject;
   serve: (dependencies: Dependencies, request: Request, response: Response) => Promise<void>;
 }
 
 /** Authenticates, applies the rate limit and validates, in that order. */
-async function readInput<
+export async function readInput<
   Level extends Access,
   Params extends z.ZodObject,
   Query extends z.ZodObject,

@@ -1,3 +1,5 @@
+import type { Pool } from 'pg';
+import { listHiddenUserIds } from '../modules/blocks/queries.js';
 import type { SocketEvents } from './events.js';
 import { getPactRoom, getSessionRoom, getUserRoom } from './rooms.js';
 import type { SocketServer } from './socket-server.js';
@@ -8,20 +10,31 @@ interface Audience {
   userIds?: string[];
 }
 
+/** These hold nothing of a member's, or have one recipient, to whom blocks were already applied. */
+type NeutralEvent = 'pact:update' | 'meal:update' | 'inbox:new';
+
 /** The only way from a service to the sockets. Call it after the transaction has committed. */
 export interface Publisher {
-  publish: <Name extends keyof SocketEvents>(
+  publish: <Name extends NeutralEvent>(
     audience: Audience,
     name: Name,
     payload: SocketEvents[Name],
   ) => void;
+  /** Sends to the pact's members, except those who are hidden from any of `authorIds`. */
+  publishContent: <Name extends Exclude<keyof SocketEvents, NeutralEvent>>(
+    source: { pactId: string; authorIds: string[] },
+    name: Name,
+    payload: SocketEvents[Name],
+  ) => Promise<void>;
   /** Sends `pact:update` to the pact's members and to `userIds`, who need not be members. */
   publishPactUpdate: (pactId: string, userIds?: string[]) => void;
   subscribeToPact: (userId: string, pactId: string) => void;
+  unsubscribeFromPact: (userId: string, pactId: string) => void;
   disconnectSession: (sessionId: string) => void;
+  disconnectUser: (userId: string) => void;
 }
 
-export function createPublisher(socketServer: SocketServer): Publisher {
+export function createPublisher(socketServer: SocketServer, pool: Pool): Publisher {
   const publish: Publisher['publish'] = ({ pactId, userIds = [] }, name, payload) => {
     const rooms = [...(pactId ? [getPactRoom(pactId)] : []), ...userIds.map(getUserRoom)];
     // Socket.IO treats an empty room list as every socket.
@@ -29,14 +42,27 @@ export function createPublisher(socketServer: SocketServer): Publisher {
   };
   return {
     publish,
+    async publishContent({ pactId, authorIds }, name, payload) {
+      const hiddenRooms = (await listHiddenUserIds(pool, authorIds)).map(getUserRoom);
+      socketServer.to(getPactRoom(pactId)).except(hiddenRooms).emit<string>(name, payload);
+    },
     publishPactUpdate(pactId, userIds) {
       publish({ pactId, userIds }, 'pact:update', { pactId });
     },
     subscribeToPact(userId, pactId) {
       socketServer.in(getUserRoom(userId)).socketsJoin(getPactRoom(pactId));
     },
+    unsubscribeFromPact(userId, pactId) {
+      const sockets = socketServer.in(getUserRoom(userId));
+      // The adapter changes this instance's sockets only after its NOTIFY has completed.
+      sockets.local.socketsLeave(getPactRoom(pactId));
+      sockets.socketsLeave(getPactRoom(pactId));
+    },
     disconnectSession(sessionId) {
       socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+    disconnectUser(userId) {
+      socketServer.in(getUserRoom(userId)).disconnectSockets(true);
     },
   };
 }

@@ -36,9 +36,10 @@ export function getSettings() {
   };
 }
 
-async function startInstance(settings = {}, appleKeys = server.appleSigner.keys) {
+/** `appleUrl` is requested only with the APPLE_ key settings, and then must be a stand-in's. */
+async function startInstance(settings = {}, appleKeys = server.appleSigner.keys, appleUrl = '') {
   const config = readConfig({ ...getSettings(), ...settings });
-  const dependencies = createDependencies(config, { clock, appleKeys });
+  const dependencies = createDependencies(config, { clock, appleKeys, appleUrl });
   const { port, stop } = await startServer(dependencies, createApp(dependencies));
   // By the time a query has completed, the Socket.IO adapter holds its own connection.
   await dependencies.pool.query('SELECT 1');

@@ -5,7 +5,9 @@ import { getAllDayWindow, type WindowRule } from '../windows.js';
 export const MEASUREMENTS = ['minutes', 'weightPctChange'] as const;
 type Measurement = (typeof MEASUREMENTS)[number];
 
-export type CheckInInput = { source: CheckInSource } & Partial<Record<Measurement, number>>;
+export type CheckInInput = { source: CheckInSource; photoId?: string } & Partial<
+  Record<Measurement, number>
+>;
 
 /** Everything that differs between pact types. */
 export interface HabitRules {
@@ -16,6 +18,9 @@ export interface HabitRules {
   sources: CheckInSource[];
   /** The field that a check-in must carry. Any other measurement is refused. */
   measurement: Measurement | null;
+  hasPhotos: boolean;
+  /** Whether members can ask each other for help to hold on. */
+  hasHelpRequests: boolean;
   /** Throws when the habit's own parameters rule out a check-in. */
   assertInput?: (input: CheckInInput) => void;
 }
@@ -27,4 +32,6 @@ export const DEFAULT_RULES: HabitRules = {
   hasSharedTimeZone: false,
   sources: ['manual'],
   measurement: null,
+  hasPhotos: true,
+  hasHelpRequests: false,
 };

@@ -3,6 +3,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { splitGraphemes } from '../../domain/text.js';
 import { createSession } from '../sessions/service.js';
 import { updateUser } from '../users/service.js';
+import { storeRefreshToken } from './apple-tokens.js';
 import { verifyAppleToken, type AppleIdentity } from './apple.js';
 import { findAppleUser, insertAppleUser, linkAppleSubject, upsertEmailUser } from './queries.js';
 import type { AppleSignInRequest, EmailSignInRequest, Session } from './schemas.js';
@@ -61,5 +62,9 @@ export async function signInWithApple(
 ): Promise<Session> {
   const identity = await verifyAppleToken(dependencies, request.identityToken, request.nonce);
   const userId = await resolveAppleUserId(dependencies, identity, request);
+  if (request.authorizationCode) {
+    const user = { id: userId, subject: identity.subject };
+    await storeRefreshToken(dependencies, user, request.authorizationCode);
+  }
   return startSession(dependencies, userId, request.timeZone);
 }

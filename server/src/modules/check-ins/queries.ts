@@ -9,7 +9,8 @@ export const CHECK_IN_COLUMNS = `
   check_ins.user_id AS "userId", check_ins.date, check_ins.seal,
   check_ins.checked_in_at AS "checkedInAt", check_ins.received_at AS "receivedAt",
   check_ins.is_synced_later AS "isSyncedLater", check_ins.status, check_ins.source,
-  check_ins.minutes, check_ins.weight_pct_change AS "weightPctChange", NULL AS "photoId"`;
+  check_ins.minutes, check_ins.weight_pct_change AS "weightPctChange",
+  (SELECT id FROM photos WHERE check_in_id = check_ins.id) AS "photoId"`;
 
 /** A round with one member's window on one date. The window is null when nothing is due. */
 export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (

@@ -45,6 +45,9 @@ export const CheckInRequestSchema = z
       .min(-LIMITS.maxWeightPctChange)
       .max(LIMITS.maxWeightPctChange)
       .optional(),
+    photoId: IdSchema.optional().meta({
+      description: 'A photo that the caller has uploaded and not used. Refused in a weight pact.',
+    }),
   })
   .meta({ id: 'CheckInRequest' });
 export type CheckInRequest = z.infer<typeof CheckInRequestSchema>;

@@ -1,9 +1,13 @@
-import { runTransaction, type Transaction } from '../../db/transaction.js';
+import { queuePactUpdate, runChange, type Change } from '../../change.js';
+import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertEligibleInput, assertInWindow } from '../../domain/check-ins.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
+import type { RoundState } from '../../domain/round-states.js';
 import { listCheersForCheckIns } from '../cheers/queries.js';
+import { toFeedItem } from '../feed/service.js';
 import { createNotMemberError } from '../pacts/access.js';
+import { attachPhoto } from '../photos/queries.js';
 import { storeScores } from '../rounds/scores.js';
 import type { Caller } from '../users/caller.js';
 import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } from './queries.js';
@@ -49,34 +53,55 @@ async function getResentCheckIn(
   return checkIn;
 }
 
+async function addPhoto(
+  transaction: Transaction,
+  checkIn: CheckIn,
+  photoId: string,
+): Promise<CheckIn> {
+  if (await attachPhoto(transaction, photoId, checkIn)) return { ...checkIn, photoId };
+  const message = 'photoId: must be an unused photo that the caller has uploaded';
+  throw new ApiError('photo_not_uploaded', message, { field: 'photoId' });
+}
+
+async function queueCheckInEvent(
+  change: Change,
+  caller: Caller,
+  checkIn: CheckIn,
+  roundState: RoundState,
+): Promise<void> {
+  const { pactId } = checkIn;
+  // Friends may have left messages while the day looked missed.
+  const cheers = checkIn.isSyncedLater
+    ? await listCheersForCheckIns(change.transaction, caller.id, [checkIn.id])
+    : [];
+  const row = { ...checkIn, person: caller.person, roundState, isFromMember: true, poll: null };
+  const authorIds = [caller.id, ...cheers.map((cheer) => cheer.from.id)];
+  change.afterCommit((publisher) =>
+    publisher.publishContent({ pactId, authorIds }, 'checkin:new', toFeedItem(row, cheers)),
+  );
+  // A late sync removes a miss. This also reaches a member from whom one of the cheers is hidden.
+  if (checkIn.isSyncedLater) queuePactUpdate(change, pactId);
+}
+
 export async function createCheckIn(
   dependencies: Dependencies,
   caller: Caller,
   request: CheckInRequest,
 ): Promise<CheckIn> {
-  const { pool, clock, publisher } = dependencies;
-  const created = await runTransaction(pool, async (transaction) => {
+  const created = await runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     const target = await lockCheckInTarget(transaction, caller.id, request);
     if (!target) throw createNotMemberError();
     if (target.isIdUsed) return null;
 
-    const now = clock.now();
-    const checkIn = await acceptCheckIn(transaction, caller.id, target, request, now);
-    if (!checkIn) return null;
+    const inserted = await acceptCheckIn(transaction, caller.id, target, request, now);
+    if (!inserted) return null;
+    const { photoId } = request;
+    const checkIn = photoId ? await addPhoto(transaction, inserted, photoId) : inserted;
     // Once the round is closed, a late sync repairs the day and the streak but not the standings.
-    const isRescored = target.state === 'recap';
-    if (isRescored) await storeScores(transaction, target, now);
-    // Friends may have left messages while the day looked missed.
-    const cheers = checkIn.isSyncedLater
-      ? await listCheersForCheckIns(transaction, [checkIn.id])
-      : [];
-    return { checkIn, cheers, isRescored };
+    if (target.state === 'recap') await storeScores(change, target);
+    await queueCheckInEvent(change, caller, checkIn, target.state);
+    return checkIn;
   });
-  if (!created) return getResentCheckIn(dependencies, caller.id, request);
-
-  const { checkIn, cheers, isRescored } = created;
-  const { pactId } = checkIn;
-  publisher.publish({ pactId }, 'checkin:new', { checkIn, cheers, person: caller.person });
-  if (isRescored) publisher.publishPactUpdate(pactId);
-  return checkIn;
+  return created ?? getResentCheckIn(dependencies, caller.id, request);
 }

@@ -15,12 +15,29 @@ export function findCheer(database: Database, cheerId: string): Promise<Cheer | 
   return queryOptionalRow(database, `${SELECT_CHEERS} WHERE cheers.id = $1`, [cheerId]);
 }
 
-/** Oldest first. */
-export function listCheersForCheckIns(database: Database, checkInIds: string[]): Promise<Cheer[]> {
+const VISIBLE_OLDEST_FIRST = `is_visible($1, cheers.from_user_id)
+  ORDER BY cheers.created_at, cheers.id`;
+
+export function listCheersForCheckIns(
+  database: Database,
+  viewerId: string,
+  checkInIds: string[],
+): Promise<Cheer[]> {
+  const text = `${SELECT_CHEERS} WHERE check_ins.id = ANY ($2) AND ${VISIBLE_OLDEST_FIRST}`;
+  return queryRows(database, text, [viewerId, checkInIds]);
+}
+
+export function listCheersForDays(
+  database: Database,
+  viewerId: string,
+  days: { participantId: string; date: string }[],
+): Promise<Cheer[]> {
   return queryRows(
     database,
-    `${SELECT_CHEERS} WHERE check_ins.id = ANY ($1) ORDER BY cheers.created_at, cheers.id`,
-    [checkInIds],
+    `${SELECT_CHEERS}
+     WHERE (cheers.participant_id, cheers.date) IN (SELECT * FROM unnest($2::uuid[], $3::date[]))
+       AND ${VISIBLE_OLDEST_FIRST}`,
+    [viewerId, days.map((day) => day.participantId), days.map((day) => day.date)],
   );
 }
 

@@ -1,9 +1,12 @@
+import { runChange, type Change } from '../../change.js';
 import type { Database } from '../../db/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
+import { isVisible } from '../blocks/queries.js';
 import { listDaysByParticipant } from '../days/queries.js';
+import { notify } from '../inbox/notify.js';
 import { requireRoundMember } from '../rounds/access.js';
 import { findParticipantId } from '../rounds/participant-queries.js';
 import type { RoundRecord } from '../rounds/queries.js';
@@ -22,27 +25,47 @@ async function hasCheckInOrMiss(
   return missedDates.includes(date) || days.some((day) => day.date === date && day.checkIn);
 }
 
-export async function createCheer(
-  { pool, clock, publisher }: Dependencies,
+/** A hidden participant is refused like someone outside the round. */
+async function requireTarget(
+  database: Database,
+  callerId: string,
+  { roundId, targetUserId }: CheerRequest,
+): Promise<string> {
+  const participantId = await findParticipantId(database, roundId, targetUserId);
+  const isFriend = targetUserId !== callerId && (await isVisible(database, callerId, targetUserId));
+  if (participantId && isFriend) return participantId;
+  const message = 'targetUserId: must be another participant of the round';
+  throw new ApiError('cheer_not_allowed', message, { field: 'targetUserId' });
+}
+
+async function announceCheer(change: Change, cheer: Cheer): Promise<void> {
+  const { pactId, roundId, date, checkInId, targetUserId, from, seal, text } = cheer;
+  const fields = { personId: from.id, roundId, date, checkInId, seal, text };
+  await notify(change, { pactId, userId: targetUserId }, { type: 'cheer', ...fields });
+  change.afterCommit((publisher) =>
+    publisher.publishContent({ pactId, authorIds: [from.id, targetUserId] }, 'cheer:new', cheer),
+  );
+}
+
+export function createCheer(
+  dependencies: Dependencies,
   caller: Caller,
   request: CheerRequest,
 ): Promise<Cheer> {
-  const { round, pact } = await requireRoundMember(pool, request.roundId, caller.id);
-  const participantId = await findParticipantId(pool, round.id, request.targetUserId);
-  if (participantId === null || request.targetUserId === caller.id) {
-    const message = 'targetUserId: must be another participant of the round';
-    throw new ApiError('cheer_not_allowed', message, { field: 'targetUserId' });
-  }
-  const newCheer = { ...request, participantId, pactId: pact.id, fromUserId: caller.id };
-  const now = clock.now();
-  if (!(await hasCheckInOrMiss(pool, round, newCheer, now))) {
-    const message = `date: ${request.date} has neither a check-in nor a miss`;
-    throw new ApiError('cheer_not_allowed', message, { field: 'date' });
-  }
+  return runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
+    const { round, pact } = await requireRoundMember(transaction, request.roundId, caller.id);
+    const participantId = await requireTarget(transaction, caller.id, request);
+    const newCheer = { ...request, participantId, pactId: pact.id, fromUserId: caller.id };
+    if (!(await hasCheckInOrMiss(transaction, round, newCheer, now))) {
+      const message = `date: ${request.date} has neither a check-in nor a miss`;
+      throw new ApiError('cheer_not_allowed', message, { field: 'date' });
+    }
 
-  const isCreated = await insertCheer(pool, newCheer, now);
-  const cheer = await findCheer(pool, request.id);
-  if (cheer?.from.id !== caller.id) throw createIdConflictError();
-  if (isCreated) publisher.publish({ pactId: pact.id }, 'cheer:new', cheer);
-  return cheer;
+    const isCreated = await insertCheer(transaction, newCheer, now);
+    const cheer = await findCheer(transaction, request.id);
+    if (cheer?.from.id !== caller.id) throw createIdConflictError();
+    if (isCreated) await announceCheer(change, cheer);
+    return cheer;
+  });
 }

@@ -1,6 +1,7 @@
 import { execute, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { groupBy } from '../../domain/collections.js';
+import type { DateRange } from '../../domain/dates.js';
 import type { Habit } from '../../domain/habits/registry.js';
 import type { DayWindow, ScheduledDay } from '../../domain/schedule.js';
 import type { Day, DayCheckIn } from './schemas.js';
@@ -17,10 +18,13 @@ function toStoredDay({ participantId, checkIn, ...day }: DayRow): StoredDay {
   return { ...day, checkIn: checkIn && { ...checkIn, checkedInAt: new Date(checkIn.checkedInAt) } };
 }
 
-/** Each participant's days with their check-ins, in date order. */
+const ALL_DATES: DateRange = { startDate: '-infinity', endDate: 'infinity' };
+
+/** Each participant's days within `range`, with their check-ins, in date order. */
 export async function listDaysByParticipant(
   database: Database,
   participantIds: string[],
+  range = ALL_DATES,
 ): Promise<Map<string, StoredDay[]>> {
   const rows = await queryRows<DayRow>(
     database,
@@ -33,8 +37,8 @@ export async function listDaysByParticipant(
            'weightPctChange', weight_pct_change)
         FROM check_ins
         WHERE participant_id = round_days.participant_id AND date = round_days.date) AS "checkIn"
-     FROM round_days WHERE participant_id = ANY ($1) ORDER BY date`,
-    [participantIds],
+     FROM round_days WHERE participant_id = ANY ($1) AND date BETWEEN $2 AND $3 ORDER BY date`,
+    [participantIds, range.startDate, range.endDate],
   );
   const groups = [...groupBy(rows, (row) => row.participantId)];
   return new Map(groups.map(([participantId, days]) => [participantId, days.map(toStoredDay)]));
@@ -44,7 +48,7 @@ const WINDOW_RECORD = `
   date date, "opensAt" timestamptz, "closesAt" timestamptz, "targetAt" timestamptz,
   "timeZone" text, "opensLabel" text, "closesLabel" text`;
 
-/** Adds each of `userIds` to the round, with the same `days`. */
+/** Adds each of `userIds` to the round, with the same `days`. One who rejoins keeps their past days. */
 export async function insertParticipants(
   transaction: Transaction,
   roundId: string,
@@ -54,13 +58,21 @@ export async function insertParticipants(
   await execute(
     transaction,
     `WITH participant AS (
-       INSERT INTO participants (round_id, user_id) SELECT $1, unnest($2::uuid[]) RETURNING id, user_id
+       INSERT INTO participants (round_id, user_id) SELECT $1, unnest($2::uuid[])
+       ON CONFLICT (round_id, user_id) DO UPDATE SET has_left = false
+       RETURNING id, user_id
      )
      INSERT INTO round_days (participant_id, user_id, date, opens_at, closes_at, target_at,
        time_zone, opens_label, closes_label, off_reason, holiday_name)
      SELECT participant.id, participant.user_id, day.*
      FROM participant,
-       json_to_recordset($3) AS day (${WINDOW_RECORD}, "offReason" text, "holidayName" text)`,
+       json_to_recordset($3) AS day (${WINDOW_RECORD}, "offReason" text, "holidayName" text)
+     ON CONFLICT (participant_id, date) DO UPDATE SET
+       opens_at = excluded.opens_at, closes_at = excluded.closes_at, target_at = excluded.target_at,
+       time_zone = excluded.time_zone, opens_label = excluded.opens_label,
+       closes_label = excluded.closes_label, off_reason = excluded.off_reason,
+       holiday_name = excluded.holiday_name
+     WHERE round_days.off_reason = 'not_member' AND excluded.off_reason IS DISTINCT FROM 'not_member'`,
     [roundId, userIds, JSON.stringify(days)],
   );
 }
@@ -111,5 +123,25 @@ export function listLastDays(
      FROM participants JOIN round_days ON round_days.participant_id = participants.id
      WHERE participants.round_id = $1 AND round_days.date = $2`,
     [round.id, round.endDate],
+  );
+}
+
+/**
+ * Turns off the days that have not closed, for `userId` or for everyone in the round. A check-in on
+ * such a day still counts.
+ */
+export async function cancelRemainingDays(
+  transaction: Transaction,
+  scope: { roundId: string; userId?: string },
+  offReason: 'not_member' | 'ended',
+  now: Date,
+): Promise<void> {
+  await execute(
+    transaction,
+    `UPDATE round_days SET off_reason = $3, holiday_name = NULL FROM participants
+     WHERE participants.id = round_days.participant_id AND participants.round_id = $1
+       AND participants.user_id = coalesce($2, participants.user_id)
+       AND round_days.closes_at >= $4 AND round_days.off_reason IS DISTINCT FROM 'not_member'`,
+    [scope.roundId, scope.userId, offReason, now],
   );
 }

@@ -1,11 +1,25 @@
 import type { Dependencies } from '../../dependencies.js';
+import { getChallengeDeadline, getChallengeOutcome } from '../../domain/challenges.js';
 import { LIMITS } from '../../domain/limits.js';
-import { encodeCursor, type Cursor } from '../../http/cursor.js';
+import { toPage, type Cursor } from '../../http/cursor.js';
 import { listCheersForCheckIns } from '../cheers/queries.js';
+import type { Cheer } from '../cheers/schemas.js';
 import { requireMember } from '../pacts/access.js';
 import type { Caller } from '../users/caller.js';
-import { listFeedCheckIns } from './queries.js';
+import { listFeedRows, type FeedRow } from './queries.js';
 import type { FeedPage } from './schemas.js';
+
+/** `cheers` can include those of other check-ins. */
+export function toFeedItem(row: FeedRow, cheers: Cheer[]): FeedPage['items'][number] {
+  const { person, poll, roundState, isFromMember, ...checkIn } = row;
+  return {
+    checkIn,
+    person,
+    cheers: cheers.filter((cheer) => cheer.checkInId === checkIn.id),
+    challenge: poll && { id: poll.id, outcome: getChallengeOutcome(poll.result) },
+    challengeableUntil: poll ? null : getChallengeDeadline(row),
+  };
+}
 
 export async function getFeedPage(
   { pool }: Dependencies,
@@ -14,18 +28,10 @@ export async function getFeedPage(
   cursor: Cursor | undefined,
 ): Promise<FeedPage> {
   await requireMember(pool, pactId, viewer.id);
-  // One extra row shows whether another page follows.
-  const rows = await listFeedCheckIns(pool, pactId, cursor, LIMITS.feedPageSize + 1);
-  const pageRows = rows.slice(0, LIMITS.feedPageSize);
-  const checkInIds = pageRows.map((row) => row.id);
-  const cheers = await listCheersForCheckIns(pool, checkInIds);
-  const lastRow = rows.length > pageRows.length ? pageRows.at(-1) : undefined;
-  return {
-    items: pageRows.map(({ person, ...checkIn }) => ({
-      checkIn,
-      person,
-      cheers: cheers.filter((cheer) => cheer.checkInId === checkIn.id),
-    })),
-    nextCursor: lastRow ? encodeCursor({ instant: lastRow.checkedInAt, id: lastRow.id }) : null,
-  };
+  const pageSize = LIMITS.feedPageSize;
+  const rows = await listFeedRows(pool, { pactId, viewerId: viewer.id }, cursor, pageSize + 1);
+  const { items, nextCursor } = toPage(rows, pageSize, (row) => row.checkedInAt);
+  const checkInIds = items.map((row) => row.id);
+  const cheers = await listCheersForCheckIns(pool, viewer.id, checkInIds);
+  return { items: items.map((row) => toFeedItem(row, cheers)), nextCursor };
 }

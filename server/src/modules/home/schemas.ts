@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { DateSchema } from '../../http/fields.js';
+import { ChallengeSchema } from '../challenges/schemas.js';
+import { HelpRequestSchema } from '../help/schemas.js';
 import { JoinRequestSchema } from '../memberships/schemas.js';
 import { PactSchema } from '../pacts/schemas.js';
 
@@ -17,6 +19,15 @@ export const HomeSchema = z
     streak: StreakSchema,
     pacts: z.array(PactSchema),
     joinRequests: z.array(JoinRequestSchema),
+    helpRequests: z.array(HelpRequestSchema).meta({
+      description:
+        "Each friend's latest request of the last helpWaitingHours, unless the caller has answered it. Newest first.",
+    }),
+    challenges: z.array(ChallengeSchema).meta({
+      description: "The open challenges in all of the caller's pacts, closing soonest first.",
+    }),
+    hasUnseenMiss: z.boolean().meta({ description: 'Whether GET /me/misses lists any.' }),
+    unreadCount: z.int().meta({ description: 'Unread inbox items.' }),
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof HomeSchema>;

@@ -2,6 +2,7 @@ import type { Database } from '../../db/query.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
 import { normalizeInviteCode } from '../../domain/invite-codes.js';
+import { isVisible } from '../blocks/queries.js';
 import { findMembershipStatus } from '../memberships/queries.js';
 import { isPactFull } from '../pacts/access.js';
 import { findPactByInviteCode, type PactRecord } from '../pacts/queries.js';
@@ -14,14 +15,16 @@ export function findInvitedPact(database: Database, input: string): Promise<Pact
   return findPactByInviteCode(database, normalizeInviteCode(input));
 }
 
-/** With `expectedPactId`, the code of another pact is refused like an unknown one. */
+/** The code of a hidden owner, or of a pact other than `expectedPactId`, is refused like an unknown one. */
 export async function requireInvitedPact(
   database: Database,
+  userId: string,
   input: string,
   expectedPactId?: string,
 ): Promise<PactRecord> {
   const pact = await findInvitedPact(database, input);
-  if (!pact || (expectedPactId && pact.id !== expectedPactId)) {
+  const isExpected = pact && pact.id === (expectedPactId ?? pact.id);
+  if (!isExpected || !(await isVisible(database, userId, pact.owner.id))) {
     throw new ApiError('invite_not_found', 'code: matches no pact', { field: 'code' });
   }
   return pact;
@@ -32,7 +35,7 @@ export async function getInvite(
   userId: string,
   input: string,
 ): Promise<Invite> {
-  const pact = await requireInvitedPact(pool, input);
+  const pact = await requireInvitedPact(pool, userId, input);
   const status = await findMembershipStatus(pool, { pactId: pact.id, userId });
   const latestRound = await findLatestRound(pool, pact.id);
   const timeZone = pact.timeZone ?? pact.ownerTimeZone;

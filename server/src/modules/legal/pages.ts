@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { LIMITS } from '../../domain/limits.js';
 import { renderLayout } from '../../http/page-layout.js';
 import type { Page } from '../../http/route.js';
 
@@ -11,57 +12,67 @@ const TERMS: Sections = {
   'Pacts and forfeits':
     'A pact is a friendly promise between its members. Pawpact records the forfeit you agreed on and who missed the most. It never takes, holds or sends that money, and it does not enforce a forfeit. You settle up among yourselves.',
   'Be kind':
-    'What you post stays yours, and you let us show it to the people in your pacts. We have no tolerance for harassment, hate, sexual content or anything unlawful. We may remove such content and close the account behind it.',
+    'What you post stays yours, and you let us show it to the people in your pacts. We have no tolerance for harassment, hate, sexual content or anything unlawful. You can report or block anyone in your pacts. We may remove such content and close the account behind it.',
   'Your health':
     'Pawpact is not medical advice. Choose goals that are safe for you, and talk to a professional before a big change in diet, exercise or a habit you depend on.',
   'Pawpact Pro':
     'Joining a pact is always free. Pro is billed by your app store and renews until you cancel it there. When Pro ends, running rounds finish, and your pet and history stay.',
   'The service':
-    'We work to keep Pawpact running and its records right, but provide it as it is, without a warranty. You can stop using it at any time.',
+    'We work to keep Pawpact running and its records right, but provide it as it is, without a warranty. You can delete your account in the app at any time.',
 };
 
 const PRIVACY: Sections = {
   'What we keep':
-    'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet, along with your pacts and what you post in them, such as check-ins and cheers.',
+    'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet. Your pacts and what you post in them: check-ins, photos, cheers, calls for help and their replies, challenges, votes and meal picks. Your inbox, your block list and your reports.',
   'What stays on your phone':
-    'Your weight, your location and the places you pin, your savings and your moods. A weigh-in sends only the percentage change. An arrival sends only that you arrived.',
+    'Your weight, your location and the places you pin, your savings and your moods. A weigh-in sends only the percentage change. An arrival sends only that you arrived. We save a photo without its location or camera details.',
   'Who sees what':
-    'Members of a pact see your display name, your pet’s species, your time zone and what you post in that pact. Anyone with its invite link sees its rules, its owner’s name and the number of members. Other members never see your e-mail address.',
+    'Members of a pact see your display name, your pet’s species, your time zone and what you post in that pact. They see the total of a vote, never how you voted. Anyone with its invite link sees its rules, its owner’s name and the number of members. Other members never see your e-mail address.',
+  'Blocking and reporting':
+    'A block hides your check-ins, photos and messages from each other. You both still appear in the standings, and we do not tell them. A report is e-mailed to us with both names, the reported post and what you wrote. We do not tell them who sent it.',
+  'Usage stats':
+    'They are off unless you switch them on under Me. When on, the app tells our own server how often each screen was opened. We keep daily totals that are not linked to you.',
   'What we never do': 'We do not sell your data, show ads or track you across other apps.',
   'Who helps us':
-    'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes. To slow down abuse, we briefly keep a scrambled form of your network address.',
-  'How long we keep it':
-    'We keep your data while you have an account. A sign-in code lasts 10 minutes, and a phone is signed out after at most six months without use.',
-  'Your choices': 'You can ask us to show, correct or delete your data.',
+    'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes and reports. To slow down abuse, we briefly keep a scrambled form of your network address.',
+  'How long we keep it': `We keep your data while you have an account, and inbox items for ${LIMITS.inboxRetentionDays} days. A sign-in code lasts ${LIMITS.signInCodeMinutes} minutes, and a phone is signed out after at most six months without use.`,
+  'Deleting your account':
+    'You can delete your account under Me, once you have handed over or ended the pacts you own. That removes your profile, your pet and everything you posted. Your friends keep the pacts you shared, where your totals and votes stay without your name. Reports that were already e-mailed to us stay in our mailbox.',
+  'Your choices': 'You can ask us to show or correct your data.',
+};
+
+const CONTACT: Sections = {
+  'Someone is being unkind':
+    'In the app, open their name, check-in or cheer and choose Report. It comes straight to us. You can block them there too.',
+  'In an emergency': 'Pawpact cannot send help. Call your local emergency number.',
 };
 
 function renderDocument(
   title: string,
   introduction: string,
   sections: Sections,
-  contact: string,
+  email: string,
 ): Page {
-  const body = Object.entries({ ...sections, Questions: `Write to ${contact}.` }).map(
-    ([heading, text]) => `<h2>${heading}</h2><p>${escapeHtml(text)}</p>`,
-  );
+  const address = escapeHtml(email);
+  const body = [
+    ...Object.entries(sections).map(([heading, text]) => `<h2>${heading}</h2><p>${text}</p>`),
+    `<h2>Questions</h2><p>Write to <a href="mailto:${address}">${address}</a>.</p>`,
+  ];
   const content = `<h1>${title}</h1><p>${introduction}</p>${body.join('\n')}`;
   return { status: 200, html: renderLayout(title, introduction, content) };
 }
 
-export function renderTermsPage(contact: string): Page {
-  return renderDocument(
-    'Terms of Use',
-    'By using Pawpact, you agree to these terms.',
-    TERMS,
-    contact,
-  );
+export function renderTermsPage(email: string): Page {
+  const introduction = 'By using Pawpact, you agree to these terms.';
+  return renderDocument('Terms of Use', introduction, TERMS, email);
 }
 
-export function renderPrivacyPage(contact: string): Page {
-  return renderDocument(
-    'Privacy Policy',
-    'Pawpact keeps only what your pacts need.',
-    PRIVACY,
-    contact,
-  );
+export function renderPrivacyPage(email: string): Page {
+  const introduction = 'Pawpact keeps only what your pacts need.';
+  return renderDocument('Privacy Policy', introduction, PRIVACY, email);
+}
+
+export function renderContactPage(email: string): Page {
+  const introduction = 'Have an idea, or has something gone wrong? We would like to hear.';
+  return renderDocument('Contact', introduction, CONTACT, email);
 }

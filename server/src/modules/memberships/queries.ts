@@ -81,3 +81,46 @@ export function listJoinRequests(
     [ownerId, pactId],
   );
 }
+
+/** The pacts in which both users have, or have had, a membership or a request. */
+export async function listSharedPactIds(
+  database: Database,
+  firstUserId: string,
+  secondUserId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    `SELECT pact_id AS id FROM memberships WHERE user_id = $1
+     INTERSECT SELECT pact_id FROM memberships WHERE user_id = $2`,
+    [firstUserId, secondUserId],
+  );
+  return rows.map((row) => row.id);
+}
+
+async function cancelRequests(
+  transaction: Transaction,
+  pactIds: string[],
+  condition: string,
+): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
+    transaction,
+    `UPDATE memberships SET status = 'cancelled' FROM pacts
+     WHERE pacts.id = ANY ($1) AND pact_id = pacts.id AND status = 'requested' AND ${condition}
+     RETURNING user_id AS "userId"`,
+    [pactIds],
+  );
+  return rows.map((row) => row.userId);
+}
+
+/** Returns the ids of the requesters. */
+export function cancelPactRequests(transaction: Transaction, pactId: string): Promise<string[]> {
+  return cancelRequests(transaction, [pactId], 'true');
+}
+
+/** Cancels the requests of users who are hidden from the pact's owner, and returns their ids. */
+export function cancelHiddenRequests(
+  transaction: Transaction,
+  pactIds: string[],
+): Promise<string[]> {
+  return cancelRequests(transaction, pactIds, 'NOT is_visible(pacts.owner_id, user_id)');
+}

@@ -12,6 +12,10 @@ export const JoinPactRequestSchema = z
   .strictObject({ code: InviteInputSchema })
   .meta({ id: 'JoinPactRequest' });
 
+export const TransferRequestSchema = z
+  .strictObject({ userId: IdSchema })
+  .meta({ id: 'TransferRequest' });
+
 export const MemberParamsSchema = z.object({ pactId: IdSchema, userId: IdSchema });
 export type MemberParams = z.infer<typeof MemberParamsSchema>;
 

@@ -1,6 +1,7 @@
-import { runTransaction } from '../../db/transaction.js';
+import { queuePactUpdate, runChange } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
+import { notify } from '../inbox/notify.js';
 import { requireInvitedPact } from '../invites/service.js';
 import { assertPactOpen, isPactFull, lockOwnedPact } from '../pacts/access.js';
 import { lockPact } from '../pacts/queries.js';
@@ -24,75 +25,75 @@ export async function requestToJoin(
   pactId: string,
   code: string,
 ): Promise<Pact> {
-  const { pool, clock, publisher } = dependencies;
   const membership = { pactId, userId: caller.id };
-  const isRequested = await runTransaction(pool, async (transaction) => {
+  await runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     await lockPact(transaction, pactId);
-    const pact = await requireInvitedPact(transaction, code, pactId);
+    const pact = await requireInvitedPact(transaction, caller.id, code, pactId);
     const status = await findMembershipStatus(transaction, membership);
-    if (status === 'requested' || status === 'active') return false;
+    if (status === 'requested' || status === 'active') return;
     assertPactOpen(pact);
-    await upsertMembership(transaction, membership, 'requested', clock.now());
-    return true;
+    await upsertMembership(transaction, membership, 'requested', now);
+    const notice = { type: 'join_requested', personId: caller.id } as const;
+    await notify(change, { pactId, userId: pact.owner.id }, notice);
+    queuePactUpdate(change, pactId, [caller.id]);
   });
-  if (isRequested) publisher.publishPactUpdate(pactId, [caller.id]);
   return getPact(dependencies, caller, pactId);
 }
 
-export async function cancelRequest(
-  { pool, clock, publisher }: Dependencies,
+export function cancelRequest(
+  dependencies: Dependencies,
   caller: Caller,
   pactId: string,
 ): Promise<void> {
   const membership = { pactId, userId: caller.id };
-  const isCancelled = await runTransaction(pool, async (transaction) => {
+  return runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     await lockPact(transaction, pactId);
     const status = await findMembershipStatus(transaction, membership);
-    if (status === 'cancelled') return false;
+    if (status === 'cancelled') return;
     assertPending(status);
-    await upsertMembership(transaction, membership, 'cancelled', clock.now());
-    return true;
+    await upsertMembership(transaction, membership, 'cancelled', now);
+    queuePactUpdate(change, pactId, [caller.id]);
   });
-  if (isCancelled) publisher.publishPactUpdate(pactId, [caller.id]);
 }
 
-export async function approveRequest(
-  { pool, clock, publisher }: Dependencies,
+export function approveRequest(
+  dependencies: Dependencies,
   caller: Caller,
   membership: MemberParams,
 ): Promise<void> {
   const { pactId, userId } = membership;
-  const isApproved = await runTransaction(pool, async (transaction) => {
+  return runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     const pact = await lockOwnedPact(transaction, pactId, caller.id);
     const status = await findMembershipStatus(transaction, membership);
-    if (status === 'active') return false;
+    if (status === 'active') return;
     assertPending(status);
-    assertPactOpen(pact);
     if (isPactFull(pact)) {
       throw new ApiError('pact_full', `The pact has its maximum of ${pact.memberCount} members`);
     }
-    const now = clock.now();
     await upsertMembership(transaction, membership, 'active', now);
     await joinActiveRound(transaction, pact, userId, now);
-    return true;
+    change.afterCommit((publisher) => publisher.subscribeToPact(userId, pactId));
+    await notify(change, membership, { type: 'join_approved' });
+    queuePactUpdate(change, pactId, [userId]);
   });
-  if (!isApproved) return;
-  publisher.subscribeToPact(userId, pactId);
-  publisher.publishPactUpdate(pactId, [userId]);
 }
 
-export async function denyRequest(
-  { pool, clock, publisher }: Dependencies,
+export function denyRequest(
+  dependencies: Dependencies,
   caller: Caller,
   membership: MemberParams,
 ): Promise<void> {
-  const isDenied = await runTransaction(pool, async (transaction) => {
+  return runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     await lockOwnedPact(transaction, membership.pactId, caller.id);
     const status = await findMembershipStatus(transaction, membership);
-    if (status === 'denied') return false;
+    if (status === 'denied') return;
     assertPending(status);
-    await upsertMembership(transaction, membership, 'denied', clock.now());
-    return true;
+    await upsertMembership(transaction, membership, 'denied', now);
+    await notify(change, { ...membership, status: 'denied' }, { type: 'join_denied' });
+    queuePactUpdate(change, membership.pactId, [membership.userId]);
   });
-  if (isDenied) publisher.publishPactUpdate(membership.pactId, [membership.userId]);
 }

@@ -8,6 +8,11 @@ export function createNotMemberError(): ApiError {
   return new ApiError('not_found', 'The resource does not exist in a pact of the caller');
 }
 
+export function createMemberNotFoundError(): ApiError {
+  const message = 'userId: must be another active member of the pact';
+  return new ApiError('member_not_found', message, { field: 'userId' });
+}
+
 export async function requireMember(
   database: Database,
   pactId: string,

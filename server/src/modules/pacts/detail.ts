@@ -1,11 +1,34 @@
 import type { Dependencies } from '../../dependencies.js';
+import { listHiddenUserIds } from '../blocks/queries.js';
+import { listChallenges } from '../challenges/views.js';
 import { listJoinRequests } from '../memberships/queries.js';
-import { listRounds, toRound } from '../rounds/queries.js';
+import { listPactMisses } from '../misses/service.js';
+import { listRounds, toRound, type RoundRecord } from '../rounds/queries.js';
 import { scoreParticipants } from '../rounds/scores.js';
 import { listUpcomingHolidays } from '../rounds/service.js';
 import type { Caller } from '../users/caller.js';
 import type { GridRow, PactDetail } from './schemas.js';
 import { getPact } from './views.js';
+
+/** Keeps the totals, which the standings show anyway. */
+function hideDays(row: GridRow): GridRow {
+  const days = row.days.map((day) => ({ ...day, status: 'hidden' as const, checkIn: null }));
+  return { ...row, days, weeks: [] };
+}
+
+async function getGrid(
+  { pool, clock }: Dependencies,
+  viewer: Caller,
+  round: RoundRecord,
+): Promise<GridRow[]> {
+  const hiddenUserIds = await listHiddenUserIds(pool, [viewer.id]);
+  const participants = await scoreParticipants(pool, round, clock.now());
+  return participants.map(({ participantId, person, hasLeft, score, scorecard }) => {
+    const { days, weeks } = scorecard;
+    const row = { participantId, person, hasLeft, ...score, days, weeks };
+    return person && hiddenUserIds.includes(person.id) ? hideDays(row) : row;
+  });
+}
 
 export async function getPactDetail(
   dependencies: Dependencies,
@@ -18,21 +41,16 @@ export async function getPactDetail(
   const [latestRound] = rounds;
   const timeZone = pact.timeZone ?? viewer.timeZone;
   const holidays = listUpcomingHolidays(pact.terms, latestRound, timeZone, clock.now());
-  if (pact.membership === 'requested') {
-    return { pact, holidays, joinRequests: [], grid: [], rounds: [] };
+  const joinRequests = pact.isOwner ? await listJoinRequests(pool, viewer.id, pactId) : [];
+  if (pact.membership === 'requested' || !latestRound) {
+    return { pact, holidays, joinRequests, grid: [], rounds: [], challenges: [], recentMisses: [] };
   }
 
-  const participants = latestRound ? await scoreParticipants(pool, latestRound, clock.now()) : [];
-  const grid = participants.map(({ participantId, person, hasLeft, score, scorecard }): GridRow => {
-    return {
-      participantId,
-      person,
-      hasLeft,
-      ...score,
-      days: scorecard.days,
-      weeks: scorecard.weeks,
-    };
-  });
-  const joinRequests = pact.isOwner ? await listJoinRequests(pool, viewer.id, pactId) : [];
-  return { pact, holidays, joinRequests, grid, rounds: rounds.map(toRound) };
+  const [grid, challenges, recentMisses] = await Promise.all([
+    getGrid(dependencies, viewer, latestRound),
+    listChallenges(dependencies, viewer.id, { pactId }),
+    listPactMisses(dependencies, viewer, pactId),
+  ]);
+  const roundList = rounds.map(toRound);
+  return { pact, holidays, joinRequests, grid, rounds: roundList, challenges, recentMisses };
 }

@@ -6,8 +6,9 @@ import type { Pact } from './schemas.js';
 export interface PactOverview extends PactRecord {
   membership: Pact['membership'];
   members: Pact['members'];
-  /** The latest round. Its instant is a string, because it arrives inside JSON. */
-  round: (Omit<Round, 'endsAt'> & { endsAt: string }) | null;
+  /** The latest round. Its instants are strings, because they arrive inside JSON. */
+  round:
+    (Omit<Round, 'endsAt' | 'settlesAt'> & { endsAt: string; settlesAt: string | null }) | null;
   /** The viewer's participant in that round. */
   participantId: string | null;
 }
@@ -25,6 +26,7 @@ const SELECT_OVERVIEWS = `
             SELECT check_ins.date FROM check_ins
             WHERE check_ins.status <> 'rejected' AND check_ins.participant_id =
               (SELECT id FROM participants WHERE round_id = round.id AND user_id = people.id)
+              AND (SELECT is_visible($1, people.id))
             ORDER BY check_ins.date DESC LIMIT 1)
         ) ORDER BY memberships.joined_at, people.id)
      FROM memberships JOIN people ON people.id = memberships.user_id
@@ -33,7 +35,8 @@ const SELECT_OVERVIEWS = `
   JOIN pacts ON pacts.id = viewer.pact_id
   JOIN people AS owner ON owner.id = pacts.owner_id
   LEFT JOIN LATERAL (
-    SELECT id, index, state, start_date AS "startDate", end_date AS "endDate", ends_at AS "endsAt"
+    SELECT id, index, state, start_date AS "startDate", end_date AS "endDate", ends_at AS "endsAt",
+      settles_at AS "settlesAt"
     FROM rounds WHERE pact_id = pacts.id ORDER BY index DESC LIMIT 1
   ) AS round ON true
   WHERE viewer.user_id = $1 AND viewer.status IN ('requested', 'active')`;

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { createNullableSchema, DateSchema, IdSchema } from '../../http/fields.js';
+import { ChallengeSchema } from '../challenges/schemas.js';
 import { DaySchema, WorkoutWeekSchema } from '../days/schemas.js';
 import { HolidaySchema } from '../holidays/schemas.js';
 import { JoinRequestSchema } from '../memberships/schemas.js';
+import { MissSchema } from '../misses/schemas.js';
 import { RoundSchema } from '../rounds/schemas.js';
 import { PersonSchema } from '../users/schemas.js';
 import { TermsSchema } from './terms-schemas.js';
@@ -67,6 +69,13 @@ export const PactDetailSchema = z
     grid: z.array(GridRowSchema),
     holidays: z.array(HolidaySchema),
     rounds: z.array(RoundSchema),
+    challenges: z.array(ChallengeSchema).meta({
+      description: 'The open challenges of any round, closing soonest first.',
+    }),
+    recentMisses: z.array(MissSchema).meta({
+      description:
+        "The misses of the last recentMissDays, newest first: the friends' and the caller's own.",
+    }),
   })
   .meta({ id: 'PactDetail' });
 export type PactDetail = z.infer<typeof PactDetailSchema>;

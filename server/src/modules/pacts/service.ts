@@ -13,7 +13,7 @@ import { countMoneyPacts, findPactWithMembership, insertPact } from './queries.j
 import type { CreatePactRequest, Pact } from './schemas.js';
 import { getPact } from './views.js';
 
-function generateInviteCode(): string {
+export function generateInviteCode(): string {
   return Array.from({ length: LIMITS.inviteCodeLength }, () =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
   ).join('');

@@ -22,7 +22,12 @@ function toPactRound(
   now: Date,
 ): PactRound | null {
   if (!pact.round) return null;
-  const round = { ...pact.round, endsAt: new Date(pact.round.endsAt) };
+  const { endsAt, settlesAt } = pact.round;
+  const round = {
+    ...pact.round,
+    endsAt: new Date(endsAt),
+    settlesAt: settlesAt === null ? null : new Date(settlesAt),
+  };
   const storedDays =
     daysByParticipant.get(pact.participantId ?? '') ?? createAbsentDays(pact, round, viewer);
   const { scoreDays } = getHabitRules(pact.terms.habit);

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { createNullableSchema, IdSchema, InstantSchema } from '../../http/fields.js';
+import { ChallengeSchema } from '../challenges/schemas.js';
+import { MealSchema } from '../meals/schemas.js';
 import { PactSchema } from '../pacts/schemas.js';
 import { RoundSchema } from '../rounds/schemas.js';
 import { PersonSchema } from '../users/schemas.js';
@@ -25,7 +27,14 @@ export const RecapSchema = z
     standings: z.array(StandingSchema),
     keptCount: z.int(),
     dueCount: z.int(),
-    revisedAt: InstantSchema.nullable(),
+    revisedAt: InstantSchema.nullable().meta({
+      description: 'When a late check-in or a vote last changed who treats.',
+    }),
+    challenges: z.array(ChallengeSchema).meta({
+      description:
+        'The open challenges that hold the round in voting. It can be voting without any until round.settlesAt.',
+    }),
+    meal: MealSchema,
   })
   .meta({ id: 'Recap' });
 export type Recap = z.infer<typeof RecapSchema>;

@@ -1,6 +1,8 @@
 import type { Dependencies } from '../../dependencies.js';
 import { sumBy } from '../../domain/collections.js';
 import { computeStandings } from '../../domain/standings.js';
+import { listChallenges } from '../challenges/views.js';
+import { getMeal } from '../meals/queries.js';
 import { requireRoundMember } from '../rounds/access.js';
 import { toRound } from '../rounds/queries.js';
 import { scoreParticipants } from '../rounds/scores.js';
@@ -8,10 +10,11 @@ import type { Caller } from '../users/caller.js';
 import type { Recap } from './schemas.js';
 
 export async function getRecap(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
   viewer: Caller,
   roundId: string,
 ): Promise<Recap> {
+  const { pool, clock } = dependencies;
   const { round, pact } = await requireRoundMember(pool, roundId, viewer.id);
   const participants = await scoreParticipants(pool, round, clock.now());
   const { outcome, standings } = computeStandings(
@@ -28,5 +31,7 @@ export async function getRecap(
     keptCount: sumBy(standings, (standing) => standing.keptCount),
     dueCount: sumBy(standings, (standing) => standing.dueCount),
     revisedAt: round.revisedAt,
+    challenges: await listChallenges(dependencies, viewer.id, { roundId }),
+    meal: await getMeal(pool, roundId, viewer.id),
   };
 }

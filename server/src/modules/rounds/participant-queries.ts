@@ -44,6 +44,15 @@ export async function findParticipantId(
   return row?.id ?? null;
 }
 
+export async function markParticipantLeft(
+  transaction: Transaction,
+  roundId: string,
+  userId: string,
+): Promise<void> {
+  const text = 'UPDATE participants SET has_left = true WHERE round_id = $1 AND user_id = $2';
+  await execute(transaction, text, [roundId, userId]);
+}
+
 export async function updateScores(
   transaction: Transaction,
   scores: (Score & { participantId: string })[],

@@ -2,14 +2,17 @@ import type { Transaction } from '../../db/transaction.js';
 import { groupBy } from '../../domain/collections.js';
 import { createSchedule, getMovedWindow, getRoundEnd } from '../../domain/schedule.js';
 import {
+  cancelRemainingDays,
   insertParticipants,
   listLastDays,
   listMovableDays,
   updateWindows,
 } from '../days/queries.js';
 import type { Member } from '../memberships/queries.js';
+import type { MemberParams } from '../memberships/schemas.js';
 import type { PactRecord } from '../pacts/queries.js';
 import { lockAccount } from '../users/queries.js';
+import { markParticipantLeft } from './participant-queries.js';
 import {
   lockActiveRounds,
   lockLatestRound,
@@ -50,6 +53,18 @@ export async function joinActiveRound(
   if (round?.state !== 'active' || round.endsAt <= now) return;
   await enrollMembers(transaction, pact, round, [member], now);
   await recomputeRoundEnd(transaction, round);
+}
+
+/** The member stays in the locked pact's running round with the misses so far, and gains none. */
+export async function leaveActiveRound(
+  transaction: Transaction,
+  { pactId, userId }: MemberParams,
+  now: Date,
+): Promise<void> {
+  const round = await lockLatestRound(transaction, pactId);
+  if (round?.state !== 'active') return;
+  await markParticipantLeft(transaction, round.id, userId);
+  await cancelRemainingDays(transaction, { roundId: round.id, userId }, 'not_member', now);
 }
 
 /** Applies a locked user's new zone to their running rounds. Returns the ids of those pacts. */

@@ -5,7 +5,7 @@ import type { Holiday } from '../../domain/holidays.js';
 import type { RoundPhase } from '../../domain/round-states.js';
 import type { Round } from './schemas.js';
 
-export interface RoundRecord extends Round, RoundPhase {
+export interface RoundRecord extends Round {
   pactId: string;
   habit: Habit;
   holidays: Holiday[];
@@ -22,8 +22,9 @@ export const ROUND_COLUMNS = `
 const SELECT_BY_ID = `SELECT ${ROUND_COLUMNS} FROM rounds WHERE id = $1`;
 const SELECT_BY_PACT = `SELECT ${ROUND_COLUMNS} FROM rounds WHERE pact_id = $1 ORDER BY index DESC`;
 
-export function toRound({ id, index, state, startDate, endDate, endsAt }: RoundRecord): Round {
-  return { id, index, state, startDate, endDate, endsAt };
+export function toRound(round: RoundRecord): Round {
+  const { id, index, state, startDate, endDate, endsAt, settlesAt } = round;
+  return { id, index, state, startDate, endDate, endsAt, settlesAt };
 }
 
 export function findRound(database: Database, roundId: string): Promise<RoundRecord | null> {

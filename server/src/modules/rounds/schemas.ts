@@ -19,6 +19,10 @@ export const RoundSchema = z
     startDate: DateSchema,
     endDate: DateSchema,
     endsAt: InstantSchema,
+    settlesAt: InstantSchema.nullable().meta({
+      description:
+        'When state expires. Active: endsAt. Voting: when the recap begins, at the latest. Recap: when the result becomes final. Closed: null.',
+    }),
   })
   .meta({ id: 'Round' });
 export type Round = z.infer<typeof RoundSchema>;

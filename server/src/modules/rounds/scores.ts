@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Change } from '../../change.js';
 import type { Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
 import type { Scorecard } from '../../domain/scoring.js';
 import { computeStandings, type Score } from '../../domain/standings.js';
 import { listDaysByParticipant, type StoredDay } from '../days/queries.js';
+import { notify } from '../inbox/notify.js';
 import { listParticipants, updateScores, type Participant } from './participant-queries.js';
 import { markRoundRevised, type RoundRecord } from './queries.js';
 
@@ -44,14 +46,12 @@ function getVerdict(scores: ParticipantScore[]): { outcome: string; treaterIds: 
 }
 
 /**
- * Stores the scores of a locked round that has ended, and marks it as revised if that changes who
- * treats. A former member keeps the stored score, because their check-ins no longer exist.
+ * Stores the scores of a locked round that has ended. Tells the members the first time, and whenever
+ * that changes who treats. A former member keeps the stored score, because their check-ins no
+ * longer exist.
  */
-export async function storeScores(
-  transaction: Transaction,
-  round: RoundRecord,
-  now: Date,
-): Promise<void> {
+export async function storeScores(change: Change, round: RoundRecord): Promise<void> {
+  const { transaction, now } = change;
   const participants = await scoreParticipants(transaction, round, now);
   const oldScores = participants.map(({ participantId, score }) => ({ participantId, ...score }));
   const newScores = participants.map(({ participantId, person, score, scorecard }) => ({
@@ -59,7 +59,25 @@ export async function storeScores(
     ...(person ? toScore(scorecard) : score),
   }));
   await updateScores(transaction, newScores);
-  if (!isDeepStrictEqual(getVerdict(oldScores), getVerdict(newScores))) {
-    await markRoundRevised(transaction, round.id, now);
+
+  const { id: roundId, pactId, index: roundIndex } = round;
+  if (participants.some((participant) => participant.storedScore === null)) {
+    await notify(change, { pactId }, { type: 'recap_ready', roundId, roundIndex });
+  } else if (!isDeepStrictEqual(getVerdict(oldScores), getVerdict(newScores))) {
+    await markRoundRevised(transaction, roundId, now);
+    await notify(change, { pactId }, { type: 'recap_revised', roundId, roundIndex });
   }
+}
+
+/** Stores one user's score so far in a locked round, before their check-ins are deleted. */
+export async function freezeScore(
+  transaction: Transaction,
+  round: RoundRecord,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const scores = (await scoreParticipants(transaction, round, now))
+    .filter(({ person }) => person?.id === userId)
+    .map(({ participantId, score }) => ({ participantId, ...score }));
+  await updateScores(transaction, scores);
 }

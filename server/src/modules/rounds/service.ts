@@ -1,4 +1,5 @@
-import { runTransaction, type Transaction } from '../../db/transaction.js';
+import { queuePactUpdate, runChange } from '../../change.js';
+import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { addDays, createDateRange, getLocalDate } from '../../domain/dates.js';
 import { ApiError } from '../../domain/errors.js';
@@ -6,6 +7,7 @@ import { listHolidays, type Holiday } from '../../domain/holidays.js';
 import { LIMITS } from '../../domain/limits.js';
 import { assertPactWithinPlan, getPlan, hasPro } from '../../domain/plans.js';
 import { createDayWindow, getRoundEnd, getRoundStartDate } from '../../domain/schedule.js';
+import { notify } from '../inbox/notify.js';
 import { listMembers, lockMembers, type Member } from '../memberships/queries.js';
 import { assertPactOpen, lockOwnedPact, requireOwner } from '../pacts/access.js';
 import { activatePact, countMoneyPacts, type PactRecord } from '../pacts/queries.js';
@@ -94,31 +96,34 @@ async function assertRoundCanStart(
   });
 }
 
-export async function startRound(
-  { pool, clock, publisher }: Dependencies,
+export function startRound(
+  dependencies: Dependencies,
   caller: Caller,
   pactId: string,
   roundDays: number,
 ): Promise<Round> {
-  const round = await runTransaction(pool, async (transaction) => {
+  return runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     const pact = await lockOwnedPact(transaction, pactId, caller.id);
     // Holds back zone changes, and the owner's other round starts that count against the plan.
     const members = await lockMembers(transaction, pactId);
     const previousRound = await lockLatestRound(transaction, pactId);
     const next = { pact, members, previousRound, roundDays };
-    const now = clock.now();
     await assertRoundCanStart(transaction, caller, next, now);
 
     // The settle job can be up to a minute behind the previous round's end.
-    if (previousRound) await advanceRound(transaction, previousRound, now);
+    if (previousRound) await advanceRound(change, previousRound);
     const index = (previousRound?.index ?? 0) + 1;
     const ownerHadPro = hasPro(caller.proUntil, now);
     const newRound = { ...planRound(next, now), pactId, index, ownerHadPro };
     const storedRound = await insertRound(transaction, newRound, now);
     await enrollMembers(transaction, pact, storedRound, members, now);
     await activatePact(transaction, pactId, roundDays);
-    return storedRound;
+
+    const { id: roundId, startDate } = storedRound;
+    const fields = { roundId, roundIndex: index, startDate, roundDays };
+    await notify(change, { pactId, exceptUserId: caller.id }, { type: 'round_started', ...fields });
+    queuePactUpdate(change, pactId);
+    return toRound(storedRound);
   });
-  publisher.publishPactUpdate(pactId);
-  return toRound(round);
 }

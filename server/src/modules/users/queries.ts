@@ -6,7 +6,7 @@ export type Account = Omit<User, 'plan'>;
 
 export const ACCOUNT_COLUMNS = `
   users.id, users.email, users.display_name AS "displayName", users.time_zone AS "timeZone",
-  users.created_at AS "createdAt", users.pro_until AS "proUntil",
+  users.created_at AS "createdAt", users.pro_until AS "proUntil", users.usage_stats AS "usageStats",
   (SELECT json_build_object('name', name, 'species', species)
    FROM pets WHERE user_id = users.id) AS pet`;
 
@@ -24,13 +24,13 @@ export function lockAccount(transaction: Transaction, userId: string): Promise<A
 
 export async function updateProfile(
   transaction: Transaction,
-  profile: Pick<Account, 'id' | 'displayName' | 'timeZone'>,
+  profile: Pick<Account, 'id' | 'displayName' | 'timeZone' | 'usageStats'>,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE users SET display_name = $2, time_zone = $3 WHERE id = $1', [
-    profile.id,
-    profile.displayName,
-    profile.timeZone,
-  ]);
+  await execute(
+    transaction,
+    'UPDATE users SET display_name = $2, time_zone = $3, usage_stats = $4 WHERE id = $1',
+    [profile.id, profile.displayName, profile.timeZone, profile.usageStats],
+  );
 }
 
 export async function upsertPet(

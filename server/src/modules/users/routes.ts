@@ -1,4 +1,5 @@
 import { defineRoute } from '../../http/route.js';
+import { deleteAccount } from './deletion.js';
 import { PetSchema, UpdateUserRequestSchema, UserSchema } from './schemas.js';
 import { getUser, savePet, updateUser } from './service.js';
 
@@ -16,11 +17,19 @@ export const userRoutes = [
     method: 'patch',
     path: '/me',
     operationId: 'updateUser',
-    summary: 'Change the display name or the time zone',
+    summary: 'Change the display name, the time zone or the usage-stats switch',
     access: 'session',
     body: UpdateUserRequestSchema,
     response: UserSchema,
     handle: ({ dependencies, caller, body }) => updateUser(dependencies, caller.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: 'Delete the account; refused while the caller owns a recruiting or active pact',
+    access: 'session',
+    handle: ({ dependencies, caller }) => deleteAccount(dependencies, caller.id),
   }),
   defineRoute({
     method: 'put',

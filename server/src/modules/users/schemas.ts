@@ -29,6 +29,7 @@ export const UserSchema = z
     timeZone: z.string(),
     createdAt: InstantSchema,
     proUntil: InstantSchema.nullable(),
+    usageStats: z.boolean().meta({ description: 'Whether the app may send screen-view counts.' }),
     pet: createNullableSchema(PetSchema),
     plan: z.object({
       maxMembers: z.int(),
@@ -43,6 +44,7 @@ export const UpdateUserRequestSchema = z
   .strictObject({
     displayName: createRequiredTextSchema(LIMITS.displayNameLength).optional(),
     timeZone: TimeZoneSchema.optional(),
+    usageStats: z.boolean().optional(),
   })
   .meta({ id: 'UpdateUserRequest' });
 export type UpdateUserRequest = z.infer<typeof UpdateUserRequestSchema>;

@@ -24,7 +24,8 @@ export async function updateUser(
   const changedPactIds = await runTransaction(pool, async (transaction) => {
     const account = await lockAccount(transaction, userId);
     const { displayName = account.displayName, timeZone = account.timeZone } = changes;
-    await updateProfile(transaction, { id: userId, displayName, timeZone });
+    const usageStats = changes.usageStats ?? account.usageStats;
+    await updateProfile(transaction, { id: userId, displayName, timeZone, usageStats });
     if (timeZone === account.timeZone) return [];
     return moveUnopenedWindows(transaction, userId, timeZone, clock.now());
   });

@@ -1,0 +1,30 @@
+import { runTransaction, type Transaction } from './db/transaction.js';
+import type { Dependencies } from './dependencies.js';
+import type { Publisher } from './realtime/publisher.js';
+
+type Publication = (publisher: Publisher) => void | Promise<void>;
+
+/** A transaction whose steps can queue socket events. A rollback discards them. */
+export interface Change {
+  transaction: Transaction;
+  now: Date;
+  afterCommit: (publication: Publication) => void;
+}
+
+export async function runChange<Result>(
+  { pool, clock, publisher }: Dependencies,
+  callback: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  const publications: Publication[] = [];
+  const afterCommit = (publication: Publication): void => void publications.push(publication);
+  const result = await runTransaction(pool, (transaction) =>
+    callback({ transaction, now: clock.now(), afterCommit }),
+  );
+  for (const publication of publications) await publication(publisher);
+  return result;
+}
+
+/** Queues `pact:update` for the pact's members and for `userIds`, who need not be members. */
+export function queuePactUpdate(change: Change, pactId: string, userIds?: string[]): void {
+  change.afterCommit((publisher) => publisher.publishPactUpdate(pactId, userIds));
+}

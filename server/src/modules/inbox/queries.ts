@@ -1,0 +1,112 @@
+import { execute, queryRow, queryRows, type Database } from '../../db/query.js';
+import type { Transaction } from '../../db/transaction.js';
+import { LIMITS } from '../../domain/limits.js';
+import { getCursorValues, type Cursor } from '../../http/cursor.js';
+import type { MembershipStatus } from '../memberships/queries.js';
+import { PACT_SUMMARY } from '../pacts/summary.js';
+import type { InboxItem } from './item-schemas.js';
+import type { UnreadCount } from './schemas.js';
+
+export interface Recipients {
+  pactId: string;
+  /** The one recipient. By default, every member. */
+  userId?: string;
+  /** The status that a recipient's membership must have. By default, active. */
+  status?: MembershipStatus;
+  /** Usually the member who caused the item. */
+  exceptUserId?: string;
+}
+
+interface ItemRow extends Pick<InboxItem, 'id' | 'createdAt' | 'isRead'> {
+  userId: string;
+  fields: object;
+}
+
+const SELECT_ITEMS = `
+  SELECT inbox_items.id, inbox_items.user_id AS "userId", inbox_items.created_at AS "createdAt",
+    inbox_items.is_read AS "isRead",
+    inbox_items.fields || jsonb_build_object('pact', ${PACT_SUMMARY})
+      || jsonb_strip_nulls(jsonb_build_object(
+        'person', (SELECT person FROM people WHERE id = inbox_items.person_id))) AS fields
+  FROM inbox_items JOIN pacts ON pacts.id = inbox_items.pact_id`;
+
+/** The unread count of the user `$1`. */
+export const SELECT_UNREAD_COUNT = `
+  SELECT count(*)::int AS "unreadCount" FROM inbox_items
+  WHERE user_id = $1 AND NOT is_read AND (person_id IS NULL OR is_visible($1, person_id))`;
+
+function toItem({ userId, fields, ...columns }: ItemRow): InboxItem {
+  return { ...columns, ...fields } as InboxItem;
+}
+
+/** Skips a recipient from whom `personId` is hidden. */
+export async function insertItems(
+  transaction: Transaction,
+  { pactId, userId, status = 'active', exceptUserId }: Recipients,
+  item: { personId: string | undefined; fields: object },
+  now: Date,
+): Promise<{ userId: string; item: InboxItem }[]> {
+  const rows = await queryRows<ItemRow>(
+    transaction,
+    `WITH inbox_items AS (
+       INSERT INTO inbox_items (user_id, pact_id, person_id, fields, created_at)
+       SELECT user_id, pact_id, $5, $6, $7 FROM memberships
+       WHERE pact_id = $1 AND status = $2 AND user_id = coalesce($3, user_id)
+         AND user_id IS DISTINCT FROM $4 AND is_visible(user_id, $5)
+       RETURNING *
+     ) ${SELECT_ITEMS}`,
+    [pactId, status, userId, exceptUserId, item.personId, item.fields, now],
+  );
+  return rows.map((row) => ({ userId: row.userId, item: toItem(row) }));
+}
+
+/** Newest first. */
+export async function listItems(
+  database: Database,
+  userId: string,
+  cursor: Cursor | undefined,
+  limit: number,
+): Promise<InboxItem[]> {
+  const rows = await queryRows<ItemRow>(
+    database,
+    `${SELECT_ITEMS}
+     WHERE inbox_items.user_id = $1 AND (inbox_items.created_at, inbox_items.id) < ($2, $3)
+       AND is_visible($1, inbox_items.person_id)
+     ORDER BY inbox_items.created_at DESC, inbox_items.id DESC LIMIT $4`,
+    [userId, ...getCursorValues(cursor), limit],
+  );
+  return rows.map(toItem);
+}
+
+export function getUnreadCount(database: Database, userId: string): Promise<UnreadCount> {
+  return queryRow(database, SELECT_UNREAD_COUNT, [userId]);
+}
+
+export async function updateItemsAsRead(
+  database: Database,
+  userId: string,
+  selection: { upTo?: Date; itemId?: string },
+): Promise<void> {
+  await execute(
+    database,
+    `UPDATE inbox_items SET is_read = true
+     WHERE user_id = $1 AND NOT is_read AND (created_at <= $2 OR id = $3)`,
+    [userId, selection.upTo, selection.itemId],
+  );
+}
+
+export async function deletePactItems(
+  transaction: Transaction,
+  { pactId, userId }: { pactId: string; userId: string },
+): Promise<void> {
+  const text = 'DELETE FROM inbox_items WHERE user_id = $1 AND pact_id = $2';
+  await execute(transaction, text, [userId, pactId]);
+}
+
+export async function deleteExpiredItems(database: Database, now: Date): Promise<void> {
+  await execute(
+    database,
+    'DELETE FROM inbox_items WHERE created_at < $1::timestamptz - make_interval(days => $2)',
+    [now, LIMITS.inboxRetentionDays],
+  );
+}

@@ -1,0 +1,45 @@
+import { execute, queryRows } from '../../db/query.js';
+import type { Transaction } from '../../db/transaction.js';
+import { ROUND_COLUMNS, type RoundRecord } from '../rounds/queries.js';
+
+export async function ownsOpenPact(transaction: Transaction, userId: string): Promise<boolean> {
+  const text = `SELECT FROM pacts WHERE owner_id = $1 AND state IN ('recruiting', 'active')`;
+  return (await execute(transaction, text, [userId])) > 0;
+}
+
+export function lockUnclosedRounds(
+  transaction: Transaction,
+  userId: string,
+): Promise<RoundRecord[]> {
+  return queryRows(
+    transaction,
+    `SELECT ${ROUND_COLUMNS} FROM rounds JOIN participants ON participants.round_id = rounds.id
+     WHERE participants.user_id = $1 AND rounds.state <> 'closed'
+     ORDER BY rounds.id FOR NO KEY UPDATE OF rounds`,
+    [userId],
+  );
+}
+
+/** What the foreign keys do not do by themselves when the user `$1` is deleted, in order. */
+const DELETION_STATEMENTS = [
+  // An ended pact passes to its longest-standing member, or else to a former one, whose history it holds.
+  `UPDATE pacts SET owner_id = coalesce((
+     SELECT user_id FROM memberships
+     WHERE pact_id = pacts.id AND user_id <> $1 AND joined_at IS NOT NULL
+     ORDER BY status <> 'active', joined_at, user_id LIMIT 1), $1)
+   WHERE owner_id = $1`,
+  'DELETE FROM pacts WHERE owner_id = $1',
+  // Without their check-ins, the days would read as missed.
+  `UPDATE round_days SET off_reason = 'not_member', holiday_name = NULL WHERE user_id = $1`,
+  'UPDATE participants SET has_left = true WHERE user_id = $1',
+  `UPDATE polls SET reason = '' WHERE opened_by = $1`,
+  `UPDATE reports SET details = '' WHERE reporter_id = $1`,
+  `UPDATE reports SET subject_id = NULL, excerpt = '' WHERE target_id = $1`,
+  'DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = $1)',
+  `DELETE FROM socket_io_attachments WHERE position(convert_to($1, 'UTF8') IN payload) > 0`,
+  'DELETE FROM users WHERE id = $1',
+];
+
+export async function deleteUser(transaction: Transaction, userId: string): Promise<void> {
+  for (const statement of DELETION_STATEMENTS) await execute(transaction, statement, [userId]);
+}
