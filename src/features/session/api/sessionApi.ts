@@ -1,15 +1,12 @@
 import { callApi } from '@/shared/api/callApi';
 import { httpClient } from '@/shared/api/httpClient';
-import type { User } from '@/shared/api/types';
+import type { Schemas, User } from '@/shared/api/types';
 
 export function fetchCurrentUser(): Promise<User> {
   return callApi('get', '/me', {});
 }
 
-export function updateCurrentUser(body: {
-  displayName?: string;
-  timeZone?: string;
-}): Promise<User> {
+export function updateCurrentUser(body: Schemas['UpdateUserRequest']): Promise<User> {
   return callApi('patch', '/me', { body });
 }
 

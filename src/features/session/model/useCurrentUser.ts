@@ -11,7 +11,7 @@ import type { User } from '@/shared/api/types';
 
 import { fetchCurrentUser, updateCurrentUser } from '../api/sessionApi';
 
-const currentUserQuery = queryOptions({ queryKey: ['me'], queryFn: fetchCurrentUser });
+export const currentUserQuery = queryOptions({ queryKey: ['me'], queryFn: fetchCurrentUser });
 
 export function useCurrentUser(): UseQueryResult<User> {
   return useQuery(currentUserQuery);

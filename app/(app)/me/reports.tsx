@@ -1,0 +1,1 @@
+export { ReportHistoryScreen as default } from '@/features/safety/ReportHistoryScreen';

@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { reportsQuery } from './model/safetyQueries';
+import { ReportCard } from './ui/ReportCard';
+import { SafetyListScreen } from './ui/SafetyListScreen';
+
+export function ReportHistoryScreen(): ReactNode {
+  return (
+    <SafetyListScreen
+      list="reportList"
+      query={useQuery(reportsQuery)}
+      skeletonRowHeight={112}
+      renderItems={(reports) =>
+        reports.map((report) => <ReportCard key={report.id} report={report} />)
+      }
+    />
+  );
+}
