@@ -12,10 +12,14 @@ test.each([
 ])('the demo can be seeded %s', async (_description, timeZone, now, streakCount) => {
   setTime(now);
   await seedDemo(server.dependencies, timeZone);
+  const { misses } = await (await signIn('remy@example.com', timeZone)).get('/me/misses');
+  expect(misses).toMatchObject([{ messages: { length: 2 } }]);
   const home = await (await signIn('mina@example.com', timeZone)).get('/home');
   expect(home).toMatchObject({
     streak: { count: streakCount },
     pacts: { length: 8 },
     joinRequests: [{ person: { displayName: 'Sora' } }],
+    challenges: [{ canVote: true, checkIn: { photoId: expect.any(String) } }],
+    hasUnseenMiss: false,
   });
 });

@@ -53,6 +53,14 @@ export const DEMO_ACCOUNTS = {
     hasPro: true,
     description: 'Owns the quit and punctuality pacts',
   },
+  remy: {
+    email: 'remy@example.com',
+    displayName: 'Remy',
+    species: 'shiba',
+    petName: 'Toast',
+    hasPro: false,
+    description: 'Missed yesterday, and has two messages waiting',
+  },
   sora: {
     email: 'sora@example.com',
     displayName: 'Sora',

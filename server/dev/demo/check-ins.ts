@@ -8,6 +8,7 @@ import type { Day } from '../../src/modules/days/schemas.js';
 import { getPact } from '../../src/modules/pacts/views.js';
 import type { Caller } from '../../src/modules/users/caller.js';
 import { getSeededFraction, pickSeeded, type Demo } from './demo.js';
+import { uploadPhoto, type Scene } from './photos.js';
 
 const CHEER_SEALS = ['👏', '🧡', '🎉', '🙌'];
 const MISSED_DAY_MESSAGES = [
@@ -25,6 +26,8 @@ export interface CheckInScript {
   cheers: string[];
   /** The type-specific fields of a member's check-in on the due date at `dueIndex`. */
   getInput?: (member: Caller, dueIndex: number) => Partial<CheckInRequest>;
+  /** The member's check-ins from `fromDay`, relative to today, have a photo. */
+  photos?: { member: Caller; scene: Scene; fromDay: number };
 }
 
 /** By display name, the indexes of the due dates on which a member does not check in. */
@@ -72,7 +75,12 @@ function scheduleKeptDay(demo: Demo, script: CheckInScript, entry: MemberDay): v
   const seal = pickSeeded(script.seals, `${seed} seal`);
   const input = script.getInput?.(member, dueIndex);
   const request = { id: randomUUID(), roundId, date: day.date, seal, checkedInAt, ...input };
-  demo.schedule(checkedInAt, () => createCheckIn(demo.dependencies, member, request));
+  const { photos } = script;
+  const hasPhoto = photos?.member === member && day.date >= demo.getDate(photos.fromDay);
+  demo.schedule(checkedInAt, async () => {
+    const photoId = hasPhoto ? await uploadPhoto(demo, member, photos.scene) : undefined;
+    await createCheckIn(demo.dependencies, member, { ...request, photoId });
+  });
 
   friends.forEach((friend, index) => {
     const cheerSeed = `${seed} cheer ${index}`;
@@ -85,7 +93,10 @@ function scheduleKeptDay(demo: Demo, script: CheckInScript, entry: MemberDay): v
 function scheduleMissedDay(demo: Demo, entry: MemberDay): void {
   entry.friends.slice(0, 2).forEach((friend, index) => {
     const text = MISSED_DAY_MESSAGES[(entry.dueIndex + index) % MISSED_DAY_MESSAGES.length] ?? '';
-    const sentAt = addMilliseconds(entry.day.closesAt, (index + 1) * HOUR_MS);
+    const { closesAt } = entry.day;
+    const usualTime = addMilliseconds(closesAt, (index + 1) * HOUR_MS);
+    // A miss has its messages even if its deadline has only just passed.
+    const sentAt = closesAt < demo.now && demo.now < usualTime ? demo.now : usualTime;
     scheduleCheer(demo, entry, friend, text, sentAt);
   });
 }

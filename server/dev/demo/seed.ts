@@ -3,11 +3,13 @@ import { addDays, getInstant, getLocalDate } from '../../src/domain/dates.js';
 import { settleDueRounds } from '../../src/modules/rounds/lifecycle.js';
 import { createManualClock } from '../clock.js';
 import { createAccount, DEMO_ACCOUNTS, listDemoAccounts } from './accounts.js';
+import { catchUp } from './catch-up.js';
 import type { Demo, Story } from './demo.js';
 import { addEarlyBirds } from './stories/early-birds.js';
 import { addGymBuddies } from './stories/gym-buddies.js';
 import { addLargePact } from './stories/large-pact.js';
 import { addLighterTogether } from './stories/lighter-together.js';
+import { addMorningPages } from './stories/morning-pages.js';
 import { addNoSugarClub } from './stories/no-sugar-club.js';
 import { addRecentRecap } from './stories/recent-recap.js';
 import { addRecruitingPact } from './stories/recruiting-pact.js';
@@ -24,6 +26,7 @@ const STORIES: Story[] = [
   addStudyHall,
   addRecentRecap,
   addRecruitingPact,
+  addMorningPages,
   addLargePact,
 ];
 
@@ -54,4 +57,5 @@ export async function seedDemo(liveDependencies: Dependencies, timeZone: string)
   for (const addStory of STORIES) await addStory(demo);
   await runUntil(now);
   await settleDueRounds(liveDependencies);
+  await catchUp({ ...demo, dependencies: liveDependencies });
 }

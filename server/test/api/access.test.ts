@@ -20,6 +20,7 @@ test('only sign-in, health and the HTML pages are public', () => {
     '/join/{code}',
     '/terms',
     '/privacy',
+    '/contact',
   ]);
 });
 
@@ -43,8 +44,9 @@ test.each(routes.filter((route) => route.access === 'onboarded'))(
 
 const memberRoutes = routes.filter(
   (route) =>
-    (/\{(pactId|roundId)\}/.test(route.path) && !route.path.endsWith('/join')) ||
-    ['createCheckIn', 'createCheer'].includes(route.operationId),
+    (/\{(pactId|roundId|challengeId|helpRequestId|slotId)\}/.test(route.path) &&
+      !route.path.endsWith('/join')) ||
+    ['createCheckIn', 'createCheer', 'createChallenge'].includes(route.operationId),
 );
 
 test.each(memberRoutes)('$operationId responds with 404 to a non-member', async (route) => {
@@ -61,10 +63,22 @@ test.each(memberRoutes.filter((route) => route.operationId !== 'getPactDetail'))
   },
 );
 
-test.each(selectRoutes(['approveRequest', 'denyRequest', 'previewRound', 'startRound']))(
-  '$operationId refuses a member who is not the owner',
-  async (route) => {
-    const { friend, path, body } = await createSampleRequest(route);
-    expectError(await friend.send(route.method, path, body), 403, 'owner_required');
-  },
-);
+test.each(
+  selectRoutes([
+    'approveRequest',
+    'denyRequest',
+    'previewRound',
+    'startRound',
+    'proposeMealSlot',
+    'removeMealSlot',
+    'confirmMealSlot',
+    'removeMember',
+    'rotateInviteCode',
+    'transferPact',
+    'endPact',
+    'archivePact',
+  ]),
+)('$operationId refuses a member who is not the owner', async (route) => {
+  const { friend, path, body } = await createSampleRequest(route);
+  expectError(await friend.send(route.method, path, body), 403, 'owner_required');
+});

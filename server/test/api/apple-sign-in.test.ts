@@ -1,5 +1,6 @@
+import { generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { expect, test } from 'vitest';
-import { createAppleSigner } from '../../dev/apple-signer.js';
+import { combineKeySets, createAppleSigner } from '../../dev/apple-signer.js';
 import { hashText } from '../../src/hash.js';
 import { anonymous, createClient, expectError } from '../support/client.js';
 import { addInstance, getTime, server, setUpServer } from '../support/server.js';
@@ -85,4 +86,13 @@ test('reports a key set that cannot be loaded', async () => {
   const url = await addInstance({ LOG_LEVEL: 'silent' }, () => Promise.reject(new TypeError()));
   const response = await createClient('', url).send('post', '/auth/apple', await buildRequest());
   expectError(response, 503, 'apple_unavailable');
+});
+
+test("the dev entry's key set passes a token that it did not sign to Apple's", async () => {
+  const { publicKey, privateKey } = await generateKeyPair('RS256');
+  const token = await new SignJWT({ sub: 'apple-1' })
+    .setProtectedHeader({ alg: 'RS256', kid: 'apple-key' })
+    .sign(privateKey);
+  const keys = combineKeySets(server.appleSigner, () => publicKey);
+  expect((await jwtVerify(token, keys)).payload.sub).toBe('apple-1');
 });

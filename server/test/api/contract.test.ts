@@ -21,7 +21,7 @@ test.each(routes.filter((route) => route.response && route.contentType === 'appl
   },
 );
 
-test.each(routes.filter((route) => !route.response))(
+test.each(routes.filter((route) => !route.response && !route.form))(
   '$operationId responds with 204',
   async (route) => {
     const { user, path, body } = await createSampleRequest(route);

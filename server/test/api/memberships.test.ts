@@ -10,7 +10,7 @@ import {
   sendApproval,
   startPact,
 } from '../support/pacts.js';
-import { querySql, setTime, settleAt, setUpServer } from '../support/server.js';
+import { setTime, settleAt, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
 setUpServer();
@@ -62,8 +62,8 @@ test('a member who uses the code again stays a member', async () => {
 });
 
 test('an ended pact takes no request', async () => {
-  const { pact } = await createSharedPact();
-  await querySql(`UPDATE pacts SET state = 'ended'`);
+  const { owner, pact } = await createSharedPact();
+  await owner.post(`/pacts/${pact.id}/end`);
   const user = await createUser();
   const response = await user.send('post', `/pacts/${pact.id}/join`, { code: pact.invite.code });
   expectError(response, 409, 'pact_ended');

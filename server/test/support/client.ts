@@ -23,7 +23,7 @@ export function createClient(token?: string, url?: string) {
     // These return the body, and throw unless the request succeeded.
     get: (path: string) => fetchBody('get', path),
     post: (path: string, body?: object) => fetchBody('post', path, body),
-    put: (path: string, body: object) => fetchBody('put', path, body),
+    put: (path: string, body?: object) => fetchBody('put', path, body),
     patch: (path: string, body: object) => fetchBody('patch', path, body),
     delete: (path: string) => fetchBody('delete', path),
   };

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Pact } from '../../src/modules/pacts/schemas.js';
+import type { GridRow, Pact } from '../../src/modules/pacts/schemas.js';
 import type { Terms } from '../../src/modules/pacts/terms-schemas.js';
 import { getTime, setTime } from './server.js';
 import { createUser, type TestUser } from './users.js';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5];
+export const WORKOUT = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 } as const;
 export const STAKES = { text: 'Dinner', amountNote: null };
 
 /** By default, a daily custom pact of 7 days without stakes. */
@@ -61,6 +62,20 @@ export async function startPact(terms: Partial<Terms> = {}, members: Members = {
   const { owner, friend, pact } = await createSharedPact(terms, members);
   const { body: round } = await sendRoundStart(owner, pact).expect(200);
   return { owner, friend, pact, round };
+}
+
+/** A pact whose first round has just started, with `otherCount` members besides owner and friend. */
+export async function startGroupPact(otherCount: number, terms: Partial<Terms> = {}) {
+  const { owner, friend, pact } = await createSharedPact(terms);
+  const others = await Promise.all(Array.from({ length: otherCount }, () => createUser()));
+  for (const user of others) await addMember(owner, pact, user);
+  const { body: round } = await sendRoundStart(owner, pact).expect(200);
+  return { owner, friend, others: others as [TestUser, TestUser, TestUser], pact, round };
+}
+
+export async function getGridRow(viewer: TestUser, pact: { id: string }, user: { id: string }) {
+  const { grid } = await viewer.get(`/pacts/${pact.id}`);
+  return grid.find((row: GridRow) => row.person?.id === user.id);
 }
 
 /** By default, a check-in at the current time for the current UTC date. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { hashText } from '../../src/hash.js';
 import type { Route } from '../../src/http/route.js';
 import {
@@ -8,6 +9,14 @@ import {
   sendCheckIn,
   startPact,
 } from './pacts.js';
+import {
+  askForHelp,
+  buildChallenge,
+  buildReply,
+  buildReport,
+  buildSlot,
+  openChallenge,
+} from './requests.js';
 import { getTime, server, setTime } from './server.js';
 import { createUser, requestCode, type TestUser } from './users.js';
 
@@ -16,15 +25,35 @@ interface Sample {
   user?: TestUser;
   body?: object;
   query?: string;
+  params?: Record<string, string>;
+}
+
+/** On the last evening of a round: both missed yesterday, and the friend's check-in is challenged. */
+async function createScenario() {
+  setTime('2027-01-11T05:00:00Z');
+  const { owner, friend, pact, round } = await startPact({ habit: { type: 'quit' }, roundDays: 2 });
+  const requester = await createUser();
+  await requestToJoin(requester, pact);
+  setTime('2027-01-12T19:00:00Z');
+  const { body: checkIn } = await sendCheckIn(friend, round).expect(200);
+  await owner.post('/cheers', buildCheer(friend, round));
+  await friend.post('/cheers', buildCheer(owner, round, { date: '2027-01-11' }));
+  const challenge = await openChallenge(owner, checkIn);
+  const helpRequest = await askForHelp(friend, pact);
+  return { owner, friend, requester, pact, round, challenge, helpRequest };
 }
 
 /** A request that succeeds for `route`. A route with a body or a query needs an entry here. */
 export async function createSampleRequest(route: Route) {
-  const { owner, friend, pact, round } = await startPact({ roundDays: 1 });
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
-  await sendCheckIn(friend, round).expect(200);
-  await owner.post('/cheers', buildCheer(friend, round));
+  const { owner, friend, requester, pact, round, challenge, helpRequest } = await createScenario();
+  const report = buildReport('member', friend);
+  const slot = buildSlot();
+  const withSlot = async () => {
+    setTime(round.endsAt);
+    await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+    return {};
+  };
+  const after = (request: () => Promise<unknown>) => () => request().then(() => ({}));
 
   const timeZone = 'Asia/Seoul';
   const samples: Record<string, () => Sample | Promise<Sample>> = {
@@ -56,15 +85,52 @@ export async function createSampleRequest(route: Route) {
     },
     createCheckIn: () => ({ body: buildCheckIn(round, { source: 'manual' }) }),
     createCheer: () => ({ body: buildCheer(friend, round, { text: 'Well done' }) }),
+    deleteAccount: () => ({ user: friend }),
+    createHelpRequest: () => ({ body: { id: randomUUID() } }),
+    createHelpReply: () => ({ body: buildReply('Hold on') }),
+    async createChallenge() {
+      const { body: checkIn } = await sendCheckIn(owner, round);
+      return { user: friend, body: buildChallenge(checkIn) };
+    },
+    voteOnChallenge: () => ({ body: { choice: 'no' } }),
+    markMissesSeen: () => ({ body: { misses: [{ roundId: round.id, date: '2027-01-11' }] } }),
+    proposeMealSlot() {
+      setTime(round.endsAt);
+      return { body: slot };
+    },
+    getRecap: withSlot,
+    removeMealSlot: withSlot,
+    pickMealSlot: withSlot,
+    unpickMealSlot: withSlot,
+    confirmMealSlot: withSlot,
+    leavePact: () => ({ user: friend }),
+    removeMember: () => ({ params: { userId: friend.id } }),
+    transferPact: () => ({ body: { userId: friend.id } }),
+    archivePact: after(() => owner.post(`/pacts/${pact.id}/end`)),
+    markInboxRead: () => ({ body: { upTo: getTime().toISOString() } }),
+    listBlocks: after(() => owner.put(`/blocks/${friend.id}`)),
+    createReport: () => ({ body: report }),
+    listReports: after(() => owner.post('/reports', report)),
+    async recordScreenViews() {
+      await owner.patch('/me', { usageStats: true });
+      return { body: { screenViews: [{ screen: '/pacts/[pactId]', count: 2 }] } };
+    },
   };
 
+  const sample = (await samples[route.operationId]?.()) ?? {};
   const params: Record<string, string> = {
     pactId: pact.id,
     roundId: round.id,
     userId: requester.id,
     code: pact.invite.code,
+    challengeId: challenge.id,
+    helpRequestId: helpRequest.id,
+    slotId: slot.id,
+    photoId: randomUUID(),
+    itemId: randomUUID(),
+    ...sample.params,
   };
-  const { user = owner, body, query = '' } = (await samples[route.operationId]?.()) ?? {};
+  const { user = owner, body, query = '' } = sample;
   const buildPath = (overrides = {}) =>
     route.path.replaceAll(/\{(\w+)\}/g, (_, name) => ({ ...params, ...overrides })[name] ?? '') +
     query;

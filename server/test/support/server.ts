@@ -46,11 +46,16 @@ async function startInstance(settings = {}, appleKeys = server.appleSigner.keys,
   return { url: `http://127.0.0.1:${port}`, dependencies, stop };
 }
 
-/** Starts another instance on the same database, for the current test. Returns its URL. */
-export async function addInstance(...options: Parameters<typeof startInstance>) {
+/** Starts another instance on the same database, for the current test. */
+export async function startTestInstance(...options: Parameters<typeof startInstance>) {
   const instance = await startInstance(...options);
   onTestFinished(instance.stop);
-  return instance.url;
+  return instance;
+}
+
+/** Like `startTestInstance`, but returns only the URL. */
+export async function addInstance(...options: Parameters<typeof startInstance>) {
+  return (await startTestInstance(...options)).url;
 }
 
 /** Runs a real server on a database of its own for the calling file, emptied before each test. */

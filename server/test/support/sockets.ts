@@ -17,6 +17,7 @@ export async function connectSocket(user: { token?: unknown }, url = server.url)
     events.filter((event) => event.name === name).map((event) => event.payload);
   return {
     socket,
+    events,
     listPayloads,
     /** Waits for an event whose payload has the properties of `expected`. */
     waitForEvent: (name: string, expected: object = {}) =>

@@ -1,7 +1,8 @@
 import type { Demo } from '../demo.js';
+import { scheduleMeal } from '../meals.js';
 import { requestToJoinPact, schedulePact } from '../pact-script.js';
 
-/** Theo treats after round 1, round 2 is on its ninth day, and Sora is waiting to join. */
+/** Theo treated after round 1, round 2 is on its ninth day, and Sora is waiting to join. */
 export function addEarlyBirds(demo: Demo): void {
   const { mina, joon, theo, ada, sora } = demo.users;
   const id = schedulePact(demo, {
@@ -23,10 +24,24 @@ export function addEarlyBirds(demo: Demo): void {
       ],
       checkIns: {
         between: ['06:10', '06:58'],
+        photos: { member: ada, scene: 'sunrise', fromDay: -2 },
         seals: ['☀️', '☀️', '🔥', '⭐', '🌱', '🐾'],
         cheers: ['Up before the sun again!', 'Coffee’s on. Morning!', 'How are you this awake?'],
       },
     },
+  });
+  scheduleMeal(demo, {
+    pactId: id,
+    owner: mina,
+    proposedAt: demo.getInstant(-8, '00:40'),
+    slots: [
+      {
+        startsAt: demo.getInstant(-6, '11:00'),
+        pickedBy: [mina, joon, theo, ada],
+        isConfirmed: true,
+      },
+      { startsAt: demo.getInstant(-5, '10:30'), pickedBy: [joon] },
+    ],
   });
   demo.schedule(demo.getInstant(-1, '21:40'), () =>
     requestToJoinPact(demo, { id, owner: mina }, sora),

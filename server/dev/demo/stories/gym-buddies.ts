@@ -1,3 +1,4 @@
+import { scheduleChallenge } from '../challenges.js';
 import { EVERY_DAY, pickSeeded, type Demo } from '../demo.js';
 import { schedulePact } from '../pact-script.js';
 
@@ -6,7 +7,7 @@ function listRestDays(sessionDays: number[]): number[] {
   return EVERY_DAY.filter((day) => !sessionDays.includes(day)).flatMap((day) => [day, day + 7]);
 }
 
-/** Today is the sixth day of a week, and Mina's ring stands at 2 of 3. */
+/** Today is the sixth day of a week, and Mina's ring stands at 2 of 3. Joon won a vote. */
 export function addGymBuddies(demo: Demo): void {
   const { mina, joon, theo } = demo.users;
   const skips = {
@@ -14,7 +15,7 @@ export function addGymBuddies(demo: Demo): void {
     Joon: listRestDays([0, 2, 4, 5]),
     Theo: listRestDays([1, 4, 6]),
   };
-  schedulePact(demo, {
+  const pactId = schedulePact(demo, {
     members: [joon, mina, theo],
     createdDay: -39,
     terms: {
@@ -34,6 +35,7 @@ export function addGymBuddies(demo: Demo): void {
       ],
       checkIns: {
         between: ['12:00', '20:30'],
+        photos: { member: joon, scene: 'weights', fromDay: -1 },
         seals: ['💪', '💪', '🔥', '⭐'],
         cheers: ['Leg day survivor!', 'Strong week. Keep going!', 'Save me a bench next time'],
         getInput: (member, dueIndex) => ({
@@ -41,5 +43,13 @@ export function addGymBuddies(demo: Demo): void {
         }),
       },
     },
+  });
+  scheduleChallenge(demo, {
+    pactId,
+    openedAt: demo.getInstant(-3, '21:15'),
+    opener: theo,
+    subject: joon,
+    reason: 'Does the sauna really count as a workout?',
+    votes: [[mina, 'yes']],
   });
 }

@@ -1,9 +1,11 @@
 import { EVERY_DAY, type Demo } from '../demo.js';
+import { scheduleHelpRequest } from '../help.js';
 import { schedulePact } from '../pact-script.js';
 
+/** Joon and Mina have each asked for help, and were answered. */
 export function addNoSugarClub(demo: Demo): void {
   const { mina, joon, ada } = demo.users;
-  schedulePact(demo, {
+  const pactId = schedulePact(demo, {
     members: [ada, mina, joon],
     createdDay: -38,
     terms: {
@@ -23,5 +25,20 @@ export function addNoSugarClub(demo: Demo): void {
         cheers: ['You walked right past the cake!', 'Proud of you', 'It gets easier, promise'],
       },
     },
+  });
+  scheduleHelpRequest(demo, {
+    pactId,
+    askedAt: demo.getInstant(-2, '21:05'),
+    requester: joon,
+    replies: [[mina, '💪', 'Brush your teeth now. It works every time']],
+  });
+  scheduleHelpRequest(demo, {
+    pactId,
+    askedAt: demo.getInstant(-1, '15:20'),
+    requester: mina,
+    replies: [
+      [ada, '🧡', 'Ten minutes and it passes. Make some tea with me?'],
+      [joon, '💪', ''],
+    ],
   });
 }

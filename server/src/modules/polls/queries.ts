@@ -42,7 +42,7 @@ export function getRoundPolls(
   return queryRow(
     database,
     `SELECT max(closes_at) FILTER (WHERE result IS NULL) AS "lastClosesAt",
-       coalesce(bool_or(opened_at <= $2 AND coalesce(resolved_at, closes_at) > $2), false)
+       coalesce(bool_or(opened_at <= $2 AND coalesce(resolved_at, closes_at) >= $2), false)
          AS "wasAnyOpenAtEnd"
      FROM polls WHERE round_id = $1`,
     [round.id, round.endsAt],

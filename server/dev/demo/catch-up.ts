@@ -1,0 +1,17 @@
+import { getInboxPage, markRead } from '../../src/modules/inbox/service.js';
+import { listUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
+import type { Demo } from './demo.js';
+
+const UNREAD_COUNT = 3;
+
+/** Everyone has read all but their newest inbox items, and only Remy has a miss left to see. */
+export async function catchUp(demo: Demo): Promise<void> {
+  const { dependencies, users } = demo;
+  for (const user of Object.values(users)) {
+    const { items } = await getInboxPage(dependencies, user, undefined);
+    const upTo = items[UNREAD_COUNT]?.createdAt;
+    if (upTo) await markRead(dependencies, user, { upTo });
+    if (user === users.remy) continue;
+    await markMissesSeen(dependencies, user, await listUnseenMisses(dependencies, user));
+  }
+}

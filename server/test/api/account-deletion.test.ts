@@ -1,0 +1,157 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { startWorker } from '../../src/jobs/worker.js';
+import { createContent, findTraces, startBusyPact } from '../support/activity.js';
+import { expectError, listOutcomes } from '../support/client.js';
+import {
+  createPact,
+  createSharedPact,
+  keepDays,
+  requestToJoin,
+  sendCheckIn,
+  startGroupPact,
+  startPact,
+} from '../support/pacts.js';
+import {
+  buildReport,
+  buildSlot,
+  openChallenge,
+  sendVote,
+  uploadPhoto,
+} from '../support/requests.js';
+import { querySql, server, setTime, settleAt, setUpServer } from '../support/server.js';
+import { connectSocket } from '../support/sockets.js';
+import { createUser, requestCode, signIn } from '../support/users.js';
+
+setUpServer();
+
+/** Every row of every table in every schema, the job worker's included. */
+async function dumpDatabase() {
+  const tables = await querySql(
+    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+     WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
+  );
+  const rows = await Promise.all(tables.map(({ name }) => querySql(`SELECT * FROM ${name}`)));
+  return rows
+    .flat()
+    .flatMap(Object.values)
+    .map((value) => (Buffer.isBuffer(value) ? value.toString() : value));
+}
+
+test("afterwards no table holds the user's id, address or content", async () => {
+  const worker = await startWorker(server.dependencies);
+  onTestFinished(() => worker.stop());
+  const scenario = await startBusyPact();
+  const { owner, friend: user, bystander, pact, round } = scenario;
+  await user.patch('/me', { displayName: 'Leaving User', usageStats: true });
+  await user.put('/me/pet', { name: 'Leaving Pet', species: 'cat' });
+  const { traces, checkIn, ownChallenge } = await createContent(scenario, user);
+  await sendVote(user, ownChallenge, 'no').expect(200);
+  await user.post('/reports', buildReport('member', owner, 'Report details'));
+  await owner.post('/reports', buildReport('member', user));
+  await owner.post('/reports', buildReport('check_in', checkIn));
+  await user.put(`/blocks/${owner.id}`);
+  await bystander.put(`/blocks/${user.id}`);
+  await requestToJoin(user, await createPact(await createUser()));
+  await user.post(`/pacts/${(await createPact(user, { title: 'Solo pact' })).id}/end`);
+  await owner.post(`/pacts/${pact.id}/end`);
+  const slot = buildSlot();
+  await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+  await user.put(`/meal-slots/${slot.id}/pick`);
+  await requestCode(user.email);
+  const texts = ['Leaving User', 'Leaving Pet', 'Report details', 'Solo pact'];
+  const allTraces = [user.id, user.email, await uploadPhoto(user), ...texts, ...traces];
+  expect(findTraces(await dumpDatabase(), allTraces)).toEqual(allTraces);
+
+  await user.delete('/me');
+  expect(findTraces(await dumpDatabase(), allTraces)).toEqual([]);
+});
+
+test.each([
+  ['a recruiting', createSharedPact],
+  ['an active', startPact],
+])('the owner of %s pact is refused', async (_description, createScenario) => {
+  const { owner } = await createScenario();
+  expectError(await owner.send('delete', '/me'), 409, 'owned_pacts_open');
+});
+
+test('the owner can delete the account after a transfer', async () => {
+  const { owner, friend, pact } = await startPact();
+  await owner.post(`/pacts/${pact.id}/transfer`, { userId: friend.id });
+  expect((await owner.send('delete', '/me')).status).toBe(204);
+});
+
+test('of a deletion and a concurrent transfer to that user, one succeeds', async () => {
+  const { owner, friend, pact } = await startPact();
+  const transfer = owner.send('post', `/pacts/${pact.id}/transfer`, { userId: friend.id });
+  const outcomes = await listOutcomes([transfer, friend.send('delete', '/me')]);
+  expect(outcomes.filter((outcome) => outcome === 'ok')).toHaveLength(1);
+});
+
+test('an ended pact passes to another member, who can still read it', async () => {
+  const { owner, friend, pact } = await startPact();
+  await owner.post(`/pacts/${pact.id}/end`);
+  await owner.delete('/me');
+  expect((await friend.get(`/pacts/${pact.id}`)).pact).toMatchObject({
+    state: 'ended',
+    isOwner: true,
+  });
+});
+
+test('a former member keeps the streak from an ended pact of a deleted owner', async () => {
+  const { owner, friend, pact, round } = await startPact();
+  await keepDays(friend, round, [11, 12]);
+  await friend.post(`/pacts/${pact.id}/leave`);
+  await owner.post(`/pacts/${pact.id}/end`);
+  await owner.delete('/me');
+  expect((await friend.get('/home')).streak.count).toBe(2);
+});
+
+test('a finished recap is unchanged but for the former member', async () => {
+  const { owner, friend, round } = await startPact({ roundDays: 3 });
+  await keepDays(owner, round, [11, 12, 13]);
+  await keepDays(friend, round, [13]);
+  await settleAt(round.endsAt);
+  const recap = await owner.get(`/rounds/${round.id}/recap`);
+  await friend.delete('/me');
+  const [ownStanding, friendStanding] = recap.standings;
+  expect(await owner.get(`/rounds/${round.id}/recap`)).toEqual({
+    ...recap,
+    standings: [ownStanding, { ...friendStanding, person: null, hasLeft: true }],
+  });
+});
+
+test('a deletion mid-round adds no miss to anyone', async () => {
+  const { owner, friend, round } = await startPact({ roundDays: 3 });
+  await keepDays(friend, round, [11]);
+  setTime('2027-01-12T08:00:00Z');
+  await friend.delete('/me');
+  await keepDays(owner, round, [11, 12, 13]);
+  await settleAt(round.endsAt);
+  expect(await owner.get(`/rounds/${round.id}/recap`)).toMatchObject({
+    outcome: 'nobody',
+    standings: [{ keptCount: 3 }, { person: null, keptCount: 1, missCount: 0 }],
+  });
+});
+
+test('a challenge outlives its opener, with the vote and without the reason', async () => {
+  const { owner, friend, round } = await startGroupPact(2);
+  const challenge = await openChallenge(friend, (await sendCheckIn(owner, round)).body);
+  await sendVote(friend, challenge, 'no');
+  await friend.delete('/me');
+  const expected = { openedBy: null, reason: null, tally: { noCount: 1, remainingCount: 2 } };
+  expect(await owner.get(`/challenges/${challenge.id}`)).toMatchObject(expected);
+});
+
+test('the sockets are disconnected and the token is refused', async () => {
+  const user = await createUser();
+  const { socket } = await connectSocket(user);
+  await user.delete('/me');
+  await expect.poll(() => socket.connected).toBe(false);
+  expectError(await user.send('get', '/me'), 401, 'unauthorized');
+});
+
+test('the same address signs in to a new account', async () => {
+  const user = await createUser();
+  await user.delete('/me');
+  expect((await signIn(user.email)).user).toMatchObject({ displayName: null, pet: null });
+});
