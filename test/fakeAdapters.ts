@@ -7,10 +7,17 @@ import type { SecureStorage } from '@/shared/adapters/SecureStorage';
 import { createOffsetClock } from '../dev/offsetClock';
 import { TextDateTimePicker } from '../dev/TextDateTimePicker';
 import { NOW } from './builders';
+import { createFakePhotos, type FakePhotos } from './fakePhotos';
+import { createFakePush, type FakePush } from './fakePush';
 
 export type FakeClock = Clock & { setNow(instant: string): void };
 export type FakeNetwork = Network & { setOnline(isOnline: boolean): void };
-export type FakeAdapters = Adapters & { clock: FakeClock; network: FakeNetwork };
+export type FakeAdapters = Adapters & {
+  clock: FakeClock;
+  network: FakeNetwork;
+  photos: FakePhotos;
+  push: FakePush;
+};
 
 /** Starts at `instant` and ticks with Jest's timers. */
 export function createFakeClock(instant = NOW): FakeClock {
@@ -63,6 +70,11 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
       isAvailable: jest.fn(async () => true),
       requestCredential: jest.fn(async () => ({ identityToken: 'apple-token', nonce: 'nonce' })),
     },
+    backgroundTask: {
+      define: jest.fn(),
+      enable: jest.fn(async () => {}),
+      disable: jest.fn(async () => {}),
+    },
     clock: createFakeClock(),
     DateTimePicker: TextDateTimePicker,
     haptics: { playEffect: jest.fn() },
@@ -70,7 +82,9 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     location: createFakeLocation(),
     network: createFakeNetwork(),
     openAppSettings: jest.fn(async () => {}),
+    photos: createFakePhotos(),
     PlaceMap: null,
+    push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareViewImage: jest.fn(async () => {}) },
     ...overrides,

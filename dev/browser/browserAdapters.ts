@@ -5,16 +5,20 @@ import { devApiUrl } from '../devApi';
 import { devClock } from '../devClock';
 import { TextDateTimePicker } from '../TextDateTimePicker';
 import { appleSignIn } from './appleSignIn';
+import { backgroundTask } from './backgroundTask';
 import { recordDeviceCall } from './controls';
 import { haptics } from './haptics';
 import { location } from './location';
 import { network } from './network';
+import { photos } from './photos';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export const browserAdapters: Adapters = {
   apiUrl: devApiUrl,
   appleSignIn,
+  backgroundTask,
   clock: devClock,
   DateTimePicker: TextDateTimePicker,
   haptics,
@@ -23,7 +27,9 @@ export const browserAdapters: Adapters = {
   location,
   network,
   openAppSettings: async () => recordDeviceCall('openAppSettings'),
+  photos,
   PlaceMap: null,
+  push,
   secureStorage,
   sharing,
 };

@@ -1,4 +1,5 @@
 // The contract between the browser preview and the Playwright harness, which also imports this file.
+import type { LocalNotification } from '@/shared/adapters/PushGateway';
 
 export const STORAGE_KEYS = {
   /** Overrides the API address. */
@@ -8,7 +9,24 @@ export const STORAGE_KEYS = {
   isMenuHidden: 'dev.isMenuHidden',
   /** 'true' makes the network adapter report offline. It is read on NETWORK_CHANGE_EVENT. */
   isOffline: 'dev.isOffline',
+  /** The answer to a permission prompt, 'granted' unless it is 'denied'. */
+  promptAnswer: 'dev.promptAnswer',
+  /** A JSON array of StoredNotification. */
+  notifications: 'dev.notifications',
+  /** The JSON target of a tapped notification. It is read at launch and on NOTIFICATION_TAP_EVENT. */
+  tappedTarget: 'dev.tappedTarget',
 } as const;
+
+export const PERMISSION_STORAGE_PREFIX = 'dev.permission.';
+
+export type PermissionName = 'push' | 'camera';
+
+export const PHOTO_STORAGE_PREFIX = 'dev.photo.';
+
+/** A reminder has `fireAt`, as an ISO string. */
+export type StoredNotification = LocalNotification & { fireAt?: string };
+
+export const NOTIFICATION_TAP_EVENT = 'dev:notification-tap';
 
 export const SECURE_STORAGE_PREFIX = 'dev.secure.';
 
@@ -21,6 +39,7 @@ export type DeviceCall = { name: string; args: unknown[] };
 
 declare global {
   var deviceCalls: DeviceCall[] | undefined;
+  var runBackgroundTask: () => Promise<void>;
 }
 
 /** Records a call that has no visible effect in a browser, such as a haptic. */

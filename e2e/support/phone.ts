@@ -1,12 +1,15 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
+import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
 import { buildSecureStorageEntries } from '@test/storedSession';
 
 import {
   NETWORK_CHANGE_EVENT,
+  PERMISSION_STORAGE_PREFIX,
   SECURE_STORAGE_PREFIX,
   STORAGE_KEYS,
   type DeviceCall,
+  type PermissionName,
 } from '../../dev/browser/controls';
 import { startApiProxy } from './apiProxy';
 import { cacheMediaQueryResults } from './mediaQueries';
@@ -24,6 +27,8 @@ export type PhoneOptions = {
   /** Defaults to the user's zone, or to DEFAULT_TIME_ZONE when signed out. */
   timeZone?: string;
   viewport?: BrowserContextOptions['viewport'];
+  /** Each defaults to 'granted'. */
+  permissions?: Partial<Record<PermissionName, PermissionStatus>>;
 };
 
 export type Phone = {
@@ -47,7 +52,7 @@ type PhoneEnvironment = {
 
 export async function launchPhone(
   { browser, server, webUrl, onPageError }: PhoneEnvironment,
-  { user, path = '/', timeZone, viewport }: PhoneOptions,
+  { user, path = '/', timeZone, viewport, permissions }: PhoneOptions,
 ): Promise<Phone> {
   const proxy = await startApiProxy(server.port);
   const { offsetMs } = await server.api.get<ClockState>('/dev/clock');
@@ -58,6 +63,13 @@ export async function launchPhone(
   };
   for (const [key, value] of user ? buildSecureStorageEntries(user.session) : []) {
     storedValues[SECURE_STORAGE_PREFIX + key] = value;
+  }
+  for (const [name, status] of Object.entries({
+    push: 'granted',
+    camera: 'granted',
+    ...permissions,
+  })) {
+    storedValues[PERMISSION_STORAGE_PREFIX + name] = status;
   }
   const localStorageItems = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({

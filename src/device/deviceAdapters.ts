@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import type { Adapters } from '@/shared/adapters/Adapters';
 
 import { appleSignIn } from './appleSignIn';
+import { backgroundTask } from './backgroundTask';
 import { clock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
@@ -10,6 +11,8 @@ import { locale } from './locale';
 import { location } from './location';
 import { createPlaceMap } from './map/createPlaceMap';
 import { network } from './network';
+import { photos } from './photos';
+import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
@@ -17,6 +20,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
     appleSignIn,
+    backgroundTask,
     clock,
     DateTimePicker,
     haptics,
@@ -24,10 +28,12 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     location,
     network,
     openAppSettings: () => Linking.openSettings(),
+    photos,
     PlaceMap: createPlaceMap({
       mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
       googleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
     }),
+    push,
     secureStorage,
     sharing,
   };

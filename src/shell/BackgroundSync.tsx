@@ -1,7 +1,11 @@
 import { useCheckInEvents } from '@/features/check-ins/model/useCheckInEvents';
 import { useQueueSender } from '@/features/check-ins/model/useQueueSender';
 import { useFeedEvents } from '@/features/feed/model/useFeedEvents';
+import { useHelpEvents } from '@/features/help/model/useHelpEvents';
+import { useAnnouncedUntilUpdates } from '@/features/local-notifications/model/announceInboxItems';
+import { useInboxEvents } from '@/features/notifications/model/useInboxEvents';
 import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
+import { useReminderSync } from '@/features/reminders/model/useReminderSync';
 import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
 
 import { useSocketConnection } from './useSocketConnection';
@@ -13,6 +17,10 @@ export function BackgroundSync(): null {
   useQueueSender();
   useCheckInEvents();
   useFeedEvents();
+  useHelpEvents();
+  useInboxEvents();
   usePactRefresh();
+  useReminderSync();
+  useAnnouncedUntilUpdates();
   return null;
 }

@@ -13,10 +13,12 @@ import { OverlayContext } from './OverlayContext';
 import { RootNavigator } from './RootNavigator';
 import { useApiConnection } from './useApiConnection';
 import { useAppFonts } from './useAppFonts';
+import { useDeviceSession } from './useDeviceSession';
 import { useSessionStage } from './useSessionStage';
 
 export function RootLayout(): ReactNode {
   useApiConnection();
+  useDeviceSession();
   const areFontsReady = useAppFonts();
   const stage = useSessionStage();
   const overlay = use(OverlayContext);

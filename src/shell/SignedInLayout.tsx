@@ -2,17 +2,21 @@ import type { ReactNode } from 'react';
 
 import { CheckInSheetHost } from '@/features/check-ins/ui/CheckInSheetHost';
 import { usePendingInvite } from '@/features/invites/model/pendingInvite';
+import { useNotificationTaps } from '@/features/local-notifications/model/useNotificationTaps';
+import { PushPermissionPrompt } from '@/features/reminders/ui/PushPermissionPrompt';
 
 import { BackgroundSync } from './BackgroundSync';
 import { StackLayout } from './StackLayout';
 
 export function SignedInLayout(): ReactNode {
   usePendingInvite();
+  useNotificationTaps();
   return (
     <>
       <StackLayout />
       <BackgroundSync />
       <CheckInSheetHost />
+      <PushPermissionPrompt />
     </>
   );
 }

@@ -7,10 +7,12 @@ import type { Adapters } from '@/shared/adapters/Adapters';
 import { AdaptersContext } from '@/shared/adapters/AdaptersContext';
 
 import { OverlayContext } from './OverlayContext';
+import { runBackgroundTask } from './runBackgroundTask';
 
 /** Starts the app on `adapters`. `Overlay` is drawn above every screen, inside the providers. */
 export function registerApp(adapters: Adapters, Overlay?: ComponentType): void {
   void preventAutoHideAsync();
+  adapters.backgroundTask.define(() => runBackgroundTask(adapters));
 
   function App(): ReactNode {
     return (

@@ -1,14 +1,22 @@
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
+import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
+import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
 import { onboardingDraftStore } from '@/features/onboarding/model/onboardingDraft';
 import { placePinStore } from '@/features/places/model/placePins';
+import { pushPromptAnsweredStore } from '@/features/reminders/model/pushPermission';
+import { reminderSettingsStore } from '@/features/reminders/model/reminderSettings';
 import { savingsRateStore } from '@/features/savings/model/savingsRates';
 import { weightUnitStore } from '@/features/weight/model/weightUnit';
 
 /** The device-only data that is loaded for the signed-in user before the first screen. */
 export const userStores = [
+  announcedUntilStore,
   checkInQueueStore,
+  droppedPhotoStore,
   onboardingDraftStore,
   placePinStore,
+  pushPromptAnsweredStore,
+  reminderSettingsStore,
   savingsRateStore,
   weightUnitStore,
 ];

@@ -40,6 +40,9 @@ export type PactTypeDefinition<Type extends PactType = PactType> = {
   defaultSeal: string;
   /** True when a day without a check-in is a rest day, not a miss. */
   hasRestDays: boolean;
+  acceptsPhotos: boolean;
+  /** The suggested reminder comes this long before the set time, or else before the window ends. */
+  reminderLeadMinutes: number;
   setup: PactSetup<Type>;
   /** A few words for a card, such as "Up by 7:00". */
   summarizeHabit: (habit: HabitOf<Type>) => string;

@@ -1,13 +1,16 @@
 import type { ComponentType } from 'react';
 
 import type { AppleSignIn } from './AppleSignIn';
+import type { BackgroundTask } from './BackgroundTask';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Haptics } from './Haptics';
 import type { Locale } from './Locale';
 import type { Location } from './Location';
 import type { Network } from './Network';
+import type { Photos } from './Photos';
 import type { PlaceMapProps } from './PlaceMap';
+import type { PushGateway } from './PushGateway';
 import type { SecureStorage } from './SecureStorage';
 import type { Sharing } from './Sharing';
 
@@ -15,6 +18,7 @@ import type { Sharing } from './Sharing';
 export type Adapters = {
   apiUrl: string;
   appleSignIn: AppleSignIn;
+  backgroundTask: BackgroundTask;
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: Haptics;
@@ -23,8 +27,10 @@ export type Adapters = {
   network: Network;
   /** Opens the app's page in the system settings. */
   openAppSettings: () => Promise<void>;
+  photos: Photos;
   /** Null when the build has no map keys. */
   PlaceMap: ComponentType<PlaceMapProps> | null;
+  push: PushGateway;
   secureStorage: SecureStorage;
   sharing: Sharing;
 };

@@ -49,6 +49,6 @@ export function toProvisionalCheckIn({ request, pactId }: QueueEntry, userId: st
     source: request.source ?? 'manual',
     minutes: request.minutes ?? null,
     weightPctChange: request.weightPctChange ?? null,
-    photoId: null,
+    photoId: request.photoId ?? null,
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { useConnectivity } from '@/shared/api/connectivity';
 import { getRetryDelayMs } from '@/shared/api/getRetryDelayMs';
 
@@ -8,6 +9,7 @@ import { sendQueuedCheckIns } from './sendQueuedCheckIns';
 
 /** Sends the queue whenever it has entries, with backoff that restarts when the network returns. */
 export function useQueueSender(): void {
+  const { photos } = useAdapters();
   const unsentCount = checkInQueueStore.useValue().filter(isUnsent).length;
   const { isDeviceOnline, isServerReachable } = useConnectivity();
 
@@ -17,7 +19,7 @@ export function useQueueSender(): void {
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     function attemptSend(failureCount: number): void {
-      sendQueuedCheckIns().catch(() => {
+      sendQueuedCheckIns(photos).catch(() => {
         if (isCancelled) return;
         retryTimer = setTimeout(() => attemptSend(failureCount + 1), getRetryDelayMs(failureCount));
       });
@@ -28,5 +30,5 @@ export function useQueueSender(): void {
       isCancelled = true;
       clearTimeout(retryTimer);
     };
-  }, [unsentCount, isDeviceOnline, isServerReachable]);
+  }, [unsentCount, isDeviceOnline, isServerReachable, photos]);
 }

@@ -3,6 +3,9 @@ import { useRef, useState } from 'react';
 
 import type { CheckInDetails } from '@/features/pact-types/PactTypeDefinition';
 import { isInsideWindow } from '@/features/pacts/model/dayState';
+import { queuePhoto } from '@/features/photos/model/queuedPhotos';
+import type { PhotoDraftState } from '@/features/photos/model/usePhotoDraft';
+import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Day, Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -15,15 +18,20 @@ type Submission = {
   submitCheckIn: (day: Day, seal: string, details: CheckInDetails) => void;
 };
 
-/** Queues one check-in for `pact`, with the time of the tap. */
-export function useSubmitCheckIn(pact: Pact): Submission {
-  const { clock } = useAdapters();
+/** Queues one check-in for `pact`, with `photo` and the time of the tap. */
+export function useSubmitCheckIn(pact: Pact, photo: PhotoDraftState): Submission {
+  const { clock, photos } = useAdapters();
+  const userId = useUserId();
   const [isSubmitted, setIsSubmitted] = useState(false);
   // State is too late for a second tap within the same frame.
   const isSubmittedRef = useRef(false);
 
   function submitCheckIn(day: Day, seal: string, details: CheckInDetails): void {
-    if (isSubmittedRef.current) return;
+    if (isSubmittedRef.current || userId === null) return;
+    if (photo.status === 'picking') {
+      showToast(t('photos.stillPreparing'), 'error');
+      return;
+    }
     const now = clock.getNow();
     if (!pact.round || !isInsideWindow(day, now)) {
       showToast(t('checkIns.windowClosed'), 'error');
@@ -41,6 +49,7 @@ export function useSubmitCheckIn(pact: Pact): Submission {
         seal,
         checkedInAt: now.toISOString(),
         ...details,
+        ...(photo.status === 'picked' && { photoId: queuePhoto(photos, userId, photo.uri) }),
       },
     }).catch(() => showToast(t('checkIns.saveFailed'), 'error'));
   }

@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
+import { usePhotoDraft } from '@/features/photos/model/usePhotoDraft';
+import { PhotoField } from '@/features/photos/ui/PhotoField';
 import type { Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatWeekday, toDateString } from '@/shared/time/format';
@@ -21,12 +23,18 @@ type Props = { pact: Pact; onClose: () => void };
 
 export function CheckInSheet({ pact, onClose }: Props): ReactNode {
   const { habit, title } = pact.terms;
-  const { defaultSeal, DayAccessory, CheckInForm = OneTapForm } = getPactType(habit.type);
+  const {
+    defaultSeal,
+    acceptsPhotos,
+    DayAccessory,
+    CheckInForm = OneTapForm,
+  } = getPactType(habit.type);
   const now = useNow();
   const { badge, today } = getPactPresentation(pact, now);
   const seals = useAvailableSeals();
   const [seal, setSeal] = useState(defaultSeal);
-  const { isSubmitted, submitCheckIn } = useSubmitCheckIn(pact);
+  const photoDraft = usePhotoDraft();
+  const { isSubmitted, submitCheckIn } = useSubmitCheckIn(pact, photoDraft.state);
 
   function renderContent(): ReactNode {
     if (isSubmitted) return <SealStamp seal={seal} onFinished={onClose} />;
@@ -48,7 +56,7 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
           day={today.day}
           onSubmit={(details) => submitCheckIn(today.day, seal, details)}
         >
-          {null}
+          {acceptsPhotos && <PhotoField draft={photoDraft} />}
         </CheckInForm>
       </>
     );

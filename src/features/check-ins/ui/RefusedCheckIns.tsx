@@ -6,35 +6,48 @@ import { formatWeekday } from '@/shared/time/format';
 import { Notice } from '@/shared/ui/Notice';
 import { showErrorToast } from '@/shared/ui/toast';
 
-import { checkInQueueStore, removeQueueEntry } from '../model/checkInQueue';
+import { checkInQueueStore, removeQueueEntry, type QueueEntry } from '../model/checkInQueue';
+import { dismissDroppedPhoto, droppedPhotoStore } from '../model/droppedPhotos';
 
 type Props = {
   /** Limits the list to one pact. */
   pactId?: string;
 };
 
-/** The check-ins that the server refused, each with its reason, until the user dismisses them. */
+function renderNotice(
+  { request, pactTitle, refusalCode }: QueueEntry,
+  dismissEntry: (checkInId: string) => Promise<void>,
+): ReactNode {
+  const subject = { weekday: formatWeekday(request.date), title: pactTitle };
+  return (
+    <Notice
+      key={request.id}
+      tone="warning"
+      icon={refusalCode ? 'alert-circle-outline' : 'image-outline'}
+      text={
+        refusalCode
+          ? t('checkIns.refused', { ...subject, reason: describeErrorCode(refusalCode) })
+          : t('checkIns.photoDropped', subject)
+      }
+      action={{
+        title: t('checkIns.dismiss'),
+        onPress: () => void dismissEntry(request.id).catch(showErrorToast),
+      }}
+    />
+  );
+}
+
+/** The check-ins that were refused or lost their photo, until the user dismisses them. */
 export function RefusedCheckIns({ pactId }: Props): ReactNode {
-  return checkInQueueStore
-    .useValue()
-    .filter((entry) => pactId === undefined || entry.pactId === pactId)
-    .map(
-      ({ request, pactTitle, refusalCode }) =>
-        refusalCode && (
-          <Notice
-            key={request.id}
-            tone="warning"
-            icon="alert-circle-outline"
-            text={t('checkIns.refused', {
-              weekday: formatWeekday(request.date),
-              title: pactTitle,
-              reason: describeErrorCode(refusalCode),
-            })}
-            action={{
-              title: t('checkIns.dismiss'),
-              onPress: () => void removeQueueEntry(request.id).catch(showErrorToast),
-            }}
-          />
-        ),
-    );
+  const isListed = (entry: QueueEntry) => pactId === undefined || entry.pactId === pactId;
+  const refusedEntries = checkInQueueStore.useValue().filter(({ refusalCode }) => refusalCode);
+  const droppedPhotoEntries = droppedPhotoStore.useValue();
+  return (
+    <>
+      {refusedEntries.filter(isListed).map((entry) => renderNotice(entry, removeQueueEntry))}
+      {droppedPhotoEntries
+        .filter(isListed)
+        .map((entry) => renderNotice(entry, dismissDroppedPhoto))}
+    </>
+  );
 }

@@ -8,6 +8,8 @@ export const customDefinition: PactTypeDefinition<'custom'> = {
   tone: 'brand',
   defaultSeal: '🐾',
   hasRestDays: false,
+  acceptsPhotos: true,
+  reminderLeadMinutes: 240,
   setup: customSetup,
   summarizeHabit: () => t('pactTypes.custom.summary'),
   getFacts: () => [],

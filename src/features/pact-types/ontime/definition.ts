@@ -11,6 +11,8 @@ export const ontimeDefinition: PactTypeDefinition<'ontime'> = {
   tone: 'teal',
   defaultSeal: '⭐',
   hasRestDays: false,
+  acceptsPhotos: true,
+  reminderLeadMinutes: 30,
   setup: ontimeSetup,
   summarizeHabit: ({ time }) => t('pactTypes.ontime.summary', { time: formatClockTime(time) }),
   getFacts: ({ time, placeName }) => [

@@ -9,6 +9,8 @@ export const quitDefinition: PactTypeDefinition<'quit'> = {
   tone: 'success',
   defaultSeal: '🌱',
   hasRestDays: false,
+  acceptsPhotos: true,
+  reminderLeadMinutes: 180,
   setup: quitSetup,
   summarizeHabit: () => t('pactTypes.quit.summary'),
   getFacts: () => [

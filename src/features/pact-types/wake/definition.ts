@@ -10,6 +10,8 @@ export const wakeDefinition: PactTypeDefinition<'wake'> = {
   tone: 'warning',
   defaultSeal: '☀️',
   hasRestDays: false,
+  acceptsPhotos: true,
+  reminderLeadMinutes: 0,
   setup: wakeSetup,
   summarizeHabit: ({ time }) => t('pactTypes.wake.summary', { time: formatClockTime(time) }),
   getFacts: ({ time }) => [

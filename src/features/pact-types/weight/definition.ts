@@ -11,6 +11,8 @@ export const weightDefinition: PactTypeDefinition<'weight'> = {
   tone: 'violet',
   defaultSeal: '⭐',
   hasRestDays: false,
+  acceptsPhotos: false,
+  reminderLeadMinutes: 240,
   setup: weightSetup,
   summarizeHabit: () => t('pactTypes.weight.summary'),
   getFacts: () => [

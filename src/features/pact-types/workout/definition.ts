@@ -11,6 +11,8 @@ export const workoutDefinition: PactTypeDefinition<'workout'> = {
   tone: 'info',
   defaultSeal: '💪',
   hasRestDays: true,
+  acceptsPhotos: true,
+  reminderLeadMinutes: 240,
   setup: workoutSetup,
   summarizeHabit: (habit) => t('pactTypes.workout.summary', habit),
   getFacts: (habit) => [

@@ -1,21 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { t } from '@/shared/i18n/i18n';
-import { Notice } from '@/shared/ui/Notice';
-import { showErrorToast } from '@/shared/ui/toast';
+import { SettingsNotice } from '@/shared/ui/SettingsNotice';
 
 export function LocationDeniedNotice(): ReactNode {
-  const { openAppSettings } = useAdapters();
-  return (
-    <Notice
-      icon="navigate-outline"
-      tone="warning"
-      text={t('places.picker.denied')}
-      action={{
-        title: t('places.picker.settings'),
-        onPress: () => void openAppSettings().catch(showErrorToast),
-      }}
-    />
-  );
+  return <SettingsNotice icon="navigate-outline" text={t('places.picker.denied')} />;
 }

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { useHome } from '@/features/check-ins/model/useQueuedViews';
+import { useNow } from '@/shared/time/useNow';
+
+import { planReminders, type ReminderPlan } from './planReminders';
+import { reminderSettingsStore } from './reminderSettings';
+
+/** Null until the pacts are known, so that a failed load cancels nothing. */
+export function useReminderPlan(): ReminderPlan | null {
+  const pacts = useHome().data?.pacts;
+  const settings = reminderSettingsStore.useValue();
+  const now = useNow();
+  return useMemo(
+    () => (pacts ? planReminders({ pacts, settings }, now) : null),
+    [pacts, settings, now],
+  );
+}

@@ -1,0 +1,2 @@
+/** `undetermined` means that a request would show the system prompt. */
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

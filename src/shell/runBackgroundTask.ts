@@ -1,0 +1,60 @@
+import { sendQueuedCheckIns } from '@/features/check-ins/model/sendQueuedCheckIns';
+import { announceInboxItems } from '@/features/local-notifications/model/announceInboxItems';
+import { fetchHome } from '@/features/pacts/api/pactsApi';
+import { homeQuery } from '@/features/pacts/model/pactQueries';
+import { planReminders } from '@/features/reminders/model/planReminders';
+import { reminderSettingsStore } from '@/features/reminders/model/reminderSettings';
+import { clearNotifications, syncReminders } from '@/features/reminders/model/syncReminders';
+import { restoreSession, useSessionStore } from '@/features/session/model/sessionStore';
+import type { Adapters } from '@/shared/adapters/Adapters';
+import { httpClient } from '@/shared/api/httpClient';
+import { restoreQueryCache, saveQueryCache } from '@/shared/api/persistQueryCache';
+import { queryClient } from '@/shared/api/queryClient';
+
+import { userStores } from './userStores';
+
+function getUserId(): string | undefined {
+  return useSessionStore.getState().session?.userId;
+}
+
+/** Does what the root layout does at launch, for a process that has no UI. */
+async function restoreWithoutUi({ apiUrl, secureStorage }: Adapters): Promise<void> {
+  httpClient.defaults.baseURL = apiUrl;
+  await restoreSession(secureStorage);
+  const userId = getUserId();
+  if (userId === undefined) return;
+  await Promise.all(userStores.map((store) => store.loadUser(userId)));
+  await restoreQueryCache(userId);
+}
+
+async function syncUser({ clock, photos, push }: Adapters, userId: string): Promise<void> {
+  await sendQueuedCheckIns(photos);
+  if ((await push.getPermission()) !== 'granted') return;
+  await push.register(userId);
+  await announceInboxItems(push);
+  // A round that started or ended while the app was closed changes the reminders.
+  const home = await fetchHome();
+  queryClient.setQueryData(homeQuery.queryKey, home);
+  const input = { pacts: home.pacts, settings: reminderSettingsStore.getValue() };
+  await syncReminders(push, planReminders(input, clock.getNow()));
+}
+
+/** Sends the queue, announces new inbox items and updates the reminders, with or without a UI. */
+export async function runBackgroundTask(adapters: Adapters): Promise<void> {
+  // Restoring again would abort a running app's requests and replace its state in memory.
+  if (!useSessionStore.getState().isRestored) await restoreWithoutUi(adapters);
+  const { session } = useSessionStore.getState();
+  if (!session?.isOnboarded) return;
+  try {
+    await syncUser(adapters, session.userId);
+  } finally {
+    if (getUserId() === session.userId) {
+      // A sent check-in has left the queue, so an offline launch needs it in the saved cache.
+      await saveQueryCache(session.userId);
+    } else {
+      // The session ended during the run, and there may be no UI to clean up after it.
+      queryClient.clear();
+      await clearNotifications(adapters.push);
+    }
+  }
+}
