@@ -1,7 +1,6 @@
 const APPLICATION_ID = 'com.pawpact.app';
 const BRAND_COLOR = '#FF5722';
 const BRAND_TINT = '#FFF2EC';
-const CAMERA_PERMISSION = 'Pawpact uses the camera so you can add a photo to a check-in.';
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -20,6 +19,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without exact alarms, Android can deliver a reminder after its deadline.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -31,6 +32,7 @@ module.exports = {
     'expo-font',
     'expo-localization',
     'expo-apple-authentication',
+    'expo-background-task',
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',
@@ -46,17 +48,9 @@ module.exports = {
     // Each `false` below removes a permission that the plugin would request by default.
     ['expo-secure-store', { faceIDPermission: false }],
     [
-      'expo-camera',
-      {
-        cameraPermission: CAMERA_PERMISSION,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
-    [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA_PERMISSION,
+        cameraPermission: 'Pawpact uses the camera so you can add a photo to a check-in.',
         photosPermission: 'Pawpact opens your photos so you can add one to a check-in.',
         microphonePermission: false,
       },

@@ -7,6 +7,7 @@ import { useInboxEvents } from '@/features/notifications/model/useInboxEvents';
 import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
 import { useReminderSync } from '@/features/reminders/model/useReminderSync';
 import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
+import { useUsageStats } from '@/features/usage-stats/model/useUsageStats';
 
 import { useSocketConnection } from './useSocketConnection';
 
@@ -22,5 +23,6 @@ export function BackgroundSync(): null {
   usePactRefresh();
   useReminderSync();
   useAnnouncedUntilUpdates();
+  useUsageStats();
   return null;
 }

@@ -1,4 +1,5 @@
 import type { ImageSource } from 'expo-image';
+import { useMemo } from 'react';
 
 import { useSessionStore } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
@@ -9,11 +10,13 @@ import { getPhotoPath } from '../api/photosApi';
 export function usePhotoSource(photoId: string): ImageSource | null {
   const { apiUrl, photos } = useAdapters();
   const session = useSessionStore((state) => state.session);
-  if (!session) return null;
-  const fileUri = photos.findFileUri({ userId: session.userId, photoId });
-  if (fileUri !== null) return { uri: fileUri };
-  return {
-    uri: apiUrl + getPhotoPath(photoId),
-    headers: { Authorization: `Bearer ${session.token}` },
-  };
+  const fileUri = session && photos.findFileUri({ userId: session.userId, photoId });
+  return useMemo(() => {
+    if (!session) return null;
+    if (fileUri !== null) return { uri: fileUri };
+    return {
+      uri: apiUrl + getPhotoPath(photoId),
+      headers: { Authorization: `Bearer ${session.token}` },
+    };
+  }, [apiUrl, fileUri, photoId, session]);
 }
