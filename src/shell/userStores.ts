@@ -1,6 +1,7 @@
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
 import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
 import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
+import { moodStore } from '@/features/mood/model/moodStore';
 import { onboardingDraftStore } from '@/features/onboarding/model/onboardingDraft';
 import { placePinStore } from '@/features/places/model/placePins';
 import { pushPromptAnsweredStore } from '@/features/reminders/model/pushPermission';
@@ -13,6 +14,7 @@ export const userStores = [
   announcedUntilStore,
   checkInQueueStore,
   droppedPhotoStore,
+  moodStore,
   onboardingDraftStore,
   placePinStore,
   pushPromptAnsweredStore,
