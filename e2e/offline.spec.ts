@@ -52,7 +52,7 @@ test('Home and the queued check-in survive a restart while offline', async ({
   await expect(phone.page.getByText('1 of 1 kept')).toBeVisible();
 });
 
-test('a check-in queued at 23:50 and synced at 08:00 counts for the earlier date', async ({
+test('a check-in queued at 23:50 and synced at 08:00 counts, with no missed-day screen', async ({
   server,
   clock,
   openPhone,
@@ -71,4 +71,5 @@ test('a check-in queued at 23:50 and synced at 08:00 counts for the earlier date
     .poll(async () => (await mina.api.get(`/pacts/${pact.id}`)).pact.round.days[0])
     .toMatchObject({ date: '2027-01-19', status: 'kept', checkIn: { isSyncedLater: true } });
   await expect(phone.page.getByLabel('1-day streak')).toBeVisible();
+  await expect(phone.page).toHaveURL('/');
 });

@@ -101,3 +101,18 @@ test('offers a retry after a failed load', async () => {
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
+
+describe('with three banners', () => {
+  const joinRequests = ['a', 'b', 'c'].map((pactId) => buildJoinRequest({ pactId }));
+
+  test('shows two', async () => {
+    await renderHome(buildHome({ pacts: [buildPact()], joinRequests }));
+    expect(screen.getAllByText('Review')).toHaveLength(2);
+  });
+
+  test('unfolds the rest', async () => {
+    await renderHome(buildHome({ pacts: [buildPact()], joinRequests }));
+    fireEvent.press(screen.getByLabelText('1 more'));
+    expect(screen.getAllByText('Review')).toHaveLength(3);
+  });
+});

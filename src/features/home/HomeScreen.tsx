@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useHome } from '@/features/check-ins/model/useQueuedViews';
+import { MissedDayPresenter } from '@/features/misses/ui/MissedDayPresenter';
+import { InboxBell } from '@/features/notifications/ui/InboxBell';
 import { NewPactButton } from '@/features/pacts/ui/NewPactButton';
 import { PactCardSkeletons } from '@/features/pacts/ui/PactCardSkeletons';
 import { FLOATING_BUTTON_CLEARANCE } from '@/shared/ui/FloatingButton';
@@ -35,6 +37,7 @@ export function HomeScreen(): ReactNode {
       header={
         <Header navigation="none" title={<Wordmark fontSize={21} />}>
           {home && <StreakPill count={home.streak.count} />}
+          <InboxBell unreadCount={home?.unreadCount ?? 0} />
         </Header>
       }
     >
@@ -46,6 +49,7 @@ export function HomeScreen(): ReactNode {
         )}
       </ScrollContent>
       {hasPacts && <NewPactButton />}
+      <MissedDayPresenter />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { RefusedCheckIns } from '@/features/check-ins/ui/RefusedCheckIns';
 import { FirstPactPrompt } from '@/features/pacts/ui/FirstPactPrompt';
-import { PactCard } from '@/features/pacts/ui/PactCard';
 import type { Home } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { useNow } from '@/shared/time/useNow';
@@ -10,7 +9,8 @@ import { Notice } from '@/shared/ui/Notice';
 import { Section } from '@/shared/ui/Section';
 
 import { groupHomePacts } from '../model/groupHomePacts';
-import { JoinRequestBanners } from './JoinRequestBanners';
+import { HomeBanners } from './HomeBanners';
+import { HomePactCard } from './HomePactCard';
 import { PetHero } from './PetHero';
 
 type Props = { home: Home };
@@ -26,7 +26,7 @@ export function HomeContent({ home }: Props): ReactNode {
     <>
       <PetHero hasPacts={hasPacts} duePacts={duePacts} now={now} />
       <RefusedCheckIns />
-      <JoinRequestBanners joinRequests={home.joinRequests} />
+      <HomeBanners home={home} now={now} />
       {hasPacts ? (
         <Section
           size="large"
@@ -35,7 +35,7 @@ export function HomeContent({ home }: Props): ReactNode {
         >
           {dueCount === 0 && <Notice icon="cafe-outline" text={t('home.nothingDue')} />}
           {duePacts.map(({ pact }) => (
-            <PactCard key={pact.id} pact={pact} now={now} />
+            <HomePactCard key={pact.id} pact={pact} now={now} />
           ))}
         </Section>
       ) : (
@@ -44,7 +44,7 @@ export function HomeContent({ home }: Props): ReactNode {
       {otherPacts.length > 0 && (
         <Section title={t('home.otherPacts')}>
           {otherPacts.map((pact) => (
-            <PactCard key={pact.id} pact={pact} now={now} />
+            <HomePactCard key={pact.id} pact={pact} now={now} />
           ))}
         </Section>
       )}

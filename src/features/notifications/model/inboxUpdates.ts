@@ -19,10 +19,10 @@ export function addInboxItem(inbox: Inbox, item: InboxItem): Inbox {
   return { ...inbox, pages };
 }
 
-export function markMatchesRead(inbox: Inbox, isMatch: (item: InboxItem) => boolean): Inbox {
+export function setReadState(inbox: Inbox, itemIds: readonly string[], isRead: boolean): Inbox {
   const pages = inbox.pages.map((page) => ({
     ...page,
-    items: page.items.map((item) => (isMatch(item) ? { ...item, isRead: true } : item)),
+    items: page.items.map((item) => (itemIds.includes(item.id) ? { ...item, isRead } : item)),
   }));
   return { ...inbox, pages };
 }

@@ -1,0 +1,1 @@
+export { MissedDayScreen as default } from '@/features/missed-day/MissedDayScreen';

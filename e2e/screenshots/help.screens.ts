@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+
+test('asking for help and answering', async ({ server, clock, openPhone }) => {
+  const terms = { title: 'No Sugar January', habit: { type: 'quit' } } as const;
+  const { mina, joon, pact } = await createRunningPact(server, terms);
+  const phone = await openPhone({ user: mina });
+  const { page } = phone;
+  const helpButton = page.getByRole('button', { name: 'Help me hold on' });
+  await expect(helpButton).toBeVisible();
+  await capture(page, 'help-home');
+
+  await phone.goOffline();
+  await helpButton.click();
+  await expect(page.getByText(/couldn’t reach your friends/)).toBeVisible();
+  await capture(page, 'help-offline');
+
+  await phone.goOnline();
+  await expect(page.getByText(/have been told/)).toBeVisible();
+  await capture(page, 'help-waiting');
+
+  const { page: friendPage } = await openPhone({ user: joon, path: `/pact/${pact.id}` });
+  const banner = friendPage.getByRole('button', { name: /Mina needs a hand/ });
+  await expect(banner).toBeVisible();
+  await capture(friendPage, 'help-pact-banner');
+
+  await banner.click();
+  await friendPage.getByRole('button', { name: 'You’ve got this' }).click();
+  await capture(friendPage, 'help-answer');
+
+  await friendPage.getByRole('button', { name: 'Write your own' }).click();
+  await friendPage.getByRole('textbox').fill('Make a cup of tea and call me. Twelve days so far!');
+  await capture(friendPage, 'help-write');
+
+  await friendPage.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText(/cup of tea/)).toBeVisible();
+  await capture(page, 'help-replies');
+
+  await clock.advance({ hours: 7 });
+  await phone.restart(`/pact/${pact.id}`);
+  const recentRequest = page.getByRole('button', { name: /You asked for help/ });
+  await recentRequest.scrollIntoViewIfNeeded();
+  await capture(page, 'help-recent');
+
+  await recentRequest.click();
+  await page.setViewportSize({ width: 320, height: 700 });
+  await expect(page.getByText('Mochi is here')).toBeVisible();
+  await capture(page, 'help-past-320');
+});

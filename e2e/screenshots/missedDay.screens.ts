@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+
+import { leaveMessage } from '../steps/missedDay';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+import { checkIn, createPact, createUser, joinPact, startRound } from '../support/scenarios';
+
+test('a missed day, before and after friends write', async ({ server, clock, openPhone }) => {
+  const mina = await createUser(server, 'Mina');
+  const joon = await createUser(server, 'Joon', { pet: { species: 'cat' } });
+  const ada = await createUser(server, 'Ada');
+  const pact = await createPact(mina, { title: 'Page Turners' });
+  for (const friend of [joon, ada]) await joinPact(friend, pact, mina);
+  const round = await startRound(mina, pact);
+  for (const friend of [joon, ada]) await checkIn(friend, pact);
+  await clock.advance({ days: 1 });
+  const { page } = await openPhone({ user: mina });
+  await expect(page.getByText('Mochi has a few words for you')).toBeVisible();
+  await capture(page, 'missed-day-pet');
+
+  await leaveMessage(joon, mina, round, {
+    text: 'Eight evenings in a row is still huge. Tonight?',
+  });
+  await leaveMessage(ada, mina, round, { text: 'I nearly forgot too. Fresh start!', seal: '🌱' });
+  await expect(page.getByText('Your friends left you a few words')).toBeVisible();
+  await capture(page, 'missed-day');
+
+  await page.getByRole('button', { name: 'Why?' }).click();
+  await expect(page.getByText('New York time')).toBeVisible();
+  await capture(page, 'missed-day-why');
+
+  await page.getByRole('button', { name: 'Got it' }).click();
+  await page.getByRole('button', { name: 'Reply' }).click();
+  await capture(page, 'missed-day-reply');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Joon' }).click();
+  await page.getByRole('textbox').fill('Thank you. Tonight for sure!');
+  await page.getByRole('button', { name: /^Send/ }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await capture(page, 'missed-day-replied');
+});
+
+test('several misses on a small phone', async ({ server, clock, openPhone }) => {
+  const { mina, joon } = await createRunningPact(server);
+  const habit = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 } as const;
+  const pact = await createPact(mina, { title: 'Gym Buddies', habit, roundDays: 7 });
+  await joinPact(joon, pact, mina);
+  await startRound(mina, pact);
+  await clock.advance({ days: 7 });
+  const { page } = await openPhone({ user: mina, viewport: { width: 320, height: 700 } });
+  await expect(page.getByText(/3 workouts short/)).toBeVisible();
+  await capture(page, 'missed-day-320');
+
+  await page.getByRole('button', { name: 'Why?' }).first().click();
+  await expect(page.getByText('0 of 3 workouts')).toBeVisible();
+  await capture(page, 'missed-day-why-workout');
+});

@@ -1,0 +1,61 @@
+import { differenceInMinutes } from 'date-fns';
+import type { ReactNode } from 'react';
+
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { t } from '@/shared/i18n/i18n';
+import { navigateBack } from '@/shared/navigation/navigateBack';
+import { useNow } from '@/shared/time/useNow';
+import { ActionBar } from '@/shared/ui/ActionBar';
+import { Header } from '@/shared/ui/Header';
+import { Notice } from '@/shared/ui/Notice';
+import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
+
+import type { HelpRequest } from '../api/helpApi';
+import type { HelpDelivery } from '../model/helpDelivery';
+import { isRecent } from '../model/helpRequests';
+import { BreathingExercise } from './BreathingExercise';
+import { DeliveryNotice } from './DeliveryNotice';
+import { ReplyBubbles } from './ReplyBubbles';
+
+type Props = {
+  request: HelpRequest;
+  /** Set until the server has the request. */
+  delivery: HelpDelivery | undefined;
+};
+
+/** An older request is opened to read its replies, so the exercise waits for a tap. */
+const AUTO_START_MINUTES = 5;
+
+/** The screen of the member who asked for help. */
+export function HoldOnView({ request, delivery }: Props): ReactNode {
+  const now = useNow();
+  const pet = useCurrentUser().data?.pet;
+  const isCurrent = isRecent(request, now);
+
+  return (
+    <Screen
+      hidesOfflineBanner={delivery !== undefined}
+      header={<Header navigation="close" title={request.pact.title} />}
+      footer={
+        <ActionBar
+          primary={{ title: t(isCurrent ? 'help.okay' : 'common.done'), onPress: navigateBack }}
+        />
+      }
+    >
+      <ScrollContent>
+        {pet && (
+          <BreathingExercise
+            pet={pet}
+            startsOnMount={differenceInMinutes(now, request.createdAt) < AUTO_START_MINUTES}
+          />
+        )}
+        {delivery && <DeliveryNotice delivery={delivery} />}
+        {!delivery && isCurrent && request.replies.length === 0 && (
+          <Notice tone="teal" icon="people-outline" text={t('help.delivery.waiting')} />
+        )}
+        <ReplyBubbles replies={request.replies} />
+      </ScrollContent>
+    </Screen>
+  );
+}

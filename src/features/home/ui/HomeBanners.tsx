@@ -1,0 +1,66 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { selectWaitingRequests } from '@/features/help/model/helpRequests';
+import { HelpBanner } from '@/features/help/ui/HelpBanner';
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { Home } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { Button } from '@/shared/ui/Button';
+import { Column } from '@/shared/ui/Stack';
+
+import { JoinRequestBanner } from './JoinRequestBanner';
+
+type Props = { home: Home; now: Date };
+
+/** More banners would push Today's first card off a 390×844 screen. */
+const COLLAPSED_BANNER_COUNT = 2;
+
+/** One banner for each pact that has pending requests. */
+function renderJoinRequestBanners({ joinRequests }: Home): ReactElement[] {
+  const requestPerPact = new Map(joinRequests.map((request) => [request.pactId, request]));
+  return [...requestPerPact.values()].map((request) => (
+    <JoinRequestBanner
+      key={request.pactId}
+      request={request}
+      otherCount={joinRequests.filter(({ pactId }) => pactId === request.pactId).length - 1}
+    />
+  ));
+}
+
+/** Everything that waits for the user, the most urgent first. */
+export function HomeBanners({ home, now }: Props): ReactNode {
+  const userId = useUserId();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const banners = [
+    ...selectWaitingRequests(home.helpRequests, userId, now).map((request) => (
+      <HelpBanner key={request.id} request={request} />
+    )),
+    ...renderJoinRequestBanners(home),
+  ];
+  const foldedCount = banners.length - COLLAPSED_BANNER_COUNT;
+  if (banners.length === 0) return null;
+
+  return (
+    <Column style={foldedCount > 0 && styles.withToggle}>
+      <Column gap="sm">{isExpanded ? banners : banners.slice(0, COLLAPSED_BANNER_COUNT)}</Column>
+      {foldedCount > 0 && (
+        <Button
+          variant="plain"
+          size="medium"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          title={
+            isExpanded ? t('home.fewerBanners') : t('home.moreBanners', { count: foldedCount })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The toggle's touch target already provides the gap below it.
+  withToggle: { marginBottom: -space.lg },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { useHome } from '@/features/check-ins/model/useQueuedViews';
+import { getInboxItems } from '@/features/notifications/model/inboxUpdates';
+import { t } from '@/shared/i18n/i18n';
+import { navigateBack } from '@/shared/navigation/navigateBack';
+import { Button } from '@/shared/ui/Button';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Header } from '@/shared/ui/Header';
+import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
+
+import { useInbox } from './model/useInbox';
+import { useMarkAllRead } from './model/useMarkRead';
+import { InboxList } from './ui/InboxList';
+import { InboxSkeleton } from './ui/InboxSkeleton';
+
+export function InboxScreen(): ReactNode {
+  const query = useInbox();
+  const markAllRead = useMarkAllRead();
+  const unreadCount = useHome().data?.unreadCount ?? 0;
+  const items = query.data ? getInboxItems(query.data) : [];
+  const hasUnread = items.some(({ isRead }) => !isRead) || (query.hasNextPage && unreadCount > 0);
+
+  return (
+    <Screen
+      header={
+        <Header title={t('inbox.title')}>
+          {hasUnread && (
+            <Button
+              variant="plain"
+              size="medium"
+              title={t('inbox.markAllRead')}
+              onPress={markAllRead}
+            />
+          )}
+        </Header>
+      }
+    >
+      {items.length > 0 ? (
+        <InboxList items={items} query={query} />
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
+          {query.data ? (
+            <EmptyState
+              illustration="bell"
+              title={t('inbox.emptyTitle')}
+              message={t('inbox.emptyMessage')}
+              action={{ title: t('inbox.emptyAction'), variant: 'tinted', onPress: navigateBack }}
+            />
+          ) : (
+            <QueryFallback query={query} skeleton={<InboxSkeleton rowCount={6} />} />
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
