@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { selectWaitingRequests } from '@/features/help/model/helpRequests';
 import { HelpBanner } from '@/features/help/ui/HelpBanner';
+import { InAppReminders } from '@/features/reminders/ui/InAppReminders';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Home } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -10,6 +11,7 @@ import { space } from '@/shared/theme/metrics';
 import { Button } from '@/shared/ui/Button';
 import { Column } from '@/shared/ui/Stack';
 
+import { useInAppReminderCount } from '../model/useInAppReminderCount';
 import { JoinRequestBanner } from './JoinRequestBanner';
 
 type Props = { home: Home; now: Date };
@@ -39,20 +41,30 @@ export function HomeBanners({ home, now }: Props): ReactNode {
     )),
     ...renderJoinRequestBanners(home),
   ];
-  const foldedCount = banners.length - COLLAPSED_BANNER_COUNT;
-  if (banners.length === 0) return null;
+  const reminderCount = useInAppReminderCount();
+  const totalCount = banners.length + reminderCount;
+  if (totalCount === 0) return null;
+
+  // The reminders are one element, so they fold together.
+  const isFoldable = totalCount > COLLAPSED_BANNER_COUNT;
+  const isFolded = isFoldable && !isExpanded;
+  const foldedCount = totalCount - Math.min(banners.length, COLLAPSED_BANNER_COUNT);
+  const unfoldTitle = t(banners.length > 0 ? 'home.moreBanners' : 'home.foldedReminders', {
+    count: foldedCount,
+  });
 
   return (
-    <Column style={foldedCount > 0 && styles.withToggle}>
-      <Column gap="sm">{isExpanded ? banners : banners.slice(0, COLLAPSED_BANNER_COUNT)}</Column>
-      {foldedCount > 0 && (
+    <Column style={isFoldable && styles.withToggle}>
+      <Column gap="sm">
+        {isFolded ? banners.slice(0, COLLAPSED_BANNER_COUNT) : banners}
+        {!isFolded && <InAppReminders />}
+      </Column>
+      {isFoldable && (
         <Button
           variant="plain"
           size="medium"
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          title={
-            isExpanded ? t('home.fewerBanners') : t('home.moreBanners', { count: foldedCount })
-          }
+          title={isExpanded ? t('home.fewerBanners') : unfoldTitle}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

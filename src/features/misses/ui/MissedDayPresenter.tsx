@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useHome, useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
-import { useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
 
 import { markMissesSeen } from '../api/missesApi';
 import { getMissKey, getShownMissKeys, unseenMissesQuery } from '../model/missQueries';
+import { useIsSheetOverHome } from '../model/useIsSheetOverHome';
 
 /**
  * Fetches the unseen misses on mount. It reports those already shown to the server, and opens the
@@ -38,7 +38,7 @@ export function MissedDayPresenter(): ReactNode {
   const { data: home, dataUpdatedAt } = useHome();
   const isFocused = useIsFocused();
   const isQueueSent = useUnsentCheckIns().length === 0;
-  const isSheetOpen = useCheckInSheetStore((state) => state.pactId !== null);
+  const isSheetOpen = useIsSheetOverHome();
   if (!home?.hasUnseenMiss || !isFocused || !isQueueSent || isSheetOpen) return null;
   // `hasUnseenMiss` can stay true across a new miss, so each update of Home checks again.
   return <MissCheck key={dataUpdatedAt} />;
