@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { describeSeats } from '@/features/pacts/ui/MemberList';
 import type { PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -14,7 +15,6 @@ import { Text } from '@/shared/ui/Text';
 import { getOpenPactButton } from './model/getOpenPactButton';
 import { useRoutePact } from './model/useRoutePact';
 import { JoinRequestList } from './ui/JoinRequestList';
-import { describeSeats } from './ui/MemberList';
 import { OwnerOnlyState } from './ui/OwnerOnlyState';
 import { PactFallbackScreen } from './ui/PactFallbackScreen';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
+import { canStartRound } from '@/features/pacts/model/canStartRound';
 import { usePactActionButton } from '@/features/pacts/model/usePactActionButton';
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { Pact } from '@/shared/api/types';
@@ -57,9 +57,7 @@ function StartRoundRefusal({ pact }: { pact: Pact }): ReactNode {
 
 function StartRoundView({ pact, requestCount }: { pact: Pact; requestCount: number }): ReactNode {
   const mutation = useStartRound(pact.id);
-  const { action, secondaryAction } = getPactPresentation(pact, useNow());
-  const canStart =
-    [action, secondaryAction].includes('startRound') && pact.memberCount >= LIMITS.minMembers;
+  const canStart = canStartRound(pact, useNow());
   // The new round arrives before the screen closes, and must not read as a refusal.
   const isStarting = mutation.isPending || mutation.isSuccess;
   const header = <Header navigation="close" title={t('pacts.action.startRound')} />;

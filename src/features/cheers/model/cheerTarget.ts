@@ -1,6 +1,6 @@
 import type { Cheer, FeedItem } from '@/shared/api/types';
 
-/** The friend's day that a cheer is for. */
+/** The friend's day that a cheer is for. `checkInId` is null for a miss. */
 export type CheerTarget = Pick<
   Cheer,
   'pactId' | 'roundId' | 'date' | 'checkInId' | 'targetUserId'

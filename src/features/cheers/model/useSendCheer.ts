@@ -31,7 +31,11 @@ export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void
     mutationKey: MUTATION_KEY,
     mutationFn: createCheer,
     meta: { showsOwnError: true },
-    onSuccess: cacheCheer,
+    onSuccess: (cheer, { checkInId }) => {
+      cacheCheer(cheer);
+      // A message on a miss has no row in the feed to confirm it.
+      if (checkInId === null) showToast(t('feed.miss.sent'));
+    },
     onError: (error, cheer) => {
       if (!isApplause(cheer)) setCheerDraft(cheer.from.id, cheer, cheer);
       showToast(t('feed.cheers.failed', { reason: getErrorMessage(error) }), 'error');

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { addCheerToItem } from '@/features/feed/model/feedUpdates';
 import { useUserId } from '@/features/session/model/sessionStore';
-import type { FeedItem } from '@/shared/api/types';
+import type { Cheer, FeedItem } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatList } from '@/shared/text/formatList';
 import { space } from '@/shared/theme/metrics';
@@ -18,12 +18,25 @@ import { usePendingCheers, useSendCheer } from '../model/useSendCheer';
 import { CheerButton } from './CheerButton';
 import { CheerMessage } from './CheerMessage';
 
-type Props = { item: FeedItem; canCheer: boolean; onWriteCheer: (target: CheerTarget) => void };
+type Props = {
+  item: FeedItem;
+  canCheer: boolean;
+  /** Drawn at the end of the row of buttons. */
+  menuButton: ReactNode;
+  onWriteCheer: (target: CheerTarget) => void;
+  onOpenCheerMenu: (cheer: Cheer) => void;
+};
 
 const COLLAPSED_MESSAGE_COUNT = 3;
 
 /** The applause, the cheer buttons and the friends' words under one check-in. */
-export function CheckInCheers({ item, canCheer, onWriteCheer }: Props): ReactNode {
+export function CheckInCheers({
+  item,
+  canCheer,
+  menuButton,
+  onWriteCheer,
+  onOpenCheerMenu,
+}: Props): ReactNode {
   const userId = useUserId();
   const sendCheer = useSendCheer();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [item.checkIn.id]);
@@ -38,36 +51,39 @@ export function CheckInCheers({ item, canCheer, onWriteCheer }: Props): ReactNod
 
   return (
     <>
-      <Row wrap style={styles.buttons}>
-        {canCheer && (
-          <>
-            <CheerButton
-              text={applauseText}
-              label={t(hasApplauded ? 'feed.cheers.applauded' : 'feed.cheers.applaud', { name })}
-              isDone={hasApplauded}
-              onPress={() => sendCheer(toCheerTarget(item), { seal: APPLAUSE_SEAL, text: '' })}
-            />
-            <CheerButton
-              icon="chatbubble-outline"
-              text={t('feed.cheers.action')}
-              label={t('feed.cheers.title', { name })}
-              onPress={() => onWriteCheer(toCheerTarget(item))}
-            />
-          </>
-        )}
-        {applauders.length > 0 && (
-          <Row
-            accessible
-            role="img"
-            aria-label={t('feed.cheers.applause', {
-              names: formatList(applauders.map(({ displayName }) => displayName)),
-            })}
-            style={styles.applauders}
-          >
-            {!canCheer && <Pill text={applauseText} tone="brand" />}
-            <AvatarStack avatars={applauders} />
-          </Row>
-        )}
+      <Row>
+        <Row fill wrap style={styles.buttons}>
+          {canCheer && (
+            <>
+              <CheerButton
+                text={applauseText}
+                label={t(hasApplauded ? 'feed.cheers.applauded' : 'feed.cheers.applaud', { name })}
+                isDone={hasApplauded}
+                onPress={() => sendCheer(toCheerTarget(item), { seal: APPLAUSE_SEAL, text: '' })}
+              />
+              <CheerButton
+                icon="chatbubble-outline"
+                text={t('feed.cheers.action')}
+                label={t('feed.cheers.title', { name })}
+                onPress={() => onWriteCheer(toCheerTarget(item))}
+              />
+            </>
+          )}
+          {applauders.length > 0 && (
+            <Row
+              accessible
+              role="img"
+              aria-label={t('feed.cheers.applause', {
+                names: formatList(applauders.map(({ displayName }) => displayName)),
+              })}
+              style={styles.applauders}
+            >
+              {!canCheer && <Pill text={applauseText} tone="brand" />}
+              <AvatarStack avatars={applauders} />
+            </Row>
+          )}
+        </Row>
+        {menuButton}
       </Row>
       {visibleMessages.length < messages.length && (
         <Row>
@@ -79,7 +95,7 @@ export function CheckInCheers({ item, canCheer, onWriteCheer }: Props): ReactNod
         </Row>
       )}
       {visibleMessages.map((cheer) => (
-        <CheerMessage key={cheer.id} cheer={cheer} />
+        <CheerMessage key={cheer.id} cheer={cheer} onOpenMenu={() => onOpenCheerMenu(cheer)} />
       ))}
     </>
   );

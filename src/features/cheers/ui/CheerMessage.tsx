@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MoreButton } from '@/features/feed/ui/MoreButton';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Cheer } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
@@ -11,17 +12,23 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { EmphasisText } from '@/shared/ui/EmphasisText';
 import { Row } from '@/shared/ui/Stack';
 
-type Props = { cheer: Cheer };
+type Props = { cheer: Cheer; onOpenMenu: () => void };
 
-export function CheerMessage({ cheer: { from, seal, text } }: Props): ReactNode {
+export function CheerMessage({ cheer: { from, seal, text }, onOpenMenu }: Props): ReactNode {
   const { colors } = useTheme();
-  const name = getPersonName(from, useUserId());
+  const userId = useUserId();
+  const name = getPersonName(from, userId);
   return (
-    <Row accessible style={styles.message}>
-      <PetAvatar species={from.species} size={24} />
-      <View style={[styles.bubble, { backgroundColor: colors.mutedFill }]}>
-        <EmphasisText text={t('feed.cheers.line', { name, text, seal })} emphasis={name} />
-      </View>
+    <Row>
+      <Row fill accessible style={styles.message}>
+        <PetAvatar species={from.species} size={24} />
+        <View style={[styles.bubble, { backgroundColor: colors.mutedFill }]}>
+          <EmphasisText text={t('feed.cheers.line', { name, text, seal })} emphasis={name} />
+        </View>
+      </Row>
+      {from.id !== userId && (
+        <MoreButton label={t('feed.menu.cheer', { name })} onPress={onOpenMenu} />
+      )}
     </Row>
   );
 }

@@ -21,12 +21,15 @@ type Props = { target: CheerTarget; onClose: () => void };
 
 const DEFAULT_SEAL = '🧡';
 const SEALS = [DEFAULT_SEAL, APPLAUSE_SEAL, '🎉', '💪', '🔥', '🐾'];
-const PHRASE_KEYS = ['proud', 'keepGoing', 'easy', 'next'] as const;
+const MISS_SEALS = [DEFAULT_SEAL, '🌱', '🤗', '💪', '☀️', '🐾'];
 
 /** Closing the sheet, or a failed send, keeps the text for the next time it opens on `target`. */
 export function CheerSheet({ target, onClose }: Props): ReactNode {
   const userId = useUserId();
   const sendCheer = useSendCheer();
+  const isMiss = target.checkInId === null;
+  const textGroup = isMiss ? 'miss' : 'cheers';
+  const phrases = Object.values(t(`feed.${textGroup}.phrases`, { returnObjects: true }));
   const [draft] = useState(() => getCheerDraft(userId, target));
   const { control, getValues, setValue, handleSubmit } = useForm({
     mode: 'onChange',
@@ -57,13 +60,17 @@ export function CheerSheet({ target, onClose }: Props): ReactNode {
 
   return (
     <Sheet
-      title={t('feed.cheers.title', { name: target.targetName })}
+      title={t(`feed.${textGroup}.title`, { name: target.targetName })}
       subtitle={formatDate(target.date, 'EEEE d MMMM')}
       onClose={closeWithDraft}
     >
-      <SealPicker seals={SEALS} value={sealField.value} onChange={sealField.onChange} />
+      <SealPicker
+        seals={isMiss ? MISS_SEALS : SEALS}
+        value={sealField.value}
+        onChange={sealField.onChange}
+      />
       <Row wrap>
-        {PHRASE_KEYS.map((key) => t(`feed.cheers.phrases.${key}`)).map((phrase) => (
+        {phrases.map((phrase) => (
           <Chip key={phrase} text={phrase} onPress={() => appendPhrase(phrase)} />
         ))}
       </Row>
@@ -75,7 +82,7 @@ export function CheerSheet({ target, onClose }: Props): ReactNode {
         characterLimit={LIMITS.cheerTextLength}
         multiline
       />
-      <Button title={t('feed.cheers.send')} onPress={handleSubmit(submitCheer)} />
+      <Button title={t(`feed.${textGroup}.send`)} onPress={handleSubmit(submitCheer)} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryOptions } from '@tanstack/react-query';
 
-import { getPactQueryKey } from '@/features/pacts/model/pactQueries';
+import { cacheMissMessage, getPactQueryKey } from '@/features/pacts/model/pactQueries';
 import { queryClient } from '@/shared/api/queryClient';
 import type { Cheer, FeedItem, Schemas } from '@/shared/api/types';
 
@@ -49,4 +49,5 @@ export function cacheFeedItem(item: FeedItem): void {
 
 export function cacheCheer(cheer: Cheer): void {
   updateCachedFeed(cheer.pactId, (feed) => addCheer(feed, cheer));
+  cacheMissMessage(cheer);
 }

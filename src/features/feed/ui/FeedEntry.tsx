@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import type { Day, Habit } from '@/shared/api/types';
+import type { CheckIn, Day, Habit, Person } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
@@ -14,21 +14,23 @@ import { Seal } from '@/shared/ui/Seal';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import type { FeedEntryRow } from '../model/buildFeedRows';
 import { getEntryCaption, isManualArrival } from '../model/describeFeedEntry';
 
 type Props = {
-  row: FeedEntryRow;
+  checkIn: CheckIn;
+  person: Person;
   habit: Habit;
   /** The member's days in the latest round. */
-  days: readonly Day[];
+  days?: readonly Day[];
+  isFirst?: boolean;
+  isUnsent?: boolean;
   /** Drawn under the check-in, aligned with its text. */
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 const AVATAR_SIZE = 40;
 
-function getLabels({ item: { checkIn }, isUnsent }: FeedEntryRow, habit: Habit): PillProps[] {
+function getLabels(checkIn: CheckIn, habit: Habit, isUnsent: boolean): PillProps[] {
   const labels: PillProps[] = [];
   if (isUnsent)
     labels.push({ text: t('feed.unsent'), icon: 'cloud-upload-outline', tone: 'warning' });
@@ -40,12 +42,19 @@ function getLabels({ item: { checkIn }, isUnsent }: FeedEntryRow, habit: Habit):
   return labels;
 }
 
-export function FeedEntry({ row, habit, days, children }: Props): ReactNode {
+export function FeedEntry({
+  checkIn,
+  person,
+  habit,
+  days = [],
+  isFirst = false,
+  isUnsent = false,
+  children,
+}: Props): ReactNode {
   const { locale } = useAdapters();
-  const { person, checkIn } = row.item;
   const name = getPersonName(person, useUserId());
   const line = t(`pactTypes.${habit.type}.feedLine`, { name });
-  const labels = getLabels(row, habit);
+  const labels = getLabels(checkIn, habit, isUnsent);
 
   return (
     <Column style={styles.entry}>
@@ -53,7 +62,7 @@ export function FeedEntry({ row, habit, days, children }: Props): ReactNode {
         <PetAvatar species={person.species} size={AVATAR_SIZE} />
         <Column fill>
           <EmphasisText
-            text={row.isFirst ? t('feed.first', { line }) : line}
+            text={isFirst ? t('feed.first', { line }) : line}
             emphasis={name}
             style={styles.line}
           />

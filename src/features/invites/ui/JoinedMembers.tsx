@@ -1,21 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useUserId } from '@/features/session/model/sessionStore';
+import { MemberList } from '@/features/pacts/ui/MemberList';
 import type { PactDetail } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { Banner } from '@/shared/ui/Banner';
-import { ListRow } from '@/shared/ui/ListRow';
-import { Pill } from '@/shared/ui/Pill';
-import { RowGroup } from '@/shared/ui/RowGroup';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
 
 type Props = { detail: PactDetail };
 
 export function JoinedMembers({ detail: { pact, joinRequests } }: Props): ReactNode {
-  const userId = useUserId();
   const requester = joinRequests[0]?.person;
   const counts = { memberCount: pact.memberCount, maxMembers: pact.terms.maxMembers };
   return (
@@ -29,16 +25,7 @@ export function JoinedMembers({ detail: { pact, joinRequests } }: Props): ReactN
           onPress={() => router.push(`/pact/${pact.id}/requests`)}
         />
       )}
-      <RowGroup>
-        {pact.members.map(({ id, displayName, species }) => (
-          <ListRow
-            key={id}
-            title={id === userId ? t('common.you') : displayName}
-            leading={<PetAvatar species={species} size={36} />}
-            trailing={id === pact.owner.id && <Pill text={t('invite.owner')} />}
-          />
-        ))}
-      </RowGroup>
+      <MemberList pact={pact} />
       {pact.memberCount === 1 && (
         <Text tone="neutral" align="center">
           {t('invite.noFriends')}

@@ -1,7 +1,18 @@
 import type { CheerTarget } from '@/features/cheers/model/cheerTarget';
+import type { ReportSubject } from '@/features/safety/model/reportSubject';
+import type { FeedItem, Person } from '@/shared/api/types';
 
-/** The sheet that is open over Pact Detail. A day is named by its keys, so the sheet stays live. */
+import type { ManageAction } from './manageAction';
+
+/** The sheet that is open over a pact's screen. A day is named by its keys, so the sheet stays live. */
 export type DetailSheet =
-  | { kind: 'rules' | 'members' | 'rounds' }
+  | { kind: 'rules' | 'members' | 'rounds' | 'newOwner' | 'ownerLeave' }
   | { kind: 'day'; participantId: string; date: string }
-  | { kind: 'cheer'; target: CheerTarget };
+  | { kind: 'cheer'; target: CheerTarget }
+  | { kind: 'checkInMenu' | 'challenge'; item: FeedItem }
+  | { kind: 'memberMenu'; person: Person }
+  | { kind: 'safety'; person: Person; subject: ReportSubject }
+  | { kind: 'confirm'; action: ManageAction };
+
+/** Replaces the open sheet. `null` closes it. */
+export type SetDetailSheet = (sheet: DetailSheet | null) => void;

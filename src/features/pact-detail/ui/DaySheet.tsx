@@ -1,59 +1,51 @@
 import type { ReactNode } from 'react';
 
-import type { CheerTarget } from '@/features/cheers/model/cheerTarget';
+import { CheerMessage } from '@/features/cheers/ui/CheerMessage';
+import { explainDay } from '@/features/pacts/model/explainDay';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import type { Day, Pact, Schemas } from '@/shared/api/types';
+import type { Day, PactDetail, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
 import { formatDate } from '@/shared/time/format';
-import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { FactList } from '@/shared/ui/FactList';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import { explainDay } from '../model/explainDay';
-import { canCheerPerson } from '../model/pactPredicates';
+import type { SetDetailSheet } from '../model/DetailSheet';
+import { getCheerSafetySheet } from '../model/getMenuSheet';
+import { DayActions } from './DayActions';
 import { DayMark } from './DayMark';
 
 type Props = {
-  pact: Pact;
+  detail: PactDetail;
   row: Schemas['GridRow'];
   day: Day;
   now: Date;
-  onCheer: (target: CheerTarget) => void;
-  onClose: () => void;
+  onChange: SetDetailSheet;
 };
 
-export function DaySheet({ pact, row, day, now, onCheer, onClose }: Props): ReactNode {
+export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode {
+  const { pact, recentMisses } = detail;
   const userId = useUserId();
   const deviceTimeZone = useAdapters().locale.getTimeZone();
   const { state, reasons, facts } = explainDay({ pact, row, day, now, deviceTimeZone });
   const { person } = row;
 
-  function getCheerTarget(): CheerTarget | null {
-    if (!person || !pact.round || !day.checkIn || !canCheerPerson(pact, person, userId))
-      return null;
-    return {
-      pactId: pact.id,
-      roundId: pact.round.id,
-      date: day.date,
-      checkInId: day.checkIn.id,
-      targetUserId: person.id,
-      targetName: person.displayName,
-    };
-  }
-  const cheerTarget = getCheerTarget();
+  const miss = recentMisses.find(
+    (each) =>
+      each.person.id === person?.id && each.roundId === pact.round?.id && each.date === day.date,
+  );
 
   return (
     <Sheet
       title={formatDate(day.date, 'EEEE d MMMM')}
       subtitle={getPersonName(person, userId)}
       accessory={<PetAvatar species={person?.species ?? null} size={48} />}
-      onClose={onClose}
+      onClose={() => onChange(null)}
     >
       <Card>
         <Row gap="md">
@@ -69,15 +61,18 @@ export function DaySheet({ pact, row, day, now, onCheer, onClose }: Props): Reac
           <FactList facts={facts} />
         </Card>
       )}
-      {cheerTarget ? (
-        <Button
-          icon="chatbubble-outline"
-          title={t('feed.cheers.title', { name: cheerTarget.targetName })}
-          onPress={() => onCheer(cheerTarget)}
-        />
-      ) : (
-        <Button variant="outlined" title={t('common.done')} onPress={onClose} />
+      {miss && miss.messages.length > 0 && (
+        <Column>
+          {miss.messages.map((cheer) => (
+            <CheerMessage
+              key={cheer.id}
+              cheer={cheer}
+              onOpenMenu={() => onChange(getCheerSafetySheet(cheer))}
+            />
+          ))}
+        </Column>
       )}
+      <DayActions detail={detail} person={person} day={day} state={state} onChange={onChange} />
     </Sheet>
   );
 }

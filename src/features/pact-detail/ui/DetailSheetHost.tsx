@@ -1,18 +1,26 @@
 import type { ReactNode } from 'react';
 
+import { ChallengeSheet } from '@/features/challenges/ui/ChallengeSheet';
 import { CheerSheet } from '@/features/cheers/ui/CheerSheet';
 import { getAllFacts } from '@/features/pacts/model/describeTerms';
 import { getRoundProgress } from '@/features/pacts/model/getRoundProgress';
+import { describeSeats, MemberList } from '@/features/pacts/ui/MemberList';
 import { RuleList } from '@/features/pacts/ui/RuleList';
+import { SafetySheet } from '@/features/safety/ui/SafetySheet';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Card } from '@/shared/ui/Card';
 import { FactList } from '@/shared/ui/FactList';
 import { Sheet } from '@/shared/ui/Sheet';
 
-import type { DetailSheet } from '../model/DetailSheet';
+import type { DetailSheet, SetDetailSheet } from '../model/DetailSheet';
+import { getMemberMenuSheet } from '../model/getMenuSheet';
+import { CheckInMenuSheet } from './CheckInMenuSheet';
 import { DaySheet } from './DaySheet';
-import { describeSeats, MemberList } from './MemberList';
+import { ManageConfirmSheet } from './ManageConfirmSheet';
+import { MemberMenuSheet } from './MemberMenuSheet';
+import { NewOwnerSheet } from './NewOwnerSheet';
+import { OwnerLeaveSheet } from './OwnerLeaveSheet';
 import { PastRoundsSheet } from './PastRoundsSheet';
 
 type Props = {
@@ -20,7 +28,7 @@ type Props = {
   pact: Pact;
   detail: PactDetail | undefined;
   now: Date;
-  onChange: (sheet: DetailSheet | null) => void;
+  onChange: SetDetailSheet;
 };
 
 export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): ReactNode {
@@ -47,7 +55,11 @@ export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): 
           subtitle={describeSeats(pact)}
           onClose={closeSheet}
         >
-          <MemberList pact={pact} grid={detail?.grid} />
+          <MemberList
+            pact={pact}
+            grid={detail?.grid}
+            onSelect={(person) => onChange(getMemberMenuSheet(pact, person))}
+          />
         </Sheet>
       );
     case 'rounds':
@@ -56,20 +68,25 @@ export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): 
       );
     case 'cheer':
       return <CheerSheet target={sheet.target} onClose={closeSheet} />;
+    case 'checkInMenu':
+      return <CheckInMenuSheet item={sheet.item} now={now} onChange={onChange} />;
+    case 'challenge':
+      return <ChallengeSheet item={sheet.item} onClose={closeSheet} />;
+    case 'memberMenu':
+      return <MemberMenuSheet pact={pact} person={sheet.person} onChange={onChange} />;
+    case 'safety':
+      return <SafetySheet person={sheet.person} subject={sheet.subject} onClose={closeSheet} />;
+    case 'newOwner':
+      return <NewOwnerSheet pact={pact} onChange={onChange} />;
+    case 'ownerLeave':
+      return <OwnerLeaveSheet pact={pact} onChange={onChange} />;
+    case 'confirm':
+      return <ManageConfirmSheet pact={pact} action={sheet.action} onClose={closeSheet} />;
     case 'day': {
       const row = detail?.grid.find(({ participantId }) => participantId === sheet.participantId);
       const day = row?.days.find(({ date }) => date === sheet.date);
-      if (!row || !day) return null;
-      return (
-        <DaySheet
-          pact={pact}
-          row={row}
-          day={day}
-          now={now}
-          onCheer={(target) => onChange({ kind: 'cheer', target })}
-          onClose={closeSheet}
-        />
-      );
+      if (!detail || !row || !day) return null;
+      return <DaySheet detail={detail} row={row} day={day} now={now} onChange={onChange} />;
     }
   }
 }

@@ -4,14 +4,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CheckInCheers } from '@/features/cheers/ui/CheckInCheers';
 import type { FeedRow } from '@/features/feed/model/buildFeedRows';
 import { useFeed } from '@/features/feed/model/useFeed';
 import { FeedDateHeading } from '@/features/feed/ui/FeedDateHeading';
-import { FeedEntry } from '@/features/feed/ui/FeedEntry';
 import { FeedFooter } from '@/features/feed/ui/FeedFooter';
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
-import { useUserId } from '@/features/session/model/sessionStore';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { GUTTER, space } from '@/shared/theme/metrics';
@@ -24,9 +21,10 @@ import { Column } from '@/shared/ui/Stack';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
 import type { DetailSheet } from '../model/DetailSheet';
-import { canCheerPerson, isParticipating } from '../model/pactPredicates';
+import { isParticipating } from '../model/pactPredicates';
 import { DetailSheetHost } from './DetailSheetHost';
 import { PactActionBar } from './PactActionBar';
+import { PactFeedEntry } from './PactFeedEntry';
 import { PactOverview } from './PactOverview';
 
 type Props = { pact: Pact; detailQuery: UseQueryResult<PactDetail> };
@@ -36,7 +34,6 @@ const TITLE_SCROLL_OFFSET = 68;
 
 export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
   const now = useNow();
-  const userId = useUserId();
   const feed = useFeed(pact);
   const refreshControl = useRefreshControl(() => invalidatePact(pact.id));
   const [sheet, setSheet] = useState<DetailSheet | null>(null);
@@ -47,17 +44,7 @@ export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
 
   function renderRow({ item: row }: { item: FeedRow }): ReactElement {
     if (row.kind === 'date') return <FeedDateHeading date={row.date} now={now} />;
-    const { person } = row.item;
-    const days = detail?.grid.find((gridRow) => gridRow.person?.id === person.id)?.days ?? [];
-    return (
-      <FeedEntry row={row} habit={pact.terms.habit} days={days}>
-        <CheckInCheers
-          item={row.item}
-          canCheer={canCheerPerson(pact, person, userId)}
-          onWriteCheer={(target) => setSheet({ kind: 'cheer', target })}
-        />
-      </FeedEntry>
-    );
+    return <PactFeedEntry row={row} pact={pact} detail={detail} now={now} onOpenSheet={setSheet} />;
   }
 
   return (
@@ -69,6 +56,13 @@ export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
               icon="share-outline"
               label={t('pactDetail.share')}
               onPress={() => router.push(`/pact/${pact.id}/invite`)}
+            />
+          )}
+          {pact.membership === 'active' && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('managePact.title')}
+              onPress={() => router.push(`/pact/${pact.id}/manage`)}
             />
           )}
         </Header>

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
 import { RefusedCheckIns } from '@/features/check-ins/ui/RefusedCheckIns';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
@@ -15,8 +16,10 @@ import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { DetailSheet } from '../model/DetailSheet';
+import { getMemberMenuSheet } from '../model/getMenuSheet';
 import { DayGrid } from './DayGrid';
 import { JoinRequestList } from './JoinRequestList';
+import { MissPrompts } from './MissPrompts';
 import { RecruitingOverview } from './RecruitingOverview';
 import { RoundFactsCard } from './RoundFactsCard';
 
@@ -65,6 +68,7 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
         />
       )}
       <RefusedCheckIns pactId={pact.id} />
+      <OpenVoteBanners challenges={detail?.challenges ?? []} />
       {round ? (
         <>
           <RoundFactsCard
@@ -93,9 +97,14 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
               skeleton={<Skeleton height={220} />}
             />
           )}
+          {detail && <MissPrompts detail={detail} onOpenSheet={onOpenSheet} />}
         </>
       ) : (
-        <RecruitingOverview pact={pact} holidays={detail?.holidays ?? []}>
+        <RecruitingOverview
+          pact={pact}
+          holidays={detail?.holidays ?? []}
+          onSelectMember={(person) => onOpenSheet(getMemberMenuSheet(pact, person))}
+        >
           {typeSection}
           {requests}
         </RecruitingOverview>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { getStakesFact } from '@/features/pacts/model/describeTerms';
+import { describeSeats, MemberList } from '@/features/pacts/ui/MemberList';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import type { Pact, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -21,7 +22,6 @@ import { Text } from '@/shared/ui/Text';
 
 import { getRoundLengths } from '../model/getRoundLengths';
 import { useRoundPreview } from '../model/useStartRound';
-import { describeSeats, MemberList } from './MemberList';
 
 type Props = {
   header: ReactNode;

@@ -8,6 +8,7 @@ import { toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 
 import { homeQuery, invalidatePact } from './pactQueries';
+import { usePactEviction } from './usePactEviction';
 
 /** True when the local date changed, or a window opened or closed, after `from` and up to `to`. */
 export function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date): boolean {
@@ -21,6 +22,7 @@ export function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date)
 /** Refetches when the server reports a change, and when time alone changes what is due. */
 export function usePactRefresh(): void {
   useSocketEvent('pact:update', ({ pactId }) => void invalidatePact(pactId));
+  usePactEviction();
 
   const pacts = useQuery(homeQuery).data?.pacts;
   const now = useNow();

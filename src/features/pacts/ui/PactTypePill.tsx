@@ -5,9 +5,13 @@ import { getPactType } from '@/features/pact-types/pactTypes';
 import { t } from '@/shared/i18n/i18n';
 import { Pill } from '@/shared/ui/Pill';
 
-type Props = { type: PactType };
+type Props = {
+  type: PactType;
+  /** Replaces the name of the type. */
+  text?: string;
+};
 
-export function PactTypePill({ type }: Props): ReactNode {
+export function PactTypePill({ type, text }: Props): ReactNode {
   const { icon, tone } = getPactType(type);
-  return <Pill icon={icon} tone={tone} text={t(`pactTypes.${type}.name`)} />;
+  return <Pill icon={icon} tone={tone} text={text ?? t(`pactTypes.${type}.name`)} />;
 }

@@ -1,6 +1,5 @@
 import { formatCheckInTime, isManualArrival } from '@/features/feed/model/describeFeedEntry';
 import { getPactType } from '@/features/pact-types/pactTypes';
-import { getDayState, type DayState } from '@/features/pacts/model/dayState';
 import type { Day, Pact, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import {
@@ -10,6 +9,8 @@ import {
   formatTimeZoneCity,
 } from '@/shared/time/format';
 import type { Fact } from '@/shared/ui/FactList';
+
+import { getDayState, type DayState } from './dayState';
 
 type DayContext = {
   pact: Pact;
@@ -37,6 +38,7 @@ function explainKeptDay({ pact, day, deviceTimeZone }: DayContext): string[] {
   const reasons = [t('pactDetail.day.kept', { time })];
   if (checkIn.isSyncedLater) reasons.push(t('pactDetail.day.syncedLater'));
   if (isManualArrival(pact.terms.habit, checkIn)) reasons.push(t('pactDetail.day.manualArrival'));
+  if (checkIn.status === 'challenged') reasons.push(t('pactDetail.day.challenged'));
   return reasons;
 }
 
@@ -93,13 +95,13 @@ function getWindowFacts({ pact, day, deviceTimeZone }: DayContext): Fact[] {
   return facts;
 }
 
-/** Why a member's day has its state, and the window that applied. A day off has no window. */
+/** Why a member's day has its state, and the window that applied. A day off and a hidden day have none. */
 export function explainDay(context: DayContext): {
   state: DayState;
   reasons: string[];
   facts: Fact[];
 } {
   const state = getDayState(context.pact, context.day, context.now);
-  const facts = state === 'off' ? [] : getWindowFacts(context);
+  const facts = state === 'off' || state === 'hidden' ? [] : getWindowFacts(context);
   return { state, reasons: getReasons(context, state), facts };
 }

@@ -1,0 +1,1 @@
+export { ManagePactScreen as default } from '@/features/pact-detail/ManagePactScreen';

@@ -1,0 +1,44 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** On Pact Detail. Opens the menu of the newest check-in of `name`, and returns the sheet. */
+export async function openCheckInMenu(page: Page, name: string): Promise<Locator> {
+  await page
+    .getByRole('button', { name: `More about ${name}’s check-in` })
+    .first()
+    .click();
+  return page.getByRole('dialog', { name, exact: true });
+}
+
+/** Opens the Report and Block rows of the newest check-in of `name`, while it can be challenged. */
+export async function openCheckInSafetyMenu(page: Page, name: string): Promise<Locator> {
+  const sheet = await openCheckInMenu(page, name);
+  const safetyRow = page.getByRole('button', { name: /^Report or block/ });
+  await safetyRow.click();
+  await expect(safetyRow).toBeHidden();
+  return sheet;
+}
+
+/** Opens the Report and Block rows of the first cheer from `name`. */
+export async function openCheerMenu(page: Page, name: string): Promise<Locator> {
+  await page
+    .getByRole('button', { name: `More about ${name}’s cheer` })
+    .first()
+    .click();
+  return page.getByRole('dialog', { name, exact: true });
+}
+
+/** Ends on the Vote screen. */
+export async function challengeCheckIn(page: Page, name: string, reason: string): Promise<void> {
+  const menu = await openCheckInMenu(page, name);
+  await menu.getByRole('button', { name: /^Challenge this check-in/ }).click();
+  await page.getByRole('textbox', { name: 'What doesn’t look right?' }).fill(reason);
+  await page.getByRole('button', { name: 'Start the vote' }).click();
+  await expect(page.getByRole('heading', { name: 'Does this one count?' })).toBeVisible();
+}
+
+/** On the Vote screen. */
+export async function castVote(page: Page, choice: 'Valid' | 'Invalid'): Promise<void> {
+  await page.getByRole('button', { name: choice, exact: true }).click();
+  await page.getByRole('button', { name: `Vote ${choice}`, exact: true }).click();
+  await expect(page.getByText('Your vote', { exact: true })).toBeVisible();
+}

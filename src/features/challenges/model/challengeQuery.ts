@@ -1,0 +1,33 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import { queryClient } from '@/shared/api/queryClient';
+import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+import type { Schemas } from '@/shared/api/types';
+
+import { fetchChallenge } from '../api/challengesApi';
+
+type Challenge = Schemas['Challenge'];
+
+const KEY_PREFIX = 'challenge';
+
+/** Cached only while a screen shows it, so that no challenge outlives the access to its pact. */
+export function getChallengeQuery(challengeId: string): UseQueryOptions<Challenge> {
+  return {
+    queryKey: [KEY_PREFIX, challengeId],
+    queryFn: () => fetchChallenge(challengeId),
+    gcTime: 0,
+  };
+}
+
+export function updateCachedChallenge(
+  challengeId: string,
+  update: (challenge: Challenge) => Challenge,
+): void {
+  const { queryKey } = getChallengeQuery(challengeId);
+  queryClient.setQueryData<Challenge>(queryKey, (challenge) => challenge && update(challenge));
+  restartActiveFetches(queryKey);
+}
+
+export function invalidateChallenges(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [KEY_PREFIX] });
+}

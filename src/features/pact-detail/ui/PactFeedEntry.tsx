@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { VoteLabel } from '@/features/challenges/ui/VoteLabel';
+import { CheckInCheers } from '@/features/cheers/ui/CheckInCheers';
+import type { FeedEntryRow } from '@/features/feed/model/buildFeedRows';
+import { FeedEntry } from '@/features/feed/ui/FeedEntry';
+import { MoreButton } from '@/features/feed/ui/MoreButton';
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { Pact, PactDetail } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+
+import type { SetDetailSheet } from '../model/DetailSheet';
+import { getCheckInMenuSheet, getCheerSafetySheet } from '../model/getMenuSheet';
+import { canCheerPerson } from '../model/pactPredicates';
+
+type Props = {
+  row: FeedEntryRow;
+  pact: Pact;
+  detail: PactDetail | undefined;
+  now: Date;
+  onOpenSheet: SetDetailSheet;
+};
+
+export function PactFeedEntry({ row, pact, detail, now, onOpenSheet }: Props): ReactNode {
+  const userId = useUserId();
+  const { item, isFirst, isUnsent } = row;
+  const { checkIn, person, challenge } = item;
+  const menuButton = person.id !== userId && (
+    <MoreButton
+      label={t('feed.menu.checkIn', { name: person.displayName })}
+      onPress={() => onOpenSheet(getCheckInMenuSheet(item, now))}
+    />
+  );
+
+  return (
+    <FeedEntry
+      checkIn={checkIn}
+      person={person}
+      habit={pact.terms.habit}
+      days={detail?.grid.find((gridRow) => gridRow.person?.id === person.id)?.days}
+      isFirst={isFirst}
+      isUnsent={isUnsent}
+    >
+      {challenge && <VoteLabel challenge={challenge} />}
+      <CheckInCheers
+        item={item}
+        canCheer={canCheerPerson(pact, person, userId)}
+        menuButton={menuButton}
+        onWriteCheer={(target) => onOpenSheet({ kind: 'cheer', target })}
+        onOpenCheerMenu={(cheer) => onOpenSheet(getCheerSafetySheet(cheer))}
+      />
+    </FeedEntry>
+  );
+}

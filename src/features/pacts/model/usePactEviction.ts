@@ -1,0 +1,34 @@
+import { useQuery, type QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { hasErrorCode } from '@/shared/api/ApiError';
+import { queryClient } from '@/shared/api/queryClient';
+
+import { getPactQueryKey, homeQuery, PACT_KEY_PREFIX } from './pactQueries';
+
+/** A failed refetch keeps its previous data, which a former member must no longer hold. */
+function clearRefusedQuery(event: QueryCacheNotifyEvent): void {
+  if (event.type !== 'updated' || event.action.type !== 'error') return;
+  if (
+    event.query.queryKey[0] === PACT_KEY_PREFIX &&
+    hasErrorCode(event.action.error, 'not_found')
+  ) {
+    event.query.setState({ data: undefined });
+  }
+}
+
+/** Erases what is cached about a pact that the user has left or was removed from. */
+export function usePactEviction(): void {
+  useEffect(() => queryClient.getQueryCache().subscribe(clearRefusedQuery), []);
+
+  // A query that no screen shows is not refetched, so it is removed when its pact leaves Home.
+  const pacts = useQuery(homeQuery).data?.pacts;
+  const previousPactsRef = useRef(pacts);
+  useEffect(() => {
+    for (const { id } of previousPactsRef.current ?? []) {
+      if (pacts?.some((pact) => pact.id === id)) continue;
+      queryClient.removeQueries({ queryKey: getPactQueryKey(id), type: 'inactive' });
+    }
+    previousPactsRef.current = pacts;
+  }, [pacts]);
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { countVotes } from '@/features/challenges/model/tally';
+import { t } from '@/shared/i18n/i18n';
+import { Card } from '@/shared/ui/Card';
+import { Pill } from '@/shared/ui/Pill';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { Section } from '@/shared/ui/Section';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import type { ChoiceTexts, Poll } from '../model/poll';
+
+type Props = { poll: Poll; choiceNames: ChoiceTexts };
+
+export function VoteTally({
+  poll: { tally, viewerVote, resolvedAt },
+  choiceNames,
+}: Props): ReactNode {
+  const voterCount = countVotes(tally) + tally.remainingCount;
+  const rows = [
+    { choice: 'yes', voteCount: tally.yesCount, tone: 'success' },
+    { choice: 'no', voteCount: tally.noCount, tone: 'violet' },
+  ] as const;
+
+  return (
+    <Section
+      title={t('votes.tally.title')}
+      caption={resolvedAt ? undefined : t('votes.tally.remaining', { count: tally.remainingCount })}
+    >
+      <Card aria-live="polite">
+        {rows.map(({ choice, voteCount, tone }) => (
+          <Column key={choice} gap="sm">
+            <Row>
+              <Row fill wrap>
+                <Text variant="label">{choiceNames[choice]}</Text>
+                {choice === viewerVote && (
+                  <Pill tone={tone} icon="checkmark" text={t('votes.tally.yours')} />
+                )}
+              </Row>
+              <Text variant="heading" aria-hidden>
+                {voteCount}
+              </Text>
+            </Row>
+            <ProgressBar
+              value={voteCount}
+              maxValue={voterCount}
+              label={t('votes.tally.choice', { choice: choiceNames[choice], voteCount })}
+              tone={tone}
+              height={10}
+            />
+          </Column>
+        ))}
+        <Text variant="caption" tone="neutral">
+          {t('votes.tally.secrecy')}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
