@@ -15,6 +15,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { useInviteActions, type PactInvite } from '../model/useInviteActions';
 import { InviteCard } from './InviteCard';
+import { InviteStoryRow } from './InviteStoryRow';
 import { JoinedMembers } from './JoinedMembers';
 
 function CreatedHeading({ pact }: { pact: Pact }): ReactNode {
@@ -66,6 +67,7 @@ export function InviteContent({ detail, invite, isNew, onRefresh }: Props): Reac
           <Notice icon="people" tone="warning" text={t('invite.full')} />
         )}
         <InviteCard invite={invite} title={pact.terms.title} />
+        <InviteStoryRow pact={pact} invite={invite} />
         <JoinedMembers detail={detail} />
       </ScrollContent>
       <ActionBar

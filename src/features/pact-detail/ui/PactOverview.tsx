@@ -15,7 +15,7 @@ import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import type { DetailSheet } from '../model/DetailSheet';
+import type { SetDetailSheet } from '../model/DetailSheet';
 import { getMemberMenuSheet } from '../model/getMenuSheet';
 import { DayGrid } from './DayGrid';
 import { JoinRequestList } from './JoinRequestList';
@@ -27,7 +27,7 @@ type Props = {
   pact: Pact;
   detailQuery: UseQueryResult<PactDetail>;
   now: Date;
-  onOpenSheet: (sheet: DetailSheet) => void;
+  onOpenSheet: SetDetailSheet;
 };
 
 const MAX_REQUEST_COUNT = 2;

@@ -22,6 +22,10 @@ export function getPactDetailQuery(pactId: string): UseQueryOptions<PactDetail> 
   return { queryKey: getPactQueryKey(pactId, 'detail'), queryFn: () => fetchPactDetail(pactId) };
 }
 
+export function getRecapQueryKey(pactId: string, roundId: string): string[] {
+  return getPactQueryKey(pactId, 'recap', roundId);
+}
+
 export async function invalidatePact(pactId: string): Promise<void> {
   const queryKeys = [homeQuery.queryKey, pactListQuery.queryKey, getPactQueryKey(pactId)];
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));

@@ -7,7 +7,7 @@ import type { Pact } from '@/shared/api/types';
 import { toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 
-import { homeQuery, invalidatePact } from './pactQueries';
+import { getRecapQueryKey, homeQuery, invalidatePact } from './pactQueries';
 import { usePactEviction } from './usePactEviction';
 
 /** True when the local date changed, or a window opened or closed, after `from` and up to `to`. */
@@ -22,6 +22,11 @@ export function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date)
 /** Refetches when the server reports a change, and when time alone changes what is due. */
 export function usePactRefresh(): void {
   useSocketEvent('pact:update', ({ pactId }) => void invalidatePact(pactId));
+  useSocketEvent(
+    'meal:update',
+    ({ pactId, roundId }) =>
+      void queryClient.invalidateQueries({ queryKey: getRecapQueryKey(pactId, roundId) }),
+  );
   usePactEviction();
 
   const pacts = useQuery(homeQuery).data?.pacts;

@@ -1,4 +1,4 @@
-import type { Schemas } from '@/shared/api/types';
+import type { Person, Round, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatList } from '@/shared/text/formatList';
 
@@ -6,13 +6,25 @@ type Recap = Schemas['Recap'];
 type Standing = Schemas['Standing'];
 
 const MAX_NAME_COUNT = 3;
+const MAX_PET_COUNT = 3;
+
+export function isProvisional({ state }: Round): boolean {
+  return state === 'active' || state === 'voting';
+}
 
 /** Whom the recap is about, the viewer first: the treaters, or without stakes the winners. */
-export function getFeaturedStandings(recap: Recap, viewerId: string | null): Standing[] {
+function getFeaturedStandings(recap: Recap, viewerId: string | null): Standing[] {
   const featuresTreaters = recap.outcome === 'treaters' && recap.pact.terms.stakes !== null;
   return recap.standings
     .filter(({ isTreater, rank }) => (featuresTreaters ? isTreater : rank === 1))
     .sort((a, b) => Number(b.person?.id === viewerId) - Number(a.person?.id === viewerId));
+}
+
+/** The people whose pets are drawn above the headline. */
+export function getFeaturedPeople(recap: Recap, viewerId: string | null): Person[] {
+  return getFeaturedStandings(recap, viewerId)
+    .flatMap(({ person }) => person ?? [])
+    .slice(0, MAX_PET_COUNT);
 }
 
 function formatNames(standings: readonly Standing[], viewerId: string | null): string {

@@ -1,33 +1,39 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
+import { ConfirmedMealCard } from '@/features/meals/ui/ConfirmedMealCard';
+import { MealPicker } from '@/features/meals/ui/MealPicker';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { getStakesFact } from '@/features/pacts/model/describeTerms';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate } from '@/shared/time/format';
-import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Notice } from '@/shared/ui/Notice';
 import { RowGroup } from '@/shared/ui/RowGroup';
 
+import { isProvisional } from '../model/describeRecap';
+import { describeRoundState } from '../model/describeRoundState';
 import { RecapHero } from './RecapHero';
-import { StandingRow } from './StandingRow';
+import { Standings } from './Standings';
 
-type Props = { recap: Schemas['Recap'] };
+type Props = { recap: Schemas['Recap']; now: Date };
 
-export function RecapContent({ recap }: Props): ReactNode {
-  const { pact, round, outcome, standings, revisedAt } = recap;
+export function RecapContent({ recap, now }: Props): ReactNode {
+  const { pact, round, outcome, challenges, meal, revisedAt } = recap;
   const { icon, tone } = getPactType(pact.terms.habit.type);
   const hasStakes = pact.terms.stakes !== null;
 
   return (
     <>
       <RecapHero recap={recap} />
-      {(round.state === 'active' || round.state === 'voting') && (
-        <Notice tone="violet" icon="hourglass-outline" text={t('recap.provisional')} />
+      <ConfirmedMealCard meal={meal} now={now} />
+      {isProvisional(round) && (
+        <Notice tone="violet" icon="hourglass-outline" text={describeRoundState(round)} />
       )}
+      <OpenVoteBanners challenges={challenges} />
       {revisedAt && (
         <Notice
           tone="info"
@@ -46,11 +52,14 @@ export function RecapContent({ recap }: Props): ReactNode {
           />
         </RowGroup>
       )}
-      <Card role="list" aria-label={t('recap.standings')}>
-        {standings.map((standing) => (
-          <StandingRow key={standing.participantId} standing={standing} hasStakes={hasStakes} />
-        ))}
-      </Card>
+      <Standings recap={recap} now={now} />
+      {round.state !== 'active' && <MealPicker recap={recap} now={now} />}
+      {!isProvisional(round) && (
+        <Notice
+          icon={round.state === 'closed' ? 'lock-closed-outline' : 'time-outline'}
+          text={describeRoundState(round)}
+        />
+      )}
       <RowGroup>
         <ListRow
           leading={<IconTile icon={icon} tone={tone} />}

@@ -7,15 +7,21 @@ import type { Schemas } from '@/shared/api/types';
 import { Confetti } from '@/shared/art/Confetti';
 import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
 import { SpotIllustration } from '@/shared/art/SpotIllustration';
+import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
+import { Pill } from '@/shared/ui/Pill';
 import { Text } from '@/shared/ui/Text';
 
-import { getFeaturedStandings, getRecapHeadline, getRecapSummary } from '../model/describeRecap';
+import {
+  getFeaturedPeople,
+  getRecapHeadline,
+  getRecapSummary,
+  isProvisional,
+} from '../model/describeRecap';
 
 type Props = { recap: Schemas['Recap'] };
 
-const MAX_PET_COUNT = 3;
 const PET_AREA_HEIGHT = 128;
 const GROUP_PET_SIZE = 104;
 const MAX_LARGE_HEADLINE_LENGTH = 40;
@@ -23,9 +29,7 @@ const MAX_LARGE_HEADLINE_LENGTH = 40;
 export function RecapHero({ recap }: Props): ReactNode {
   const { gradients } = useTheme();
   const userId = useUserId();
-  const people = getFeaturedStandings(recap, userId)
-    .flatMap(({ person }) => person ?? [])
-    .slice(0, MAX_PET_COUNT);
+  const people = getFeaturedPeople(recap, userId);
   const headline = getRecapHeadline(recap, userId);
   const isHeadlineLong = headline.length > MAX_LARGE_HEADLINE_LENGTH;
   const petSize = people.length > 1 ? GROUP_PET_SIZE : PET_AREA_HEIGHT;
@@ -37,9 +41,15 @@ export function RecapHero({ recap }: Props): ReactNode {
       end={{ x: 1, y: 1 }}
       style={styles.hero}
     >
-      <View style={styles.confetti}>
-        <Confetti />
-      </View>
+      {isProvisional(recap.round) ? (
+        <View style={styles.badge}>
+          <Pill tone="violet" icon="hourglass" text={t('recap.provisional')} />
+        </View>
+      ) : (
+        <View style={styles.confetti}>
+          <Confetti />
+        </View>
+      )}
       <View style={styles.pets}>
         {people.length === 0 && <SpotIllustration name="friends" size={PET_AREA_HEIGHT} />}
         {people.map(({ id, species }) => (
@@ -62,6 +72,7 @@ const styles = StyleSheet.create({
   hero: { gap: 2, padding: space.lg, borderRadius: radius.xl, overflow: 'hidden' },
   // A fixed height keeps the pieces clear of a headline of several lines.
   confetti: { position: 'absolute', top: 0, left: 0, right: 0, height: 210 },
+  badge: { position: 'absolute', top: space.md, left: space.md },
   pets: {
     height: PET_AREA_HEIGHT,
     flexDirection: 'row',

@@ -23,7 +23,7 @@ export function StandingRow({ standing, hasStakes }: Props): ReactNode {
   const label = [t('recap.standing', { rank, name, keptCount, dueCount }), ...notes].join(', ');
 
   return (
-    <Row accessible role="listitem" aria-label={label} style={styles.row}>
+    <Row fill accessible role="listitem" aria-label={label} style={styles.row}>
       <Text variant="bodyStrong" tone="neutral" style={styles.rank}>
         {rank}
       </Text>

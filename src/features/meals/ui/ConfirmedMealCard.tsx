@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/shared/api/types';
+import { SpotIllustration } from '@/shared/art/SpotIllustration';
+import { t } from '@/shared/i18n/i18n';
+import { Card } from '@/shared/ui/Card';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import { formatSlotTime, isSlotPast } from '../model/mealSlots';
+
+type Props = { meal: Schemas['Meal']; now: Date };
+
+export function ConfirmedMealCard({ meal, now }: Props): ReactNode {
+  const slot = meal.slots.find(({ isConfirmed }) => isConfirmed);
+  if (!slot) return null;
+  return (
+    <Card tone="success" accessible aria-live="polite">
+      <Row gap="md">
+        <SpotIllustration name="meal" size={56} />
+        <Column fill>
+          <Text variant="bodyStrong" tone="success">
+            {t(isSlotPast(slot, now) ? 'meals.card.past' : 'meals.card.upcoming')}
+          </Text>
+          <Text variant="title">{formatSlotTime(slot)}</Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import type { Habit } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { ListRow } from '@/shared/ui/ListRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+
+import { hasPrivateTitle } from '../model/hasPrivateTitle';
+import { ShareCardSheet } from './ShareCardSheet';
+
+type Props = Omit<ComponentProps<typeof ShareCardSheet>, 'card' | 'children'> & {
+  habit: Habit;
+  renderCard: (isTitleShown: boolean) => ReactNode;
+};
+
+/** Shares a card about one pact. A private title is behind a switch. */
+export function PactCardSheet({ habit, renderCard, ...sheetProps }: Props): ReactNode {
+  const isPrivate = hasPrivateTitle(habit);
+  const [isTitleShown, setIsTitleShown] = useState(!isPrivate);
+  return (
+    <ShareCardSheet {...sheetProps} card={renderCard(isTitleShown)}>
+      {isPrivate && (
+        <RowGroup>
+          <ListRow
+            title={t('shareCards.showTitle')}
+            caption={t('shareCards.showTitleCaption')}
+            trailing={
+              <Switch
+                aria-label={t('shareCards.showTitle')}
+                value={isTitleShown}
+                onValueChange={setIsTitleShown}
+                hitSlop={space.md}
+              />
+            }
+          />
+        </RowGroup>
+      )}
+    </ShareCardSheet>
+  );
+}
