@@ -9,6 +9,7 @@ interface InboxMessage {
   text: string;
   html: string | null;
   code: string | null;
+  attachmentTypes: string[];
 }
 
 export interface Inbox {
@@ -27,11 +28,12 @@ export async function startInbox(onMessage?: (message: InboxMessage) => void): P
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html, attachments }) => {
+        const attachmentTypes = attachments.map((attachment) => attachment.contentType);
         const code = /\b\d{6}\b/.exec(subject)?.[0] ?? null;
         const recipients = session.envelope.rcptTo;
         for (const { address } of recipients) {
-          const message = { to: address, subject, text, html: html || null, code };
+          const message = { to: address, subject, text, html: html || null, code, attachmentTypes };
           messages.unshift(message);
           onMessage?.(message);
         }

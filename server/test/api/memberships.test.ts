@@ -10,7 +10,7 @@ import {
   sendApproval,
   startPact,
 } from '../support/pacts.js';
-import { setTime, settleAt, setUpServer } from '../support/server.js';
+import { querySql, setTime, settleAt, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
 setUpServer();

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createClient, expectError } from '../support/client.js';
 import { addInstanceWithoutMail } from '../support/mail.js';
 import { buildCheer, sendCheckIn, startPact } from '../support/pacts.js';
-import { askForHelp, buildReport, replyToHelp } from '../support/requests.js';
+import { askForHelp, buildReport, replyToHelp, uploadPhoto } from '../support/requests.js';
 import { addInstance, server, settleAt, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
@@ -30,6 +30,15 @@ test('a report of a cheer quotes it on one line', async () => {
   const cheer = await friend.post('/cheers', buildCheer(owner, round, { text: 'a\nReason: b' }));
   await owner.post('/reports', buildReport('cheer', cheer));
   expect(listMails()[0]?.text).toContain('Content: "👏 a\\nReason: b"');
+});
+
+test('a report of a check-in attaches its photo', async () => {
+  const { owner, friend, round } = await startPact();
+  const { body: checkIn } = await sendCheckIn(friend, round, {
+    photoId: await uploadPhoto(friend),
+  });
+  await owner.post('/reports', buildReport('check_in', checkIn));
+  expect(listMails()).toMatchObject([{ attachmentTypes: ['image/jpeg'] }]);
 });
 
 test("a report of a help reply names the reply's author", async () => {

@@ -37,7 +37,7 @@ export function addTwentyPages(demo: Demo): void {
   });
   scheduleChallenge(demo, {
     pactId,
-    openedAt: demo.getInstant(-1, '23:57'),
+    openedAt: demo.getInstant(-1, '23:59'),
     opener: theo,
     subject: ada,
     reason: 'That bookmark hasn’t moved since last week!',
