@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CheckInPhoto } from '@/features/photos/ui/CheckInPhoto';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { CheckIn, Day, Habit, Person } from '@/shared/api/types';
@@ -80,6 +81,14 @@ export function FeedEntry({
             ))}
           </Row>
         )}
+        {checkIn.photoId !== null && (
+          <Column style={styles.photo}>
+            <CheckInPhoto
+              photoId={checkIn.photoId}
+              label={t('feed.photo', { name: person.displayName })}
+            />
+          </Column>
+        )}
         {children}
       </Column>
     </Column>
@@ -91,4 +100,5 @@ const styles = StyleSheet.create({
   line: { fontSize: 15 },
   indented: { paddingLeft: AVATAR_SIZE + space.md },
   labels: { marginTop: 2 },
+  photo: { marginTop: space.sm },
 });

@@ -98,6 +98,11 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
             />
           )}
           {detail && <MissPrompts detail={detail} onOpenSheet={onOpenSheet} />}
+          {isParticipating(pact) && (
+            <RowGroup>
+              <ReminderRow pact={pact} />
+            </RowGroup>
+          )}
         </>
       ) : (
         <RecruitingOverview
