@@ -22,11 +22,14 @@ test('names Apple for an account without an address', async () => {
   expect(await screen.findByText('Signed in with Apple')).toBeOnTheScreen();
 });
 
-test('opens the server’s privacy policy', async () => {
+test.each([
+  ['Privacy Policy', 'privacy'],
+  ['Contact us', 'contact'],
+])('opens the server’s page for %s', async (title, page) => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderApp('/me');
-  fireEvent.press(await screen.findByRole('button', { name: /^Privacy Policy/ }));
-  expect(openUrl).toHaveBeenLastCalledWith('https://api.example.com/privacy');
+  fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${title}`) }));
+  expect(openUrl).toHaveBeenLastCalledWith(`https://api.example.com/${page}`);
 });
 
 test('still offers sign-out when the profile fails to load', async () => {

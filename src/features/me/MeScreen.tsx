@@ -12,10 +12,11 @@ import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column } from '@/shared/ui/Stack';
 
 import { AboutSection } from './ui/AboutSection';
+import { AccountSection } from './ui/AccountSection';
 import { AppVersion } from './ui/AppVersion';
 import { ProfileCard } from './ui/ProfileCard';
 import { ProfileSection } from './ui/ProfileSection';
-import { SignOutSection } from './ui/SignOutSection';
+import { SafetySection } from './ui/SafetySection';
 
 function ProfileSkeleton(): ReactNode {
   return (
@@ -41,8 +42,9 @@ export function MeScreen(): ReactNode {
         ) : (
           <QueryFallback query={query} size="section" skeleton={<ProfileSkeleton />} />
         )}
+        <SafetySection />
         <AboutSection />
-        <SignOutSection />
+        <AccountSection />
         <AppVersion />
       </ScrollContent>
     </Screen>

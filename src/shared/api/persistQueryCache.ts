@@ -16,9 +16,16 @@ const CACHE_VERSION = '1';
 /** Queries older than this are not saved, which bounds the size of the cache. */
 const MAX_QUERY_AGE_MS = 60 * 24 * 60 * 60 * 1000;
 
-function createOptions(userId: string): PersistQueryClientOptions {
+function createOptions(userId: string, isErased = (): boolean => false): PersistQueryClientOptions {
   const persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      // A throttled write that is still pending must not create an erased key again.
+      setItem: async (key, value) => {
+        if (!isErased()) await AsyncStorage.setItem(key, value);
+      },
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
     key: getUserStorageKey(userId, 'query-cache'),
     throttleTime: 250,
   });
@@ -49,11 +56,12 @@ export function saveQueryCache(userId: string): Promise<void> {
 /** Restores the cache of `userId` and keeps it saved. The returned function erases it. */
 export async function persistQueryCache(userId: string): Promise<() => Promise<void>> {
   await restoreQueryCache(userId);
-  const options = createOptions(userId);
+  let isErased = false;
+  const options = createOptions(userId, () => isErased);
   const unsubscribe = persistQueryClientSubscribe(options);
 
   return async () => {
-    // Clearing first makes a throttled write that is still pending save an empty cache.
+    isErased = true;
     queryClient.clear();
     unsubscribe();
     await options.persister.removeClient();

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { showErrorToast } from '@/shared/ui/toast';
 
-export type LegalPage = 'terms' | 'privacy';
+export type LegalPage = 'terms' | 'privacy' | 'contact';
 
 /** Returns the function that opens one of the server's legal pages in the browser. */
 export function useOpenLegalPage(): (page: LegalPage) => void {

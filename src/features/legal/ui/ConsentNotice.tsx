@@ -12,7 +12,7 @@ import { useOpenLegalPage, type LegalPage } from '../model/useOpenLegalPage';
 /** Extends a caption's line to the minimum touch size. */
 const LINK_PADDING = 14;
 
-function LegalLink({ page }: { page: LegalPage }): ReactNode {
+function LegalLink({ page }: { page: Exclude<LegalPage, 'contact'> }): ReactNode {
   const openLegalPage = useOpenLegalPage();
   const title = t(`signIn.legal.${page}`);
   return (

@@ -11,6 +11,7 @@ import { Section } from '@/shared/ui/Section';
 const LEGAL_ROWS = [
   { page: 'terms', icon: 'document-text', tone: 'violet' },
   { page: 'privacy', icon: 'lock-closed', tone: 'teal' },
+  { page: 'contact', icon: 'mail', tone: 'brand' },
 ] as const;
 
 export function AboutSection(): ReactNode {
@@ -21,8 +22,8 @@ export function AboutSection(): ReactNode {
         {LEGAL_ROWS.map(({ page, icon, tone }) => (
           <ListRow
             key={page}
-            title={t(`signIn.legal.${page}`)}
-            caption={t(`me.about.${page}`)}
+            title={t(`me.about.${page}.title`)}
+            caption={t(`me.about.${page}.caption`)}
             leading={<IconTile icon={icon} tone={tone} />}
             trailing={<Icon name="open-outline" size={18} />}
             onPress={() => openLegalPage(page)}

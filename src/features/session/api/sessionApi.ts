@@ -10,6 +10,11 @@ export function updateCurrentUser(body: Schemas['UpdateUserRequest']): Promise<U
   return callApi('patch', '/me', { body });
 }
 
+export async function deleteCurrentUser(): Promise<void> {
+  // Another request can get a 401 and end the session first. Its own signal keeps this one alive.
+  await httpClient.delete('/me', { signal: new AbortController().signal });
+}
+
 export async function revokeSession(): Promise<void> {
   // Its own signal exempts this request from the abort that ending the session triggers.
   await httpClient.post('/auth/sign-out', undefined, { signal: new AbortController().signal });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { IconTile } from '@/shared/ui/IconTile';
@@ -11,6 +12,7 @@ import { useIsUsageStatsEnabled, useSetUsageStatsEnabled } from '../model/useUsa
 export function UsageStatsRow(): ReactNode {
   const isEnabled = useIsUsageStatsEnabled();
   const setEnabled = useSetUsageStatsEnabled();
+  const isUserLoaded = useCurrentUser().data !== undefined;
   const title = t('safety.usageStats.title');
   return (
     <ListRow
@@ -21,6 +23,7 @@ export function UsageStatsRow(): ReactNode {
         <Switch
           aria-label={title}
           value={isEnabled}
+          disabled={!isUserLoaded}
           onValueChange={setEnabled}
           hitSlop={space.md}
         />

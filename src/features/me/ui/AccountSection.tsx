@@ -1,28 +1,35 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { checkInQueueStore, isUnsent } from '@/features/check-ins/model/checkInQueue';
 import { useSignOut } from '@/features/session/model/useSignOut';
 import { t } from '@/shared/i18n/i18n';
-import { space } from '@/shared/theme/metrics';
 import { ConfirmSheet } from '@/shared/ui/ConfirmSheet';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
+import { Section } from '@/shared/ui/Section';
 
-export function SignOutSection(): ReactNode {
+export function AccountSection(): ReactNode {
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   const unsentCount = checkInQueueStore.useValue().filter(isUnsent).length;
 
   return (
-    <View style={styles.section}>
+    <Section title={t('me.account')}>
       <RowGroup>
         <ListRow
           title={t('me.signOut.action')}
           leading={<IconTile icon="log-out" tone="danger" />}
           isDestructive
           onPress={() => setIsConfirming(true)}
+        />
+        <ListRow
+          title={t('account.title')}
+          caption={t('account.caption')}
+          leading={<IconTile icon="trash" tone="danger" />}
+          isDestructive
+          onPress={() => router.push('/me/delete-account')}
         />
       </RowGroup>
       {isConfirming && (
@@ -39,10 +46,6 @@ export function SignOutSection(): ReactNode {
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { marginTop: space.sm },
-});

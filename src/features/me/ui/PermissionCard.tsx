@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { IconTile } from '@/shared/ui/IconTile';
+import { Pill, type PillProps } from '@/shared/ui/Pill';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import type { DevicePermission } from '../model/devicePermissions';
+import { useDevicePermission, type DisplayedStatus } from '../model/useDevicePermission';
+
+const STATUS_PILLS: Record<DisplayedStatus, Omit<PillProps, 'text'>> = {
+  granted: { tone: 'success', icon: 'checkmark' },
+  denied: { tone: 'warning', icon: 'close' },
+  undetermined: { tone: 'neutral' },
+  unknown: { tone: 'neutral' },
+};
+
+type Props = { permission: DevicePermission };
+
+export function PermissionCard({ permission }: Props): ReactNode {
+  const { status, changeAccess } = useDevicePermission(permission);
+  if (!status) return <Skeleton height={180} />;
+
+  const { name, icon, tone } = permission;
+  const title = t(`permissions.${name}.title`);
+  const statusText = t(`permissions.status.${status}`);
+  const actionTitle = t(status === 'undetermined' ? 'permissions.allow' : 'permissions.settings');
+  return (
+    <Card>
+      <Row gap="md" accessible aria-label={`${title}: ${statusText}`}>
+        <IconTile icon={icon} tone={tone} />
+        <Row wrap style={styles.heading}>
+          <Text variant="label">{title}</Text>
+          <Pill text={statusText} {...STATUS_PILLS[status]} />
+        </Row>
+      </Row>
+      <Text tone="neutral">
+        {t(`permissions.${name}.${status === 'denied' ? 'denied' : 'purpose'}`)}
+      </Text>
+      <Button
+        size="medium"
+        variant={status === 'granted' ? 'outlined' : 'tinted'}
+        title={actionTitle}
+        label={`${actionTitle}: ${title}`}
+        onPress={changeAccess}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flex: 1, justifyContent: 'space-between' },
+});
