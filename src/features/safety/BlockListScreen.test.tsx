@@ -12,11 +12,11 @@ const friend = buildFriend();
 async function renderWithBlock() {
   apiMock.onGet('/blocks').reply(200, { blocks: [{ person: friend, createdAt: NOW }] });
   await renderApp('/me/blocked');
-  await screen.findByText('Joon');
+  await screen.findByText('Theo');
 }
 
 async function confirmUnblock() {
-  fireEvent.press(screen.getByLabelText('Unblock Joon'));
+  fireEvent.press(screen.getByLabelText('Unblock Theo'));
   fireEvent.press(await screen.findByLabelText('Unblock'));
 }
 
@@ -24,7 +24,7 @@ async function unblockFriend() {
   apiMock.onDelete(`/blocks/${friend.id}`).reply(204);
   apiMock.onGet('/blocks').reply(200, { blocks: [] });
   await confirmUnblock();
-  await screen.findByText('Joon is unblocked');
+  await screen.findByText('Theo is unblocked');
 }
 
 async function readPersistedCache() {
@@ -51,7 +51,7 @@ test('keeps the person listed when the unblock fails', async () => {
   await renderWithBlock();
   await confirmUnblock();
   await screen.findByText(/^Something went wrong/);
-  expect(screen.getByText('Joon')).toBeOnTheScreen();
+  expect(screen.getByText('Theo')).toBeOnTheScreen();
 });
 
 test('shows an error instead of an empty list when loading fails', async () => {

@@ -98,8 +98,8 @@ test('offers a block after a report', async () => {
   renderSheet();
   await fillReport();
   await sendReport();
-  await pressControl('Block Joon too');
-  expect(await screen.findByText('Block Joon?')).toBeOnTheScreen();
+  await pressControl('Block Theo too');
+  expect(await screen.findByText('Block Theo?')).toBeOnTheScreen();
 });
 
 test('drops cached content when a block succeeds', async () => {
@@ -107,7 +107,7 @@ test('drops cached content when a block succeeds', async () => {
   queryClient.setQueryData(queryKey, 'cached content');
   apiMock.onPut(`/blocks/${friend.id}`).reply(204);
   const { onClose } = renderSheet();
-  await pressControl(/^Block Joon/);
+  await pressControl(/^Block Theo/);
   await pressControl('Block');
   await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(queryClient.getQueryData(queryKey)).toBeUndefined();
@@ -116,5 +116,5 @@ test('drops cached content when a block succeeds', async () => {
 test('offers an unblock for a person who is already blocked', async () => {
   apiMock.onGet('/blocks').reply(200, { blocks: [{ person: friend, createdAt: NOW }] });
   renderSheet({ kind: 'member' });
-  expect(await screen.findByText('Unblock Joon')).toBeOnTheScreen();
+  expect(await screen.findByText('Unblock Theo')).toBeOnTheScreen();
 });

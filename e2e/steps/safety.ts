@@ -1,0 +1,23 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Opens the report and block menu from the newest check-in of `name` in the feed. */
+export async function openCheckInMenu(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: `More for ${name}` }).first().click();
+}
+
+/** From the open menu. */
+export async function blockFromMenu(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: `Block ${name}` }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+  await expect(page.getByText(`${name} is blocked`)).toBeVisible();
+}
+
+/** Reports the app as backgrounded and then as active, as switching apps does. */
+export async function backgroundAndResumeApp(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+}
