@@ -36,7 +36,7 @@ test('sends one batch of counts by route pattern', async () => {
 
 test('sends the batch when the app goes to the background', async () => {
   await renderMe(true);
-  await openRoute('/me/permissions');
+  await openRoute('/me/reports');
   await act(async () => focusManager.setFocused(false));
   expect(getBatches()).toHaveLength(1);
 });
@@ -44,15 +44,15 @@ test('sends the batch when the app goes to the background', async () => {
 test('sends a failed batch again', async () => {
   await renderMe(true);
   apiMock.onPost('/usage-stats').reply(500, { code: 'internal_error' });
-  await openRoute('/me/permissions');
+  await openRoute('/me/reports');
   await advanceTime(2 * SEND_INTERVAL_MS);
-  const expectedBatch = { screenViews: [{ screen: '/me/permissions', count: 1 }] };
+  const expectedBatch = { screenViews: [{ screen: '/me/reports', count: 1 }] };
   expect(getBatches()).toEqual([expectedBatch, expectedBatch]);
 });
 
 test('counts no view made while the switch is off', async () => {
   await renderMe(false);
-  await openRoute('/me/permissions');
+  await openRoute('/me/reports');
   await act(async () => router.back());
   await setSwitch(true);
   await advanceTime(SEND_INTERVAL_MS);
@@ -61,7 +61,7 @@ test('counts no view made while the switch is off', async () => {
 
 test('discards the unsent counts when switched off', async () => {
   await renderMe(true);
-  await openRoute('/me/permissions');
+  await openRoute('/me/reports');
   await act(async () => router.back());
   await setSwitch(false);
   await setSwitch(true);

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
+import { openCheckInMenu } from '../steps/safety';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+import { checkIn, createPact, createUser, joinPact } from '../support/scenarios';
+
+test('report and block', async ({ openPhone, server }) => {
+  const { mina, joon, pact } = await createRunningPact(server);
+  await checkIn(joon, pact);
+  const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
+  await openCheckInMenu(page, 'Joon');
+  const reportButton = page.getByRole('button', { name: /^Report/ });
+  await expect(reportButton).toBeInViewport();
+  await capture(page, 'safety-menu');
+
+  await reportButton.click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Choose the reason')).toBeInViewport();
+  await capture(page, 'safety-report-no-reason');
+
+  await page.getByRole('radio', { name: 'They may hurt themselves' }).click();
+  await capture(page, 'safety-report-emergency');
+
+  await page.getByRole('radio', { name: 'Spam or a scam' }).click();
+  await page.getByRole('textbox').fill('The photo is an advert for a shop.');
+  await capture(page, 'safety-report');
+
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(page.getByText('Thanks for telling us')).toBeInViewport();
+  await capture(page, 'safety-report-sent');
+
+  await page.getByRole('button', { name: 'Block Joon too' }).click();
+  await expect(page.getByText('Block Joon?')).toBeInViewport();
+  await capture(page, 'safety-block');
+});
+
+test('block list and report history', async ({ openPhone, server }) => {
+  const mina = await createUser(server, 'Mina');
+  const pact = await createPact(mina);
+  const reports = [
+    { name: 'Joon', species: 'cat', reason: 'spam', details: 'Keeps posting links to a shop.' },
+    { name: 'Alexandria Featherstone', species: 'shiba', reason: 'harassment', details: undefined },
+  ] as const;
+  for (const { name, species, ...report } of reports) {
+    const member = await createUser(server, name, { pet: { species } });
+    await joinPact(member, pact, mina);
+    const subject = { subjectType: 'member', subjectId: member.id };
+    await mina.api.post('/reports', { id: randomUUID(), ...subject, ...report });
+    await mina.api.put(`/blocks/${member.id}`);
+  }
+  const { page, restart } = await openPhone({ user: mina, path: '/me/reports' });
+  await expect(page.getByText('Spam or a scam')).toBeVisible();
+  await capture(page, 'safety-reports');
+
+  await restart('/me/blocked');
+  await expect(page.getByText('Joon')).toBeVisible();
+  await capture(page, 'safety-blocked');
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await capture(page, 'safety-blocked-small');
+
+  await page.getByRole('button', { name: 'Unblock Alexandria' }).click();
+  await expect(page.getByText('You’ll be able to see')).toBeInViewport();
+  await capture(page, 'safety-unblock-small');
+});
+
+test('safety lists without content', async ({ openPhone, server }) => {
+  const user = await createUser(server, 'Mina');
+  const { page, restart, goOffline, goOnline } = await openPhone({ user, path: '/me' });
+  await page.getByRole('switch', { name: 'Share usage stats' }).click();
+  await page.getByText('Delete account').scrollIntoViewIfNeeded();
+  await capture(page, 'me-safety');
+
+  // The request stays pending.
+  await page.route('**/blocks', () => {});
+  await page.getByRole('button', { name: 'Blocked people' }).click();
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture(page, 'safety-blocked-loading');
+
+  await goOffline();
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await capture(page, 'safety-blocked-offline');
+
+  await goOnline();
+  await page.unrouteAll();
+  await restart('/me/blocked');
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await capture(page, 'safety-blocked-empty');
+
+  await restart('/me/reports');
+  await expect(page.getByText('No reports')).toBeVisible();
+  await capture(page, 'safety-reports-empty');
+});
+
+test('account deletion', async ({ openPhone, server }) => {
+  const { mina, pact } = await createRunningPact(server);
+  const { page } = await openPhone({ user: mina, path: '/me/delete-account' });
+  await expect(page.getByText('First, the pacts you own')).toBeVisible();
+  await capture(page, 'account-deletion-owner');
+
+  await mina.api.post(`/pacts/${pact.id}/end`);
+  await expect(page.getByText('First, the pacts you own')).toBeHidden();
+  await capture(page, 'account-deletion');
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('Delete your account?')).toBeInViewport();
+  await capture(page, 'account-deletion-confirm');
+
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(page.getByText('Your account is deleted.')).toBeInViewport();
+  await capture(page, 'account-deleted');
+});
