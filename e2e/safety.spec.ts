@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { backgroundAndResumeApp, blockFromMenu, openCheckInMenu } from './steps/safety';
+import { backgroundAndResumeApp, blockFromMenu, openSafetyMenu } from './steps/safety';
 import { test } from './support/fixtures';
 import { createRunningPact } from './support/runningPact';
 import { checkIn, createPact, createUser, joinPact, startRound } from './support/scenarios';
@@ -10,14 +10,19 @@ const OPERATOR_EMAIL = 'hello@pawpact.example';
 
 const getFeedEntries = (page: Page, name: string) =>
   page.getByRole('button', { name: `Cheer ${name}` });
-const getKeptCells = (page: Page, name: string) => page.getByLabel(new RegExp(`^${name}, .*: Kept`));
+const getKeptCells = (page: Page, name: string) =>
+  page.getByLabel(new RegExp(`^${name}, .*: Kept`));
 
 async function expectCheckInCount(page: Page, name: string, count: number): Promise<void> {
   await expect(getFeedEntries(page, name)).toHaveCount(count);
   await expect(getKeptCells(page, name)).toHaveCount(count);
 }
 
-test('acceptance 10: a block hides check-ins in both directions', async ({ server, clock, openPhone }) => {
+test('acceptance 10: a block hides check-ins in both directions', async ({
+  server,
+  clock,
+  openPhone,
+}) => {
   const mina = await createUser(server, 'Mina');
   const joon = await createUser(server, 'Joon');
   const sora = await createUser(server, 'Sora');
@@ -37,7 +42,7 @@ test('acceptance 10: a block hides check-ins in both directions', async ({ serve
   ];
   for (const { phone, hiddenName } of views) await expectCheckInCount(phone.page, hiddenName, 1);
 
-  await openCheckInMenu(minaPhone.page, 'Joon');
+  await openSafetyMenu(minaPhone.page, 'Joon');
   await blockFromMenu(minaPhone.page, 'Joon');
   for (const { phone, hiddenName } of views) await expectCheckInCount(phone.page, hiddenName, 0);
 
@@ -59,8 +64,8 @@ test('a report reaches the operator’s inbox and the history', async ({ server,
   await checkIn(joon, pact);
   const { page, restart } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
 
-  await openCheckInMenu(page, 'Joon');
-  await page.getByRole('button', { name: /^Report/ }).click();
+  await openSafetyMenu(page, 'Joon');
+  await page.getByRole('button', { name: 'Report this check-in' }).click();
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await page.getByRole('textbox', { name: 'Anything to add?' }).fill('Links to a shop');
   await page.getByRole('button', { name: 'Send report' }).click();
@@ -106,7 +111,12 @@ test('the usage-stats switch controls what is sent', async ({ server, openPhone 
 
   expect((await response).status()).toBe(204);
   expect(batches).toEqual([
-    { screenViews: [{ screen: '/me/permissions', count: 1 }, { screen: '/me', count: 1 }] },
+    {
+      screenViews: [
+        { screen: '/me/permissions', count: 1 },
+        { screen: '/me', count: 1 },
+      ],
+    },
   ]);
 });
 
@@ -118,8 +128,9 @@ test('an owner deletes the account only after ending the pact', async ({ server,
   await expect(deleteButton).toBeDisabled();
 
   await page.getByRole('button', { name: 'Read 20 pages, Hand over or end' }).click();
-  await page.getByRole('button', { name: /^End (the |this )?pact/ }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^End/ }).click();
+  await page.getByRole('button', { name: 'End the pact' }).click();
+  await page.getByRole('button', { name: 'End it for everyone' }).click();
+  await expect(page.getByText('Read 20 pages has ended')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await deleteButton.click();
   await page.getByRole('button', { name: 'Delete for good' }).click();

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { openCheckInMenu } from '../steps/safety';
+import { STORAGE_KEYS } from '../../dev/browser/controls';
+import { backgroundAndResumeApp, openSafetyMenu } from '../steps/safety';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
@@ -12,8 +13,8 @@ test('report and block', async ({ openPhone, server }) => {
   const { mina, joon, pact } = await createRunningPact(server);
   await checkIn(joon, pact);
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
-  await openCheckInMenu(page, 'Joon');
-  const reportButton = page.getByRole('button', { name: /^Report/ });
+  await openSafetyMenu(page, 'Joon');
+  const reportButton = page.getByRole('button', { name: 'Report this check-in' });
   await expect(reportButton).toBeInViewport();
   await capture(page, 'safety-menu');
 
@@ -94,6 +95,30 @@ test('safety lists without content', async ({ openPhone, server }) => {
   await restart('/me/reports');
   await expect(page.getByText('No reports')).toBeVisible();
   await capture(page, 'safety-reports-empty');
+});
+
+test('permissions', async ({ openPhone, server }) => {
+  const user = await createUser(server, 'Mina');
+  const { page } = await openPhone({ user, path: '/me/permissions' });
+  await page.context().clearPermissions();
+  await backgroundAndResumeApp(page);
+  await expect(page.getByText('Not asked yet')).toHaveCount(3);
+  await capture(page, 'permissions-not-asked');
+
+  // Granting an empty list makes Chromium deny every permission.
+  await page.context().grantPermissions([]);
+  await page.evaluate((key) => localStorage.setItem(key, 'denied'), STORAGE_KEYS.promptAnswer);
+  await page.getByRole('button', { name: 'Allow: Notifications' }).click();
+  await page.getByRole('button', { name: 'Allow: Camera' }).click();
+  await backgroundAndResumeApp(page);
+  await expect(page.getByText('Off', { exact: true })).toHaveCount(3);
+  await capture(page, 'permissions-denied');
+
+  await page.context().grantPermissions(['geolocation']);
+  await backgroundAndResumeApp(page);
+  await expect(page.getByLabel('Location: Allowed')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await capture(page, 'permissions-small');
 });
 
 test('account deletion', async ({ openPhone, server }) => {

@@ -76,6 +76,14 @@ test('erases the weight baselines', async () => {
   expect(await baselines.readBaseline('pact-1')).toBeNull();
 });
 
+test('erases the queued photos', async () => {
+  const { adapters } = await renderApp(PATH);
+  const photoKey = { userId: USER_ID, photoId: 'photo-1' };
+  adapters.photos.saveFile(photoKey, 'file:///photo.jpg');
+  await deleteAccount();
+  expect(adapters.photos.findFileUri(photoKey)).toBeNull();
+});
+
 test('keeps the device data when the request fails', async () => {
   const key = getUserStorageKey(USER_ID, 'notes');
   await AsyncStorage.setItem(key, '{}');

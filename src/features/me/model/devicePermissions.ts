@@ -1,5 +1,5 @@
 import type { Adapters } from '@/shared/adapters/Adapters';
-import type { LocationPermission } from '@/shared/adapters/Location';
+import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
 import type { Tone } from '@/shared/theme/tones';
 import type { IconName } from '@/shared/ui/Icon';
 
@@ -8,8 +8,8 @@ export type DevicePermission = {
   name: 'notifications' | 'location' | 'camera';
   icon: IconName;
   tone: Tone;
-  getStatus: (adapters: Adapters) => Promise<LocationPermission>;
-  requestAccess: (adapters: Adapters) => Promise<LocationPermission>;
+  getStatus: (adapters: Adapters) => Promise<PermissionStatus>;
+  requestAccess: (adapters: Adapters) => Promise<PermissionStatus>;
 };
 
 export const DEVICE_PERMISSIONS: readonly DevicePermission[] = [

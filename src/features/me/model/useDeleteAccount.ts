@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { pactListQuery } from '@/features/pacts/model/pactQueries';
+import { eraseQueuedPhotos } from '@/features/photos/model/queuedPhotos';
 import { deleteCurrentUser } from '@/features/session/api/sessionApi';
 import { clearSession } from '@/features/session/model/sessionStore';
 import { createBaselineStorage } from '@/features/weight/model/baselineStorage';
@@ -12,13 +13,11 @@ import { t } from '@/shared/i18n/i18n';
 import { eraseUserStorage } from '@/shared/storage/eraseUserStorage';
 import { showToast } from '@/shared/ui/toast';
 
-/** The steps start together, so that one failure does not prevent the others. */
-async function eraseDeviceData({ secureStorage }: Adapters, userId: string): Promise<void> {
-  await Promise.all([
-    clearSession(secureStorage),
-    createBaselineStorage(secureStorage, userId).eraseBaselines(),
-    eraseUserStorage(userId),
-  ]);
+async function eraseDeviceData({ photos, secureStorage }: Adapters, userId: string): Promise<void> {
+  await clearSession(secureStorage);
+  await eraseUserStorage(userId);
+  eraseQueuedPhotos(photos, userId);
+  await createBaselineStorage(secureStorage, userId).eraseBaselines();
 }
 
 export function useDeleteAccount(userId: string): UseMutationResult<void, Error, void> {

@@ -2,12 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import type { LocationPermission } from '@/shared/adapters/Location';
+import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
 import { showErrorToast } from '@/shared/ui/toast';
 
 import type { DevicePermission } from './devicePermissions';
 
-export type DisplayedStatus = LocationPermission | 'unknown';
+export type DisplayedStatus = PermissionStatus | 'unknown';
 
 type PermissionState = {
   /** Undefined until the first read, and `unknown` after a failed one. */

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 
 import { currentUserQuery } from '@/features/session/model/useCurrentUser';
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { queryClient } from '@/shared/api/queryClient';
 import type { Person } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -26,10 +27,14 @@ export function useIsBlocked(person: Person): boolean {
 }
 
 export function useBlockPerson(person: Person): UseMutationResult<void, Error, void> {
+  const { photos } = useAdapters();
   return useMutation({
     mutationFn: () => blockUser(person.id),
     onSuccess: () => {
       resetCachedContent();
+      photos.clearImageCache().catch((error: unknown) => {
+        console.warn('Clearing the image cache after a block failed.', error);
+      });
       showToast(t('safety.block.done', { name: person.displayName }));
     },
   });

@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { AdaptersContext } from '@/shared/adapters/AdaptersContext';
 import { queryClient } from '@/shared/api/queryClient';
 import { apiMock, getRequestBodies } from '@test/apiMock';
 import { buildFriend, NOW } from '@test/builders';
+import { createFakeAdapters } from '@test/fakeAdapters';
 
 import type { ReportSubject } from '../model/reportSubject';
 import { SafetySheet } from './SafetySheet';
@@ -22,9 +24,11 @@ beforeEach(() => {
 function renderSheet(subject: ReportSubject = CHEER) {
   const onClose = jest.fn();
   render(
-    <QueryClientProvider client={queryClient}>
-      <SafetySheet person={friend} subject={subject} onClose={onClose} />
-    </QueryClientProvider>,
+    <AdaptersContext value={createFakeAdapters()}>
+      <QueryClientProvider client={queryClient}>
+        <SafetySheet person={friend} subject={subject} onClose={onClose} />
+      </QueryClientProvider>
+    </AdaptersContext>,
   );
   return { onClose };
 }
