@@ -21,6 +21,9 @@ type Options = {
 const routeContext = getMockContext('./app');
 routeContext.keys().forEach((routePath) => routeContext(routePath));
 
+// Clearing makes the last app's persister write once more, so it precedes the reset of AsyncStorage.
+afterEach(() => queryClient.clear());
+
 beforeEach(() => {
   queryClient.clear();
   onlineManager.setOnline(true);
