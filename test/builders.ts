@@ -1,6 +1,8 @@
 import type { Schemas } from '@/shared/api/types';
 
-type Builder<Name extends keyof Schemas> = (overrides?: Partial<Schemas[Name]>) => Schemas[Name];
+export type Builder<Name extends keyof Schemas> = (
+  overrides?: Partial<Schemas[Name]>,
+) => Schemas[Name];
 type PactRound = NonNullable<Schemas['Pact']['round']>;
 
 /** The defaults describe user-1 (Mina) on the first day of a round, with all times in UTC. */
@@ -102,8 +104,20 @@ export const buildJoinRequest: Builder<'JoinRequest'> = (overrides) => ({
   ...overrides,
 });
 
+export const buildPetSummary: Builder<'PetSummary'> = (overrides) => ({
+  personality: 'gentle',
+  lastGiftDate: null,
+  lastChatDate: null,
+  seals: [],
+  decorations: [],
+  adventure: null,
+  unseenPostcardAt: null,
+  ...overrides,
+});
+
 export const buildHome: Builder<'Home'> = (overrides) => ({
   streak: { count: 0, lastKeptDate: null },
+  pet: buildPetSummary(),
   pacts: [],
   joinRequests: [],
   helpRequests: [],

@@ -1,10 +1,12 @@
 import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { blockRoutes } from './modules/blocks/routes.js';
+import { calendarRoutes } from './modules/calendar/routes.js';
 import { challengeRoutes } from './modules/challenges/routes.js';
 import { checkInRoutes } from './modules/check-ins/routes.js';
 import { cheerRoutes } from './modules/cheers/routes.js';
 import { feedRoutes } from './modules/feed/routes.js';
+import { giftRoutes } from './modules/gifts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { helpRoutes } from './modules/help/routes.js';
 import { holidayRoutes } from './modules/holidays/routes.js';
@@ -17,7 +19,10 @@ import { mealRoutes } from './modules/meals/routes.js';
 import { membershipRoutes } from './modules/memberships/routes.js';
 import { missRoutes } from './modules/misses/routes.js';
 import { pactRoutes } from './modules/pacts/routes.js';
+import { petChatRoutes } from './modules/pet-chats/routes.js';
+import { petRoutes } from './modules/pets/routes.js';
 import { photoRoutes } from './modules/photos/routes.js';
+import { postcardRoutes } from './modules/postcards/routes.js';
 import { recapRoutes } from './modules/recaps/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { roundRoutes } from './modules/rounds/routes.js';
@@ -44,6 +49,11 @@ export const routes: Route[] = [
   ...missRoutes,
   ...mealRoutes,
   ...managementRoutes,
+  ...petRoutes,
+  ...giftRoutes,
+  ...postcardRoutes,
+  ...petChatRoutes,
+  ...calendarRoutes,
   ...inboxRoutes,
   ...blockRoutes,
   ...reportRoutes,

@@ -7,6 +7,8 @@ export const DAY_MS = 24 * HOUR_MS;
 
 /** A calendar date as `YYYY-MM-DD`. Such strings compare chronologically. */
 export type LocalDate = string;
+/** A calendar month as `YYYY-MM`. */
+type Month = string;
 
 /** A wall-clock time as `HH:mm`. */
 export type LocalTime = string;
@@ -28,6 +30,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+export function getLaterDate(date: LocalDate, otherDate: LocalDate | null): LocalDate {
+  return otherDate !== null && otherDate > date ? otherDate : date;
+}
+
 export interface DateRange {
   startDate: LocalDate;
   /** Inclusive. */
@@ -45,6 +51,18 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const length = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
+
+export function getYearRange(year: number): DateRange {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function getMonth(date: LocalDate): Month {
+  return date.slice(0, 7);
+}
+
+export function listMonths(year: number): Month[] {
+  return Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
 }
 
 /** 0 is Sunday. */

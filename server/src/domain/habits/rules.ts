@@ -21,6 +21,8 @@ export interface HabitRules {
   hasPhotos: boolean;
   /** Whether members can ask each other for help to hold on. */
   hasHelpRequests: boolean;
+  /** Whether a check-in makes the pet more energetic. */
+  isWorkout: boolean;
   /** Throws when the habit's own parameters rule out a check-in. */
   assertInput?: (input: CheckInInput) => void;
 }
@@ -34,4 +36,5 @@ export const DEFAULT_RULES: HabitRules = {
   measurement: null,
   hasPhotos: true,
   hasHelpRequests: false,
+  isWorkout: false,
 };

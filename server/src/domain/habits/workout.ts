@@ -14,6 +14,7 @@ export function createWorkoutRules({ weeklyTarget, targetMinutes }: WorkoutHabit
     scoreDays: createWeeklyScoringRule(weeklyTarget),
     sources: ['manual', 'health'],
     measurement: 'minutes',
+    isWorkout: true,
     assertInput({ minutes = 0 }) {
       if (minutes < targetMinutes) {
         const message = `minutes: must be at least ${targetMinutes}`;

@@ -1,6 +1,7 @@
-import { queryOptionalRow, type Database } from '../../db/query.js';
+import { queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
-import type { LocalDate } from '../../domain/dates.js';
+import type { DateRange, LocalDate } from '../../domain/dates.js';
+import type { Window } from '../../domain/windows.js';
 import { ROUND_COLUMNS, type RoundRecord } from '../rounds/queries.js';
 import type { CheckIn } from './schemas.js';
 
@@ -14,8 +15,7 @@ export const CHECK_IN_COLUMNS = `
 
 /** A round with one member's window on one date. The window is null when nothing is due. */
 export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (
-    | { participantId: string; opensAt: Date; closesAt: Date }
-    | { participantId: null; opensAt: null; closesAt: null }
+    ({ participantId: string } & Window) | { participantId: null }
   );
 
 /** Locks the round. Returns null unless `userId` is an active member of its pact. */
@@ -28,6 +28,7 @@ export function lockCheckInTarget(
     transaction,
     `SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
        round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
+       round_days.target_at AS "targetAt",
        EXISTS (SELECT FROM check_ins WHERE id = $4) AS "isIdUsed"
      FROM rounds
      JOIN memberships ON memberships.pact_id = rounds.pact_id
@@ -67,4 +68,13 @@ export function findCheckIn(database: Database, checkInId: string): Promise<Chec
   return queryOptionalRow(database, `SELECT ${CHECK_IN_COLUMNS} FROM check_ins WHERE id = $1`, [
     checkInId,
   ]);
+}
+
+export function listUserCheckIns(
+  database: Database,
+  userId: string,
+  range: DateRange,
+): Promise<CheckIn[]> {
+  const text = `SELECT ${CHECK_IN_COLUMNS} FROM check_ins WHERE user_id = $1 AND date BETWEEN $2 AND $3`;
+  return queryRows(database, text, [userId, range.startDate, range.endDate]);
 }

@@ -7,6 +7,7 @@ import type { RoundState } from '../../domain/round-states.js';
 import { listCheersForCheckIns } from '../cheers/queries.js';
 import { toFeedItem } from '../feed/service.js';
 import { createNotMemberError } from '../pacts/access.js';
+import { rewardCheckIn } from '../pets/service.js';
 import { attachPhoto } from '../photos/queries.js';
 import { storeScores } from '../rounds/scores.js';
 import type { Caller } from '../users/caller.js';
@@ -14,13 +15,13 @@ import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } fro
 import type { CheckIn, CheckInRequest } from './schemas.js';
 
 /** Returns null when the id is taken or the day already has a check-in. */
-function acceptCheckIn(
-  transaction: Transaction,
+async function acceptCheckIn(
+  change: Change,
   userId: string,
   target: CheckInTarget,
   request: CheckInRequest,
-  now: Date,
 ): Promise<CheckIn | null> {
+  const { transaction, now } = change;
   if (target.participantId === null) {
     const message = `date: no check-in is due on ${request.date}`;
     throw new ApiError('check_in_not_due', message, { field: 'date' });
@@ -28,7 +29,7 @@ function acceptCheckIn(
   const input = { ...request, source: request.source ?? 'manual' };
   assertInWindow(target, request.checkedInAt, now);
   assertEligibleInput(target, input);
-  return insertCheckIn(transaction, target.participantId, {
+  const checkIn = await insertCheckIn(transaction, target.participantId, {
     ...input,
     userId,
     pactId: target.pactId,
@@ -37,6 +38,8 @@ function acceptCheckIn(
     receivedAt: now,
     isSyncedLater: now > target.closesAt,
   });
+  if (checkIn) await rewardCheckIn(change, target, checkIn);
+  return checkIn;
 }
 
 async function getResentCheckIn(
@@ -89,12 +92,12 @@ export async function createCheckIn(
   request: CheckInRequest,
 ): Promise<CheckIn> {
   const created = await runChange(dependencies, async (change) => {
-    const { transaction, now } = change;
+    const { transaction } = change;
     const target = await lockCheckInTarget(transaction, caller.id, request);
     if (!target) throw createNotMemberError();
     if (target.isIdUsed) return null;
 
-    const inserted = await acceptCheckIn(transaction, caller.id, target, request, now);
+    const inserted = await acceptCheckIn(change, caller.id, target, request);
     if (!inserted) return null;
     const { photoId } = request;
     const checkIn = photoId ? await addPhoto(transaction, inserted, photoId) : inserted;

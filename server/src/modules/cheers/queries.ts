@@ -1,4 +1,5 @@
 import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import type { DateRange } from '../../domain/dates.js';
 import type { Cheer, CheerRequest } from './schemas.js';
 
 // checkInId comes from the day, so a message on a missed day follows a check-in that syncs later.
@@ -38,6 +39,19 @@ export function listCheersForDays(
      WHERE (cheers.participant_id, cheers.date) IN (SELECT * FROM unnest($2::uuid[], $3::date[]))
        AND ${VISIBLE_OLDEST_FIRST}`,
     [viewerId, days.map((day) => day.participantId), days.map((day) => day.date)],
+  );
+}
+
+export function listReceivedCheers(
+  database: Database,
+  userId: string,
+  range: DateRange,
+): Promise<Cheer[]> {
+  return queryRows(
+    database,
+    `${SELECT_CHEERS}
+     WHERE cheers.target_user_id = $1 AND cheers.date BETWEEN $2 AND $3 AND ${VISIBLE_OLDEST_FIRST}`,
+    [userId, range.startDate, range.endDate],
   );
 }
 

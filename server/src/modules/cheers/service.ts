@@ -4,12 +4,14 @@ import type { Dependencies } from '../../dependencies.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
+import { createCheerEvent } from '../../domain/traits.js';
 import { isVisible } from '../blocks/queries.js';
 import { listDaysByParticipant } from '../days/queries.js';
 import { notify } from '../inbox/notify.js';
 import { requireRoundMember } from '../rounds/access.js';
 import { findParticipantId } from '../rounds/participant-queries.js';
 import type { RoundRecord } from '../rounds/queries.js';
+import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
 import { findCheer, insertCheer } from './queries.js';
 import type { Cheer, CheerRequest } from './schemas.js';
@@ -65,7 +67,10 @@ export function createCheer(
     const isCreated = await insertCheer(transaction, newCheer, now);
     const cheer = await findCheer(transaction, request.id);
     if (cheer?.from.id !== caller.id) throw createIdConflictError();
-    if (isCreated) await announceCheer(change, cheer);
+    if (!isCreated) return cheer;
+
+    await recordTraitEvent(change, caller.id, createCheerEvent(cheer));
+    await announceCheer(change, cheer);
     return cheer;
   });
 }

@@ -7,7 +7,7 @@ export const homeRoutes = [
     method: 'get',
     path: '/home',
     operationId: 'getHome',
-    summary: 'Get the streak, the current pacts and the join requests to answer',
+    summary: 'Get the streak, the pet, the current pacts and the join requests to answer',
     access: 'onboarded',
     response: HomeSchema,
     handle: ({ dependencies, caller }) => getHome(dependencies, caller),

@@ -4,6 +4,7 @@ import { ChallengeSchema } from '../challenges/schemas.js';
 import { HelpRequestSchema } from '../help/schemas.js';
 import { JoinRequestSchema } from '../memberships/schemas.js';
 import { PactSchema } from '../pacts/schemas.js';
+import { PetSummarySchema } from '../pets/schemas.js';
 
 const StreakSchema = z
   .object({
@@ -17,6 +18,7 @@ const StreakSchema = z
 export const HomeSchema = z
   .object({
     streak: StreakSchema,
+    pet: PetSummarySchema,
     pacts: z.array(PactSchema),
     joinRequests: z.array(JoinRequestSchema),
     helpRequests: z.array(HelpRequestSchema).meta({

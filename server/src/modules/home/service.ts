@@ -6,6 +6,7 @@ import { listWaitingHelpRequests } from '../help/views.js';
 import { listJoinRequests } from '../memberships/queries.js';
 import { getScoredRange, hasUnseenMisses } from '../misses/service.js';
 import { listPacts } from '../pacts/views.js';
+import { toPetSummary } from '../pets/summary.js';
 import { getStreak } from '../streaks/service.js';
 import type { Caller } from '../users/caller.js';
 import { getHomeSignals } from './queries.js';
@@ -27,7 +28,14 @@ async function getPendingItems(
     signals.mayHaveUnseenMiss && hasUnseenMisses(dependencies, viewer),
   ]);
   const { unreadCount } = signals;
-  return { joinRequests, helpRequests, challenges, hasUnseenMiss, unreadCount };
+  return {
+    joinRequests,
+    helpRequests,
+    challenges,
+    hasUnseenMiss,
+    unreadCount,
+    pet: toPetSummary(signals),
+  };
 }
 
 export async function getHome(dependencies: Dependencies, viewer: Caller): Promise<Home> {

@@ -1,6 +1,7 @@
 import { queuePactUpdate, runChange } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
+import { createPactTypeEvent } from '../../domain/traits.js';
 import { notify } from '../inbox/notify.js';
 import { requireInvitedPact } from '../invites/service.js';
 import { assertPactOpen, isPactFull, lockOwnedPact } from '../pacts/access.js';
@@ -8,6 +9,7 @@ import { lockPact } from '../pacts/queries.js';
 import type { Pact } from '../pacts/schemas.js';
 import { getPact } from '../pacts/views.js';
 import { joinActiveRound } from '../rounds/participation.js';
+import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
 import { findMembershipStatus, upsertMembership, type MembershipStatus } from './queries.js';
 import type { MemberParams } from './schemas.js';
@@ -75,6 +77,7 @@ export function approveRequest(
     }
     await upsertMembership(transaction, membership, 'active', now);
     await joinActiveRound(transaction, pact, userId, now);
+    await recordTraitEvent(change, userId, createPactTypeEvent(pact));
     change.afterCommit((publisher) => publisher.subscribeToPact(userId, pactId));
     await notify(change, membership, { type: 'join_approved' });
     queuePactUpdate(change, pactId, [userId]);

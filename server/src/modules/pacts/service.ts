@@ -6,7 +6,9 @@ import { getHabitRules } from '../../domain/habits/registry.js';
 import { INVITE_CODE_ALPHABET } from '../../domain/invite-codes.js';
 import { LIMITS } from '../../domain/limits.js';
 import { assertPactWithinPlan, getPlan } from '../../domain/plans.js';
+import { createPactTypeEvent } from '../../domain/traits.js';
 import { upsertMembership } from '../memberships/queries.js';
+import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
 import { lockAccount, type Account } from '../users/queries.js';
 import { countMoneyPacts, findPactWithMembership, insertPact } from './queries.js';
@@ -43,6 +45,7 @@ async function insertPactOnce(
     return insertPactOnce(transaction, owner, request, now);
   }
   await upsertMembership(transaction, { pactId: id, userId: owner.id }, 'active', now);
+  await recordTraitEvent({ transaction, now }, owner.id, createPactTypeEvent(pact));
   return true;
 }
 

@@ -14,3 +14,8 @@ export const PactSummarySchema = z
 /** A PactSummary. Requires `pacts` in the FROM clause. */
 export const PACT_SUMMARY = `json_build_object(
   'id', pacts.id, 'title', pacts.title, 'habit', pacts.habit, 'hasMoney', pacts.stakes IS NOT NULL)`;
+
+/** The PactSummary, or null, of the id in `column`. */
+export function selectPactSummary(column: string): string {
+  return `(SELECT ${PACT_SUMMARY} FROM pacts WHERE pacts.id = ${column})`;
+}

@@ -4,6 +4,8 @@ import type { CheckInStatus, OffReason } from '../../domain/days.js';
 import type { Habit } from '../../domain/habits/registry.js';
 
 export interface Participation {
+  pactId: string;
+  roundId: string;
   habit: Habit;
   roundStartDate: LocalDate;
   /** Each day is `[date, closesAt, offReason, check-in status]`, in date order. */
@@ -36,6 +38,7 @@ export function getHistoryChunk(
      )
      SELECT
        coalesce(json_agg(json_build_object(
+         'pactId', pacts.id, 'roundId', rounds.id,
          'habit', pacts.habit, 'roundStartDate', rounds.start_date, 'days', history.days
        )), '[]') AS participations,
        (SELECT max(date) FROM round_days WHERE user_id = $1 AND date < $2) AS "previousDate"

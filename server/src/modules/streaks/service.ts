@@ -2,6 +2,7 @@ import type { Database } from '../../db/query.js';
 import { addDays, getUtcDate, type DateRange, type LocalDate } from '../../domain/dates.js';
 import type { ScorableDay } from '../../domain/days.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
+import { listHistoryEntries, type HistoryEntry } from '../../domain/history.js';
 import type { Scorecard } from '../../domain/scoring.js';
 import { getStreakSegment } from '../../domain/streak.js';
 import { getHistoryChunk, type Participation } from './queries.js';
@@ -41,4 +42,19 @@ export async function getStreak(
     endDate = segment.isBroken ? null : chunk.previousDate;
   }
   return { count: keptDates.length, lastKeptDate: keptDates[0] ?? null };
+}
+
+/** The user's result in every round on every date of `range`, in date order. */
+export async function listHistory(
+  database: Database,
+  userId: string,
+  range: DateRange,
+  now: Date,
+): Promise<HistoryEntry[]> {
+  const { participations } = await getHistoryChunk(database, userId, range, WEEK_MARGIN_DAYS);
+  const rounds = participations.map((item) => ({
+    ...item,
+    scorecard: scoreParticipation(item, now),
+  }));
+  return listHistoryEntries(rounds, range);
 }

@@ -10,6 +10,11 @@ export const ACCOUNT_COLUMNS = `
   (SELECT json_build_object('name', name, 'species', species)
    FROM pets WHERE user_id = users.id) AS pet`;
 
+/** The Person of the id in `column`, or null when they are hidden from the user `$1`. */
+export function selectVisiblePerson(column: string): string {
+  return `(SELECT person FROM people WHERE people.id = ${column} AND is_visible($1, people.id))`;
+}
+
 export function getAccount(database: Database, userId: string): Promise<Account> {
   return queryRow(database, `SELECT ${ACCOUNT_COLUMNS} FROM users WHERE id = $1`, [userId]);
 }
