@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { dismissMissedDay } from '../steps/missedDay';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
@@ -10,7 +11,12 @@ test('home and the check-in sheet', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: await signInUser(server, 'mina@example.com') });
   const checkInButton = page.getByRole('button', { name: 'Check in: Early Birds' });
   await expect(checkInButton).toBeVisible();
+  await expect(checkInButton).toBeInViewport({ ratio: 1 });
   await capture(page, 'home');
+
+  await page.getByRole('button', { name: /^\d+ more$/ }).click();
+  await capture(page, 'home-banners');
+  await page.getByRole('button', { name: 'Show less' }).click();
 
   await checkInButton.click();
   await expect(page.getByText('Seal your Tuesday')).toBeVisible();
@@ -33,6 +39,7 @@ test('home on a small phone at night, offline', async ({ server, clock, openPhon
   await clock.set('2027-01-19T22:40:00-05:00');
   const user = await signInUser(server, 'mina@example.com');
   const phone = await openPhone({ user, viewport: { width: 320, height: 700 } });
+  await dismissMissedDay(phone.page);
   await expect(phone.page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await phone.goOffline();
   await capture(phone.page, 'home-320-offline');

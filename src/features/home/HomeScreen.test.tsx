@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import {
+  buildChallenge,
   buildCheckIn,
   buildDay,
   buildFeedItem,
@@ -100,6 +101,12 @@ test('offers a retry after a failed load', async () => {
   await renderApp();
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('opens a vote from its banner', async () => {
+  const app = await renderHome(buildHome({ pacts: [buildPact()], challenges: [buildChallenge()] }));
+  fireEvent.press(screen.getByText('Vote'));
+  expect(app.getPathname()).toBe('/vote/challenge-1');
 });
 
 describe('with three banners', () => {

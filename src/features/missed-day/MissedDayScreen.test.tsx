@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
 import {
+  buildCheckIn,
   buildCheer,
   buildDay,
   buildFriend,
@@ -117,6 +118,15 @@ test('waits while the check-in sheet is open', async () => {
   const app = await renderHomeBeforeMiss();
   await runTimers();
   expect(app.getPathname()).toBe('/');
+});
+
+test('appears once the sheet has closed and the check-in is sent', async () => {
+  apiMock.onPost('/checkins').reply(200, buildCheckIn());
+  const app = await renderHomeBeforeMiss();
+  fireEvent.press(screen.getByLabelText('Check in'));
+  await runTimers();
+  await runTimers();
+  await waitFor(() => expect(app.getPathname()).toBe('/missed-day'));
 });
 
 test('waits while a check-in is unsent', async () => {

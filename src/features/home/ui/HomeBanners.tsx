@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
 import { selectWaitingRequests } from '@/features/help/model/helpRequests';
 import { HelpBanner } from '@/features/help/ui/HelpBanner';
 import { InAppReminders } from '@/features/reminders/ui/InAppReminders';
@@ -31,6 +32,12 @@ function renderJoinRequestBanners({ joinRequests }: Home): ReactElement[] {
   ));
 }
 
+function renderVoteBanners({ challenges }: Home, canVote: boolean): ReactElement[] {
+  return challenges
+    .filter((challenge) => challenge.canVote === canVote)
+    .map((challenge) => <OpenVoteBanners key={challenge.id} challenges={[challenge]} />);
+}
+
 /** Everything that waits for the user, the most urgent first. */
 export function HomeBanners({ home, now }: Props): ReactNode {
   const userId = useUserId();
@@ -40,6 +47,8 @@ export function HomeBanners({ home, now }: Props): ReactNode {
       <HelpBanner key={request.id} request={request} />
     )),
     ...renderJoinRequestBanners(home),
+    ...renderVoteBanners(home, true),
+    ...renderVoteBanners(home, false),
   ];
   const reminderCount = useInAppReminderCount();
   const totalCount = banners.length + reminderCount;
