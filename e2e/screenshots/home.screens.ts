@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import { dismissMissedDay } from '../steps/missedDay';
@@ -14,10 +16,6 @@ test('home and the check-in sheet', async ({ server, openPhone }) => {
   await expect(checkInButton).toBeInViewport({ ratio: 1 });
   await capture(page, 'home');
 
-  await page.getByRole('button', { name: /^\d+ more$/ }).click();
-  await capture(page, 'home-banners');
-  await page.getByRole('button', { name: 'Show less' }).click();
-
   await checkInButton.click();
   await expect(page.getByText('Seal your Tuesday')).toBeVisible();
   await capture(page, 'check-in');
@@ -32,6 +30,22 @@ test('home and the check-in sheet', async ({ server, openPhone }) => {
   await page.getByRole('tab', { name: 'Pacts' }).click();
   await expect(page.getByRole('heading', { name: 'Going on' })).toBeVisible();
   await capture(page, 'pacts');
+});
+
+test('home with more banners than fit', async ({ server, openPhone }) => {
+  const terms = { title: 'No Sugar January', habit: { type: 'quit' } } as const;
+  const { mina, joon, pact } = await createRunningPact(server, terms);
+  const sora = await createUser(server, 'Sora');
+  await requestToJoin(sora, pact);
+  await requestToJoin(sora, await createPact(mina));
+  await joon.api.post(`/pacts/${pact.id}/help-requests`, { id: randomUUID() });
+  const { page } = await openPhone({ user: mina });
+  const moreButton = page.getByRole('button', { name: '1 more' });
+  await expect(moreButton).toBeVisible();
+  await capture(page, 'home-banners-folded');
+
+  await moreButton.click();
+  await capture(page, 'home-banners');
 });
 
 test('home on a small phone at night, offline', async ({ server, clock, openPhone }) => {
