@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+
+import { openCheckInSheet, pressButton } from '../steps/checkIn';
+import {
+  addPhoto,
+  getPhotoThumbnail,
+  listPhotoFileKeys,
+  openPhoto,
+  waitForDecodedImage,
+} from '../steps/photos';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+
+test('adding and viewing a photo', async ({ server, openPhone }) => {
+  const { mina, pact } = await createRunningPact(server);
+  const path = `/pact/${pact.id}`;
+  const phone = await openPhone({ user: mina, path, permissions: { camera: 'denied' } });
+  const { page } = phone;
+  const sheet = await openCheckInSheet(page);
+  await pressButton(sheet, 'Add a photo');
+  await capture(page, 'photo-sources');
+
+  await pressButton(sheet, 'Camera');
+  await expect(sheet.getByText(/camera is off/)).toBeVisible();
+  await capture(page, 'photo-camera-denied');
+
+  await pressButton(sheet, 'Library');
+  await waitForDecodedImage(sheet);
+  await capture(page, 'photo-added');
+
+  await pressButton(sheet, 'Check in');
+  await expect(sheet).toBeHidden();
+  await getPhotoThumbnail(page).scrollIntoViewIfNeeded();
+  await waitForDecodedImage(getPhotoThumbnail(page));
+  await capture(page, 'photo-in-feed');
+
+  await openPhoto(page);
+  await capture(page, 'photo-full-screen');
+
+  await page.route('**/photos/*', (route) => route.abort());
+  await phone.restart(path);
+  await page.getByText(/photo didn’t load/).scrollIntoViewIfNeeded();
+  await capture(page, 'photo-load-failed');
+});
+
+test('a check-in whose photo was lost', async ({ server, openPhone }) => {
+  const { mina } = await createRunningPact(server);
+  const phone = await openPhone({ user: mina, viewport: { width: 320, height: 640 } });
+  const { page } = phone;
+  const sheet = await openCheckInSheet(page);
+  await phone.goOffline();
+  await addPhoto(sheet);
+  await capture(page, 'photo-added-narrow');
+
+  await pressButton(sheet, 'Check in');
+  await expect(sheet).toBeHidden();
+  await page.evaluate(([key]) => localStorage.removeItem(key), await listPhotoFileKeys(page));
+  await phone.goOnline();
+  await page.getByText(/its photo couldn’t be sent/).scrollIntoViewIfNeeded();
+  await capture(page, 'photo-dropped');
+});
