@@ -1,3 +1,4 @@
+import { useVoteEvents } from '@/features/challenges/model/useVoteEvents';
 import { useCheckInEvents } from '@/features/check-ins/model/useCheckInEvents';
 import { useQueueSender } from '@/features/check-ins/model/useQueueSender';
 import { useFeedEvents } from '@/features/feed/model/useFeedEvents';
@@ -18,6 +19,7 @@ export function BackgroundSync(): null {
   useQueueSender();
   useCheckInEvents();
   useFeedEvents();
+  useVoteEvents();
   useHelpEvents();
   useInboxEvents();
   usePactRefresh();

@@ -14,7 +14,7 @@ async function renderHome(push, time = '08:00', pact = buildPact()) {
   apiMock.onGet('/home').reply(200, buildHome({ pacts: [pact] }));
   const clock = createFakeClock(`${TODAY}T${time}:00Z`);
   const app = await renderApp('/', { adapters: { push, clock } });
-  await screen.findAllByText('Read 20 pages');
+  await screen.findAllByLabelText(/Read 20 pages/);
   return app;
 }
 
