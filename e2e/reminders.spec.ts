@@ -45,7 +45,7 @@ test('notifications denied at the first round leave reminders in the app only', 
   const pact = await createPact(mina);
   await joinPact(joon, pact, mina);
   const { page } = await openPhone({ user: joon, permissions: { push: 'undetermined' } });
-  await expect(page.getByText('Read 20 pages')).toBeVisible();
+  await expect(page.getByText('Read 20 pages').first()).toBeVisible();
   await declineSystemPrompts(page);
 
   await startRound(mina, pact);
@@ -64,7 +64,7 @@ test('the background task announces a join request, and a tap opens it', async (
   const [mina, joon] = await Promise.all(['Mina', 'Joon'].map((name) => createUser(server, name)));
   const pact = await createPact(mina);
   const { page } = await openPhone({ user: mina });
-  await expect(page.getByText('Read 20 pages')).toBeVisible();
+  await expect(page.getByText('Read 20 pages').first()).toBeVisible();
   await requestToJoin(joon, pact);
 
   await runBackgroundTask(page);

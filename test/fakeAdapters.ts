@@ -1,6 +1,7 @@
 import type { Adapters } from '@/shared/adapters/Adapters';
 import type { Clock } from '@/shared/adapters/Clock';
-import type { Location, LocationPermission, Position } from '@/shared/adapters/Location';
+import type { Location, Position } from '@/shared/adapters/Location';
+import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
 import type { Network } from '@/shared/adapters/Network';
 import type { SecureStorage } from '@/shared/adapters/SecureStorage';
 
@@ -45,7 +46,7 @@ export function createFakeNetwork(isInitiallyOnline = true): FakeNetwork {
 
 export function createFakeLocation(
   position: Position = { latitude: 37.5665, longitude: 126.978, accuracyMeters: 10 },
-  permission: LocationPermission = 'granted',
+  permission: PermissionStatus = 'granted',
 ): Location {
   return {
     getPermission: jest.fn(async () => permission),

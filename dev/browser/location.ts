@@ -1,12 +1,13 @@
-import type { Location, LocationPermission, Position } from '@/shared/adapters/Location';
+import type { Location, Position } from '@/shared/adapters/Location';
+import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
 
-const PERMISSIONS: Record<PermissionState, LocationPermission> = {
+const PERMISSIONS: Record<PermissionState, PermissionStatus> = {
   granted: 'granted',
   denied: 'denied',
   prompt: 'undetermined',
 };
 
-async function getPermission(): Promise<LocationPermission> {
+async function getPermission(): Promise<PermissionStatus> {
   return PERMISSIONS[(await navigator.permissions.query({ name: 'geolocation' })).state];
 }
 

@@ -25,13 +25,13 @@ export async function waitForDecodedImage(scope: Locator): Promise<void> {
 }
 
 export function getPhotoThumbnail(page: Page): Locator {
-  return page.getByRole('button', { name: /(’s|Your) photo/ });
+  return page.getByRole('button', { name: /^Photo from/ });
 }
 
 /** Opens the only photo on the screen and returns the viewer. */
 export async function openPhoto(page: Page): Promise<Locator> {
   await getPhotoThumbnail(page).click();
-  const viewer = page.getByRole('dialog', { name: /photo/ });
+  const viewer = page.getByRole('dialog', { name: /^Photo from/ });
   await waitForDecodedImage(viewer);
   return viewer;
 }

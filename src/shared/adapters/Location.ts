@@ -1,3 +1,5 @@
+import type { PermissionStatus } from './PermissionStatus';
+
 export type Coordinates = { latitude: number; longitude: number };
 
 export type Position = Coordinates & {
@@ -5,13 +7,11 @@ export type Position = Coordinates & {
   accuracyMeters: number | null;
 };
 
-export type LocationPermission = 'granted' | 'denied' | 'undetermined';
-
 /** Location while the app is in use. */
 export type Location = {
-  getPermission: () => Promise<LocationPermission>;
+  getPermission: () => Promise<PermissionStatus>;
   /** Shows the system prompt, unless the system already has a final answer. */
-  requestPermission: () => Promise<LocationPermission>;
+  requestPermission: () => Promise<PermissionStatus>;
   /** Takes a new fix. Rejects when location services are off or the fix times out. */
   getPosition: () => Promise<Position>;
 };

@@ -14,7 +14,7 @@ import { PhotoViewer } from './PhotoViewer';
 
 type Props = {
   photoId: string;
-  /** Names the photo, such as "Mina’s photo". */
+  /** Names the photo, such as "Photo from Mina". */
   label: string;
 };
 
