@@ -28,7 +28,18 @@ export const buildUser: Builder<'User'> = (overrides) => ({
   proUntil: null,
   usageStats: false,
   pet: { name: 'Mochi', species: 'shiba' },
-  plan: { maxMembers: 12, roundDays: [3, 7, 14], canCreateMoneyPact: true },
+  pro: { isActive: false, source: null, subscription: null },
+  plan: {
+    maxMembers: 12,
+    roundDays: [3, 7, 14],
+    species: ['shiba', 'cat'],
+    canCreateMoneyPact: true,
+    proLimits: {
+      maxMembers: 30,
+      roundDays: [3, 7, 14, 30, 90],
+      species: ['shiba', 'cat', 'rabbit', 'panda'],
+    },
+  },
   ...overrides,
 });
 
@@ -78,7 +89,7 @@ export const buildRound: Builder<'Round'> = (overrides) => ({
 /** A round as it appears in `Pact.round`, with the viewer's days. */
 export function buildPactRound(overrides: Partial<PactRound> = {}): PactRound {
   const days = [TODAY, '2027-01-20', '2027-01-21'].map((date) => buildDay({ date }));
-  return { ...buildRound(), days, weeks: [], ...overrides };
+  return { ...buildRound(), days, weeks: [], hasHealthCheckIns: false, ...overrides };
 }
 
 export const buildPact: Builder<'Pact'> = (overrides) => ({

@@ -22,6 +22,7 @@ import {
 } from './database.js';
 import { seedDemo } from './demo/seed.js';
 import { startInbox } from './inbox.js';
+import { fakeReceiptVerifier } from './receipts.js';
 import { createDevRoutes } from './routes.js';
 
 const DEFAULT_PORT = '4000';
@@ -51,6 +52,7 @@ async function main(): Promise<void> {
     clock,
     appleKeys: combineKeySets(appleSigner, createRemoteJWKSet(APPLE_KEYS_URL)),
     appleUrl: APPLE_ISSUER,
+    receiptVerifier: fakeReceiptVerifier,
   });
   await loadClockOffset(dependencies.pool, clock);
 

@@ -5,11 +5,13 @@ import { defineRoute, type Route } from '../src/http/route.js';
 import { settle } from '../src/jobs/settle.js';
 import { EmailSchema, SessionSchema } from '../src/modules/auth/schemas.js';
 import { signInWithVerifiedEmail } from '../src/modules/auth/service.js';
+import { PlanIdSchema } from '../src/modules/purchases/schemas.js';
 import type { AppleSigner } from './apple-signer.js';
 import { saveClockOffset, type OffsetClock } from './clock.js';
 import { listDemoAccounts } from './demo/accounts.js';
 import { seedDemo } from './demo/seed.js';
 import type { Inbox } from './inbox.js';
+import { issueReceipt } from './receipts.js';
 import { deleteAllData } from './reset.js';
 
 const MAX_ADVANCE_MS = 3650 * DAY_MS;
@@ -110,6 +112,16 @@ export function createDevRoutes({ clock, inbox, appleSigner }: StandIns): Route[
         await saveClockOffset(dependencies.pool, clock, 0);
         inbox.clear();
       },
+    }),
+    defineRoute({
+      method: 'post',
+      path: '/dev/receipts',
+      operationId: 'issueReceipt',
+      summary: 'Issue a receipt that /me/purchases accepts',
+      access: 'public',
+      body: z.strictObject({ planId: PlanIdSchema }),
+      response: z.unknown(),
+      handle: async ({ body }) => ({ receipt: issueReceipt(body.planId, clock.now()) }),
     }),
     defineRoute({
       method: 'post',

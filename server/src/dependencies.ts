@@ -7,6 +7,7 @@ import { createRateLimiter, type RateLimiter } from './http/rate-limits.js';
 import { createLogger } from './logger.js';
 import { createMailer, type Mailer } from './mail/mailer.js';
 import { createAppleClient, type AppleClient } from './modules/auth/apple-client.js';
+import type { ReceiptVerifier } from './modules/purchases/verifier.js';
 import { createPublisher, type Publisher } from './realtime/publisher.js';
 import { createSocketServer, type SocketServer } from './realtime/socket-server.js';
 
@@ -20,6 +21,7 @@ interface Adapters {
   appleKeys: JWTVerifyGetKey;
   /** The origin of Apple's token endpoints. */
   appleUrl: string;
+  receiptVerifier: ReceiptVerifier;
 }
 
 export interface Dependencies extends Adapters {

@@ -12,6 +12,7 @@ import { helpRoutes } from './modules/help/routes.js';
 import { holidayRoutes } from './modules/holidays/routes.js';
 import { homeRoutes } from './modules/home/routes.js';
 import { inboxRoutes } from './modules/inbox/routes.js';
+import { insightRoutes } from './modules/insights/routes.js';
 import { inviteRoutes } from './modules/invites/routes.js';
 import { legalRoutes } from './modules/legal/routes.js';
 import { managementRoutes } from './modules/management/routes.js';
@@ -23,7 +24,9 @@ import { petChatRoutes } from './modules/pet-chats/routes.js';
 import { petRoutes } from './modules/pets/routes.js';
 import { photoRoutes } from './modules/photos/routes.js';
 import { postcardRoutes } from './modules/postcards/routes.js';
+import { purchaseRoutes } from './modules/purchases/routes.js';
 import { recapRoutes } from './modules/recaps/routes.js';
+import { referralRoutes } from './modules/referrals/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { roundRoutes } from './modules/rounds/routes.js';
 import { usageStatsRoutes } from './modules/usage-stats/routes.js';
@@ -54,6 +57,9 @@ export const routes: Route[] = [
   ...postcardRoutes,
   ...petChatRoutes,
   ...calendarRoutes,
+  ...insightRoutes,
+  ...purchaseRoutes,
+  ...referralRoutes,
   ...inboxRoutes,
   ...blockRoutes,
   ...reportRoutes,

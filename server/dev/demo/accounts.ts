@@ -1,10 +1,12 @@
 import type { Pool } from 'pg';
-import { execute, queryRows } from '../../src/db/query.js';
+import { queryRows } from '../../src/db/query.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { Species } from '../../src/domain/plans.js';
 import { signInWithVerifiedEmail } from '../../src/modules/auth/service.js';
+import { redeemReceipt } from '../../src/modules/purchases/service.js';
 import { requireOnboarding, type Caller } from '../../src/modules/users/caller.js';
 import { savePet, updateUser } from '../../src/modules/users/service.js';
+import { issueReceipt } from '../receipts.js';
 
 interface AccountProfile {
   email: string;
@@ -106,11 +108,11 @@ export async function createAccount(
   timeZone: string,
 ): Promise<Caller> {
   const { user } = await signInWithVerifiedEmail(dependencies, { email, timeZone });
-  // Only a store receipt or a referral reward grants Pro through the services.
-  await execute(dependencies.pool, 'UPDATE users SET pro_until = $2 WHERE id = $1', [
-    user.id,
-    proUntil,
-  ]);
+  if (proUntil) {
+    const receipt = issueReceipt('yearly', dependencies.clock.now(), { expiresAt: proUntil });
+    await redeemReceipt(dependencies, user.id, receipt);
+  }
   const account = await updateUser(dependencies, user.id, { displayName });
-  return requireOnboarding(await savePet(dependencies, account, { species, name: petName }));
+  const { pet } = await savePet(dependencies, account, { species, name: petName });
+  return requireOnboarding({ ...account, pet, hasCheckedIn: false });
 }

@@ -1,4 +1,5 @@
 import { addMilliseconds, MINUTE_MS } from './dates.js';
+import type { CheckInSource } from './days.js';
 import { ApiError, createFieldError } from './errors.js';
 import { getHabitRules, type Habit } from './habits/registry.js';
 import { MEASUREMENTS, type CheckInInput } from './habits/rules.js';
@@ -27,13 +28,19 @@ export function assertInWindow(
   }
 }
 
+interface RoundTerms {
+  habit: Habit;
+  ownerHadPro: boolean;
+}
+
 /** Health data counts only in a round whose owner had Pro at its start. */
-export function assertEligibleInput(
-  round: { habit: Habit; ownerHadPro: boolean },
-  input: CheckInInput,
-): void {
+export function listCheckInSources({ habit, ownerHadPro }: RoundTerms): CheckInSource[] {
+  return getHabitRules(habit).sources.filter((source) => source !== 'health' || ownerHadPro);
+}
+
+export function assertEligibleInput(round: RoundTerms, input: CheckInInput): void {
   const rules = getHabitRules(round.habit);
-  const sources = rules.sources.filter((source) => source !== 'health' || round.ownerHadPro);
+  const sources = listCheckInSources(round);
   if (!sources.includes(input.source)) {
     const message = `source: must be ${sources.join(' or ')} in this round`;
     throw new ApiError('check_in_source_not_allowed', message, { field: 'source' });

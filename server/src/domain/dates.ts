@@ -57,6 +57,10 @@ export function getYearRange(year: number): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
+export function getMonthRange(month: Month): DateRange {
+  return createDateRange(`${month}-01`, Temporal.PlainYearMonth.from(month).daysInMonth);
+}
+
 export function getMonth(date: LocalDate): Month {
   return date.slice(0, 7);
 }

@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from './collections.js';
-import { isInRange, type DateRange, type LocalDate } from './dates.js';
+import { getWeekday, isInRange, type DateRange, type LocalDate } from './dates.js';
 import type { DayStatus, OffReason, ScorableDay } from './days.js';
 import { describeMisses } from './misses.js';
 import type { Scorecard } from './scoring.js';
@@ -7,7 +7,9 @@ import type { Scorecard } from './scoring.js';
 export const DATE_OUTCOMES = ['kept', 'partial', 'missed', 'pending', 'none'] as const;
 type DateOutcome = (typeof DATE_OUTCOMES)[number];
 
-export interface ScoredRound {
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+interface ScoredRound {
   pactId: string;
   roundId: string;
   scorecard: Scorecard<ScorableDay>;
@@ -24,7 +26,7 @@ export interface HistoryEntry {
   missCount: number;
 }
 
-export interface DatedOutcome {
+interface DatedOutcome {
   date: LocalDate;
   outcome: DateOutcome;
 }
@@ -44,11 +46,11 @@ export function listHistoryEntries(rounds: ScoredRound[], range: DateRange): His
     .sort((first, second) => first.date.localeCompare(second.date));
 }
 
-export function countKeptEntries(entries: HistoryEntry[]): number {
+function countKeptEntries(entries: HistoryEntry[]): number {
   return entries.filter((entry) => entry.status === 'kept').length;
 }
 
-export function countMisses(entries: HistoryEntry[]): number {
+function countMisses(entries: HistoryEntry[]): number {
   return sumBy(entries, (entry) => entry.missCount);
 }
 
@@ -67,7 +69,7 @@ export function listDecidedDates(entries: HistoryEntry[]): DatedOutcome[] {
     .filter(({ outcome }) => outcome !== 'pending' && outcome !== 'none');
 }
 
-export interface Totals {
+interface Totals {
   keptDayCount: number;
   missedDayCount: number;
   keptCount: number;
@@ -93,4 +95,20 @@ export function computeTotals(entries: HistoryEntry[]): Totals {
     dueCount: keptCount + countMisses(entries),
     bestStreak,
   };
+}
+
+/** A workout week's shortfall belongs to no weekday, so it is not counted. */
+export function computeWeekdayTotals(
+  entries: HistoryEntry[],
+): { weekday: number; keptCount: number; dueCount: number }[] {
+  const dueEntries = entries.filter(({ status }) => status === 'kept' || status === 'missed');
+  const entriesByWeekday = groupBy(dueEntries, (entry) => getWeekday(entry.date));
+  return WEEKDAYS_FROM_MONDAY.map((weekday) => {
+    const weekdayEntries = entriesByWeekday.get(weekday) ?? [];
+    return {
+      weekday,
+      keptCount: countKeptEntries(weekdayEntries),
+      dueCount: weekdayEntries.length,
+    };
+  });
 }

@@ -52,5 +52,13 @@ export const LIMITS = {
   chatEventDays: 3,
   recentScriptCount: 30,
   calendarDays: 62,
+  supporterListSize: 5,
+  minTargetSteps: 100,
+  maxTargetSteps: 100_000,
+  referralCodeLength: 8,
+  referralGoal: 3,
+  referralRewardDays: 7,
+  referralListSize: 30,
+  receiptLength: 16_384,
   requestBodyBytes: 32_768,
 } as const;

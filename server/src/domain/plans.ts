@@ -7,12 +7,12 @@ export type Species = (typeof SPECIES)[number];
 const FREE_SPECIES: Species[] = ['shiba', 'cat'];
 const PRO_ROUND_DAYS = [30, LIMITS.proMaxRoundDays];
 
-interface Plan {
+export interface Plan {
   maxMembers: number;
   maxMoneyPacts: number;
   /** The lengths that the app offers. */
   roundDays: number[];
-  species: readonly Species[];
+  species: Species[];
 }
 
 const FREE_PLAN: Plan = {
@@ -22,11 +22,11 @@ const FREE_PLAN: Plan = {
   species: FREE_SPECIES,
 };
 
-const PRO_PLAN: Plan = {
+export const PRO_PLAN: Plan = {
   maxMembers: LIMITS.proMaxMembers,
   maxMoneyPacts: Infinity,
   roundDays: [...FREE_PLAN.roundDays, ...PRO_ROUND_DAYS],
-  species: SPECIES,
+  species: [...SPECIES],
 };
 
 export function hasPro(proUntil: Date | null, now: Date): boolean {
@@ -35,6 +35,14 @@ export function hasPro(proUntil: Date | null, now: Date): boolean {
 
 export function getPlan(proUntil: Date | null, now: Date): Plan {
   return hasPro(proUntil, now) ? PRO_PLAN : FREE_PLAN;
+}
+
+export function assertPro(
+  proUntil: Date | null,
+  now: Date,
+  code: 'pro_required_next_round' | 'pro_required_reports',
+): void {
+  if (!hasPro(proUntil, now)) throw new ApiError(code, 'The request requires Pro');
 }
 
 export function isRoundLength(roundDays: number): boolean {

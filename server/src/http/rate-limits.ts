@@ -22,6 +22,7 @@ export const RATE_LIMITS = {
   block: { points: 60, duration: 3600 },
   report: { points: 20, duration: 3600 },
   usageStats: { points: 60, duration: 3600 },
+  purchase: { points: 30, duration: 3600 },
 };
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, inject, onTestFinished } from 'vitest'
 import { createAppleSigner, type AppleSigner } from '../../dev/apple-signer.js';
 import { createManualClock } from '../../dev/clock.js';
 import { startInbox, type Inbox } from '../../dev/inbox.js';
+import { fakeReceiptVerifier } from '../../dev/receipts.js';
 import { deleteAllData } from '../../dev/reset.js';
 import { createApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
@@ -39,7 +40,8 @@ export function getSettings() {
 /** `appleUrl` is requested only with the APPLE_ key settings, and then must be a stand-in's. */
 async function startInstance(settings = {}, appleKeys = server.appleSigner.keys, appleUrl = '') {
   const config = readConfig({ ...getSettings(), ...settings });
-  const dependencies = createDependencies(config, { clock, appleKeys, appleUrl });
+  const adapters = { clock, appleKeys, appleUrl, receiptVerifier: fakeReceiptVerifier };
+  const dependencies = createDependencies(config, adapters);
   const { port, stop } = await startServer(dependencies, createApp(dependencies));
   // By the time a query has completed, the Socket.IO adapter holds its own connection.
   await dependencies.pool.query('SELECT 1');

@@ -1,11 +1,13 @@
+import { createCustomRules, type CustomHabit } from './custom.js';
 import { createOntimeRules, type OntimeHabit } from './ontime.js';
 import { QUIT_RULES } from './quit.js';
-import { DEFAULT_RULES, type HabitRules } from './rules.js';
+import type { HabitRules } from './rules.js';
 import { createWakeRules, type WakeHabit } from './wake.js';
 import { WEIGHT_RULES } from './weight.js';
 import { createWorkoutRules, type WorkoutHabit } from './workout.js';
 
-export type Habit = WakeHabit | WorkoutHabit | OntimeHabit | { type: 'quit' | 'weight' | 'custom' };
+export type Habit =
+  WakeHabit | WorkoutHabit | OntimeHabit | CustomHabit | { type: 'quit' | 'weight' };
 
 /** The only branch on the pact type. A new type adds its rules here and its schema to HabitSchema. */
 export function getHabitRules(habit: Habit): HabitRules {
@@ -21,6 +23,6 @@ export function getHabitRules(habit: Habit): HabitRules {
     case 'ontime':
       return createOntimeRules(habit);
     case 'custom':
-      return DEFAULT_RULES;
+      return createCustomRules(habit);
   }
 }

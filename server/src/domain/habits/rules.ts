@@ -27,7 +27,7 @@ export interface HabitRules {
   assertInput?: (input: CheckInInput) => void;
 }
 
-/** One tap at any time of a scheduled date. These are the rules of a custom pact. */
+/** One tap at any time of a scheduled date. */
 export const DEFAULT_RULES: HabitRules = {
   getWindow: getAllDayWindow,
   scoreDays: scoreDaily,

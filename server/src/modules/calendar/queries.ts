@@ -1,9 +1,7 @@
 import { queryRow, queryRows, type Database } from '../../db/query.js';
 import type { HistoryEntry } from '../../domain/history.js';
 import { PACT_SUMMARY } from '../pacts/summary.js';
-import type { CalendarDay } from './schemas.js';
-
-export type HistoryPact = Pick<CalendarDay['entries'][number], 'pact' | 'isMember'>;
+import type { HistoryPact } from './schemas.js';
 
 /** The pacts of the user's `entries`, by title. */
 export function listHistoryPacts(

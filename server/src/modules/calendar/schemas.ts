@@ -26,10 +26,15 @@ const DateOutcomeSchema = z.enum(DATE_OUTCOMES).meta({
     'Across all pacts. kept: a valid check-in and no miss, which is what the streak counts. partial: both. missed: only misses. pending: something is still due. none: nothing was due.',
 });
 
+export const HistoryPactSchema = z.object({
+  pact: PactSummarySchema,
+  isMember: z.boolean().meta({ description: 'False after leaving: the pact cannot be opened.' }),
+});
+export type HistoryPact = z.infer<typeof HistoryPactSchema>;
+
 const CalendarEntrySchema = z
   .object({
-    pact: PactSummarySchema,
-    isMember: z.boolean().meta({ description: 'False after leaving: the pact cannot be opened.' }),
+    ...HistoryPactSchema.shape,
     roundId: IdSchema,
     status: DaySchema.shape.status,
     offReason: DaySchema.shape.offReason,

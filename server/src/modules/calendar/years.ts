@@ -7,7 +7,7 @@ import type { Caller } from '../users/caller.js';
 import { findFirstYear } from './queries.js';
 import type { YearSummary } from './schemas.js';
 
-function computeMonthlyTotals(year: number, history: HistoryEntry[]): YearSummary['months'] {
+export function computeMonthlyTotals(year: number, history: HistoryEntry[]): YearSummary['months'] {
   const historyByMonth = groupBy(history, (entry) => getMonth(entry.date));
   return listMonths(year).map((month) => ({
     month,

@@ -37,7 +37,10 @@ export const CheckInRequestSchema = z
     roundId: IdSchema,
     date: DateSchema,
     seal: SealSchema,
-    checkedInAt: InstantInputSchema,
+    checkedInAt: InstantInputSchema.meta({
+      description:
+        'Inside the window. For the source health, when the sleep or workout ended, or the steps were reached.',
+    }),
     source: CheckInSourceSchema.optional(),
     minutes: z.int().min(0).max(LIMITS.maxWorkoutMinutes).optional(),
     weightPctChange: z

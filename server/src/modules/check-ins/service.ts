@@ -9,6 +9,8 @@ import { toFeedItem } from '../feed/service.js';
 import { createNotMemberError } from '../pacts/access.js';
 import { rewardCheckIn } from '../pets/service.js';
 import { attachPhoto } from '../photos/queries.js';
+import { creditFirstCheckIn } from '../referrals/credits.js';
+import { lockReferralUsers } from '../referrals/queries.js';
 import { storeScores } from '../rounds/scores.js';
 import type { Caller } from '../users/caller.js';
 import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } from './queries.js';
@@ -93,6 +95,7 @@ export async function createCheckIn(
 ): Promise<CheckIn> {
   const created = await runChange(dependencies, async (change) => {
     const { transaction } = change;
+    if (!caller.hasCheckedIn) await lockReferralUsers(transaction, caller.id);
     const target = await lockCheckInTarget(transaction, caller.id, request);
     if (!target) throw createNotMemberError();
     if (target.isIdUsed) return null;
@@ -101,6 +104,7 @@ export async function createCheckIn(
     if (!inserted) return null;
     const { photoId } = request;
     const checkIn = photoId ? await addPhoto(transaction, inserted, photoId) : inserted;
+    if (!caller.hasCheckedIn) await creditFirstCheckIn(change, caller.id);
     // Once the round is closed, a late sync repairs the day and the streak but not the standings.
     if (target.state === 'recap') await storeScores(change, target);
     await queueCheckInEvent(change, caller, checkIn, target.state);

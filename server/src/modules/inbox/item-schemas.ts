@@ -19,6 +19,8 @@ function defineItem<const Type extends string, Shape extends z.ZodRawShape>(
   return z.object({ type: z.literal(type), ...ItemSchema.shape, ...shape }).meta({ description });
 }
 
+const AccountItemSchema = ItemSchema.extend({ pact: z.null() });
+
 const person = PersonSchema;
 const round = { roundId: IdSchema, roundIndex: z.int() };
 const message = { seal: z.string(), text: z.string() };
@@ -66,6 +68,13 @@ export const InboxItemSchema = z
     defineItem('ownership_received', 'The caller now owns the pact.', {}),
     defineItem('member_removed', 'The caller was removed. The pact cannot be opened.', {}),
     defineItem('pact_ended', 'The owner ended the pact.', {}),
+    AccountItemSchema.extend({ type: z.literal('referral_joined'), person }).meta({
+      description: "person redeemed the caller's personal code, and both have a postcard.",
+    }),
+    AccountItemSchema.extend({
+      type: z.literal('referral_rewarded'),
+      proUntil: z.iso.datetime(),
+    }).meta({ description: 'Enough referred friends have checked in. The cached User is stale.' }),
   ])
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItemSchema>;

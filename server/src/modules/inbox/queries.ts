@@ -3,7 +3,7 @@ import type { Transaction } from '../../db/transaction.js';
 import { LIMITS } from '../../domain/limits.js';
 import { getCursorValues, type Cursor } from '../../http/cursor.js';
 import type { MembershipStatus } from '../memberships/queries.js';
-import { PACT_SUMMARY } from '../pacts/summary.js';
+import { selectPactSummary } from '../pacts/summary.js';
 import type { InboxItem } from './item-schemas.js';
 import type { UnreadCount } from './schemas.js';
 
@@ -25,10 +25,10 @@ interface ItemRow extends Pick<InboxItem, 'id' | 'createdAt' | 'isRead'> {
 const SELECT_ITEMS = `
   SELECT inbox_items.id, inbox_items.user_id AS "userId", inbox_items.created_at AS "createdAt",
     inbox_items.is_read AS "isRead",
-    inbox_items.fields || jsonb_build_object('pact', ${PACT_SUMMARY})
+    inbox_items.fields || jsonb_build_object('pact', ${selectPactSummary('inbox_items.pact_id')})
       || jsonb_strip_nulls(jsonb_build_object(
         'person', (SELECT person FROM people WHERE id = inbox_items.person_id))) AS fields
-  FROM inbox_items JOIN pacts ON pacts.id = inbox_items.pact_id`;
+  FROM inbox_items`;
 
 /** The unread count of the user `$1`. */
 export const SELECT_UNREAD_COUNT = `
@@ -39,13 +39,27 @@ function toItem({ userId, fields, ...columns }: ItemRow): InboxItem {
   return { ...columns, ...fields } as InboxItem;
 }
 
+export interface NewItem {
+  personId: string | undefined;
+  fields: object;
+}
+
+export interface StoredItem {
+  userId: string;
+  item: InboxItem;
+}
+
+function toStoredItem(row: ItemRow): StoredItem {
+  return { userId: row.userId, item: toItem(row) };
+}
+
 /** Skips a recipient from whom `personId` is hidden. */
 export async function insertItems(
   transaction: Transaction,
   { pactId, userId, status = 'active', exceptUserId }: Recipients,
-  item: { personId: string | undefined; fields: object },
+  item: NewItem,
   now: Date,
-): Promise<{ userId: string; item: InboxItem }[]> {
+): Promise<StoredItem[]> {
   const rows = await queryRows<ItemRow>(
     transaction,
     `WITH inbox_items AS (
@@ -57,7 +71,25 @@ export async function insertItems(
      ) ${SELECT_ITEMS}`,
     [pactId, status, userId, exceptUserId, item.personId, item.fields, now],
   );
-  return rows.map((row) => ({ userId: row.userId, item: toItem(row) }));
+  return rows.map(toStoredItem);
+}
+
+/** Stores an item that belongs to no pact. */
+export async function insertAccountItem(
+  transaction: Transaction,
+  userId: string,
+  item: NewItem,
+  now: Date,
+): Promise<StoredItem> {
+  const row = await queryRow<ItemRow>(
+    transaction,
+    `WITH inbox_items AS (
+       INSERT INTO inbox_items (user_id, person_id, fields, created_at) VALUES ($1, $2, $3, $4)
+       RETURNING *
+     ) ${SELECT_ITEMS}`,
+    [userId, item.personId, item.fields, now],
+  );
+  return toStoredItem(row);
 }
 
 /** Newest first. */

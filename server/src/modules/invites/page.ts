@@ -4,7 +4,7 @@ import type { Page } from '../../http/route.js';
 import { hasPactEnded } from '../pacts/access.js';
 import type { PactRecord } from '../pacts/queries.js';
 
-function renderCard(title: string, description: string, content: string): string {
+export function renderCard(title: string, description: string, content: string): string {
   const seal = `<div class="seal">${renderPawIcon(44)}</div>`;
   const heading = `<h1>${escapeHtml(title)}</h1><p>${escapeHtml(description)}</p>`;
   return renderLayout(title, description, `<div class="invite">${seal}${heading}${content}</div>`);
@@ -14,11 +14,19 @@ function renderFact(label: string, value: string): string {
   return `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>`;
 }
 
+export function renderAppLink(route: 'join' | 'invite', code: string): string {
+  return `<a class="button" href="pawpact://${route}/${code}">Open in Pawpact</a>
+    <p>New here? Get the Pawpact app, then enter this code.</p>
+    <p class="code">${code}</p>`;
+}
+
+export function renderInactiveInvitePage(): Page {
+  const description = 'It may have been replaced or mistyped. Ask your friend for a fresh link.';
+  return { status: 404, html: renderCard('This invite isn’t active', description, '') };
+}
+
 export function renderInvitePage(pact: PactRecord | null): Page {
-  if (!pact || hasPactEnded(pact)) {
-    const description = 'It may have been replaced or mistyped. Ask your friend for a fresh link.';
-    return { status: 404, html: renderCard('This invite isn’t active', description, '') };
-  }
+  if (!pact || hasPactEnded(pact)) return renderInactiveInvitePage();
 
   const { terms, inviteCode } = pact;
   const content = `
@@ -27,9 +35,7 @@ ${renderFact('Round', terms.roundDays === 1 ? '1 day' : `${terms.roundDays} days
 ${renderFact('Friends', `${pact.memberCount} of ${terms.maxMembers}`)}
 ${terms.stakes ? renderFact('Forfeit', terms.stakes.text) : renderFact('Playing for', 'Bragging rights')}
 </dl>
-<a class="button" href="pawpact://join/${inviteCode}">Open in Pawpact</a>
-<p>New here? Get the Pawpact app, then enter this code.</p>
-<p class="code">${inviteCode}</p>`;
+${renderAppLink('join', inviteCode)}`;
   const description = `${pact.owner.displayName} invited you to keep this habit together.`;
   return { status: 200, html: renderCard(terms.title, description, content) };
 }

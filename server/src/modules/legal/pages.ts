@@ -23,18 +23,18 @@ const TERMS: Sections = {
 
 const PRIVACY: Sections = {
   'What we keep':
-    'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet. Your pacts and what you post in them: check-ins, photos, cheers, calls for help and their replies, challenges, votes and meal picks. Your inbox, your block list and your reports.',
+    'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet. Your pacts and what you post in them: check-ins, photos, cheers, calls for help and their replies, challenges, votes and meal picks. Your pet’s traits, gifts and postcards, and the replies you pick in its chat. Who invited you, and the plan and dates of your subscription, but never your payment details. Your inbox, your block list and your reports.',
   'What stays on your phone':
-    'Your weight, your location and the places you pin, your savings and your moods. A weigh-in sends only the percentage change. An arrival sends only that you arrived. We save a photo without its location or camera details.',
+    'Your weight, your location and the places you pin, your savings, your moods and your health data. A weigh-in sends only the percentage change. An arrival sends only that you arrived. A check-in from health data sends only its result: when you woke up, how long you worked out, or that you reached your steps. We save a photo without its location or camera details.',
   'Who sees what':
-    'Members of a pact see your display name, your pet’s species, your time zone and what you post in that pact. They see the total of a vote, never how you voted. Anyone with its invite link sees its rules, its owner’s name and the number of members. Other members never see your e-mail address.',
+    'Members of a pact see your display name, your pet’s species, your time zone and what you post in that pact. They see the total of a vote, never how you voted. Anyone with its invite link sees its rules, its owner’s name and the number of members. Anyone with your personal link sees your display name and your pet’s species. The friend who invited you sees whether you have checked in yet. Other members never see your e-mail address.',
   'Blocking and reporting':
     'A block hides your check-ins, photos and messages from each other. You both still appear in the standings, and we do not tell them. A report is e-mailed to us with both names, the reported post and what you wrote. We do not tell them who sent it.',
   'Usage stats':
     'They are off unless you switch them on under Me. When on, the app tells our own server how often each screen was opened. We keep daily totals that are not linked to you.',
   'What we never do': 'We do not sell your data, show ads or track you across other apps.',
   'Who helps us':
-    'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes and reports. To slow down abuse, we briefly keep a scrambled form of your network address.',
+    'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes and reports. Your app store bills Pro. To slow down abuse, we briefly keep a scrambled form of your network address.',
   'How long we keep it': `We keep your data while you have an account, and inbox items for ${LIMITS.inboxRetentionDays} days. A sign-in code lasts ${LIMITS.signInCodeMinutes} minutes, and a phone is signed out after at most six months without use.`,
   'Deleting your account':
     'You can delete your account under Me, once you have handed over or ended the pacts you own. That removes your profile, your pet and everything you posted. Your friends keep the pacts you shared, where your totals and votes stay without your name. Reports that were already e-mailed to us stay in our mailbox.',

@@ -1,6 +1,8 @@
 import { queuePactUpdate, runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
+import { generateInviteCode } from '../../domain/invite-codes.js';
+import { LIMITS } from '../../domain/limits.js';
 import { notify } from '../inbox/notify.js';
 import {
   cancelHiddenRequests,
@@ -17,7 +19,6 @@ import {
 import { updateInviteCode, updateOwner, updatePactState } from '../pacts/management-queries.js';
 import type { PactRecord } from '../pacts/queries.js';
 import type { Pact } from '../pacts/schemas.js';
-import { generateInviteCode } from '../pacts/service.js';
 import { getPact } from '../pacts/views.js';
 import { endActiveRound } from '../rounds/lifecycle.js';
 import type { Caller } from '../users/caller.js';
@@ -46,8 +47,10 @@ export const rotateInviteCode: PactAction = (dependencies, caller, pactId) =>
   changeOwnedPact(dependencies, caller, pactId, async ({ transaction }, pact) => {
     assertPactOpen(pact);
     let isUpdated = false;
-    while (!isUpdated)
-      isUpdated = await updateInviteCode(transaction, pactId, generateInviteCode());
+    while (!isUpdated) {
+      const code = generateInviteCode(LIMITS.inviteCodeLength);
+      isUpdated = await updateInviteCode(transaction, pactId, code);
+    }
   });
 
 /** The plan's limits apply to the new owner only at the next round start. */

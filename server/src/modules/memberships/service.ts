@@ -8,6 +8,7 @@ import { assertPactOpen, isPactFull, lockOwnedPact } from '../pacts/access.js';
 import { lockPact } from '../pacts/queries.js';
 import type { Pact } from '../pacts/schemas.js';
 import { getPact } from '../pacts/views.js';
+import { referUser } from '../referrals/credits.js';
 import { joinActiveRound } from '../rounds/participation.js';
 import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
@@ -36,6 +37,8 @@ export async function requestToJoin(
     if (status === 'requested' || status === 'active') return;
     assertPactOpen(pact);
     await upsertMembership(transaction, membership, 'requested', now);
+    if (!caller.hasCheckedIn)
+      await referUser(change, { inviteeId: caller.id, inviterId: pact.owner.id });
     const notice = { type: 'join_requested', personId: caller.id } as const;
     await notify(change, { pactId, userId: pact.owner.id }, notice);
     queuePactUpdate(change, pactId, [caller.id]);

@@ -8,7 +8,12 @@ export interface PactOverview extends PactRecord {
   members: Pact['members'];
   /** The latest round. Its instants are strings, because they arrive inside JSON. */
   round:
-    (Omit<Round, 'endsAt' | 'settlesAt'> & { endsAt: string; settlesAt: string | null }) | null;
+    | (Omit<Round, 'endsAt' | 'settlesAt'> & {
+        endsAt: string;
+        settlesAt: string | null;
+        ownerHadPro: boolean;
+      })
+    | null;
   /** The viewer's participant in that round. */
   participantId: string | null;
 }
@@ -36,7 +41,7 @@ const SELECT_OVERVIEWS = `
   JOIN people AS owner ON owner.id = pacts.owner_id
   LEFT JOIN LATERAL (
     SELECT id, index, state, start_date AS "startDate", end_date AS "endDate", ends_at AS "endsAt",
-      settles_at AS "settlesAt"
+      settles_at AS "settlesAt", owner_had_pro AS "ownerHadPro"
     FROM rounds WHERE pact_id = pacts.id ORDER BY index DESC LIMIT 1
   ) AS round ON true
   WHERE viewer.user_id = $1 AND viewer.status IN ('requested', 'active')`;

@@ -21,7 +21,17 @@ const MemberPreviewSchema = z
   .meta({ id: 'MemberPreview' });
 
 const PactRoundSchema = z
-  .object({ ...RoundSchema.shape, days: z.array(DaySchema), weeks: z.array(WorkoutWeekSchema) })
+  .object({
+    ...RoundSchema.shape,
+    days: z.array(DaySchema),
+    weeks: z.array(WorkoutWeekSchema),
+    hasHealthCheckIns: z
+      .boolean()
+      .meta({
+        description:
+          'Whether a check-in can have the source health: the owner had Pro at the start, and the pact is a workout, a wake-up or custom with targetSteps.',
+      }),
+  })
   .meta({ id: 'PactRound', description: "The latest round, with the caller's days and weeks." });
 export type PactRound = z.infer<typeof PactRoundSchema>;
 

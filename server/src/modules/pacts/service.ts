@@ -1,9 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { runTransaction, type Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
-import { INVITE_CODE_ALPHABET } from '../../domain/invite-codes.js';
+import { generateInviteCode } from '../../domain/invite-codes.js';
 import { LIMITS } from '../../domain/limits.js';
 import { assertPactWithinPlan, getPlan } from '../../domain/plans.js';
 import { createPactTypeEvent } from '../../domain/traits.js';
@@ -14,12 +13,6 @@ import { lockAccount, type Account } from '../users/queries.js';
 import { countMoneyPacts, findPactWithMembership, insertPact } from './queries.js';
 import type { CreatePactRequest, Pact } from './schemas.js';
 import { getPact } from './views.js';
-
-export function generateInviteCode(): string {
-  return Array.from({ length: LIMITS.inviteCodeLength }, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
-}
 
 /** Returns false for a resend. */
 async function insertPactOnce(
@@ -39,7 +32,8 @@ async function insertPactOnce(
     otherMoneyPactCount: await countMoneyPacts(transaction, owner.id, ['recruiting', 'active']),
   });
   const timeZone = getHabitRules(terms.habit).hasSharedTimeZone ? owner.timeZone : null;
-  const pact = { id, terms, timeZone, ownerId: owner.id, inviteCode: generateInviteCode() };
+  const inviteCode = generateInviteCode(LIMITS.inviteCodeLength);
+  const pact = { id, terms, timeZone, ownerId: owner.id, inviteCode };
   // A conflict is a collision of the random invite code, or of the id with a concurrent request.
   if (!(await insertPact(transaction, pact, now))) {
     return insertPactOnce(transaction, owner, request, now);

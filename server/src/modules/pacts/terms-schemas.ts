@@ -29,7 +29,20 @@ const HabitSchema = z
         allowManualArrival: z.boolean(),
       })
       .meta({ id: 'OntimeHabit' }),
-    z.strictObject({ type: z.literal('custom') }).meta({ id: 'CustomHabit' }),
+    z
+      .strictObject({
+        type: z.literal('custom'),
+        targetSteps: z
+          .int()
+          .min(LIMITS.minTargetSteps)
+          .max(LIMITS.maxTargetSteps)
+          .nullish()
+          .meta({
+            description:
+              'A daily step goal, which health data can confirm. Absent or null for none.',
+          }),
+      })
+      .meta({ id: 'CustomHabit' }),
   ])
   .meta({ id: 'Habit' });
 

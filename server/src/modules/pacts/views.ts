@@ -1,4 +1,5 @@
 import type { Dependencies } from '../../dependencies.js';
+import { listCheckInSources } from '../../domain/check-ins.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
 import { createSchedule } from '../../domain/schedule.js';
 import { listDaysByParticipant, type StoredDay } from '../days/queries.js';
@@ -22,15 +23,17 @@ function toPactRound(
   now: Date,
 ): PactRound | null {
   if (!pact.round) return null;
-  const { endsAt, settlesAt } = pact.round;
+  const { habit } = pact.terms;
+  const { endsAt, settlesAt, ownerHadPro, ...storedRound } = pact.round;
   const round = {
-    ...pact.round,
+    ...storedRound,
+    hasHealthCheckIns: listCheckInSources({ habit, ownerHadPro }).includes('health'),
     endsAt: new Date(endsAt),
     settlesAt: settlesAt === null ? null : new Date(settlesAt),
   };
   const storedDays =
     daysByParticipant.get(pact.participantId ?? '') ?? createAbsentDays(pact, round, viewer);
-  const { scoreDays } = getHabitRules(pact.terms.habit);
+  const { scoreDays } = getHabitRules(habit);
   const { days, weeks } = scoreDays(storedDays, round.startDate, now);
   return { ...round, days, weeks };
 }

@@ -68,6 +68,16 @@ export function findPostcard(
   return queryOptionalRow(database, `${SELECT_POSTCARDS} AND id = $3`, [userId, now, postcardId]);
 }
 
+/** The first one, because two users can each refer the other. */
+export function getFriendshipPostcard(
+  database: Database,
+  { userId, now }: Reader,
+  friendId: string,
+): Promise<Postcard> {
+  const text = `${SELECT_POSTCARDS} AND friend_id = $3 ORDER BY visit_number LIMIT 1`;
+  return queryRow(database, text, [userId, now, friendId]);
+}
+
 /** Newest first. */
 export function listPostcards(
   database: Database,

@@ -1,12 +1,13 @@
 import { defineRoute } from '../../http/route.js';
 import { PactParamsSchema } from '../pacts/schemas.js';
 import {
+  RoundParamsSchema,
   RoundPreviewQuerySchema,
   RoundPreviewSchema,
   RoundSchema,
   StartRoundRequestSchema,
 } from './schemas.js';
-import { previewRound, startRound } from './service.js';
+import { previewRound, startNextRound, startRound } from './service.js';
 
 export const roundRoutes = [
   defineRoute({
@@ -32,5 +33,16 @@ export const roundRoutes = [
     response: RoundSchema,
     handle: ({ dependencies, caller, params, body }) =>
       startRound(dependencies, caller, params.pactId, body.roundDays),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/rounds/{roundId}/next',
+    operationId: 'startNextRound',
+    summary: 'Start the next round with the length of this one (owner with Pro only)',
+    access: 'onboarded',
+    params: RoundParamsSchema,
+    response: RoundSchema,
+    handle: ({ dependencies, caller, params }) =>
+      startNextRound(dependencies, caller, params.roundId),
   }),
 ];

@@ -1,15 +1,20 @@
 import { queuePactUpdate, runChange } from '../../change.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
-import { addDays, createDateRange, getLocalDate } from '../../domain/dates.js';
+import { addDays, countDaysBetween, createDateRange, getLocalDate } from '../../domain/dates.js';
 import { ApiError } from '../../domain/errors.js';
 import { listHolidays, type Holiday } from '../../domain/holidays.js';
 import { LIMITS } from '../../domain/limits.js';
-import { assertPactWithinPlan, getPlan, hasPro } from '../../domain/plans.js';
+import { assertPactWithinPlan, assertPro, getPlan, hasPro } from '../../domain/plans.js';
 import { createDayWindow, getRoundEnd, getRoundStartDate } from '../../domain/schedule.js';
 import { notify } from '../inbox/notify.js';
 import { listMembers, lockMembers, type Member } from '../memberships/queries.js';
-import { assertPactOpen, lockOwnedPact, requireOwner } from '../pacts/access.js';
+import {
+  assertPactOpen,
+  createNotMemberError,
+  lockOwnedPact,
+  requireOwner,
+} from '../pacts/access.js';
 import { activatePact, countMoneyPacts, type PactRecord } from '../pacts/queries.js';
 import type { Terms } from '../pacts/terms-schemas.js';
 import type { Caller } from '../users/caller.js';
@@ -17,6 +22,7 @@ import { advanceRound } from './lifecycle.js';
 import { enrollMembers } from './participation.js';
 import {
   findLatestRound,
+  findRound,
   insertRound,
   lockLatestRound,
   toRound,
@@ -126,4 +132,19 @@ export function startRound(
     queuePactUpdate(change, pactId);
     return toRound(storedRound);
   });
+}
+
+/** Starts a round of the same length as `roundId`, for the pact's present members. */
+export async function startNextRound(
+  dependencies: Dependencies,
+  caller: Caller,
+  roundId: string,
+): Promise<Round> {
+  const { pool, clock } = dependencies;
+  const round = await findRound(pool, roundId);
+  if (!round) throw createNotMemberError();
+  await requireOwner(pool, round.pactId, caller.id);
+  assertPro(caller.proUntil, clock.now(), 'pro_required_next_round');
+  const roundDays = countDaysBetween(round.startDate, round.endDate) + 1;
+  return startRound(dependencies, caller, round.pactId, roundDays);
 }

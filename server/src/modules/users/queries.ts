@@ -2,11 +2,14 @@ import { execute, queryRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Pet, User } from './schemas.js';
 
-export type Account = Omit<User, 'plan'>;
+export interface Account extends Omit<User, 'plan' | 'pro'> {
+  hasCheckedIn: boolean;
+}
 
 export const ACCOUNT_COLUMNS = `
   users.id, users.email, users.display_name AS "displayName", users.time_zone AS "timeZone",
   users.created_at AS "createdAt", users.pro_until AS "proUntil", users.usage_stats AS "usageStats",
+  users.first_check_in_at IS NOT NULL AS "hasCheckedIn",
   (SELECT json_build_object('name', name, 'species', species)
    FROM pets WHERE user_id = users.id) AS pet`;
 
@@ -36,6 +39,14 @@ export async function updateProfile(
     'UPDATE users SET display_name = $2, time_zone = $3, usage_stats = $4 WHERE id = $1',
     [profile.id, profile.displayName, profile.timeZone, profile.usageStats],
   );
+}
+
+export async function updateProUntil(
+  transaction: Transaction,
+  userId: string,
+  proUntil: Date,
+): Promise<void> {
+  await execute(transaction, 'UPDATE users SET pro_until = $2 WHERE id = $1', [userId, proUntil]);
 }
 
 export async function upsertPet(

@@ -8,6 +8,7 @@ import {
   InstantSchema,
   TimeZoneSchema,
 } from '../../http/fields.js';
+import { ProStatusSchema } from '../purchases/schemas.js';
 
 export const SpeciesSchema = z.enum(SPECIES).meta({ id: 'Species' });
 
@@ -21,6 +22,12 @@ export const PetSchema = z
   .meta({ id: 'Pet' });
 export type Pet = z.infer<typeof PetSchema>;
 
+const PlanLimitsSchema = z.object({
+  maxMembers: z.int(),
+  roundDays: z.array(z.int()),
+  species: z.array(SpeciesSchema),
+});
+
 export const UserSchema = z
   .object({
     id: IdSchema,
@@ -29,12 +36,15 @@ export const UserSchema = z
     timeZone: z.string(),
     createdAt: InstantSchema,
     proUntil: InstantSchema.nullable(),
+    pro: ProStatusSchema,
     usageStats: z.boolean().meta({ description: 'Whether the app may send screen-view counts.' }),
     pet: createNullableSchema(PetSchema),
     plan: z.object({
-      maxMembers: z.int(),
-      roundDays: z.array(z.int()),
+      ...PlanLimitsSchema.shape,
       canCreateMoneyPact: z.boolean(),
+      proLimits: PlanLimitsSchema.meta({
+        description: 'What Pro allows. An option here that the plan lacks is locked.',
+      }),
     }),
   })
   .meta({ id: 'User' });

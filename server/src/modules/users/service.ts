@@ -1,18 +1,36 @@
 import { runTransaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import { getProSource } from '../../domain/entitlements.js';
 import { ApiError } from '../../domain/errors.js';
-import { getPlan } from '../../domain/plans.js';
+import { getPlan, PRO_PLAN, type Plan } from '../../domain/plans.js';
 import { countMoneyPacts } from '../pacts/queries.js';
+import { findSubscription } from '../purchases/queries.js';
 import { moveUnopenedWindows } from '../rounds/participation.js';
 import { getAccount, lockAccount, updateProfile, upsertPet, type Account } from './queries.js';
 import type { Pet, UpdateUserRequest, User } from './schemas.js';
 
+function toPlanLimits({ maxMembers, roundDays, species }: Plan): User['plan']['proLimits'] {
+  return { maxMembers, roundDays, species };
+}
+
 export async function getUser({ pool, clock }: Dependencies, userId: string): Promise<User> {
-  const account = await getAccount(pool, userId);
-  const { maxMembers, roundDays, maxMoneyPacts } = getPlan(account.proUntil, clock.now());
-  const moneyPactCount = await countMoneyPacts(pool, userId, ['recruiting', 'active']);
-  const canCreateMoneyPact = moneyPactCount < maxMoneyPacts;
-  return { ...account, plan: { maxMembers, roundDays, canCreateMoneyPact } };
+  const [{ hasCheckedIn, ...account }, subscription, moneyPactCount] = await Promise.all([
+    getAccount(pool, userId),
+    findSubscription(pool, userId),
+    countMoneyPacts(pool, userId, ['recruiting', 'active']),
+  ]);
+  const now = clock.now();
+  const plan = getPlan(account.proUntil, now);
+  const source = getProSource(account.proUntil, subscription, now);
+  return {
+    ...account,
+    pro: { isActive: source !== null, source, subscription },
+    plan: {
+      ...toPlanLimits(plan),
+      canCreateMoneyPact: moneyPactCount < plan.maxMoneyPacts,
+      proLimits: toPlanLimits(PRO_PLAN),
+    },
+  };
 }
 
 export async function updateUser(
@@ -35,7 +53,7 @@ export async function updateUser(
 
 export async function savePet(
   dependencies: Dependencies,
-  account: Account,
+  account: Pick<Account, 'id' | 'pet' | 'proUntil'>,
   pet: Pet,
 ): Promise<User> {
   const now = dependencies.clock.now();

@@ -143,6 +143,19 @@ const DESCRIBERS: { [K in Kind]: (item: ItemOf<K>) => InboxDescription } = {
     icon: 'archive',
     tone: 'neutral',
   }),
+  referral_joined: ({ person }) => ({
+    ...t('inbox.kinds.referralJoined', { returnObjects: true, name: person.displayName }),
+    href: '/me',
+    icon: 'mail',
+    tone: 'brand',
+    sender: person,
+  }),
+  referral_rewarded: ({ proUntil }) => ({
+    ...t('inbox.kinds.referralRewarded', { returnObjects: true, date: formatDate(proUntil) }),
+    href: '/me',
+    icon: 'gift',
+    tone: 'warning',
+  }),
 };
 
 /** The words, route and symbol of an item. The words omit the pact, which is `item.pact.title`. */

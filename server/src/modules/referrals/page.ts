@@ -1,0 +1,10 @@
+import type { Page } from '../../http/route.js';
+import { renderAppLink, renderCard, renderInactiveInvitePage } from '../invites/page.js';
+import type { CodeOwner } from './queries.js';
+
+export function renderReferralPage(owner: CodeOwner | null): Page {
+  if (!owner) return renderInactiveInvitePage();
+  const title = `${owner.inviter.displayName} invited you to Pawpact`;
+  const description = 'Hatch a pet and keep habits together. You both get a friendship postcard.';
+  return { status: 200, html: renderCard(title, description, renderAppLink('invite', owner.code)) };
+}
