@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { issueReceipt } from '../../dev/receipts.js';
 import { hashText } from '../../src/hash.js';
 import type { Route } from '../../src/http/route.js';
 import {
@@ -18,7 +19,7 @@ import {
   openChallenge,
 } from './requests.js';
 import { getTime, server, setTime } from './server.js';
-import { createUser, requestCode, type TestUser } from './users.js';
+import { createUser, grantPro, requestCode, type TestUser } from './users.js';
 
 interface Sample {
   /** The owner, unless stated. */
@@ -54,6 +55,9 @@ export async function createSampleRequest(route: Route) {
     return {};
   };
   const after = (request: () => Promise<unknown>) => () => request().then(() => ({}));
+
+  const chat = { scriptId: 'cheer-1', friendId: friend.id, pactId: pact.id, count: 3 };
+  const getReferralCode = async () => ({ code: (await friend.get('/me/referrals')).code });
 
   const timeZone = 'Asia/Seoul';
   const samples: Record<string, () => Sample | Promise<Sample>> = {
@@ -107,6 +111,31 @@ export async function createSampleRequest(route: Route) {
     removeMember: () => ({ params: { userId: friend.id } }),
     transferPact: () => ({ body: { userId: friend.id } }),
     archivePact: after(() => owner.post(`/pacts/${pact.id}/end`)),
+    async switchDecoration() {
+      await owner.post('/me/pet/gift');
+      return { params: { decoration: 'ball' }, body: { isShown: false } };
+    },
+    async markPostcardSeen() {
+      const { unseenPostcards } = await owner.get('/me/pet/postcards');
+      return { params: { postcardId: unseenPostcards[0].id } };
+    },
+    getPetChatState: after(() => owner.post('/me/pet/chat', chat)),
+    startPetChat: () => ({ body: chat }),
+    async savePetChatReplies() {
+      const { id } = await owner.post('/me/pet/chat', chat);
+      return { params: { chatId: id }, body: { replyIndexes: [1, 0] } };
+    },
+    getCalendar: () => ({ user: friend, query: '?from=2027-01-01&to=2027-01-31' }),
+    getMonthReport: after(() => grantPro(owner)),
+    getYearReport: after(() => grantPro(owner)),
+    startNextRound() {
+      setTime(round.endsAt);
+      return grantPro(owner).then(() => ({}));
+    },
+    redeemReceipt: () => ({ body: { receipt: issueReceipt('yearly', getTime()) } }),
+    getReferralInvite: async () => ({ params: await getReferralCode() }),
+    getReferralPage: async () => ({ params: await getReferralCode() }),
+    redeemReferralCode: async () => ({ body: await getReferralCode() }),
     markInboxRead: () => ({ body: { upTo: getTime().toISOString() } }),
     listBlocks: after(() => owner.put(`/blocks/${friend.id}`)),
     createReport: () => ({ body: report }),
@@ -128,6 +157,8 @@ export async function createSampleRequest(route: Route) {
     slotId: slot.id,
     photoId: randomUUID(),
     itemId: randomUUID(),
+    year: '2027',
+    month: '2027-01',
     ...sample.params,
   };
   const { user = owner, body, query = '' } = sample;

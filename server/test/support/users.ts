@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createAccount } from '../../dev/demo/accounts.js';
+import { issueReceipt } from '../../dev/receipts.js';
 import { createSession } from '../../src/modules/sessions/service.js';
 import { anonymous, createClient } from './client.js';
-import { server } from './server.js';
+import { getTime, server } from './server.js';
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
@@ -16,6 +17,11 @@ export async function createUser({ displayName = 'Sam', timeZone = 'UTC', isPro 
   const { id } = await createAccount(server.dependencies, profile, timeZone);
   const token = await createSession(server.dependencies, id);
   return { id, email, token, ...createClient(token) };
+}
+
+/** Buys the 30-day plan at the current time, and returns the User. */
+export function grantPro(user: TestUser) {
+  return user.post('/me/purchases', { receipt: issueReceipt('monthly', getTime()) });
 }
 
 /** Returns the code that arrived over SMTP. */

@@ -18,10 +18,8 @@ type Props = { item: InboxItem; onOpen: (item: InboxItem) => void };
 export function InboxItemRow({ item, onOpen }: Props): ReactNode {
   const description = describeInboxItem(item);
   const { title, body } = description;
-  const caption = t('inbox.itemCaption', {
-    pactTitle: item.pact.title,
-    time: formatTime(item.createdAt),
-  });
+  const time = formatTime(item.createdAt);
+  const caption = item.pact ? t('inbox.itemCaption', { pactTitle: item.pact.title, time }) : time;
   return (
     <Touchable
       label={t(item.isRead ? 'inbox.itemLabel' : 'inbox.unreadItemLabel', { title, body, caption })}

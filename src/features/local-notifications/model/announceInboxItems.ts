@@ -22,7 +22,7 @@ function toNotification(item: Schemas['InboxItem']): LocalNotification {
   return {
     id: `inbox:${item.id}`,
     title,
-    body: t('reminders.inboxBody', { pactTitle: item.pact.title, body }),
+    body: item.pact ? t('reminders.inboxBody', { pactTitle: item.pact.title, body }) : body,
     target: { type: 'route', href, inboxItemId: item.id },
   };
 }
