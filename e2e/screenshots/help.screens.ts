@@ -32,6 +32,7 @@ test('asking for help and answering', async ({ server, clock, openPhone }) => {
   await capture(friendPage, 'help-answer');
 
   await friendPage.getByRole('button', { name: 'Write your own' }).click();
+  await expect(friendPage.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
   await friendPage.getByRole('textbox').fill('Make a cup of tea and call me. Twelve days so far!');
   await capture(friendPage, 'help-write');
 
