@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Socket } from 'socket.io';
 import type { Dependencies } from '../dependencies.js';
 import { ERROR_STATUSES } from '../domain/errors.js';
@@ -6,15 +7,28 @@ import { listActivePactIds } from '../modules/memberships/queries.js';
 import { authenticateSession } from '../modules/sessions/service.js';
 import { getPactRoom, getSessionRoom, getUserRoom } from './rooms.js';
 
-async function joinRooms(dependencies: Dependencies, socket: Socket): Promise<void> {
+/** The rooms that the socket's token gives access to. Throws unless its session is valid. */
+async function listAuthorizedRooms(dependencies: Dependencies, socket: Socket): Promise<string[]> {
   const token: unknown = socket.handshake.auth.token;
   const account = await authenticateSession(dependencies, typeof token === 'string' ? token : '');
   const pactIds = await listActivePactIds(dependencies.pool, account.id);
-  await socket.join([
-    getUserRoom(account.id),
-    getSessionRoom(account.sessionId),
-    ...pactIds.map(getPactRoom),
-  ]);
+  return [getUserRoom(account.id), getSessionRoom(account.sessionId), ...pactIds.map(getPactRoom)];
+}
+
+function logServerError({ logger }: Dependencies, error: unknown): void {
+  if (ERROR_STATUSES[toApiError(error).code] >= 500) logger.error({ error }, 'Handshake failed');
+}
+
+/**
+ * The publisher reaches only connected sockets, so a socket misses a change of session or
+ * membership that commits during its handshake. A correction can be stale too, so it is checked again.
+ */
+async function reconcileRooms(dependencies: Dependencies, socket: Socket): Promise<void> {
+  const rooms = new Set([socket.id, ...(await listAuthorizedRooms(dependencies, socket))]);
+  if (socket.disconnected || isDeepStrictEqual(socket.rooms, rooms)) return;
+  for (const room of socket.rooms) if (!rooms.has(room)) await socket.leave(room);
+  await socket.join([...rooms]);
+  await reconcileRooms(dependencies, socket);
 }
 
 /**
@@ -23,13 +37,22 @@ async function joinRooms(dependencies: Dependencies, socket: Socket): Promise<vo
  */
 export function acceptConnections(dependencies: Dependencies): void {
   dependencies.socketServer.use((socket, next) => {
-    joinRooms(dependencies, socket).then(
-      () => next(),
-      (error: unknown) => {
-        const { code, message } = toApiError(error);
-        if (ERROR_STATUSES[code] >= 500) dependencies.logger.error({ error }, 'Handshake failed');
-        next(Object.assign(new Error(code), { data: { code, message } }));
-      },
-    );
+    listAuthorizedRooms(dependencies, socket)
+      .then((rooms) => socket.join(rooms))
+      .then(
+        () => next(),
+        (error: unknown) => {
+          logServerError(dependencies, error);
+          const { code, message } = toApiError(error);
+          next(Object.assign(new Error(code), { data: { code, message } }));
+        },
+      );
+  });
+  dependencies.socketServer.on('connection', (socket) => {
+    reconcileRooms(dependencies, socket).catch((error: unknown) => {
+      logServerError(dependencies, error);
+      // Unlike disconnect(), this makes the client reconnect, and that handshake reports the cause.
+      socket.conn.close();
+    });
   });
 }
