@@ -1,3 +1,4 @@
+import { isConflictError } from './db/errors.js';
 import { runTransaction, type Transaction } from './db/transaction.js';
 import type { Dependencies } from './dependencies.js';
 import type { Publisher } from './realtime/publisher.js';
@@ -11,7 +12,7 @@ export interface Change {
   afterCommit: (publication: Publication) => void;
 }
 
-export async function runChange<Result>(
+async function attemptChange<Result>(
   { pool, clock, publisher }: Dependencies,
   callback: (change: Change) => Promise<Result>,
 ): Promise<Result> {
@@ -22,6 +23,20 @@ export async function runChange<Result>(
   );
   for (const publication of publications) await publication(publisher);
   return result;
+}
+
+/**
+ * After a conflict, `callback` runs once more and reads what the other transaction has committed.
+ * It must therefore have no effect outside its `change`.
+ */
+export function runChange<Result>(
+  dependencies: Dependencies,
+  callback: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  return attemptChange(dependencies, callback).catch((error: unknown) => {
+    if (!isConflictError(error)) throw error;
+    return attemptChange(dependencies, callback);
+  });
 }
 
 /** Queues `pact:update` for the pact's members and for `userIds`, who need not be members. */

@@ -15,3 +15,11 @@ export function rethrowDatabaseError(error: unknown): never {
   if (isStatementError) throw error;
   throw new ApiError('database_unavailable', 'The database is unavailable', { cause: error });
 }
+
+/** SQLSTATE codes: foreign key violation and deadlock. */
+const CONFLICT_STATES = ['23503', '40P01'];
+
+/** Whether a concurrent transaction caused `error`, such as the deletion of a referenced user. */
+export function isConflictError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && CONFLICT_STATES.includes(error.code ?? '');
+}
