@@ -41,6 +41,17 @@ export const scoreDaily: ScoringRule = (storedDays, _roundStartDate, now) => {
   return { days, weeks: [], keptCount, missCount: missedDates.length, missedDates };
 };
 
+/**
+ * An absence, or the end of the pact, takes away the dates on which earlier rest days could be made
+ * up. Up to the last such date, only the sessions that took place can be required.
+ */
+function countAttainableSessions(days: (ScorableDay & { status: DayStatus })[]): number {
+  const resumeIndex =
+    days.findLastIndex(({ offReason }) => offReason === 'not_member' || offReason === 'ended') + 1;
+  const eligibleDays = days.slice(resumeIndex).filter((day) => day.offReason === null);
+  return filterByStatus(days.slice(0, resumeIndex), 'kept').length + eligibleDays.length;
+}
+
 function scoreWeek(
   startDate: LocalDate,
   days: (ScorableDay & { status: DayStatus })[],
@@ -48,12 +59,8 @@ function scoreWeek(
   now: Date,
 ): Week {
   const proratedTarget = Math.round((weeklyTarget * days.length) / DAYS_PER_WEEK);
-  const eligibleCount = days.filter((day) => day.offReason === null).length;
   const sessionCount = filterByStatus(days, 'kept').length;
-  // Leaving, or the end of the pact, takes away the days on which a shortfall could be made up.
-  const lastOffReason = days.at(-1)?.offReason;
-  const isCutShort = lastOffReason === 'not_member' || lastOffReason === 'ended';
-  const requiredCount = Math.min(proratedTarget, isCutShort ? sessionCount : eligibleCount);
+  const requiredCount = Math.min(proratedTarget, countAttainableSessions(days));
   const hasEnded = days.every((day) => now > day.closesAt);
   return {
     startDate,

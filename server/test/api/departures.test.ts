@@ -61,6 +61,17 @@ test('a member who rejoins keeps the past, and is due again from then', async ()
   expect((await getGridRow(owner, pact, friend)).hasLeft).toBe(false);
 });
 
+test('rejoining a workout week requires no more sessions than the dates that remain', async () => {
+  const { owner, friend, pact, round } = await startPact({ habit: WORKOUT });
+  setTime('2027-01-13T12:00:00Z');
+  await friend.post(`/pacts/${pact.id}/leave`);
+  setTime('2027-01-17T09:00:00Z');
+  await addMember(owner, pact, friend);
+  await keepDays(friend, round, [17], { minutes: 30 });
+  await settleAt(round.endsAt);
+  expect(await getGridRow(owner, pact, friend)).toMatchObject({ keptCount: 1, missCount: 0 });
+});
+
 test.each(['the same', 'another'])(
   "a removed member's open socket on %s instance receives nothing more",
   async (instance) => {
