@@ -20,8 +20,12 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => splitGraphemes(text).length <= maxLength, tooLongMessage);
 }
 
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+
 export function createRequiredTextSchema(maxLength: number): z.ZodString {
-  return createTextSchema(maxLength).min(1, 'must not be empty');
+  return createTextSchema(maxLength)
+    .min(1, 'must not be empty')
+    .refine((text) => VISIBLE_CHARACTER.test(text), 'must contain a visible character');
 }
 
 /** For a named component. With `.nullable()`, the OpenAPI generator makes the component itself nullable. */

@@ -123,3 +123,16 @@ test('refuses a malformed feed cursor', async () => {
   const response = await owner.send('get', `/pacts/${pact.id}/feed?cursor=abc`);
   expectError(response, 400, 'invalid_request', 'cursor');
 });
+
+test.each(['\u200B', '\u3164 \u2060'])(
+  'refuses the invisible name %j as empty',
+  async (displayName) => {
+    const user = await createUser();
+    expectError(
+      await user.send('patch', '/me', { displayName }),
+      400,
+      'invalid_request',
+      'displayName',
+    );
+  },
+);
