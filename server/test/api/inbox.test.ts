@@ -3,6 +3,7 @@ import { DAY_MS } from '../../src/domain/dates.js';
 import { LIMITS } from '../../src/domain/limits.js';
 import {
   buildCheer,
+  createPact,
   createSharedPact,
   requestToJoin,
   sendCheckIn,
@@ -115,4 +116,14 @@ test('the job deletes expired items', async () => {
   advanceTime(LIMITS.inboxRetentionDays * DAY_MS + 1);
   await settleAt(getTime());
   expect((await friend.get('/inbox')).items).toEqual([]);
+});
+
+test("a cancelled request leaves the owner's inbox, and another user's stays", async () => {
+  const owner = await createUser();
+  const pact = await createPact(owner);
+  const [requester, otherRequester] = [await createUser(), await createUser()];
+  await requestToJoin(requester, pact);
+  await requestToJoin(otherRequester, pact);
+  await requester.delete(`/pacts/${pact.id}/join`);
+  expect((await owner.get('/inbox')).items).toMatchObject([{ person: { id: otherRequester.id } }]);
 });

@@ -135,6 +135,15 @@ export async function deletePactItems(
   await execute(transaction, text, [userId, pactId]);
 }
 
+export async function deleteJoinRequestItems(
+  transaction: Transaction,
+  requester: { pactId: string; userId: string },
+): Promise<void> {
+  const text = `DELETE FROM inbox_items
+    WHERE person_id = $1 AND pact_id = $2 AND fields->>'type' = 'join_requested'`;
+  await execute(transaction, text, [requester.userId, requester.pactId]);
+}
+
 export async function deleteExpiredItems(database: Database, now: Date): Promise<void> {
   await execute(
     database,

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
 import { createPactTypeEvent } from '../../domain/traits.js';
 import { notify } from '../inbox/notify.js';
+import { deleteJoinRequestItems } from '../inbox/queries.js';
 import { requireInvitedPact } from '../invites/service.js';
 import { assertPactOpen, isPactFull, lockOwnedPact } from '../pacts/access.js';
 import { lockPact } from '../pacts/queries.js';
@@ -59,6 +60,7 @@ export function cancelRequest(
     if (status === 'cancelled') return;
     assertPending(status);
     await upsertMembership(transaction, membership, 'cancelled', now);
+    await deleteJoinRequestItems(transaction, membership);
     queuePactUpdate(change, pactId, [caller.id]);
   });
 }
