@@ -131,3 +131,9 @@ test('refuses to archive a pact that has not ended', async () => {
   const pact = await createPact(owner);
   expectError(await owner.send('post', `/pacts/${pact.id}/archive`), 409, 'pact_not_ended');
 });
+
+test('an ended pact lists no holidays of a coming round', async () => {
+  const { owner, pact } = await createSharedPact({ holidayRegion: 'US', roundDays: 14 });
+  await owner.post(`/pacts/${pact.id}/end`);
+  expect((await owner.get(`/pacts/${pact.id}`)).holidays).toEqual([]);
+});

@@ -49,7 +49,7 @@ export async function getInvite(
     memberCount: pact.memberCount,
     state: pact.state,
     isFull: isPactFull(pact),
-    holidays: listUpcomingHolidays(pact.terms, latestRound, timeZone, clock.now()),
+    holidays: listUpcomingHolidays(pact, latestRound, timeZone, clock.now()),
     membership: status === 'requested' || status === 'active' ? status : 'none',
   };
 }

@@ -40,7 +40,7 @@ export async function getPactDetail(
   const rounds = await listRounds(pool, pactId);
   const [latestRound] = rounds;
   const timeZone = pact.timeZone ?? viewer.timeZone;
-  const holidays = listUpcomingHolidays(pact.terms, latestRound, timeZone, clock.now());
+  const holidays = listUpcomingHolidays(pact, latestRound, timeZone, clock.now());
   const joinRequests = pact.isOwner ? await listJoinRequests(pool, viewer.id, pactId) : [];
   if (pact.membership === 'requested' || !latestRound) {
     return { pact, holidays, joinRequests, grid: [], rounds: [], challenges: [], recentMisses: [] };

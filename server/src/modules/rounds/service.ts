@@ -12,11 +12,11 @@ import { listMembers, lockMembers, type Member } from '../memberships/queries.js
 import {
   assertPactOpen,
   createNotMemberError,
+  hasPactEnded,
   lockOwnedPact,
   requireOwner,
 } from '../pacts/access.js';
 import { activatePact, countMoneyPacts, type PactRecord } from '../pacts/queries.js';
-import type { Terms } from '../pacts/terms-schemas.js';
 import type { Caller } from '../users/caller.js';
 import { advanceRound } from './lifecycle.js';
 import { enrollMembers } from './participation.js';
@@ -30,13 +30,14 @@ import {
 } from './queries.js';
 import type { Round, RoundPreview } from './schemas.js';
 
-/** The holidays of the running round, or else of a round that would start today in `timeZone`. */
+/** The holidays of the running round, or else of a round that could start today in `timeZone`. */
 export function listUpcomingHolidays(
-  terms: Terms,
+  { terms, state }: Pick<PactRecord, 'terms' | 'state'>,
   latestRound: RoundRecord | null | undefined,
   timeZone: string,
   now: Date,
 ): Holiday[] {
+  if (hasPactEnded({ state })) return [];
   if (latestRound?.state === 'active') return latestRound.holidays;
   const startDate = getRoundStartDate(terms.habit, [timeZone], getLocalDate(now, timeZone), now);
   return listHolidays(terms.holidayRegion, createDateRange(startDate, terms.roundDays));
