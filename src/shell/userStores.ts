@@ -3,6 +3,7 @@ import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
 import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { onboardingDraftStore } from '@/features/onboarding/model/onboardingDraft';
+import { chatRepliesStore } from '@/features/pet-chat/model/chatReplies';
 import { placePinStore } from '@/features/places/model/placePins';
 import { pushPromptAnsweredStore } from '@/features/reminders/model/pushPermission';
 import { reminderSettingsStore } from '@/features/reminders/model/reminderSettings';
@@ -12,6 +13,7 @@ import { weightUnitStore } from '@/features/weight/model/weightUnit';
 /** The device-only data that is loaded for the signed-in user before the first screen. */
 export const userStores = [
   announcedUntilStore,
+  chatRepliesStore,
   checkInQueueStore,
   droppedPhotoStore,
   moodStore,

@@ -26,6 +26,8 @@ import paywall from './en/paywall.json';
 import permissions from './en/permissions.json';
 import pet from './en/pet.json';
 import petChat from './en/petChat.json';
+import { petChatScripts } from './en/petChatScripts';
+import petGreetings from './en/petGreetings.json';
 import photos from './en/photos.json';
 import places from './en/places.json';
 import postcards from './en/postcards.json';
@@ -75,6 +77,8 @@ export const en = {
   permissions,
   pet,
   petChat,
+  petChatScripts,
+  petGreetings,
   photos,
   places,
   postcards,

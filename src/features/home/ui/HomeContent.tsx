@@ -24,7 +24,7 @@ export function HomeContent({ home }: Props): ReactNode {
 
   return (
     <>
-      <PetHero hasPacts={hasPacts} duePacts={duePacts} now={now} />
+      <PetHero home={home} now={now} />
       <RefusedCheckIns />
       <HomeBanners home={home} now={now} />
       {hasPacts ? (

@@ -1,80 +1,91 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
-import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { getRunningAdventure } from '@/features/pet/model/petSummary';
+import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import type { Home } from '@/shared/api/types';
+import { DestinationScene } from '@/shared/art/postcards/DestinationScene';
 import { getTimeOfDay } from '@/shared/art/scene/getTimeOfDay';
 import { PetScene } from '@/shared/art/scene/PetScene';
 import { RoamingPet } from '@/shared/art/scene/RoamingPet';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
+import { formatTimeUntil } from '@/shared/time/format';
 import { Text } from '@/shared/ui/Text';
 
 import { getPetGreeting } from '../model/getPetGreeting';
-import type { DuePact } from '../model/groupHomePacts';
+import { usePetReaction } from '../model/usePetReaction';
+import { PetControls } from './PetControls';
 
-type Props = { hasPacts: boolean; duePacts: readonly DuePact[]; now: Date };
+type Props = { home: Home; now: Date };
 
-/** The count of kept pacts, held back while the check-in sheet hides the pet. */
-function useVisibleKeptCount(duePacts: readonly DuePact[]): number {
-  const keptCount = duePacts.filter(({ state }) => state === 'kept').length;
-  const isSheetOpen = useCheckInSheetStore((state) => state.pactId !== null);
-  const [visibleKeptCount, setVisibleKeptCount] = useState(keptCount);
-  if (!isSheetOpen && visibleKeptCount !== keptCount) setVisibleKeptCount(keptCount);
-  return visibleKeptCount;
-}
-
-export function PetHero({ hasPacts, duePacts, now }: Props): ReactNode {
+export function PetHero({ home, now }: Props): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useAdapters();
-  const { data: user } = useCurrentUser();
-  const [tapCount, setTapCount] = useState(0);
-  const keptCount = useVisibleKeptCount(duePacts);
-  const greeting = getPetGreeting({ name: user?.displayName ?? '', hasPacts, duePacts, now });
+  const { petName, species, ownerName } = usePetIdentity();
+  const { reaction, reactToTap } = usePetReaction();
+  const greeting = getPetGreeting({ home, name: ownerName, now, reaction });
+  const adventure = getRunningAdventure(home.pet, now);
 
   function handlePetPress(): void {
     haptics.playEffect('selection');
-    setTapCount(tapCount + 1);
+    reactToTap();
   }
 
+  // The pet is a sibling of the scene, so that a change of scene does not interrupt its reaction.
   return (
     <View style={styles.frame}>
-      <PetScene timeOfDay={getTimeOfDay(now)}>
-        {user?.pet && (
-          <>
-            <RoamingPet
-              species={user.pet.species}
-              expression={greeting.expression}
-              size={156}
-              reactionKey={tapCount + keptCount}
-              accessibilityLabel={t('home.petLabel', { name: user.pet.name })}
-              onPress={handlePetPress}
-            />
-            <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
-              <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-                {greeting.text}
-              </Text>
-            </View>
-          </>
-        )}
-      </PetScene>
+      {adventure ? (
+        <DestinationScene destination={adventure.destination} />
+      ) : (
+        <PetScene timeOfDay={getTimeOfDay(now)} decorations={home.pet.decorations} />
+      )}
+      <RoamingPet
+        species={species}
+        personality={home.pet.personality}
+        expression={greeting.expression}
+        size={adventure ? 132 : 156}
+        reactionKey={reaction.count}
+        accessibilityLabel={t('pet.controls.pet', { pet: petName })}
+        onPress={handlePetPress}
+      />
+      <View style={styles.bubbleArea}>
+        <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
+          <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {greeting.text}
+          </Text>
+          {adventure && (
+            <Text variant="caption" tone="neutral" maxFontSizeMultiplier={1.3}>
+              {t('pet.adventure', {
+                destination: t(`postcards.destinations.${adventure.destination}.name`),
+                duration: formatTimeUntil(adventure.returnsAt, now),
+              })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <PetControls pet={home.pet} petName={petName} now={now} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { borderRadius: 20, overflow: 'hidden' },
-  bubble: {
+  bubbleArea: {
     position: 'absolute',
-    top: 14,
-    left: 14,
-    maxWidth: '85%',
+    top: space.md,
+    left: space.md,
+    right: 56,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
+  bubble: {
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     borderBottomRightRadius: 4,
-    pointerEvents: 'none',
   },
 });

@@ -5,3 +5,7 @@ import type { Schemas, User } from '@/shared/api/types';
 export function savePet({ species, name }: Schemas['Pet']): Promise<User> {
   return callApi('put', '/me/pet', { body: { species, name } });
 }
+
+export function fetchPetDetail(): Promise<Schemas['PetDetail']> {
+  return callApi('get', '/me/pet', {});
+}

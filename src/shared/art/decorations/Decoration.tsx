@@ -7,16 +7,20 @@ import type { DecorationId } from './decorationIds';
 
 const MARGIN_RATIO = 1.14;
 
-type Props = ArtProps & { decoration: DecorationId };
+type Props = ArtProps & {
+  decoration: DecorationId;
+  /** Replaces every colour of the drawing. */
+  silhouetteColor?: string;
+};
 
 /** One decoration in daylight, centred as an icon. */
-export function Decoration({ decoration, ...frameProps }: Props): ReactElement {
+export function Decoration({ decoration, silhouetteColor, ...frameProps }: Props): ReactElement {
   const { Drawing, width, height } = DECORATION_ART[decoration];
   const side = Math.max(width, height) * MARGIN_RATIO;
   return (
     <ArtFrame {...frameProps}>
       <Canvas viewBox={`${-side / 2} ${-(side + height) / 2} ${side} ${side}`}>
-        <Drawing shade={(color) => color} isLit={false} />
+        <Drawing shade={(color) => silhouetteColor ?? color} isLit={false} />
       </Canvas>
     </ArtFrame>
   );

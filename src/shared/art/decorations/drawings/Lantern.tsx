@@ -18,9 +18,15 @@ export function Lantern({ shade, isLit }: DecorationDrawingProps): ReactElement 
         width={13}
         height={16}
         rx={4}
-        fill={isLit ? '#FFE27A' : artColors.gold}
+        fill={isLit ? '#FFE27A' : shade(artColors.gold)}
       />
-      <Ellipse cx={6} cy={-32.5} rx={2.5} ry={4} fill={isLit ? artColors.white : artColors.cream} />
+      <Ellipse
+        cx={6}
+        cy={-32.5}
+        rx={2.5}
+        ry={4}
+        fill={isLit ? artColors.white : shade(artColors.cream)}
+      />
       <Path d="M-2-40l8-6l8 6zM1-26h10v3H1z" fill={shade(artColors.brandDark)} />
     </>
   );

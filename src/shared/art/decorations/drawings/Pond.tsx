@@ -15,7 +15,7 @@ export function Pond({ shade }: DecorationDrawingProps): ReactElement {
       <Path d="M17-12q-6-1-6-6l4 2l2-5l2 5l4-2q0 5-6 6z" fill={shade('#FBB9CE')} />
       <Path d="M-12-19q4 2 6 0a4 4 0 1 1 6 0q3 6-4 6q-7 0-8-6z" fill={shade('#FFD84D')} />
       <Path d="M.5-23l4 1l-4 1.5z" fill={shade(artColors.brand)} />
-      <Circle cx={-2} cy={-22.5} r={0.8} fill={artColors.ink} />
+      <Circle cx={-2} cy={-22.5} r={0.8} fill={shade(artColors.ink)} />
       <Stroke d="M29-17l1-14M33-15l3-11" color={shade('#4E9F5C')} width={1.4} />
       <Stroke d="M30-29l.4-5M35.5-24l1.2-4" color={shade('#8A6248')} width={3} />
     </>

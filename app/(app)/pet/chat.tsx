@@ -1,0 +1,1 @@
+export { PetChatScreen as default } from '@/features/pet-chat/PetChatScreen';

@@ -1,0 +1,1 @@
+export { PetScreen as default } from '@/features/pet-page/PetScreen';

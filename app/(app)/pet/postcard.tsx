@@ -1,0 +1,1 @@
+export { NewPostcardScreen as default } from '@/features/postcards/NewPostcardScreen';

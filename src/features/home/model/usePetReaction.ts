@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
+
+import type { PetReaction } from './getPetGreeting';
+
+const REACTION_LINE_MS = 3500;
+
+/** The latest check-in made on this device. Each passes through the queue, and a refetch does not. */
+function useLatestCheckInId(): string | undefined {
+  const queuedId = useUnsentCheckIns().at(-1)?.id;
+  const [latestId, setLatestId] = useState(queuedId);
+  if (queuedId !== undefined && queuedId !== latestId) setLatestId(queuedId);
+  return latestId;
+}
+
+/** The reaction to a check-in waits until no sheet or screen covers the pet. */
+export function usePetReaction(): { reaction: PetReaction; reactToTap: () => void } {
+  const [reaction, setReaction] = useState<PetReaction>({ cause: null, count: 0 });
+  const isFocused = useIsFocused();
+  const isSheetOpen = useCheckInSheetStore((state) => state.pactId !== null);
+  const checkInId = useLatestCheckInId();
+  const [handledCheckInId, setHandledCheckInId] = useState(checkInId);
+
+  if (isFocused && !isSheetOpen && checkInId !== handledCheckInId) {
+    setHandledCheckInId(checkInId);
+    setReaction({ cause: 'checkIn', count: reaction.count + 1 });
+  }
+
+  useEffect(() => {
+    if (reaction.cause === null) return;
+    const timer = setTimeout(() => setReaction({ ...reaction, cause: null }), REACTION_LINE_MS);
+    return () => clearTimeout(timer);
+  }, [reaction]);
+
+  return { reaction, reactToTap: () => setReaction({ cause: 'tap', count: reaction.count + 1 }) };
+}

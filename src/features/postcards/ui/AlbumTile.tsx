@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LIMITS } from '@/shared/api/limits.gen';
+import type { Schemas } from '@/shared/api/types';
+import { DestinationScene } from '@/shared/art/postcards/DestinationScene';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { useTheme } from '@/shared/theme/useTheme';
+import { Icon } from '@/shared/ui/Icon';
+import { Column } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { PostcardPicture } from './PostcardPicture';
+
+export const ALBUM_PICTURE_HEIGHT = 112;
+
+function TileCaption({ title, caption }: { title: string; caption: string }): ReactNode {
+  return (
+    <Column style={styles.caption}>
+      <Text variant="bodyStrong">{title}</Text>
+      <Text variant="caption" tone="neutral">
+        {caption}
+      </Text>
+    </Column>
+  );
+}
+
+type Props = { entry: Schemas['AlbumEntry'] };
+
+export function AlbumTile({ entry: { destination, postcards } }: Props): ReactNode {
+  const { colors } = useTheme();
+  const [latestPostcard] = postcards;
+
+  if (!latestPostcard) {
+    return (
+      <View accessible>
+        <DestinationScene destination={destination} height={ALBUM_PICTURE_HEIGHT}>
+          <View style={[styles.cover, { backgroundColor: colors.mutedFill }]}>
+            <Icon name="help" size={32} />
+          </View>
+        </DestinationScene>
+        <TileCaption
+          title={t(`postcards.destinations.${destination}.hint`)}
+          caption={t('postcards.album.toFind')}
+        />
+      </View>
+    );
+  }
+
+  const title = t(`postcards.destinations.${destination}.name`);
+  const caption = t('postcards.album.cardCount', {
+    foundCount: postcards.length,
+    totalCount: LIMITS.postcardMessageCount,
+  });
+  return (
+    <Touchable
+      label={`${title}, ${caption}`}
+      onPress={() => router.push(`/pet/album/${destination}`)}
+    >
+      <PostcardPicture postcard={latestPostcard} height={ALBUM_PICTURE_HEIGHT} />
+      <TileCaption title={title} caption={caption} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.9 },
+  caption: { paddingHorizontal: space.xs, paddingVertical: space.sm },
+});
