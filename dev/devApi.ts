@@ -49,3 +49,7 @@ export async function createAppleToken(nonceHash: string): Promise<string> {
   const response = await client.post<{ identityToken: string }>('/apple-token', { nonceHash });
   return response.data.identityToken;
 }
+
+export async function createReceipt(planId: Schemas['PlanId']): Promise<string> {
+  return (await client.post<{ receipt: string }>('/receipts', { planId })).data.receipt;
+}

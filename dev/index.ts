@@ -9,13 +9,14 @@ import { registerApp } from '@/shell/registerApp';
 import { browserAdapters } from './browser/browserAdapters';
 import { prepareBrowser } from './browser/prepareBrowser';
 import { devApiUrl } from './devApi';
+import { devBilling } from './devBilling';
 import { devClock, followServerClock } from './devClock';
 import { DevMenu } from './menu/DevMenu';
 
 function loadPhoneAdapters(): Adapters {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- a static import would load native modules in the browser
   const deviceModule: typeof import('@/device/deviceAdapters') = require('@/device/deviceAdapters');
-  return { ...deviceModule.createDeviceAdapters(devApiUrl), clock: devClock };
+  return { ...deviceModule.createDeviceAdapters(devApiUrl), billing: devBilling, clock: devClock };
 }
 
 const isBrowser = Platform.OS === 'web';

@@ -8,6 +8,7 @@ import type { SecureStorage } from '@/shared/adapters/SecureStorage';
 import { createOffsetClock } from '../dev/offsetClock';
 import { TextDateTimePicker } from '../dev/TextDateTimePicker';
 import { NOW } from './builders';
+import { createFakeBilling } from './fakeBilling';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakePush, type FakePush } from './fakePush';
 
@@ -76,6 +77,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
       enable: jest.fn(async () => {}),
       disable: jest.fn(async () => {}),
     },
+    billing: createFakeBilling(),
     clock: createFakeClock(),
     DateTimePicker: TextDateTimePicker,
     haptics: { playEffect: jest.fn() },

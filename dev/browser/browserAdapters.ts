@@ -2,6 +2,7 @@ import { locale } from '@/device/locale';
 import type { Adapters } from '@/shared/adapters/Adapters';
 
 import { devApiUrl } from '../devApi';
+import { devBilling } from '../devBilling';
 import { devClock } from '../devClock';
 import { TextDateTimePicker } from '../TextDateTimePicker';
 import { appleSignIn } from './appleSignIn';
@@ -19,6 +20,7 @@ export const browserAdapters: Adapters = {
   apiUrl: devApiUrl,
   appleSignIn,
   backgroundTask,
+  billing: devBilling,
   clock: devClock,
   DateTimePicker: TextDateTimePicker,
   haptics,

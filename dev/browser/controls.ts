@@ -1,4 +1,5 @@
 // The contract between the browser preview and the Playwright harness, which also imports this file.
+import type { PurchaseResult } from '@/shared/adapters/Billing';
 import type { LocalNotification } from '@/shared/adapters/PushGateway';
 
 export const STORAGE_KEYS = {
@@ -15,7 +16,14 @@ export const STORAGE_KEYS = {
   notifications: 'dev.notifications',
   /** The JSON target of a tapped notification. It is read at launch and on NOTIFICATION_TAP_EVENT. */
   tappedTarget: 'dev.tappedTarget',
+  /** The PurchaseOutcome of the fake store, 'success' when unset. */
+  purchaseOutcome: 'dev.purchaseOutcome',
+  /** The JSON Entitlement that the fake store holds. */
+  entitlement: 'dev.entitlement',
+  pendingPlanId: 'dev.pendingPlanId',
 } as const;
+
+export type PurchaseOutcome = PurchaseResult['outcome'];
 
 export const PERMISSION_STORAGE_PREFIX = 'dev.permission.';
 

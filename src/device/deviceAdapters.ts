@@ -4,6 +4,7 @@ import type { Adapters } from '@/shared/adapters/Adapters';
 
 import { appleSignIn } from './appleSignIn';
 import { backgroundTask } from './backgroundTask';
+import { unavailableBilling } from './billing';
 import { clock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
 import { haptics } from './haptics';
@@ -21,6 +22,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     apiUrl,
     appleSignIn,
     backgroundTask,
+    billing: unavailableBilling,
     clock,
     DateTimePicker,
     haptics,

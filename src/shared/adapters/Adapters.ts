@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { AppleSignIn } from './AppleSignIn';
 import type { BackgroundTask } from './BackgroundTask';
+import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Haptics } from './Haptics';
@@ -19,6 +20,7 @@ export type Adapters = {
   apiUrl: string;
   appleSignIn: AppleSignIn;
   backgroundTask: BackgroundTask;
+  billing: Billing;
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: Haptics;
