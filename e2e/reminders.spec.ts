@@ -51,7 +51,7 @@ test('notifications denied at the first round leave reminders in the app only', 
   await startRound(mina, pact);
   await pressButton(page, 'Turn on reminders');
   await clock.set(REMINDER_TIMES[0]);
-  await page.getByRole('button', { name: /^Time for Read 20 pages/ }).click();
+  await page.getByRole('button', { name: /^Read 20 pages is waiting/ }).click();
 
   await expect(page.getByRole('dialog', { name: 'Seal your Tuesday' })).toBeVisible();
   expect(await listNotifications(page)).toEqual([]);

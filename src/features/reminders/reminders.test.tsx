@@ -8,7 +8,7 @@ import { createFakePush } from '@test/fakePush';
 import { renderApp } from '@test/renderApp';
 
 const PROMPT_TITLE = 'Want a nudge?';
-const IN_APP_REMINDER = 'Time for Read 20 pages, Seal it';
+const IN_APP_REMINDER = 'Read 20 pages is waiting, Seal it';
 
 async function renderHome(push, time = '08:00', pact = buildPact()) {
   apiMock.onGet('/home').reply(200, buildHome({ pacts: [pact] }));
