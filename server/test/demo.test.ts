@@ -14,12 +14,15 @@ test.each([
   await seedDemo(server.dependencies, timeZone);
   const { misses } = await (await signIn('remy@example.com', timeZone)).get('/me/misses');
   expect(misses).toMatchObject([{ messages: { length: 2 } }]);
-  const home = await (await signIn('mina@example.com', timeZone)).get('/home');
-  expect(home).toMatchObject({
+  const mina = await signIn('mina@example.com', timeZone);
+  expect(mina.user.pro.source).toBe('subscription');
+  expect(await mina.get('/me/referrals')).toMatchObject({ checkedInCount: 2, rewardedAt: null });
+  expect(await mina.get('/home')).toMatchObject({
     streak: { count: streakCount },
     pacts: { length: 8 },
     joinRequests: [{ person: { displayName: 'Sora' } }],
     challenges: [{ canVote: true, checkIn: { photoId: expect.any(String) } }],
     hasUnseenMiss: false,
+    pet: { seals: { length: 9 }, lastChatDate: null, adventure: null, unseenPostcardAt: null },
   });
 });

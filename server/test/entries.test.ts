@@ -2,9 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
 import { replaceDatabaseName } from '../dev/database.js';
+import { issueReceipt } from '../dev/receipts.js';
 import { hashText } from '../src/hash.js';
-import { createClient } from './support/client.js';
-import { getSettings, querySql, server, setUpServer } from './support/server.js';
+import { createClient, expectError } from './support/client.js';
+import { getSettings, querySql, server, setTime, setUpServer } from './support/server.js';
+import { createUser } from './support/users.js';
 
 setUpServer();
 
@@ -31,6 +33,19 @@ test('the production entry names each missing or invalid setting', async () => {
   const entry = runEntry('src/main.ts', { ...getSettings(), SMTP_URL: '', PORT: 'eighty' });
   expect(await entry.exitCode).toBe(1);
   expect(entry.output).toMatch(/SMTP_URL is missing\s+PORT is invalid/);
+});
+
+test('the production entry refuses a fake receipt', async () => {
+  // The entry's clock is the system's.
+  setTime(new Date());
+  const { token } = await createUser();
+  const entry = runEntry('src/main.ts', { ...getSettings(), LOG_LEVEL: 'info' });
+  const client = createClient(token, `http://127.0.0.1:${await waitForPort(entry)}`);
+  const response = await client.send('post', '/me/purchases', {
+    receipt: issueReceipt('monthly', new Date()),
+  });
+  expectError(response, 501, 'purchases_unavailable');
+  expect((await client.get('/me')).proUntil).toBeNull();
 });
 
 test('SIGTERM lets a request in flight finish', async () => {
@@ -60,7 +75,8 @@ test('the dev entry says what to set when it cannot use the database', async () 
 async function startDevEntry() {
   const settings = { DATABASE_URL: server.database.url, PORT: '0', SEED_DEMO: 'false' };
   const entry = runEntry('dev/main.ts', settings);
-  return { entry, client: createClient('', `http://127.0.0.1:${await waitForPort(entry)}`) };
+  const url = `http://127.0.0.1:${await waitForPort(entry)}`;
+  return { entry, url, client: createClient('', url) };
 }
 
 test("the dev entry's clock offset survives a restart", async () => {
@@ -77,4 +93,14 @@ test('the dev entry issues Apple tokens that the real verifier accepts', async (
   const token = await client.post('/dev/apple-token', { nonceHash: hashText('nonce') });
   const request = { ...token, nonce: 'nonce', timeZone: 'UTC' };
   expect((await client.send('post', '/auth/apple', request)).status).toBe(200);
+});
+
+test('the dev entry issues receipts that grant Pro', async () => {
+  const { url, client } = await startDevEntry();
+  const { token } = await client.post('/dev/sign-in', {
+    email: 'sam@example.com',
+    timeZone: 'UTC',
+  });
+  const receipt = await client.post('/dev/receipts', { planId: 'yearly' });
+  expect((await createClient(token, url).post('/me/purchases', receipt)).pro.source).toBe('trial');
 });

@@ -1,12 +1,22 @@
+import { execute } from '../../src/db/query.js';
 import { getInboxPage, markRead } from '../../src/modules/inbox/service.js';
 import { listUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
 import type { Demo } from './demo.js';
 
 const UNREAD_COUNT = 3;
 
-/** Everyone has read all but their newest inbox items, and only Remy has a miss left to see. */
+/**
+ * Everyone has seen their postcards and read all but their newest inbox items. Only Remy has a miss
+ * left to see.
+ */
 export async function catchUp(demo: Demo): Promise<void> {
   const { dependencies, users } = demo;
+  const userIds = Object.values(users).map((user) => user.id);
+  await execute(
+    dependencies.pool,
+    'UPDATE postcards SET is_seen = true WHERE user_id = ANY ($1) AND arrives_at <= $2',
+    [userIds, demo.now],
+  );
   for (const user of Object.values(users)) {
     const { items } = await getInboxPage(dependencies, user, undefined);
     const upTo = items[UNREAD_COUNT]?.createdAt;

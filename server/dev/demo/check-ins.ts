@@ -80,6 +80,8 @@ function scheduleKeptDay(demo: Demo, script: CheckInScript, entry: MemberDay): v
   demo.schedule(checkedInAt, async () => {
     const photoId = hasPhoto ? await uploadPhoto(demo, member, photos.scene) : undefined;
     await createCheckIn(demo.dependencies, member, { ...request, photoId });
+    // A request would read this again with its session.
+    member.hasCheckedIn = true;
   });
 
   friends.forEach((friend, index) => {

@@ -7,8 +7,10 @@ import { catchUp } from './catch-up.js';
 import type { Demo, Story } from './demo.js';
 import { addEarlyBirds } from './stories/early-birds.js';
 import { addGymBuddies } from './stories/gym-buddies.js';
+import { addInvitations } from './stories/invitations.js';
 import { addLargePact } from './stories/large-pact.js';
 import { addLighterTogether } from './stories/lighter-together.js';
+import { addMochi, trimAlbum } from './stories/mochi.js';
 import { addMorningPages } from './stories/morning-pages.js';
 import { addNoSugarClub } from './stories/no-sugar-club.js';
 import { addRecentRecap } from './stories/recent-recap.js';
@@ -18,6 +20,8 @@ import { addTwentyPages } from './stories/twenty-pages.js';
 import { createTimeline } from './timeline.js';
 
 const STORIES: Story[] = [
+  addInvitations,
+  addMochi,
   addEarlyBirds,
   addGymBuddies,
   addNoSugarClub,
@@ -57,5 +61,6 @@ export async function seedDemo(liveDependencies: Dependencies, timeZone: string)
   for (const addStory of STORIES) await addStory(demo);
   await runUntil(now);
   await settleDueRounds(liveDependencies);
+  await trimAlbum(demo);
   await catchUp({ ...demo, dependencies: liveDependencies });
 }

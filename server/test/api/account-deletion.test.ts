@@ -20,7 +20,7 @@ import {
 } from '../support/requests.js';
 import { querySql, server, setTime, settleAt, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
-import { createUser, requestCode, signIn } from '../support/users.js';
+import { createUser, grantPro, requestCode, signIn } from '../support/users.js';
 
 setUpServer();
 
@@ -49,6 +49,12 @@ test("afterwards no table holds the user's id, address or content", async () => 
   await user.post('/reports', buildReport('member', owner, 'Report details'));
   await owner.post('/reports', buildReport('member', user));
   await owner.post('/reports', buildReport('check_in', checkIn));
+  await grantPro(user);
+  await user.post('/me/pet/gift');
+  await user.post('/me/pet/chat', { scriptId: 'leaving-script', friendId: owner.id });
+  await owner.post('/me/pet/chat', { scriptId: 'cheer', friendId: user.id });
+  const { code } = await user.get('/me/referrals');
+  await (await createUser()).post('/referrals', { code });
   await user.put(`/blocks/${owner.id}`);
   await bystander.put(`/blocks/${user.id}`);
   await requestToJoin(user, await createPact(await createUser()));
@@ -58,7 +64,14 @@ test("afterwards no table holds the user's id, address or content", async () => 
   await owner.post(`/rounds/${round.id}/meal-slots`, slot);
   await user.put(`/meal-slots/${slot.id}/pick`);
   await requestCode(user.email);
-  const texts = ['Leaving User', 'Leaving Pet', 'Report details', 'Solo pact'];
+  const texts = [
+    'Leaving User',
+    'Leaving Pet',
+    'Report details',
+    'Solo pact',
+    'leaving-script',
+    code,
+  ];
   const allTraces = [user.id, user.email, await uploadPhoto(user), ...texts, ...traces];
   expect(findTraces(await dumpDatabase(), allTraces)).toEqual(allTraces);
 

@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { expectError, listOutcomes } from '../support/client.js';
+import { startPact } from '../support/pacts.js';
+import { settleAt, setUpServer } from '../support/server.js';
+import { createUser } from '../support/users.js';
+
+setUpServer();
+
+async function finishRound(isPro: boolean) {
+  const { owner, round } = await startPact(
+    { roundDays: 3 },
+    { owner: await createUser({ isPro }) },
+  );
+  await settleAt(round.endsAt);
+  return () => owner.send('post', `/rounds/${round.id}/next`);
+}
+
+test('a Pro owner starts a round of the same length', async () => {
+  const sendNextRound = await finishRound(true);
+  expect((await sendNextRound()).body).toMatchObject({
+    index: 2,
+    startDate: '2027-01-14',
+    endDate: '2027-01-16',
+  });
+});
+
+test('a free owner is refused', async () => {
+  const sendNextRound = await finishRound(false);
+  expectError(await sendNextRound(), 402, 'pro_required_next_round');
+});
+
+test('concurrent requests start one round', async () => {
+  const sendNextRound = await finishRound(true);
+  expect(await listOutcomes([sendNextRound(), sendNextRound()])).toEqual([
+    'ok',
+    'round_in_progress',
+  ]);
+});
