@@ -1,15 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Opens the report and block menu from the newest check-in of `name` in the feed. */
-export async function openSafetyMenu(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('button', { name: `More about ${name}’s check-in` })
-    .first()
-    .click();
-  await page.getByRole('button', { name: 'Report or block' }).click();
-}
-
-/** From the open menu. */
+/** From the open Report and Block rows. */
 export async function blockFromMenu(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: `Block ${name}` }).click();
   await page.getByRole('button', { name: 'Block', exact: true }).click();
