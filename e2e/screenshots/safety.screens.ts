@@ -100,7 +100,8 @@ test('safety lists without content', async ({ openPhone, server }) => {
 
 test('permissions', async ({ openPhone, server }) => {
   const user = await createUser(server, 'Mina');
-  const { page } = await openPhone({ user, path: '/me/permissions' });
+  const permissions = { push: 'undetermined', camera: 'undetermined' } as const;
+  const { page } = await openPhone({ user, path: '/me/permissions', permissions });
   await page.context().clearPermissions();
   await backgroundAndResumeApp(page);
   await expect(page.getByText('Not asked yet')).toHaveCount(3);

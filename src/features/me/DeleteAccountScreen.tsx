@@ -28,7 +28,7 @@ function Farewell({ pet }: Pick<User, 'pet'>): ReactNode {
     <Row gap="lg">
       <PetAvatar species={pet?.species ?? null} size={64} />
       <Column fill gap="xs">
-        <Text variant="heading">{t('account.farewell', { petName: pet?.name })}</Text>
+        <Text variant="heading">{t('account.farewell')}</Text>
         <Text tone="neutral">{t('account.introduction')}</Text>
       </Column>
     </Row>
