@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import {
+  buildChallenge,
   buildFriend,
+  buildHome,
+  buildPact,
+  buildPactRound,
   buildRecap,
   buildRound,
   buildStanding,
@@ -63,4 +67,21 @@ test('marks the result as provisional during voting', async () => {
 test('explains a recap that the server refuses', async () => {
   await renderApp(RECAP_PATH);
   expect(await screen.findByText('That isn’t here any more.')).toBeOnTheScreen();
+});
+
+test('lists the votes that hold the result', async () => {
+  await renderRecap({ round: buildRound({ state: 'voting' }), challenges: [buildChallenge()] });
+  expect(screen.getByText(/^Theo’s check-in .* is up for a vote$/)).toBeOnTheScreen();
+});
+
+test('says that a closed round is final', async () => {
+  await renderRecap({ round: buildRound({ state: 'closed', settlesAt: null }) });
+  expect(screen.getByText(/its result is final/)).toBeOnTheScreen();
+});
+
+test('offers the owner another round', async () => {
+  const pact = buildPact({ round: buildPactRound({ state: 'recap' }) });
+  apiMock.onGet('/home').reply(200, buildHome({ pacts: [pact] }));
+  await renderRecap({});
+  expect(await screen.findByLabelText('Start another round')).toBeOnTheScreen();
 });

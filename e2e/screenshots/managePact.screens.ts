@@ -1,0 +1,35 @@
+import { expect } from '@playwright/test';
+
+import { pressButton } from '../steps/checkIn';
+import { pressRow } from '../steps/managePact';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createGroupPact } from '../support/groupPact';
+
+test('managing a pact', async ({ server, openPhone }) => {
+  const stakes = { text: 'Ramen night', amountNote: null };
+  const { mina, joon, pact } = await createGroupPact(server, { stakes });
+  const path = `/pact/${pact.id}/manage`;
+  const { page } = await openPhone({ user: mina, path });
+  await expect(page.getByText('As the owner')).toBeVisible();
+  await capture(page, 'manage');
+  await pressRow(page, 'Joon');
+  await capture(page, 'manage-member');
+  await pressRow(page, 'Remove from the pact');
+  await capture(page, 'manage-remove');
+  await pressButton(page, 'Cancel');
+
+  const member = await openPhone({ user: joon, path, viewport: { width: 320, height: 700 } });
+  await pressRow(member.page, 'Leave the pact');
+  await capture(member.page, 'manage-320-leave');
+
+  await pressRow(page, 'Leave the pact');
+  await capture(page, 'manage-owner-leave');
+  await pressRow(page.getByRole('dialog'), 'End the pact');
+  await capture(page, 'manage-end');
+  await pressButton(page, 'End it for everyone');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(page, 'manage-ended');
+  await pressRow(page, 'Hand over the pact');
+  await capture(page, 'manage-new-owner');
+});

@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+
+import type { Schemas } from '@/shared/api/types';
+
+import { pressButton } from '../steps/checkIn';
+import { proposeMealTime } from '../steps/recap';
+import { capture } from '../support/capture';
+import { createFinishedRound } from '../support/finishedRound';
+import { test } from '../support/fixtures';
+
+test('picking a meal time', async ({ server, clock, openPhone }) => {
+  const { mina, joon, round, recapPath } = await createFinishedRound(server, clock);
+  const { page } = await openPhone({ user: mina, path: recapPath });
+  await expect(page.getByText('Get everyone round a table')).toBeVisible();
+  await capture(page, 'meal-empty');
+  await pressButton(page, 'Why? Joon');
+  await expect(page.getByText('Thursday 21 January')).toBeVisible();
+  await capture(page, 'recap-why');
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await proposeMealTime(page, '2027-01-30 11:00');
+  await proposeMealTime(page, '2027-01-31 12:30');
+  const { meal } = await joon.api.get<Schemas['Recap']>(`/rounds/${round.id}/recap`);
+  for (const { id } of meal.slots) await joon.api.put(`/meal-slots/${id}/pick`);
+  await page.getByRole('checkbox').first().click();
+  await page.mouse.wheel(0, 400);
+  await expect(page.getByText('2 picks')).toBeVisible();
+  await capture(page, 'meal-slots');
+  await pressButton(page, 'Go with Sat 30 Jan, 11:00');
+  await capture(page, 'meal-slot-options');
+  await pressButton(page, 'Confirm this time');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await clock.advance({ days: 4 });
+  const member = await openPhone({
+    user: joon,
+    path: recapPath,
+    viewport: { width: 320, height: 1100 },
+  });
+  await expect(member.page.getByText(/This round is closed/)).toBeVisible();
+  await capture(member.page, 'meal-320-confirmed');
+});

@@ -1,0 +1,95 @@
+import { expect } from '@playwright/test';
+
+import type { Schemas } from '@/shared/api/types';
+
+import { pressButton } from '../steps/checkIn';
+import { openCheckInMenu } from '../steps/feed';
+import { pressRow } from '../steps/managePact';
+import { scrollPactDetail } from '../steps/pactDetail';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createGroupPact, openChallenge, sendVote } from '../support/groupPact';
+import { checkIn, signInUser } from '../support/scenarios';
+
+test('opening a challenge and voting on it', async ({ server, openPhone }) => {
+  const { mina, joon, theo, ada, pact } = await createGroupPact(server);
+  await checkIn(joon, pact);
+  const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
+  const menu = await openCheckInMenu(page, 'Joon');
+  await capture(page, 'feed-menu');
+  await pressRow(menu, 'Challenge this check-in');
+  await page.getByRole('textbox').fill('You told us you fell asleep on page three!');
+  await capture(page, 'challenge');
+  await pressButton(page, 'Start the vote');
+  await pressButton(page, 'Invalid');
+  await capture(page, 'vote-confirm');
+  await pressButton(page, 'Vote Invalid');
+  await expect(page.getByText('Your vote is in')).toBeVisible();
+  await capture(page, 'vote-voted');
+
+  const challengeId = page.url().split('/').at(-1) ?? '';
+  for (const voter of [theo, ada]) await sendVote(voter, challengeId, 'no');
+  await expect(page.getByText('This one doesn’t count')).toBeVisible();
+  await capture(page, 'vote-rejected');
+  await pressButton(page, 'Open the pact');
+  await scrollPactDetail(page, 900);
+  await expect(page.getByText('Didn’t count')).toBeInViewport();
+  await capture(page, 'feed-rejected');
+  await page.getByRole('button', { name: /^Joon could use a kind word/ }).click();
+  await capture(page, 'miss-message');
+});
+
+test('the other states of a vote', async ({ server, clock, openPhone }) => {
+  const { mina, joon, theo, ada, sora, pact, round } = await createGroupPact(server, {
+    roundDays: 1,
+  });
+  const own = await openChallenge(joon, (await checkIn(mina, pact)).id);
+  const friendCheckIn = await checkIn(joon, pact);
+  await sendVote(theo, own.id, 'yes');
+  await sendVote(joon, own.id, 'no');
+  const phone = await openPhone({
+    user: mina,
+    path: `/vote/${own.id}`,
+    viewport: { width: 320, height: 700 },
+  });
+  const { page } = phone;
+  await expect(page.getByText('Your friends are voting')).toBeVisible();
+  await capture(page, 'vote-320-own');
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await clock.advance({ hours: 18 });
+  const friend = await openChallenge(theo, friendCheckIn.id);
+  await clock.advance({ hours: 7 });
+  await expect(page.getByText('It’s a tie, so it stands')).toBeVisible();
+  await capture(page, 'vote-tie');
+  await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
+  await page.getByText('So far').waitFor();
+  await capture(page, 'recap-voting');
+
+  await page.getByRole('button', { name: /up for a vote/ }).click();
+  for (const voter of [ada, sora]) await sendVote(voter, friend.id, 'yes');
+  await expect(page.getByText('The check-in stands')).toBeVisible();
+  await capture(page, 'vote-upheld');
+  await phone.restart(`/vote/${pact.id}`);
+  await expect(page.getByText('This vote isn’t here')).toBeVisible();
+  await capture(page, 'vote-unavailable');
+  await page.route('**/challenges/*', () => {});
+  await phone.restart(`/vote/${own.id}`);
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture(page, 'vote-loading');
+});
+
+test('an open vote on a photo', async ({ server, openPhone }) => {
+  await server.seedDemo();
+  const user = await signInUser(server, 'mina@example.com');
+  const [challenge] = (await user.api.get<Schemas['Home']>('/home')).challenges;
+  const { page } = await openPhone({ user, path: `/pact/${challenge?.pact.id}` });
+  const banner = page.getByRole('button', { name: /up for a vote/ });
+  await expect(banner).toBeVisible();
+  await capture(page, 'detail-open-vote');
+  await scrollPactDetail(page, 950);
+  await capture(page, 'feed-challenged');
+  await banner.click();
+  await expect(page.getByText('Does this one count?')).toBeVisible();
+  await capture(page, 'vote');
+});
