@@ -37,6 +37,14 @@ test('opening a challenge and voting on it', async ({ server, openPhone }) => {
   await capture(page, 'feed-rejected');
   await page.getByRole('button', { name: /^Joon could use a kind word/ }).click();
   await capture(page, 'miss-message');
+  await pressButton(page, 'Still proud of you');
+  await pressButton(page, 'Send message');
+  await page.getByLabel('Joon, Tuesday 19 January: Missed').click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await capture(page, 'detail-day-rejected');
+  await mina.api.put(`/blocks/${joon.id}`);
+  await expect(page.getByText(/Their days aren’t shown here/)).toBeVisible();
+  await capture(page, 'detail-day-hidden');
 });
 
 test('the other states of a vote', async ({ server, clock, openPhone }) => {
@@ -74,7 +82,7 @@ test('the other states of a vote', async ({ server, clock, openPhone }) => {
   await expect(page.getByText('This vote isn’t here')).toBeVisible();
   await capture(page, 'vote-unavailable');
   await page.route('**/challenges/*', () => {});
-  await phone.restart(`/vote/${own.id}`);
+  await phone.restart(`/vote/${round.id}`);
   await expect(page.getByLabel('Loading')).toBeVisible();
   await capture(page, 'vote-loading');
 });
@@ -87,6 +95,10 @@ test('an open vote on a photo', async ({ server, openPhone }) => {
   const banner = page.getByRole('button', { name: /up for a vote/ });
   await expect(banner).toBeVisible();
   await capture(page, 'detail-open-vote');
+  await page.getByLabel(/Kept, vote open$/).click();
+  await capture(page, 'detail-day-challenged');
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await scrollPactDetail(page, 950);
   await capture(page, 'feed-challenged');
   await banner.click();

@@ -18,15 +18,6 @@ export async function openCheckInSafetyMenu(page: Page, name: string): Promise<L
   return sheet;
 }
 
-/** Opens the Report and Block rows of the first cheer from `name`. */
-export async function openCheerMenu(page: Page, name: string): Promise<Locator> {
-  await page
-    .getByRole('button', { name: `More about ${name}’s cheer` })
-    .first()
-    .click();
-  return page.getByRole('dialog', { name, exact: true });
-}
-
 /** Ends on the Vote screen. */
 export async function challengeCheckIn(page: Page, name: string, reason: string): Promise<void> {
   const menu = await openCheckInMenu(page, name);

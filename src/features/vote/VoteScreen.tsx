@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useVoteEvents } from '@/features/challenges/model/useVoteEvents';
 import { isRefusal } from '@/shared/api/ApiError';
 import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
@@ -29,7 +28,6 @@ const SKELETON = (
 export function VoteScreen(): ReactNode {
   const { challengeId } = useLocalSearchParams<{ challengeId: string }>();
   const { query, challenge } = useChallenge(challengeId);
-  useVoteEvents();
 
   return (
     <Screen header={<Header title={t('votes.title')} />}>

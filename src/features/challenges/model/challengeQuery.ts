@@ -10,7 +10,7 @@ type Challenge = Schemas['Challenge'];
 
 const KEY_PREFIX = 'challenge';
 
-/** Cached only while a screen shows it, so that no challenge outlives the access to its pact. */
+/** Dropped when no screen shows it, because its key lies outside the reach of `invalidatePact`. */
 export function getChallengeQuery(challengeId: string): UseQueryOptions<Challenge> {
   return {
     queryKey: [KEY_PREFIX, challengeId],

@@ -27,7 +27,7 @@ export function InviteStory({ invite, title, species }: Props): ReactNode {
         <CardText variant="label" tone="brand" align="center">
           {t('shareCards.invite.heading')}
         </CardText>
-        <CardText variant="display" align="center" numberOfLines={2} adjustsFontSizeToFit>
+        <CardText variant="display" align="center" numberOfLines={3} adjustsFontSizeToFit>
           {title}
         </CardText>
       </Column>

@@ -18,15 +18,16 @@ export function describeManageAction(action: ManageAction, pact: Pact): ManageAc
     title: pact.terms.title,
     name: 'person' in action ? action.person.displayName : '',
   };
-  const sentences: string[] = [t(`managePact.${kind}.message`, values)];
+  const paragraphs: string[] = [t(`managePact.${kind}.message`, values)];
   const changesRound = kind === 'leave' || kind === 'remove' || kind === 'end';
   if (changesRound && pact.round?.state === 'active') {
-    sentences.push(t(`managePact.${kind}.midRound`, values));
+    const sentences: string[] = [t(`managePact.${kind}.midRound`)];
     if (pact.terms.stakes) sentences.push(t('managePact.forfeitApplies'));
+    paragraphs.push(sentences.join(' '));
   }
   return {
     title: t(`managePact.${kind}.title`, values),
-    message: sentences.join(' '),
+    message: paragraphs.join('\n\n'),
     confirmTitle: t(`managePact.${kind}.confirm`),
     successMessage: t(`managePact.${kind}.done`, values),
   };

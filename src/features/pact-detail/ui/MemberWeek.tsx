@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDayState } from '@/features/pacts/model/dayState';
 import { useUserId } from '@/features/session/model/sessionStore';
@@ -7,7 +7,8 @@ import type { Pact, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
-import { MIN_TOUCH_SIZE } from '@/shared/theme/metrics';
+import { MIN_TOUCH_SIZE, radius } from '@/shared/theme/metrics';
+import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
@@ -25,13 +26,15 @@ type Props = {
 };
 
 export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): ReactNode {
+  const { colors, tones } = useTheme();
   const name = getPersonName(row.person, useUserId());
 
   function renderCell(date: string): ReactNode {
     const day = row.days.find((each) => each.date === date);
     if (!day) return null;
     const state = getDayState(pact, day, now);
-    const label = t('pactDetail.grid.cell', {
+    const isChallenged = day.checkIn?.status === 'challenged';
+    const label = t(isChallenged ? 'pactDetail.grid.challengedCell' : 'pactDetail.grid.cell', {
       name,
       date: formatDate(date, 'EEEE d MMMM'),
       state: t(`pactDetail.dayState.${state}`),
@@ -39,6 +42,14 @@ export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): Reac
     return (
       <Touchable label={label} onPress={() => onSelectDate(date)} style={styles.cell}>
         <DayMark state={state} seal={day.checkIn?.seal} size={29} />
+        {isChallenged && (
+          <View
+            style={[
+              styles.voteDot,
+              { backgroundColor: tones.violet.graphic, borderColor: colors.surface },
+            ]}
+          />
+        )}
       </Touchable>
     );
   }
@@ -63,5 +74,14 @@ export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): Reac
 
 const styles = StyleSheet.create({
   heading: { gap: 6 },
+  voteDot: {
+    position: 'absolute',
+    top: 4,
+    left: '56%',
+    width: 13,
+    height: 13,
+    borderWidth: 2,
+    borderRadius: radius.full,
+  },
   cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -42,6 +42,11 @@ function explainKeptDay({ pact, day, deviceTimeZone }: DayContext): string[] {
   return reasons;
 }
 
+function explainMissedDay({ pact, day }: DayContext): string[] {
+  const reason = t('pactDetail.day.missed', { closes: formatClockTime(day.closesLabel) });
+  return pact.round?.state === 'closed' ? [reason] : [reason, t('pactDetail.day.canSyncLater')];
+}
+
 function getReasons(context: DayContext, state: DayState): string[] {
   const { day, now } = context;
   if (day.checkIn?.status === 'rejected') return [t('pactDetail.day.rejected')];
@@ -51,7 +56,7 @@ function getReasons(context: DayContext, state: DayState): string[] {
     case 'off':
       return [explainDayOff(context)];
     case 'missed':
-      return [t('pactDetail.day.missed', { closes: formatClockTime(day.closesLabel) })];
+      return explainMissedDay(context);
     case 'open':
       return [t('pactDetail.day.open', { duration: formatTimeUntil(day.closesAt, now) })];
     case 'upcoming':

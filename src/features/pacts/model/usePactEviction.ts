@@ -1,10 +1,10 @@
-import { useQuery, type QueryCacheNotifyEvent } from '@tanstack/react-query';
+import { useQuery, type Query, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { hasErrorCode } from '@/shared/api/ApiError';
 import { queryClient } from '@/shared/api/queryClient';
 
-import { getPactQueryKey, homeQuery, PACT_KEY_PREFIX } from './pactQueries';
+import { homeQuery, PACT_KEY_PREFIX } from './pactQueries';
 
 /** A failed refetch keeps its previous data, which a former member must no longer hold. */
 function clearRefusedQuery(event: QueryCacheNotifyEvent): void {
@@ -17,6 +17,12 @@ function clearRefusedQuery(event: QueryCacheNotifyEvent): void {
   }
 }
 
+/** Matches by key, or by the `pact` in the data of a query that has its own key, such as a challenge. */
+function isAboutPact({ queryKey, state }: Query, pactId: string): boolean {
+  const data = state.data as { pact?: { id: string } } | null | undefined;
+  return (queryKey[0] === PACT_KEY_PREFIX && queryKey[1] === pactId) || data?.pact?.id === pactId;
+}
+
 /** Erases what is cached about a pact that the user has left or was removed from. */
 export function usePactEviction(): void {
   useEffect(() => queryClient.getQueryCache().subscribe(clearRefusedQuery), []);
@@ -27,7 +33,7 @@ export function usePactEviction(): void {
   useEffect(() => {
     for (const { id } of previousPactsRef.current ?? []) {
       if (pacts?.some((pact) => pact.id === id)) continue;
-      queryClient.removeQueries({ queryKey: getPactQueryKey(id), type: 'inactive' });
+      queryClient.removeQueries({ type: 'inactive', predicate: (query) => isAboutPact(query, id) });
     }
     previousPactsRef.current = pacts;
   }, [pacts]);

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FeedEntry } from '@/features/feed/ui/FeedEntry';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
 import { formatDate } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 import { ActionBar } from '@/shared/ui/ActionBar';
@@ -34,7 +36,7 @@ export function ChallengeView({ challenge, onRefresh }: Props): ReactNode {
     <>
       <ScrollContent onRefresh={onRefresh}>
         <PollHeading poll={challenge} now={now} {...describeChallenge(challenge, state)} />
-        <Card>
+        <Card style={styles.checkIn}>
           <Column>
             <Text variant="captionStrong" tone="neutral">
               {formatDate(checkIn.date, 'EEEE d MMMM')}
@@ -64,3 +66,7 @@ export function ChallengeView({ challenge, onRefresh }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  checkIn: { paddingTop: space.md, paddingBottom: space.sm },
+});

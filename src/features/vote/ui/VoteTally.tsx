@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { countVotes } from '@/features/challenges/model/tally';
 import { t } from '@/shared/i18n/i18n';
@@ -29,28 +30,30 @@ export function VoteTally({
       caption={resolvedAt ? undefined : t('votes.tally.remaining', { count: tally.remainingCount })}
     >
       <Card aria-live="polite">
-        {rows.map(({ choice, voteCount, tone }) => (
-          <Column key={choice} gap="sm">
-            <Row>
-              <Row fill wrap>
-                <Text variant="label">{choiceNames[choice]}</Text>
-                {choice === viewerVote && (
-                  <Pill tone={tone} icon="checkmark" text={t('votes.tally.yours')} />
-                )}
+        <Row gap="lg" style={styles.choices}>
+          {rows.map(({ choice, voteCount, tone }) => (
+            <Column key={choice} fill gap="sm">
+              <Row aria-hidden>
+                <Text variant="label" style={styles.name}>
+                  {choiceNames[choice]}
+                </Text>
+                <Text variant="title">{voteCount}</Text>
               </Row>
-              <Text variant="heading" aria-hidden>
-                {voteCount}
-              </Text>
-            </Row>
-            <ProgressBar
-              value={voteCount}
-              maxValue={voterCount}
-              label={t('votes.tally.choice', { choice: choiceNames[choice], voteCount })}
-              tone={tone}
-              height={10}
-            />
-          </Column>
-        ))}
+              <ProgressBar
+                value={voteCount}
+                maxValue={voterCount}
+                label={t('votes.tally.choice', { choice: choiceNames[choice], voteCount })}
+                tone={tone}
+                height={10}
+              />
+              {choice === viewerVote && (
+                <Row>
+                  <Pill tone={tone} icon="checkmark" text={t('votes.tally.yours')} />
+                </Row>
+              )}
+            </Column>
+          ))}
+        </Row>
         <Text variant="caption" tone="neutral">
           {t('votes.tally.secrecy')}
         </Text>
@@ -58,3 +61,8 @@ export function VoteTally({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { alignItems: 'flex-start' },
+  name: { flex: 1 },
+});
