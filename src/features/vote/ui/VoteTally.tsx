@@ -34,10 +34,10 @@ export function VoteTally({
           {rows.map(({ choice, voteCount, tone }) => (
             <Column key={choice} fill gap="sm">
               <Row aria-hidden>
+                <Text variant="title">{voteCount}</Text>
                 <Text variant="label" style={styles.name}>
                   {choiceNames[choice]}
                 </Text>
-                <Text variant="title">{voteCount}</Text>
               </Row>
               <ProgressBar
                 value={voteCount}
