@@ -1,6 +1,7 @@
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
 import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
 import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
+import { shownMissStore } from '@/features/misses/model/shownMisses';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { onboardingDraftStore } from '@/features/onboarding/model/onboardingDraft';
 import { chatRepliesStore } from '@/features/pet-chat/model/chatReplies';
@@ -22,5 +23,6 @@ export const userStores = [
   pushPromptAnsweredStore,
   reminderSettingsStore,
   savingsRateStore,
+  shownMissStore,
   weightUnitStore,
 ];

@@ -13,6 +13,7 @@ import { useAndroidBackButton } from '../navigation/useAndroidBackButton';
 import { GUTTER, radius, space } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { IsInsideSheetContext } from './IsInsideSheetContext';
+import { useRegisterOpenSheet } from './openSheets';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -53,6 +54,7 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
     };
   }, []);
 
+  useRegisterOpenSheet();
   useAndroidBackButton(onClose);
 
   // The modal also reports the dismissal that follows an unmount, when another sheet may be open.

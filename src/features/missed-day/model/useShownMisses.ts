@@ -2,14 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Miss } from '@/features/misses/api/missesApi';
-import {
-  getMissKey,
-  getShownMissKeys,
-  recordShownMisses,
-  unseenMissesQuery,
-} from '@/features/misses/model/missQueries';
+import { unseenMissesQuery } from '@/features/misses/model/missQueries';
+import { getMissKey, recordShownMisses, shownMissStore } from '@/features/misses/model/shownMisses';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useSocketEvent } from '@/shared/api/socketEvents';
+import { showErrorToast } from '@/shared/ui/toast';
 
 /**
  * The misses that no earlier visit showed, kept live. Each is recorded when it appears, so that
@@ -17,7 +14,7 @@ import { useSocketEvent } from '@/shared/api/socketEvents';
  */
 export function useShownMisses(): UseQueryResult<Miss[]> {
   const userId = useUserId();
-  const [earlierKeys] = useState(getShownMissKeys);
+  const [earlierKeys] = useState(shownMissStore.getValue);
   const selectNewMisses = useCallback(
     (misses: Miss[]) => misses.filter((miss) => !earlierKeys.includes(getMissKey(miss))),
     [earlierKeys],
@@ -26,7 +23,7 @@ export function useShownMisses(): UseQueryResult<Miss[]> {
   const { data: misses, refetch } = query;
 
   useEffect(() => {
-    if (misses) recordShownMisses(misses);
+    if (misses) recordShownMisses(misses).catch(showErrorToast);
   }, [misses]);
 
   useSocketEvent('pact:update', () => void refetch());

@@ -4,10 +4,11 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useHome, useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useIsAnySheetOpen } from '@/shared/ui/openSheets';
 
 import { markMissesSeen } from '../api/missesApi';
-import { getMissKey, getShownMissKeys, unseenMissesQuery } from '../model/missQueries';
-import { useIsSheetOverHome } from '../model/useIsSheetOverHome';
+import { unseenMissesQuery } from '../model/missQueries';
+import { getMissKey, shownMissStore } from '../model/shownMisses';
 
 /**
  * Fetches the unseen misses on mount. It reports those already shown to the server, and opens the
@@ -24,7 +25,7 @@ function MissCheck(): null {
 
   useEffect(() => {
     if (!misses) return;
-    const shownKeys = getShownMissKeys();
+    const shownKeys = shownMissStore.getValue();
     const shownMisses = misses.filter((miss) => shownKeys.includes(getMissKey(miss)));
     if (shownMisses.length > 0) markSeen(shownMisses);
     if (shownMisses.length < misses.length) router.navigate('/missed-day');
@@ -38,7 +39,7 @@ export function MissedDayPresenter(): ReactNode {
   const { data: home, dataUpdatedAt } = useHome();
   const isFocused = useIsFocused();
   const isQueueSent = useUnsentCheckIns().length === 0;
-  const isSheetOpen = useIsSheetOverHome();
+  const isSheetOpen = useIsAnySheetOpen();
   if (!home?.hasUnseenMiss || !isFocused || !isQueueSent || isSheetOpen) return null;
   // `hasUnseenMiss` can stay true across a new miss, so each update of Home checks again.
   return <MissCheck key={dataUpdatedAt} />;

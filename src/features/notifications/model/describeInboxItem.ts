@@ -87,7 +87,7 @@ const DESCRIBERS: { [K in Kind]: (item: ItemOf<K>) => InboxDescription } = {
   vote_opened: ({ person, challengeId }) => ({
     ...t('inbox.kinds.voteOpened', { returnObjects: true, name: person.displayName }),
     href: `/vote/${challengeId}`,
-    icon: 'scale',
+    icon: 'checkbox',
     tone: 'violet',
   }),
   vote_resolved: ({ person, challengeId, outcome }) => ({
