@@ -45,6 +45,8 @@ CREATE TABLE round_days (
   closes_label text NOT NULL,
   off_reason text CHECK (off_reason IN ('unscheduled', 'holiday', 'not_member', 'ended')),
   holiday_name text,
+  -- When a departure or the end of the pact turned this due day off.
+  cancelled_at timestamptz,
   PRIMARY KEY (participant_id, date)
 );
 CREATE INDEX ON round_days (user_id, date);

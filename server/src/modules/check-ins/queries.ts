@@ -14,31 +14,33 @@ export const CHECK_IN_COLUMNS = `
   (SELECT id FROM photos WHERE check_in_id = check_ins.id) AS "photoId"`;
 
 /** A round with one member's window on one date. The window is null when nothing is due. */
-export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (
+export type CheckInTarget = RoundRecord & { isIdUsed: boolean; isFromMember: boolean } & (
     ({ participantId: string } & Window) | { participantId: null }
   );
 
-/** Locks the round. Returns null unless `userId` is an active member of its pact. */
+/**
+ * Locks the round. Returns null unless `userId` is an active member of its pact or took part in it,
+ * because a check-in can have been queued before a departure.
+ */
 export function lockCheckInTarget(
   transaction: Transaction,
   userId: string,
-  request: { id: string; roundId: string; date: LocalDate },
+  request: { id: string; roundId: string; date: LocalDate; checkedInAt: Date },
 ): Promise<CheckInTarget | null> {
   return queryOptionalRow(
     transaction,
     `SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
        round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
-       round_days.target_at AS "targetAt",
+       round_days.target_at AS "targetAt", memberships.status = 'active' AS "isFromMember",
        EXISTS (SELECT FROM check_ins WHERE id = $4) AS "isIdUsed"
      FROM rounds
-     JOIN memberships ON memberships.pact_id = rounds.pact_id
-       AND memberships.user_id = $1 AND memberships.status = 'active'
+     JOIN memberships ON memberships.pact_id = rounds.pact_id AND memberships.user_id = $1
      LEFT JOIN participants ON participants.round_id = rounds.id AND participants.user_id = $1
      LEFT JOIN round_days ON round_days.participant_id = participants.id
-       AND round_days.date = $3 AND round_days.off_reason IS NULL
-     WHERE rounds.id = $2
+       AND round_days.date = $3 AND (round_days.off_reason IS NULL OR $5 <= round_days.cancelled_at)
+     WHERE rounds.id = $2 AND (memberships.status = 'active' OR participants.id IS NOT NULL)
      FOR NO KEY UPDATE OF rounds`,
-    [userId, request.roundId, request.date, request.id],
+    [userId, request.roundId, request.date, request.id, request.checkedInAt],
   );
 }
 

@@ -3,7 +3,6 @@ import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertEligibleInput, assertInWindow } from '../../domain/check-ins.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
-import type { RoundState } from '../../domain/round-states.js';
 import { listCheersForCheckIns } from '../cheers/queries.js';
 import { toFeedItem } from '../feed/service.js';
 import { createNotMemberError } from '../pacts/access.js';
@@ -72,14 +71,14 @@ async function queueCheckInEvent(
   change: Change,
   caller: Caller,
   checkIn: CheckIn,
-  roundState: RoundState,
+  { state: roundState, isFromMember }: CheckInTarget,
 ): Promise<void> {
   const { pactId } = checkIn;
   // Friends may have left messages while the day looked missed.
   const cheers = checkIn.isSyncedLater
     ? await listCheersForCheckIns(change.transaction, caller.id, [checkIn.id])
     : [];
-  const row = { ...checkIn, person: caller.person, roundState, isFromMember: true, poll: null };
+  const row = { ...checkIn, person: caller.person, roundState, isFromMember, poll: null };
   const authorIds = [caller.id, ...cheers.map((cheer) => cheer.from.id)];
   change.afterCommit((publisher) =>
     publisher.publishContent({ pactId, authorIds }, 'checkin:new', toFeedItem(row, cheers)),
@@ -107,7 +106,7 @@ export async function createCheckIn(
     if (!caller.hasCheckedIn) await creditFirstCheckIn(change, caller.id);
     // Once the round is closed, a late sync repairs the day and the streak but not the standings.
     if (target.state === 'recap') await storeScores(change, target);
-    await queueCheckInEvent(change, caller, checkIn, target.state);
+    await queueCheckInEvent(change, caller, checkIn, target);
     return checkIn;
   });
   return created ?? getResentCheckIn(dependencies, caller.id, request);

@@ -71,7 +71,7 @@ export async function insertParticipants(
        opens_at = excluded.opens_at, closes_at = excluded.closes_at, target_at = excluded.target_at,
        time_zone = excluded.time_zone, opens_label = excluded.opens_label,
        closes_label = excluded.closes_label, off_reason = excluded.off_reason,
-       holiday_name = excluded.holiday_name
+       holiday_name = excluded.holiday_name, cancelled_at = NULL
      WHERE round_days.off_reason = 'not_member' AND excluded.off_reason IS DISTINCT FROM 'not_member'`,
     [roundId, userIds, JSON.stringify(days)],
   );
@@ -127,8 +127,8 @@ export function listLastDays(
 }
 
 /**
- * Turns off the days that have not closed, for `userId` or for everyone in the round. A check-in on
- * such a day still counts.
+ * Turns off the days that have not closed, for `userId` or for everyone in the round. A check-in made
+ * on such a day before `now` still counts, even if it syncs later.
  */
 export async function cancelRemainingDays(
   transaction: Transaction,
@@ -138,7 +138,9 @@ export async function cancelRemainingDays(
 ): Promise<void> {
   await execute(
     transaction,
-    `UPDATE round_days SET off_reason = $3, holiday_name = NULL FROM participants
+    `UPDATE round_days SET off_reason = $3, holiday_name = NULL,
+       cancelled_at = CASE WHEN off_reason IS NULL THEN $4::timestamptz END
+     FROM participants
      WHERE participants.id = round_days.participant_id AND participants.round_id = $1
        AND participants.user_id = coalesce($2, participants.user_id)
        AND round_days.closes_at >= $4 AND round_days.off_reason IS DISTINCT FROM 'not_member'`,
