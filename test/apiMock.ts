@@ -4,6 +4,7 @@ import { httpClient } from '@/shared/api/httpClient';
 import type { User } from '@/shared/api/types';
 
 import { buildHome } from './builders';
+import { createCalendarReply } from './calendarMock';
 
 const defaultsMock = new MockAdapter(httpClient);
 
@@ -14,6 +15,7 @@ export const apiMock = new MockAdapter(httpClient, { onNoMatch: 'passthrough' })
 export function mockDefaultResponses(user: User): void {
   defaultsMock.onGet('/me').reply(200, user);
   defaultsMock.onGet('/home').reply(200, buildHome());
+  defaultsMock.onGet('/calendar').reply(createCalendarReply([]));
   defaultsMock.onGet('/pacts').reply(200, { pacts: [] });
   defaultsMock.onGet(/\/feed$/).reply(200, { items: [], nextCursor: null });
   defaultsMock

@@ -3,6 +3,7 @@ import { useCheckInEvents } from '@/features/check-ins/model/useCheckInEvents';
 import { useQueueSender } from '@/features/check-ins/model/useQueueSender';
 import { useFeedEvents } from '@/features/feed/model/useFeedEvents';
 import { useHelpEvents } from '@/features/help/model/useHelpEvents';
+import { useHistorySync } from '@/features/history/model/useHistorySync';
 import { useAnnouncedUntilUpdates } from '@/features/local-notifications/model/announceInboxItems';
 import { useInboxEvents } from '@/features/notifications/model/useInboxEvents';
 import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
@@ -21,6 +22,7 @@ export function BackgroundSync(): null {
   useFeedEvents();
   useVoteEvents();
   useHelpEvents();
+  useHistorySync();
   useInboxEvents();
   usePactRefresh();
   useReminderSync();

@@ -12,6 +12,7 @@ const TAB_BAR_HEIGHT = 56;
 const TABS = [
   { route: 'index', titleKey: 'home', icon: 'home' },
   { route: 'pacts', titleKey: 'pacts', icon: 'people' },
+  { route: 'calendar', titleKey: 'calendar', icon: 'calendar' },
   { route: 'me', titleKey: 'me', icon: 'person-circle' },
 ] as const;
 

@@ -1,5 +1,6 @@
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
 import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
+import { openedReviewStore } from '@/features/history/model/openedReview';
 import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
 import { shownMissStore } from '@/features/misses/model/shownMisses';
 import { moodStore } from '@/features/mood/model/moodStore';
@@ -19,6 +20,7 @@ export const userStores = [
   droppedPhotoStore,
   moodStore,
   onboardingDraftStore,
+  openedReviewStore,
   placePinStore,
   pushPromptAnsweredStore,
   reminderSettingsStore,

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
 import { selectWaitingRequests } from '@/features/help/model/helpRequests';
 import { HelpBanner } from '@/features/help/ui/HelpBanner';
+import { useUnopenedReviewWeek } from '@/features/history/model/useUnopenedReviewWeek';
+import { WeekReviewBanner } from '@/features/history/ui/WeekReviewBanner';
 import { InAppReminders } from '@/features/reminders/ui/InAppReminders';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Home } from '@/shared/api/types';
@@ -42,12 +44,14 @@ function renderVoteBanners({ challenges }: Home, canVote: boolean): ReactElement
 export function HomeBanners({ home, now }: Props): ReactNode {
   const userId = useUserId();
   const [isExpanded, setIsExpanded] = useState(false);
+  const reviewWeek = useUnopenedReviewWeek(now);
   const banners = [
     ...selectWaitingRequests(home.helpRequests, userId, now).map((request) => (
       <HelpBanner key={request.id} request={request} />
     )),
     ...renderJoinRequestBanners(home),
     ...renderVoteBanners(home, true),
+    ...(reviewWeek ? [<WeekReviewBanner key="week-review" weekStart={reviewWeek} />] : []),
     ...renderVoteBanners(home, false),
   ];
   const reminderCount = useInAppReminderCount();

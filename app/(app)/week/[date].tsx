@@ -1,0 +1,1 @@
+export { WeekReviewScreen as default } from '@/features/week-review/WeekReviewScreen';

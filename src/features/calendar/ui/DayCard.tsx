@@ -1,0 +1,67 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CalendarDay } from '@/features/history/api/historyApi';
+import { SafetySheet } from '@/features/safety/ui/SafetySheet';
+import type { Cheer } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { formatDate } from '@/shared/time/format';
+import { Card } from '@/shared/ui/Card';
+import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+import { sortEntries } from '../model/sortEntries';
+import { DayMood } from './DayMood';
+import { EntryCheers } from './EntryCheers';
+import { EntryRow } from './EntryRow';
+
+type Props = { date: string; today: string; query: UseQueryResult<CalendarDay[]> };
+
+/** The mood does not depend on `query`, so it can be edited while the month is not loaded. */
+export function DayCard({ date, today, query }: Props): ReactNode {
+  const day = query.data?.find((candidate) => candidate.date === date);
+  const entries = day && sortEntries(day.entries);
+  const [menuCheer, setMenuCheer] = useState<Cheer | null>(null);
+  const isFuture = date > today;
+  return (
+    <Card style={styles.card}>
+      <Row wrap style={styles.heading}>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {formatDate(date, 'EEEE d')}
+        </Text>
+        {!isFuture && <DayMood date={date} />}
+      </Row>
+      {!entries && (
+        <QueryFallback query={query} size="section" skeleton={<Skeleton height={48} />} />
+      )}
+      {entries?.length === 0 && (
+        <Text tone="neutral">
+          {t(date < today ? 'calendar.nothingDue' : 'calendar.nothingDueYet')}
+        </Text>
+      )}
+      {entries?.map((entry) => (
+        <Column key={entry.roundId}>
+          <EntryRow entry={entry} isFuture={isFuture} />
+          <EntryCheers cheers={entry.cheers} onOpenMenu={setMenuCheer} />
+        </Column>
+      ))}
+      {menuCheer && (
+        <SafetySheet
+          person={menuCheer.from}
+          subject={{ kind: 'cheer', cheerId: menuCheer.id }}
+          onClose={() => setMenuCheer(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, gap: space.xs },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  title: { paddingVertical: 10 },
+});

@@ -1,0 +1,50 @@
+import { getMoodName } from '@/features/mood/model/moodScale';
+import type { CheckIn } from '@/shared/api/types';
+import type { Mood } from '@/shared/art/moodColors';
+import { t } from '@/shared/i18n/i18n';
+import { formatDate } from '@/shared/time/format';
+
+import type { CalendarDay, CalendarEntry, DateOutcome } from '../api/historyApi';
+
+/** What one cell of a month or a week shows. `outcome` is null until the day has loaded. */
+export type DayMarks = {
+  date: string;
+  outcome: DateOutcome | null;
+  seal: string | null;
+  mood: Mood | null;
+};
+
+/** The seal of the day's first valid check-in. */
+export function getDaySeal({ entries }: CalendarDay): string | null {
+  const checkIns = entries
+    .flatMap(({ status, checkIn }) => (status === 'kept' && checkIn ? [checkIn] : []))
+    .sort((first, second) => Date.parse(first.checkedInAt) - Date.parse(second.checkedInAt));
+  return checkIns[0]?.seal ?? null;
+}
+
+/** "Tuesday 19 January, kept, mood Good", for screen readers. */
+export function describeDayMarks({ date, outcome, mood }: DayMarks): string {
+  return [
+    formatDate(date, 'EEEE d MMMM'),
+    outcome && t(`calendar.outcome.${outcome}`),
+    mood && t('calendar.moodLabel', { mood: getMoodName(mood) }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Marks the entry of the viewer's `checkIn` as kept, unless the server already has a check-in. */
+export function applyCheckInToDays(days: CalendarDay[], checkIn: CheckIn): CalendarDay[] {
+  const isTarget = (entry: CalendarEntry): boolean =>
+    entry.roundId === checkIn.roundId && entry.checkIn === null;
+  return days.map((day) => {
+    if (day.date !== checkIn.date || !day.entries.some(isTarget)) return day;
+    const entries = day.entries.map((entry): CalendarEntry =>
+      isTarget(entry)
+        ? { ...entry, status: 'kept', missCount: Math.max(0, entry.missCount - 1), checkIn }
+        : entry,
+    );
+    const hasMiss = entries.some(({ missCount }) => missCount > 0);
+    return { ...day, entries, outcome: hasMiss ? 'partial' : 'kept' };
+  });
+}

@@ -1,0 +1,59 @@
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { queryClient } from '@/shared/api/queryClient';
+import type { CheckIn } from '@/shared/api/types';
+
+import {
+  fetchCalendarDays,
+  fetchYearSummary,
+  type CalendarDay,
+  type YearSummary,
+} from '../api/historyApi';
+import { getMonth, getMonthGridRange, getWeekEnd } from './calendarDates';
+import { applyCheckInToDays } from './calendarDays';
+
+const HISTORY_KEY = ['history'];
+const MONTHS_KEY = [...HISTORY_KEY, 'month'];
+
+/** Covers whole weeks, so that a cached month also serves the reviews of its weeks offline. */
+export function getMonthQuery(month: string): UseQueryOptions<CalendarDay[]> {
+  const { from, to } = getMonthGridRange(month);
+  return { queryKey: [...MONTHS_KEY, month], queryFn: () => fetchCalendarDays(from, to) };
+}
+
+/** The days of the whole weeks that overlap `month`, with the unsent check-ins applied. */
+export function useMonthDays(month: string): UseQueryResult<CalendarDay[]> {
+  const checkIns = useUnsentCheckIns();
+  const select = useCallback(
+    (days: CalendarDay[]) => checkIns.reduce(applyCheckInToDays, days),
+    [checkIns],
+  );
+  return useQuery({ ...getMonthQuery(month), select });
+}
+
+/** The days of a month that contains the whole week. */
+export function useDaysAroundWeek(weekStart: string): UseQueryResult<CalendarDay[]> {
+  return useMonthDays(getMonth(getWeekEnd(weekStart)));
+}
+
+export function useYearSummary(year: number): UseQueryResult<YearSummary> {
+  return useQuery({
+    queryKey: [...HISTORY_KEY, 'year', year],
+    queryFn: () => fetchYearSummary(year),
+  });
+}
+
+export function invalidateHistory(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+}
+
+/** Writes the viewer's check-in into the cached months, and then refetches the server's scoring. */
+export function cacheOwnCheckIn(checkIn: CheckIn): void {
+  queryClient.setQueriesData<CalendarDay[]>(
+    { queryKey: MONTHS_KEY },
+    (days) => days && applyCheckInToDays(days, checkIn),
+  );
+  void invalidateHistory();
+}

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
+import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useUserId } from '@/features/session/model/sessionStore';
+import { useSocketEvent } from '@/shared/api/socketEvents';
+import { toDateString } from '@/shared/time/format';
+import { useNow } from '@/shared/time/useNow';
+
+import { getMonth } from './calendarDates';
+import { cacheOwnCheckIn, getMonthQuery, invalidateHistory } from './historyQueries';
+
+/** An accepted check-in leaves the queue, and a refused one stays in it. */
+function useAcceptedCheckInCache(): void {
+  const unsentCheckIns = useUnsentCheckIns();
+  const previousCheckInsRef = useRef(unsentCheckIns);
+  useEffect(() => {
+    const queuedIds = checkInQueueStore.getValue().map(({ request }) => request.id);
+    previousCheckInsRef.current
+      .filter(({ id }) => !queuedIds.includes(id))
+      .forEach(cacheOwnCheckIn);
+    previousCheckInsRef.current = unsentCheckIns;
+  }, [unsentCheckIns]);
+}
+
+/** Keeps the history current, and the current month cached for a first visit that is offline. */
+export function useHistorySync(): void {
+  const userId = useUserId();
+  useQuery(getMonthQuery(getMonth(toDateString(useNow()))));
+  useAcceptedCheckInCache();
+
+  useSocketEvent('checkin:new', ({ checkIn }) => {
+    if (checkIn.userId === userId) cacheOwnCheckIn(checkIn);
+  });
+  useSocketEvent('cheer:new', ({ targetUserId }) => {
+    if (targetUserId === userId) void invalidateHistory();
+  });
+  useSocketEvent('vote:update', () => void invalidateHistory());
+  useSocketEvent('pact:update', () => void invalidateHistory());
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/shared/ui/IconButton';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+type Step = { label: string; isDisabled?: boolean; onPress: () => void };
+
+type Props = { title: string; previous: Step; next: Step };
+
+/** Names a week or a year between the buttons that lead to its neighbours. */
+export function PeriodStepper({ title, previous, next }: Props): ReactNode {
+  return (
+    <Row>
+      <IconButton icon="chevron-back" variant="muted" {...previous} />
+      <Column fill>
+        <Text variant="label" role="heading" align="center">
+          {title}
+        </Text>
+      </Column>
+      <IconButton icon="chevron-forward" variant="muted" {...next} />
+    </Row>
+  );
+}

@@ -1,0 +1,120 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { hasReviewContent } from '@/features/history/model/buildWeekReview';
+import {
+  DAYS_PER_WEEK,
+  getWeekStart,
+  isCalendarDate,
+  shiftDate,
+} from '@/features/history/model/calendarDates';
+import { useDaysAroundWeek } from '@/features/history/model/historyQueries';
+import { markReviewOpened } from '@/features/history/model/openedReview';
+import {
+  formatWeekRange,
+  getLatestReviewWeek,
+  getReviewTime,
+} from '@/features/history/model/reviewSchedule';
+import { useWeekReview } from '@/features/history/model/useWeekReview';
+import { PeriodStepper } from '@/features/history/ui/PeriodStepper';
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { t } from '@/shared/i18n/i18n';
+import { radius } from '@/shared/theme/metrics';
+import { formatDate, formatTime, toDateString } from '@/shared/time/format';
+import { useNow } from '@/shared/time/useNow';
+import { ActionBar } from '@/shared/ui/ActionBar';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Header } from '@/shared/ui/Header';
+import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
+import { Skeleton } from '@/shared/ui/Skeleton';
+import { Column } from '@/shared/ui/Stack';
+
+import { ReviewContent } from './ui/ReviewContent';
+import { ShareWeekSheet } from './ui/ShareWeekSheet';
+
+const SKELETON = (
+  <Column gap="xl">
+    <Skeleton height={290} borderRadius={radius.xl} />
+    <Skeleton height={160} />
+  </Column>
+);
+
+function EarlyState({ weekStart }: { weekStart: string }): ReactNode {
+  const reviewTime = getReviewTime(weekStart);
+  return (
+    <EmptyState
+      illustration="calendar"
+      title={t('weekReview.early.title')}
+      message={t('weekReview.early.message', {
+        date: formatDate(toDateString(reviewTime), 'EEEE d MMMM'),
+        time: formatTime(reviewTime),
+      })}
+    />
+  );
+}
+
+export function WeekReviewScreen(): ReactNode {
+  const latestWeek = getLatestReviewWeek(useNow());
+  const { date } = useLocalSearchParams<{ date: string }>();
+  const weekStart = isCalendarDate(date) ? getWeekStart(date) : latestWeek;
+  const isAvailable = weekStart <= latestWeek;
+  const daysQuery = useDaysAroundWeek(weekStart);
+  const userQuery = useCurrentUser();
+  const pet = userQuery.data?.pet;
+  const review = useWeekReview(weekStart);
+  const isShown = isAvailable && !!pet && !!review && hasReviewContent(review);
+  const [isSharing, setIsSharing] = useState(false);
+
+  useEffect(() => {
+    if (isShown) markReviewOpened(weekStart);
+  }, [isShown, weekStart]);
+
+  function shiftWeek(weekCount: number): void {
+    router.setParams({ date: shiftDate(weekStart, weekCount * DAYS_PER_WEEK) });
+  }
+
+  function renderBody(): ReactNode {
+    if (isShown) return <ReviewContent key={weekStart} review={review} pet={pet} />;
+    if (!isAvailable) return <EarlyState weekStart={weekStart} />;
+    if (!review) return <QueryFallback query={daysQuery} skeleton={SKELETON} />;
+    if (!pet) return <QueryFallback query={userQuery} skeleton={SKELETON} />;
+    return (
+      <EmptyState
+        illustration="calendar"
+        title={t('weekReview.empty.title')}
+        message={t('weekReview.empty.message')}
+      />
+    );
+  }
+
+  const shareButton = {
+    title: t('weekReview.share.action'),
+    icon: 'share-outline',
+    onPress: () => setIsSharing(true),
+  } as const;
+
+  return (
+    <Screen
+      header={<Header title={t('weekReview.title')} />}
+      footer={isShown && <ActionBar primary={shareButton} />}
+    >
+      <ScrollContent onRefresh={daysQuery.refetch}>
+        <PeriodStepper
+          title={formatWeekRange(weekStart)}
+          previous={{ label: t('weekReview.previousWeek'), onPress: () => shiftWeek(-1) }}
+          next={{
+            label: t('weekReview.nextWeek'),
+            isDisabled: weekStart >= latestWeek,
+            onPress: () => shiftWeek(1),
+          }}
+        />
+        {renderBody()}
+      </ScrollContent>
+      {isSharing && isShown && (
+        <ShareWeekSheet review={review} pet={pet} onClose={() => setIsSharing(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PactResult } from '@/features/history/model/buildWeekReview';
+import { getPactType } from '@/features/pact-types/pactTypes';
+import { t } from '@/shared/i18n/i18n';
+import { IconTile } from '@/shared/ui/IconTile';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { Column, Row } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
+
+type Props = {
+  result: PactResult;
+  /** For the shared image: one line of text that ignores the device's text size. */
+  hasFixedSize?: boolean;
+};
+
+export function PactResultRow({ result, hasFixedSize }: Props): ReactNode {
+  const { pact, keptCount, dueCount } = result;
+  const { icon, tone } = getPactType(pact.habit.type);
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} tone={tone} size={36} />
+      <Column fill gap="xs">
+        <Row>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={hasFixedSize ? 1 : undefined}
+            allowFontScaling={!hasFixedSize}
+            style={styles.title}
+          >
+            {pact.title}
+          </Text>
+          <Text variant="caption" tone="neutral" allowFontScaling={!hasFixedSize}>
+            {t('weekReview.pactCount', { keptCount, dueCount })}
+          </Text>
+        </Row>
+        <ProgressBar
+          value={keptCount}
+          maxValue={dueCount}
+          tone={tone}
+          label={t('weekReview.pactLabel', { title: pact.title, keptCount, dueCount })}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});
