@@ -13,9 +13,12 @@ export function listNotifications(page: Page): Promise<StoredNotification[]> {
   );
 }
 
-/** The ISO instants of the reminders, soonest first. */
+/** The ISO instants of the check-in reminders, soonest first. */
 export async function listReminderTimes(page: Page): Promise<string[]> {
-  return (await listNotifications(page)).flatMap(({ fireAt }) => fireAt ?? []).sort();
+  return (await listNotifications(page))
+    .filter(({ target }) => target.type === 'checkIn')
+    .flatMap(({ fireAt }) => fireAt ?? [])
+    .sort();
 }
 
 export async function tapNotification(page: Page, { target }: StoredNotification): Promise<void> {

@@ -1,5 +1,6 @@
 import { sendQueuedCheckIns } from '@/features/check-ins/model/sendQueuedCheckIns';
 import { announceInboxItems } from '@/features/local-notifications/model/announceInboxItems';
+import { moodStore } from '@/features/mood/model/moodStore';
 import { fetchHome } from '@/features/pacts/api/pactsApi';
 import { homeQuery } from '@/features/pacts/model/pactQueries';
 import { planReminders } from '@/features/reminders/model/planReminders';
@@ -35,7 +36,11 @@ async function syncUser({ clock, photos, push }: Adapters, userId: string): Prom
   // A round that started or ended while the app was closed changes the reminders.
   const home = await fetchHome();
   queryClient.setQueryData(homeQuery.queryKey, home);
-  const input = { pacts: home.pacts, settings: reminderSettingsStore.getValue() };
+  const input = {
+    pacts: home.pacts,
+    settings: reminderSettingsStore.getValue(),
+    moodEntries: moodStore.getValue(),
+  };
   await syncReminders(push, planReminders(input, clock.getNow()));
 }
 

@@ -18,7 +18,11 @@ async function renderHome(push, time = '08:00', pact = buildPact()) {
   return app;
 }
 
-const listDates = (push) => push.listNotifications().map(({ fireAt }) => fireAt.getUTCDate());
+const listDates = (push) =>
+  push
+    .listNotifications()
+    .filter(({ target }) => target.type === 'checkIn')
+    .map(({ fireAt }) => fireAt.getUTCDate());
 
 describe('with notifications allowed', () => {
   let push;

@@ -1,3 +1,4 @@
+import type { MoodEntries } from '@/features/mood/model/moodStore';
 import type { LocalReminder } from '@/shared/adapters/PushGateway';
 import type { Pact } from '@/shared/api/types';
 
@@ -10,6 +11,7 @@ export type ReminderInput = {
   /** With the queued check-ins applied. */
   pacts: readonly Pact[];
   settings: ReminderSettings;
+  moodEntries: MoodEntries;
 };
 
 /** Each reminder's `id` must be unique within the plan. */

@@ -17,7 +17,11 @@ function buildPactWithDays(type, days, weeks = []) {
 }
 
 function planPact(pact, setting, now = MIDNIGHT) {
-  return planReminders({ pacts: [pact], settings: { [pact.id]: setting } }, now);
+  const plan = planReminders(
+    { pacts: [pact], settings: { [pact.id]: setting }, moodEntries: {} },
+    now,
+  );
+  return { ...plan, pending: plan.pending.filter(({ target }) => target.type === 'checkIn') };
 }
 
 function listFireTimes(pact, setting) {
@@ -104,7 +108,8 @@ test('keeps the soonest 64 reminders of 12 daily pacts', () => {
     ...buildPactWithDays('custom', days),
     id: `pact-${index}`,
   }));
-  const { pending } = planReminders({ pacts, settings: {} }, MIDNIGHT);
+  const { pending } = planReminders({ pacts, settings: {}, moodEntries: {} }, MIDNIGHT);
+  // The week in review on the 24th takes the position of one of that date's check-ins.
   const expectedDates = Array.from({ length: 64 }, (_, index) => 19 + Math.floor(index / 12));
   expect(pending.map(({ fireAt }) => fireAt.getUTCDate())).toEqual(expectedDates);
 });

@@ -1,13 +1,14 @@
 import { compareAsc } from 'date-fns';
 
 import { listCheckInReminders } from './listCheckInReminders';
+import { listReviewReminders } from './listReviewReminders';
 import type { Reminder, ReminderInput, ReminderSource } from './Reminder';
 
 /** iOS keeps no more pending local notifications than this. */
 const MAX_PENDING_COUNT = 64;
 
 /** To add a kind of reminder, add its source here. */
-const SOURCES: ReminderSource[] = [listCheckInReminders];
+const SOURCES: ReminderSource[] = [listCheckInReminders, listReviewReminders];
 
 /** Both lists are sorted soonest first. */
 export type ReminderPlan = { due: Reminder[]; pending: Reminder[] };

@@ -5,7 +5,11 @@ import { planReminders } from './planReminders';
 import { clearNotifications, syncReminders } from './syncReminders';
 
 function createPlan(setting, now = NOW) {
-  return planReminders({ pacts: [buildPact()], settings: { 'pact-1': setting } }, new Date(now));
+  const plan = planReminders(
+    { pacts: [buildPact()], settings: { 'pact-1': setting }, moodEntries: {} },
+    new Date(now),
+  );
+  return { ...plan, pending: plan.pending.filter(({ target }) => target.type === 'checkIn') };
 }
 
 test('schedules nothing twice', async () => {

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useHome } from '@/features/check-ins/model/useQueuedViews';
+import { moodStore } from '@/features/mood/model/moodStore';
 import { useNow } from '@/shared/time/useNow';
 
 import { planReminders, type ReminderPlan } from './planReminders';
@@ -10,9 +11,10 @@ import { reminderSettingsStore } from './reminderSettings';
 export function useReminderPlan(): ReminderPlan | null {
   const pacts = useHome().data?.pacts;
   const settings = reminderSettingsStore.useValue();
+  const moodEntries = moodStore.useValue();
   const now = useNow();
   return useMemo(
-    () => (pacts ? planReminders({ pacts, settings }, now) : null),
-    [pacts, settings, now],
+    () => (pacts ? planReminders({ pacts, settings, moodEntries }, now) : null),
+    [pacts, settings, moodEntries, now],
   );
 }

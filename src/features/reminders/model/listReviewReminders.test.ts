@@ -1,0 +1,27 @@
+import { buildPact, NOW } from '@test/builders';
+import { buildMoodEntries } from '@test/storedMoods';
+
+import { planReminders } from './planReminders';
+
+function planReviews({ pacts = [], moodEntries = {} }, now = NOW) {
+  const { due, pending } = planReminders({ pacts, settings: {}, moodEntries }, new Date(now));
+  return [...due, ...pending].filter(({ target }) => target.type === 'route');
+}
+
+test('a week with a pact has a reminder on Sunday at 19:00 that opens its review', () => {
+  expect(planReviews({ pacts: [buildPact()] })).toMatchObject([
+    { fireAt: new Date('2027-01-24T19:00:00Z'), target: { href: '/week/2027-01-18' } },
+  ]);
+});
+
+test('a week with only a mood has a reminder', () => {
+  expect(planReviews({ moodEntries: buildMoodEntries({}) })).toHaveLength(1);
+});
+
+test('a week with nothing to review has no reminder', () => {
+  expect(planReviews({ moodEntries: buildMoodEntries({ date: '2027-01-17' }) })).toEqual([]);
+});
+
+test('a review that has arrived is left to Home’s banner', () => {
+  expect(planReviews({ pacts: [buildPact()] }, '2027-01-24T19:00:00Z')).toEqual([]);
+});
