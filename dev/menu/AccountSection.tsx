@@ -11,16 +11,20 @@ import { RowGroup } from '@/shared/ui/RowGroup';
 import { Section } from '@/shared/ui/Section';
 
 import { createDemoSession, fetchDemoAccounts } from '../devApi';
+import { fillDemoMoods } from '../fillDemoMoods';
 
 type Props = { onSignedIn: () => void };
 
 export function AccountSection({ onSignedIn }: Props): ReactNode {
-  const { locale } = useAdapters();
+  const { clock, locale } = useAdapters();
   const signIn = useSignIn();
   const accountsQuery = useQuery({ queryKey: ['dev', 'accounts'], queryFn: fetchDemoAccounts });
   const { mutate: signInAs } = useMutation({
-    mutationFn: async (email: string) =>
-      signIn(await createDemoSession(email, locale.getTimeZone())),
+    mutationFn: async (email: string) => {
+      const session = await createDemoSession(email, locale.getTimeZone());
+      await fillDemoMoods(session.user.id, clock.getNow());
+      await signIn(session);
+    },
     onSuccess: onSignedIn,
   });
 
