@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { waitForCachedText } from './steps/queryCache';
 import { test } from './support/fixtures';
 import { createRunningPact } from './support/runningPact';
 
@@ -7,15 +8,6 @@ async function checkInFromHome(page: Page) {
   await page.getByRole('button', { name: 'Check in: Read 20 pages' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
   await expect(page.getByText('1 of 1 kept')).toBeVisible();
-}
-
-/** The cache is saved shortly after a response, and a restart must not overtake that write. */
-async function waitForCachedHome(page: Page) {
-  await page.waitForFunction(() =>
-    Object.entries(localStorage).some(
-      ([key, value]) => key.endsWith('query-cache') && value.includes('Read 20 pages'),
-    ),
-  );
 }
 
 test('acceptance 9: an offline check-in syncs and friends see it', async ({
@@ -43,7 +35,7 @@ test('Home and the queued check-in survive a restart while offline', async ({
 }) => {
   const { mina } = await createRunningPact(server);
   const phone = await openPhone({ user: mina });
-  await waitForCachedHome(phone.page);
+  await waitForCachedText(phone.page, 'Read 20 pages');
   await phone.goOffline();
   await checkInFromHome(phone.page);
 
@@ -60,7 +52,7 @@ test('a check-in queued at 23:50 and synced at 08:00 counts, with no missed-day 
   const { mina, pact } = await createRunningPact(server);
   await clock.set('2027-01-19T23:50:00-05:00');
   const phone = await openPhone({ user: mina });
-  await waitForCachedHome(phone.page);
+  await waitForCachedText(phone.page, 'Read 20 pages');
   await phone.goOffline();
   await checkInFromHome(phone.page);
 

@@ -1,0 +1,26 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { createDemoMoods } from '../../dev/createDemoMoods';
+import { getUserStorageKey } from '../../src/shared/storage/userStorageKeys';
+
+/** `name` is a date such as "Tuesday 19 January". */
+export function getDayCell(page: Page, name: string): Locator {
+  return page.getByRole('radio', { name });
+}
+
+/** Logs a mood on the selected day, which must have none yet. */
+export async function logMood(page: Page, mood: string, tags: string[] = []): Promise<void> {
+  await page.getByRole('button', { name: 'Add mood' }).click();
+  await page.getByRole('radio', { name: mood, exact: true }).click();
+  for (const tag of tags) await page.getByRole('checkbox', { name: tag, exact: true }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Stores the dev menu's demo moods. The app reads them when it next starts. */
+export async function storeDemoMoods(page: Page, userId: string, now: Date): Promise<void> {
+  await page.evaluate(([key, text]) => localStorage.setItem(key, text), [
+    getUserStorageKey(userId, 'moods'),
+    JSON.stringify({ version: 1, value: createDemoMoods(now) }),
+  ] as const);
+}
