@@ -1,12 +1,5 @@
-import { randomInt } from 'node:crypto';
-
 /** Omits 0, 1, I, L and O, which look alike. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-/** Pact codes and personal codes differ in `length`, so that they cannot collide. */
-export function generateInviteCode(length: number): string {
-  return Array.from({ length }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
-}
+export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 /** Extracts the code from typed text or a pasted invite link. Case, spaces and hyphens are ignored. */
 export function normalizeInviteCode(input: string): string {

@@ -1,9 +1,9 @@
 import { queuePactUpdate, runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
-import { generateInviteCode } from '../../domain/invite-codes.js';
 import { LIMITS } from '../../domain/limits.js';
 import { notify } from '../inbox/notify.js';
+import { generateInviteCode } from '../invites/codes.js';
 import {
   cancelHiddenRequests,
   cancelPactRequests,

@@ -4,7 +4,7 @@ import { createNullableSchema, DateSchema, InstantSchema } from '../../http/fiel
 import { DestinationSchema } from '../postcards/schemas.js';
 import { PersonalitySchema, TraitEventSchema, TraitScoresSchema } from '../traits/schemas.js';
 
-export const GiftSealSchema = z.enum(GIFT_SEALS).meta({ id: 'GiftSeal' });
+const GiftSealSchema = z.enum(GIFT_SEALS).meta({ id: 'GiftSeal' });
 export const DecorationSchema = z.enum(DECORATIONS).meta({ id: 'Decoration' });
 
 const AdventureSchema = z
