@@ -1,7 +1,7 @@
 import { execute } from '../../src/db/query.js';
 import { getInboxPage, markRead } from '../../src/modules/inbox/service.js';
 import { listUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
-import type { Demo } from './demo.js';
+import type { DemoSetting } from './demo.js';
 
 const UNREAD_COUNT = 3;
 
@@ -9,7 +9,7 @@ const UNREAD_COUNT = 3;
  * Everyone has seen their postcards and read all but their newest inbox items. Only Remy has a miss
  * left to see.
  */
-export async function catchUp(demo: Demo): Promise<void> {
+export async function catchUp(demo: DemoSetting): Promise<void> {
   const { dependencies, users } = demo;
   const userIds = Object.values(users).map((user) => user.id);
   await execute(

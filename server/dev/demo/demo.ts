@@ -18,6 +18,9 @@ export interface Demo {
   schedule: Timeline['schedule'];
 }
 
+/** What is left of a Demo before and after its timeline. */
+export type DemoSetting = Omit<Demo, 'schedule'>;
+
 /** Puts its part of the history on the timeline. */
 export type Story = (demo: Demo) => void | Promise<void>;
 

@@ -4,7 +4,7 @@ import { settleDueRounds } from '../../src/modules/rounds/lifecycle.js';
 import { createManualClock } from '../clock.js';
 import { createAccount, DEMO_ACCOUNTS, listDemoAccounts } from './accounts.js';
 import { catchUp } from './catch-up.js';
-import type { Demo, Story } from './demo.js';
+import type { Demo, DemoSetting, Story } from './demo.js';
 import { addEarlyBirds } from './stories/early-birds.js';
 import { addGymBuddies } from './stories/gym-buddies.js';
 import { addInvitations } from './stories/invitations.js';
@@ -20,8 +20,6 @@ import { addTwentyPages } from './stories/twenty-pages.js';
 import { createTimeline } from './timeline.js';
 
 const STORIES: Story[] = [
-  addInvitations,
-  addMochi,
   addEarlyBirds,
   addGymBuddies,
   addNoSugarClub,
@@ -31,13 +29,23 @@ const STORIES: Story[] = [
   addRecentRecap,
   addRecruitingPact,
   addMorningPages,
-  addLargePact,
 ];
+
+/** These share no pact with STORIES, so they are replayed at the same time, on a second clock. */
+const INDEPENDENT_STORIES: Story[] = [addMochi, addLargePact];
 
 const SIGN_UP_DAY = -41;
 const PRO_EXPIRY_DAY = 324;
 
-/** Replays the stories through the real services, on a clock of its own, up to the present. */
+/** Replays `stories` through the real services, on a clock of their own, up to the present. */
+async function replayStories(setting: DemoSetting, stories: Story[]): Promise<void> {
+  const clock = createManualClock(setting.dependencies.clock.now());
+  const { schedule, runUntil } = createTimeline(clock);
+  const demo = { ...setting, dependencies: { ...setting.dependencies, clock }, schedule };
+  for (const addStory of stories) await addStory(demo);
+  await runUntil(setting.now);
+}
+
 export async function seedDemo(liveDependencies: Dependencies, timeZone: string): Promise<void> {
   const existingAccounts = await listDemoAccounts(liveDependencies.pool);
   if (existingAccounts.length === Object.keys(DEMO_ACCOUNTS).length) return;
@@ -56,10 +64,9 @@ export async function seedDemo(liveDependencies: Dependencies, timeZone: string)
     }),
   );
   const users = Object.fromEntries(userEntries) as Demo['users'];
-  const { schedule, runUntil } = createTimeline(clock);
-  const demo = { dependencies, users, timeZone, now, getDate, getInstant: getDayInstant, schedule };
-  for (const addStory of STORIES) await addStory(demo);
-  await runUntil(now);
+  const demo = { dependencies, users, timeZone, now, getDate, getInstant: getDayInstant };
+  await addInvitations(demo);
+  await Promise.all([STORIES, INDEPENDENT_STORIES].map((stories) => replayStories(demo, stories)));
   await settleDueRounds(liveDependencies);
   await trimAlbum(demo);
   await catchUp({ ...demo, dependencies: liveDependencies });

@@ -1,7 +1,7 @@
 import { execute } from '../../../src/db/query.js';
 import { TRIP_DESTINATIONS } from '../../../src/domain/postcards.js';
 import { openDailyGift } from '../../../src/modules/gifts/service.js';
-import type { Demo } from '../demo.js';
+import type { Demo, DemoSetting } from '../demo.js';
 
 const GIFT_COUNT = 16;
 const FOUND_DESTINATION_COUNT = 9;
@@ -17,7 +17,7 @@ export function addMochi(demo: Demo): void {
 }
 
 /** Five weeks of check-ins reach every destination, which would leave nothing to find. */
-export async function trimAlbum({ dependencies, users, now, getDate }: Demo): Promise<void> {
+export async function trimAlbum({ dependencies, users, now, getDate }: DemoSetting): Promise<void> {
   await execute(
     dependencies.pool,
     `DELETE FROM postcards
