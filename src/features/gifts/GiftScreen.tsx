@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { usePetSummary } from '@/features/pet/model/petQueries';
 import { isGiftWaiting } from '@/features/pet/model/petSummary';
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
-import { MomentHeading } from '@/features/pet/ui/MomentHeading';
+import { StepHeading } from '@/features/session/ui/StepHeading';
 import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import { GiftBox } from '@/shared/art/GiftBox';
 import { t } from '@/shared/i18n/i18n';
@@ -69,7 +69,8 @@ export function GiftScreen(): ReactNode {
             >
               <GiftBox size={260} isOpen={isOpen} onOpened={finishAnimation} />
             </Touchable>
-            <MomentHeading
+            <StepHeading
+              align="center"
               title={t(`gifts.${boxState}Title`, { pet: petName })}
               message={t(`gifts.${boxState}Message`, { pet: petName })}
             />

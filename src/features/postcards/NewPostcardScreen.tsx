@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
-import { MomentHeading } from '@/features/pet/ui/MomentHeading';
+import { StepHeading } from '@/features/session/ui/StepHeading';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -50,7 +50,8 @@ export function NewPostcardScreen(): ReactNode {
       const visit = visitNumber === 1 ? 'firstVisit' : 'repeatVisit';
       return (
         <>
-          <MomentHeading
+          <StepHeading
+            align="center"
             title={t('postcards.arrival.heading', { pet: petName })}
             message={t(`postcards.arrival.${visit}`, { visitNumber })}
           />

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
-import { MomentHeading } from '@/features/pet/ui/MomentHeading';
 import { PopIn } from '@/features/pet/ui/PopIn';
 import { ArrivingPostcard } from '@/features/postcards/ui/ArrivingPostcard';
+import { StepHeading } from '@/features/session/ui/StepHeading';
 import type { Schemas } from '@/shared/api/types';
 import { Confetti } from '@/shared/art/Confetti';
 import { Decoration } from '@/shared/art/decorations/Decoration';
@@ -26,7 +26,8 @@ export function GiftReveal({ dailyGift: { gift, ownedCount, totalCount, pet } }:
   if (gift.type === 'ticket') {
     return (
       <>
-        <MomentHeading
+        <StepHeading
+          align="center"
           title={t('gifts.ticketTitle')}
           message={t('gifts.ticketMessage', { pet: petName })}
         />
@@ -58,7 +59,8 @@ export function GiftReveal({ dailyGift: { gift, ownedCount, totalCount, pet } }:
           />
         </View>
       </View>
-      <MomentHeading
+      <StepHeading
+        align="center"
         title={
           isSeal
             ? t('gifts.sealTitle', { name: t(`gifts.seals.${gift.seal}`) })

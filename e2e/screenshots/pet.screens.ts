@@ -1,0 +1,131 @@
+import { expect } from '@playwright/test';
+
+import { checkInToPact, pressButton } from '../steps/checkIn';
+import { finishFirstChat, getGiftButton, getNewChatButton, markPostcardsSeen } from '../steps/pet';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createRunningPact } from '../support/runningPact';
+import { createUser } from '../support/scenarios';
+
+test.describe.configure({ timeout: 300_000 });
+
+test('the gift, an adventure and the pet page', async ({ server, clock, openPhone }) => {
+  const { mina } = await createRunningPact(server);
+  await markPostcardsSeen(mina);
+  const phone = await openPhone({ user: mina });
+  const { page } = phone;
+  await getGiftButton(page).click();
+  await expect(page.getByText('A gift from Mochi')).toBeVisible();
+  await capture(page, 'gift-wrapped');
+
+  await phone.goOffline();
+  await pressButton(page, 'Unwrap');
+  await expect(page.getByText(/Your gift is safe/)).toBeVisible();
+  await capture(page, 'gift-offline');
+
+  await phone.goOnline();
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('1 of 20 collected')).toBeVisible();
+  await capture(page, 'gift-revealed');
+
+  await pressButton(page, 'Collection');
+  await expect(page.getByRole('switch', { name: 'Bouncy ball' })).toBeVisible();
+  await capture(page, 'gift-collection');
+
+  await pressButton(page, 'Back');
+  await checkInToPact(page, 'custom');
+  await expect(page.getByText(/back in/)).toBeVisible();
+  await capture(page, 'home-adventure');
+
+  await clock.advance({ hours: 4 });
+  const postcardButton = page.getByRole('button', { name: 'Read the new postcard' });
+  await expect(postcardButton).toBeVisible();
+  await capture(page, 'home-postcard');
+
+  await postcardButton.click();
+  await expect(page.getByText('New in your album')).toBeVisible();
+  await capture(page, 'postcard-arrival');
+
+  await pressButton(page, 'Album');
+  await expect(page.getByText('2 of 13 places found')).toBeVisible();
+  await capture(page, 'postcard-album');
+
+  await page.getByRole('button', { name: /^Sandy Cove/ }).click();
+  await expect(page.getByText('2 more postcards to find here.')).toBeVisible();
+  await capture(page, 'postcard-destination');
+
+  await phone.restart('/pet');
+  await expect(page.getByText('Checked in early')).toBeVisible();
+  await capture(page, 'pet');
+  await page.getByText('Tried a new kind of pact').scrollIntoViewIfNeeded();
+  await capture(page, 'pet-traits');
+});
+
+test('the chat', async ({ server, clock, openPhone }) => {
+  const sora = await createUser(server, 'Sora', { pet: { species: 'cat', name: 'Nabi' } });
+  const phone = await openPhone({ user: sora });
+  const { page } = phone;
+  await getNewChatButton(page).click();
+  await expect(page.getByRole('button', { name: 'Welcome to the world' })).toBeVisible();
+  await capture(page, 'pet-chat');
+
+  await finishFirstChat(page);
+  await capture(page, 'pet-chat-finished');
+
+  await server.queryDatabase(
+    `INSERT INTO postcards (user_id, destination, visit_number, arrives_at)
+     VALUES ($1, 'night-market', 1, '2027-01-20T08:00:00-05:00')`,
+    [sora.id],
+  );
+  await phone.goOffline();
+  await clock.advance({ days: 1, hours: 2 });
+  await expect(page.getByText(/^Today’s chat will start/)).toBeVisible();
+  await capture(page, 'pet-chat-offline');
+
+  await phone.goOnline();
+  await expect(page.getByRole('radiogroup', { name: 'Mood' })).toBeVisible();
+  await capture(page, 'pet-chat-mood');
+});
+
+test('a long name on a small phone, and the empty states', async ({ server, openPhone }) => {
+  const pet = { name: 'Sir Wigglesworth' };
+  const user = await createUser(server, 'Alexandria Montgomery', { pet });
+  const phone = await openPhone({ user, viewport: { width: 320, height: 700 } });
+  const { page } = phone;
+  await expect(getGiftButton(page)).toBeVisible();
+  await capture(page, 'pet-home-320');
+
+  for (const [path, text, name] of [
+    ['/pet', 'Gift collection', 'pet-320'],
+    ['/pet/collection', 'Decorations', 'gift-collection-empty-320'],
+    ['/pet/album', '0 of 13 places found', 'postcard-album-empty-320'],
+    ['/pet/postcard', 'No new post', 'postcard-none-320'],
+  ]) {
+    await phone.restart(path);
+    await expect(page.getByText(text)).toBeVisible();
+    await capture(page, name);
+  }
+});
+
+test('loading and error', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUser(server, 'Sora') });
+  const { page } = phone;
+  await page.route(/\/me\/pet/, () => {});
+  for (const [path, name] of [
+    ['/pet', 'pet-loading'],
+    ['/pet/chat', 'pet-chat-loading'],
+    ['/pet/album', 'postcard-album-loading'],
+    ['/pet/collection', 'gift-collection-loading'],
+  ]) {
+    await phone.restart(path);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await capture(page, name);
+  }
+
+  await page.route(/\/me\/pet/, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
+  );
+  await phone.restart('/pet');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'pet-error');
+});
