@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 
+import { describeAdventure } from '@/features/pet/model/describeAdventure';
 import { petDetailQuery } from '@/features/pet/model/petQueries';
+import { getRunningAdventure } from '@/features/pet/model/petSummary';
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
 import { PetPortrait } from '@/features/pet/ui/PetPortrait';
 import type { Schemas } from '@/shared/api/types';
@@ -40,12 +42,14 @@ type ContentProps = { detail: Schemas['PetDetail']; petName: string };
 function PetContent({ detail, petName }: ContentProps): ReactNode {
   const now = useNow();
   const { personality } = detail.summary;
+  const adventure = getRunningAdventure(detail.summary, now);
   return (
     <>
       <PetPortrait pet={detail.summary} now={now} size={172} />
       <Row wrap>
         <Pill {...TRAIT_STYLES[personality]} text={t(`pet.traits.${personality}.name`)} />
         <Pill text={t('pet.hatched', { date: format(detail.hatchedAt, 'd MMM yyyy') })} />
+        {adventure && <Pill tone="info" icon="map" text={describeAdventure(adventure, now)} />}
       </Row>
       <Text variant="paragraph">{t(`pet.traits.${personality}.meaning`, { pet: petName })}</Text>
       <PetLinks detail={detail} petName={petName} now={now} />

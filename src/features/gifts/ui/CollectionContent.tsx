@@ -44,7 +44,8 @@ export function CollectionContent({ detail: { summary, collection } }: Props): R
 
   return (
     <>
-      <PetPortrait pet={summary} now={now} size={116} />
+      {/* The preview shows the meadow during an adventure too. */}
+      <PetPortrait pet={{ ...summary, adventure: null }} now={now} size={116} />
       {isGiftWaiting(summary, now) && (
         <Banner
           leading={<IconTile icon="gift" size={32} />}

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeAdventure } from '@/features/pet/model/describeAdventure';
 import { getRunningAdventure } from '@/features/pet/model/petSummary';
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
+import { PetBackdrop } from '@/features/pet/ui/PetBackdrop';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Home } from '@/shared/api/types';
-import { DestinationScene } from '@/shared/art/postcards/DestinationScene';
-import { getTimeOfDay } from '@/shared/art/scene/getTimeOfDay';
-import { PetScene } from '@/shared/art/scene/PetScene';
 import { RoamingPet } from '@/shared/art/scene/RoamingPet';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
-import { formatTimeUntil } from '@/shared/time/format';
 import { Text } from '@/shared/ui/Text';
 
 import { getPetGreeting } from '../model/getPetGreeting';
@@ -37,11 +35,7 @@ export function PetHero({ home, now }: Props): ReactNode {
   // The pet is a sibling of the scene, so that a change of scene does not interrupt its reaction.
   return (
     <View style={styles.frame}>
-      {adventure ? (
-        <DestinationScene destination={adventure.destination} />
-      ) : (
-        <PetScene timeOfDay={getTimeOfDay(now)} decorations={home.pet.decorations} />
-      )}
+      <PetBackdrop pet={home.pet} now={now} />
       <RoamingPet
         species={species}
         personality={home.pet.personality}
@@ -58,10 +52,7 @@ export function PetHero({ home, now }: Props): ReactNode {
           </Text>
           {adventure && (
             <Text variant="caption" tone="neutral" maxFontSizeMultiplier={1.3}>
-              {t('pet.adventure', {
-                destination: t(`postcards.destinations.${adventure.destination}.name`),
-                duration: formatTimeUntil(adventure.returnsAt, now),
-              })}
+              {describeAdventure(adventure, now)}
             </Text>
           )}
         </View>

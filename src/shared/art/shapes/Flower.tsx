@@ -5,8 +5,10 @@ import { artColors } from '../artColors';
 import { Dots } from './Dots';
 import { Positioned, type ShapeProps } from './Positioned';
 
+type Props = ShapeProps & { centerColor?: string };
+
 /** Five petals, 12 units wide, centred on its position. */
-export function Flower({ color, ...position }: ShapeProps): ReactElement {
+export function Flower({ color, centerColor = artColors.gold, ...position }: Props): ReactElement {
   return (
     <Positioned {...position}>
       <Dots
@@ -19,7 +21,7 @@ export function Flower({ color, ...position }: ShapeProps): ReactElement {
         ]}
         color={color}
       />
-      <Circle r={2} fill={artColors.gold} />
+      <Circle r={2} fill={centerColor} />
     </Positioned>
   );
 }
