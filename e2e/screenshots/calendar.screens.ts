@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { getDayCell, storeDemoMoods } from '../steps/calendar';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
-import { createUser, signInUser } from '../support/scenarios';
+import { createRunningPact } from '../support/runningPact';
+import { checkIn, createUser, signInUser } from '../support/scenarios';
 import { START_INSTANT } from '../support/testServer';
 
 const VARIANTS = [
@@ -54,6 +55,24 @@ for (const { suffix, viewport } of VARIANTS) {
     await capture(page, `calendar-past-month${suffix}`);
   });
 }
+
+test('a hard week', async ({ server, clock, openPhone }) => {
+  const { mina, joon, pact } = await createRunningPact(server, { roundDays: 7, days: [0, 2] });
+  await checkIn(joon, pact);
+  await clock.set('2027-01-24T19:00:00-05:00');
+  const { page } = await openPhone({ user: mina, path: '/week/2027-01-18' });
+  await expect(page.getByText('A fresh week is next')).toBeVisible();
+  await capture(page, 'week-review-hard');
+});
+
+test('the review’s banner on Home', async ({ server, clock, openPhone }) => {
+  const { mina, pact } = await createRunningPact(server, { roundDays: 7, days: [0, 2] });
+  await checkIn(mina, pact);
+  await clock.set('2027-01-24T19:00:00-05:00');
+  const { page } = await openPhone({ user: mina });
+  await expect(page.getByRole('button', { name: /^Your week in review is ready/ })).toBeVisible();
+  await capture(page, 'week-review-banner');
+});
 
 test('calendar, week and year without history', async ({ server, openPhone }) => {
   test.slow();

@@ -49,6 +49,12 @@ test('pages back to an empty week', async () => {
   expect(await screen.findByText('Nothing to look back on')).toBeOnTheScreen();
 });
 
+test('leads from an empty week to its days on the calendar', async () => {
+  await renderWeek({ path: '/week/2027-01-04' });
+  await press('Open the calendar');
+  expect(await screen.findByText('Monday 4')).toBeOnTheScreen();
+});
+
 test('does not page beyond the latest week', async () => {
   await renderWeek();
   expect(await screen.findByLabelText('Next week')).toBeDisabled();

@@ -10,20 +10,14 @@ import {
 } from '@/features/history/model/calendarDates';
 import { useDaysAroundWeek } from '@/features/history/model/historyQueries';
 import { markReviewOpened } from '@/features/history/model/openedReview';
-import {
-  formatWeekRange,
-  getLatestReviewWeek,
-  getReviewTime,
-} from '@/features/history/model/reviewSchedule';
+import { formatWeekRange, getLatestReviewWeek } from '@/features/history/model/reviewSchedule';
 import { useWeekReview } from '@/features/history/model/useWeekReview';
 import { PeriodStepper } from '@/features/history/ui/PeriodStepper';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { t } from '@/shared/i18n/i18n';
 import { radius } from '@/shared/theme/metrics';
-import { formatDate, formatTime, toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 import { ActionBar } from '@/shared/ui/ActionBar';
-import { EmptyState } from '@/shared/ui/EmptyState';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
@@ -31,6 +25,7 @@ import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column } from '@/shared/ui/Stack';
 
+import { NoReviewState } from './ui/NoReviewState';
 import { ReviewContent } from './ui/ReviewContent';
 import { ShareWeekSheet } from './ui/ShareWeekSheet';
 
@@ -40,20 +35,6 @@ const SKELETON = (
     <Skeleton height={160} />
   </Column>
 );
-
-function EarlyState({ weekStart }: { weekStart: string }): ReactNode {
-  const reviewTime = getReviewTime(weekStart);
-  return (
-    <EmptyState
-      illustration="calendar"
-      title={t('weekReview.early.title')}
-      message={t('weekReview.early.message', {
-        date: formatDate(toDateString(reviewTime), 'EEEE d MMMM'),
-        time: formatTime(reviewTime),
-      })}
-    />
-  );
-}
 
 export function WeekReviewScreen(): ReactNode {
   const latestWeek = getLatestReviewWeek(useNow());
@@ -77,16 +58,10 @@ export function WeekReviewScreen(): ReactNode {
 
   function renderBody(): ReactNode {
     if (isShown) return <ReviewContent key={weekStart} review={review} pet={pet} />;
-    if (!isAvailable) return <EarlyState weekStart={weekStart} />;
+    if (!isAvailable) return <NoReviewState weekStart={weekStart} reason="early" />;
     if (!review) return <QueryFallback query={daysQuery} skeleton={SKELETON} />;
     if (!pet) return <QueryFallback query={userQuery} skeleton={SKELETON} />;
-    return (
-      <EmptyState
-        illustration="calendar"
-        title={t('weekReview.empty.title')}
-        message={t('weekReview.empty.message')}
-      />
-    );
+    return <NoReviewState weekStart={weekStart} reason="empty" />;
   }
 
   const shareButton = {

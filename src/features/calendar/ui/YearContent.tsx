@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { YearSummary } from '@/features/history/api/historyApi';
 import { getMonth, getMonthStart } from '@/features/history/model/calendarDates';
+import { openCalendar } from '@/features/history/model/openCalendar';
 import { MonthBars } from '@/features/history/ui/MonthBars';
 import { YearHeatMap } from '@/features/history/ui/YearHeatMap';
 import { moodStore } from '@/features/mood/model/moodStore';
@@ -17,10 +17,6 @@ import { Section } from '@/shared/ui/Section';
 import { YearHero } from './YearHero';
 
 type Props = { summary: YearSummary; today: string };
-
-function openCalendar(date: string): void {
-  router.dismissTo({ pathname: '/calendar', params: { date } });
-}
 
 export function YearContent({ summary, today }: Props): ReactNode {
   const { year, days, months, totals } = summary;

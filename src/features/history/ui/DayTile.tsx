@@ -17,10 +17,17 @@ const BADGE_SIZE = 15;
 type Props = { marks: DayMarks; caption: string; isToday?: boolean; isFuture?: boolean };
 
 /** A day's mood colour and seal. The face takes the seal's position, or its corner if it has one. */
-export function DayTile({ marks: { mood, seal }, caption, isToday, isFuture }: Props): ReactNode {
+export function DayTile({
+  marks: { mood, outcome, seal },
+  caption,
+  isToday,
+  isFuture,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const getMoodFill = useMoodFill();
-  const fill = mood ? getMoodFill(mood) : colors.surface;
+  // A day that has not loaded is grey, so that it does not look like a day with nothing due.
+  const plainFill = outcome === null ? colors.mutedFill : colors.surface;
+  const fill = mood ? getMoodFill(mood) : plainFill;
   return (
     <View
       style={[
