@@ -10,6 +10,7 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 import { STORAGE_KEYS } from '../browser/controls';
 import { AccountSection } from './AccountSection';
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 
 export function DevMenu(): ReactNode {
@@ -35,6 +36,7 @@ export function DevMenu(): ReactNode {
       {isOpen && (
         <Sheet title="Dev menu" onClose={closeMenu}>
           <ClockSection />
+          <BillingSection />
           <AccountSection onSignedIn={closeMenu} />
         </Sheet>
       )}

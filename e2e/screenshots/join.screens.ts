@@ -72,7 +72,7 @@ test('entering a code', async ({ server, openPhone }) => {
   const { page, restart, goOffline } = await openPhone({ user, path: '/enter-code' });
   await captureWithText(page, 'Got an invite?', 'enter-code');
   await page.getByRole('textbox').fill('AAA 222');
-  await chooseOption(page, 'Find pact');
+  await chooseOption(page, 'Find invite');
   await captureWithText(page, 'No pact has that code', 'enter-code-unknown');
   await restart('/join/AAA222');
   await captureWithText(page, 'We can’t find that invite', 'join-unknown');

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 export async function enterInviteCode(page: Page, text: string): Promise<void> {
   await page.getByRole('button', { name: 'Enter a code' }).click();
   await page.getByRole('textbox', { name: 'Invite code or link' }).fill(text);
-  await page.getByRole('button', { name: 'Find pact' }).click();
+  await page.getByRole('button', { name: 'Find invite' }).click();
 }
 
 /** Sends the request from Join. The screen turns into Pact Detail when the owner approves. */

@@ -28,6 +28,7 @@ export function RootNavigator({ stage }: Props): ReactNode {
           <Stack.Screen name="onboarding" />
         </Stack.Protected>
         <Stack.Screen name="join/[code]" options={{ animation: 'none' }} />
+        <Stack.Screen name="invite/[code]" options={{ animation: 'none' }} />
       </Stack>
     </ThemeProvider>
   );

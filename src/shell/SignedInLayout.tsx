@@ -6,6 +6,7 @@ import { useNotificationTaps } from '@/features/local-notifications/model/useNot
 import { PushPermissionPrompt } from '@/features/reminders/ui/PushPermissionPrompt';
 
 import { BackgroundSync } from './BackgroundSync';
+import { ProSync } from './ProSync';
 import { StackLayout } from './StackLayout';
 
 export function SignedInLayout(): ReactNode {
@@ -15,6 +16,7 @@ export function SignedInLayout(): ReactNode {
     <>
       <StackLayout />
       <BackgroundSync />
+      <ProSync />
       <CheckInSheetHost />
       <PushPermissionPrompt />
     </>

@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 function submitCode(text: string) {
   fireEvent.changeText(screen.getByLabelText('Invite code or link'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Find pact' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Find invite' }));
 }
 
 function pasteText(text: string) {

@@ -21,22 +21,26 @@ import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { showErrorToast } from '@/shared/ui/toast';
 
-import { fetchInvite } from './api/joinApi';
-import { cacheInvite } from './model/inviteQuery';
+import { prefetchInvitation } from './model/prefetchInvitation';
 
 export function EnterCodeScreen(): ReactNode {
   const { control, handleSubmit, setError, setValue } = useForm({ defaultValues: { text: '' } });
   const showFieldError = (message: string): void => setError('text', { message });
   const lookup = useMutation({
     meta: { showsOwnError: true },
-    mutationFn: fetchInvite,
-    onSuccess: cacheInvite,
+    mutationFn: prefetchInvitation,
     onError: (error) => showFieldError(getErrorMessage(error)),
   });
 
   const submitForm = handleSubmit(({ text }) => {
     const code = parseInviteCode(text);
-    if (!code) showFieldError(t('join.code.invalid', { codeLength: LIMITS.inviteCodeLength }));
+    if (!code)
+      showFieldError(
+        t('join.code.invalid', {
+          codeLength: LIMITS.inviteCodeLength,
+          referralCodeLength: LIMITS.referralCodeLength,
+        }),
+      );
     else lookup.mutate(code, { onSuccess: () => router.replace(getInvitationPath(code)) });
   });
 

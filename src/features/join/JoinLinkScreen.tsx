@@ -17,8 +17,8 @@ function leaveScreen(): void {
 }
 
 /**
- * The target of an invite link, reachable in every session stage. It saves the code and leaves;
- * `usePendingInvite` opens Join as soon as the user is signed in and has a pet.
+ * The target of a pact's or a personal link, reachable in every session stage. It saves the code and leaves;
+ * `usePendingInvite` opens the invitation as soon as the user is signed in and has a pet.
  */
 export function JoinLinkScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();

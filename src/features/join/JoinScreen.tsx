@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { UnknownInviteState } from '@/features/invites/ui/UnknownInviteState';
 import { hasErrorCode } from '@/shared/api/ApiError';
 import { t } from '@/shared/i18n/i18n';
-import { EmptyState } from '@/shared/ui/EmptyState';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
@@ -40,15 +40,7 @@ export function JoinScreen(): ReactNode {
       ) : (
         <ScrollContent>
           {isUnknown ? (
-            <EmptyState
-              illustration="search"
-              title={t('join.unknown.title')}
-              message={t('errors.invite_not_found')}
-              action={{
-                title: t('join.unknown.action'),
-                onPress: () => router.replace('/enter-code'),
-              }}
-            />
+            <UnknownInviteState message={t('errors.invite_not_found')} />
           ) : (
             <QueryFallback query={query} skeleton={SKELETON} />
           )}

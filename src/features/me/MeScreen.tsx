@@ -16,6 +16,7 @@ import { AccountSection } from './ui/AccountSection';
 import { AppVersion } from './ui/AppVersion';
 import { ProfileCard } from './ui/ProfileCard';
 import { ProfileSection } from './ui/ProfileSection';
+import { ProSection } from './ui/ProSection';
 import { SafetySection } from './ui/SafetySection';
 
 function ProfileSkeleton(): ReactNode {
@@ -37,6 +38,7 @@ export function MeScreen(): ReactNode {
         {user ? (
           <>
             <ProfileCard user={user} />
+            <ProSection user={user} />
             <ProfileSection user={user} />
           </>
         ) : (

@@ -1,9 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { t } from '@/shared/i18n/i18n';
-import { Header } from '@/shared/ui/Header';
-import { Screen } from '@/shared/ui/Screen';
+import { BENEFITS } from '@/features/billing/model/benefits';
+import { describeProStatus } from '@/features/billing/model/describeProStatus';
+import { useCheckout } from '@/features/billing/model/useCheckout';
+import { useIsPro } from '@/features/billing/model/useIsPro';
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { useNow } from '@/shared/time/useNow';
+
+import { OfferView } from './ui/OfferView';
+import { SubscribedView } from './ui/SubscribedView';
+import { WaitingView } from './ui/WaitingView';
 
 export function PaywallScreen(): ReactNode {
-  return <Screen header={<Header navigation="close" title={t('paywall.title')} />}>{null}</Screen>;
+  const params = useLocalSearchParams<{ benefit?: string }>();
+  const benefit = BENEFITS.find((name) => name === params.benefit);
+  const user = useCurrentUser().data;
+  const isPro = useIsPro();
+  const now = useNow();
+  const checkout = useCheckout();
+  const proStatus = user && isPro ? describeProStatus(user, now) : undefined;
+
+  // Pro from the referral reward runs out, so its holder can still subscribe.
+  if (proStatus && user?.pro.source !== 'referral') {
+    return <SubscribedView benefit={benefit} status={proStatus} isNew={!checkout.isIdle} />;
+  }
+  if (checkout.data === 'pending' || checkout.data === 'unconfirmed') {
+    return <WaitingView outcome={checkout.data} />;
+  }
+  return <OfferView benefit={benefit} rewardStatus={proStatus} checkout={checkout} />;
 }

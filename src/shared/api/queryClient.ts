@@ -4,6 +4,7 @@ import { isCancel } from 'axios';
 import { showErrorToast } from '../ui/toast';
 import { isRefusal } from './ApiError';
 import { getRetryDelayMs } from './getRetryDelayMs';
+import { isProRequiredError } from './proRequiredError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -29,6 +30,8 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError: (error, _variables, _result, mutation) => {
+      // `usePaywallOnProLimit` answers a Pro limit with the Paywall.
+      if (isProRequiredError(error)) return;
       if (!mutation.meta?.showsOwnError && !isCancel(error)) showErrorToast(error);
     },
   }),

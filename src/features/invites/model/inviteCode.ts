@@ -1,11 +1,14 @@
 import { LIMITS } from '@/shared/api/limits.gen';
 
 const SEPARATORS = /[\s\u2010-\u2015-]/g;
-const BARE_CODE = new RegExp(`^[A-Z0-9]{${LIMITS.inviteCodeLength}}$`);
-const CODE_IN_TEXT = new RegExp(
-  `(?:/JOIN/|\\bCODE:?\\s+)([A-Z0-9]{${LIMITS.inviteCodeLength}})\\b`,
-  'g',
-);
+const CODE = `([A-Z0-9]{${LIMITS.inviteCodeLength}}|[A-Z0-9]{${LIMITS.referralCodeLength}})`;
+const BARE_CODE = new RegExp(`^${CODE}$`);
+const CODE_IN_TEXT = new RegExp(`(?:/JOIN/|/INVITE/|\\bCODE:?\\s+)${CODE}\\b`, 'g');
+
+/** A personal code differs from a pact's code in its length. */
+export function isReferralCode(code: string): boolean {
+  return code.length === LIMITS.referralCodeLength;
+}
 
 /** Returns the code in a typed code, an invite link or a whole share message, or null. */
 export function parseInviteCode(text: string): string | null {

@@ -4,6 +4,8 @@ import { useCallback } from 'react';
 
 import { showErrorToast } from '@/shared/ui/toast';
 
+import { isReferralCode } from './inviteCode';
+
 /** Not keyed by user, because a link can arrive before anyone has signed in. */
 const STORAGE_KEY = 'pawpact.pendingInviteCode';
 
@@ -11,8 +13,8 @@ export function savePendingInviteCode(code: string): Promise<void> {
   return AsyncStorage.setItem(STORAGE_KEY, code);
 }
 
-export function getInvitationPath(code: string): `/invitation/${string}` {
-  return `/invitation/${encodeURIComponent(code)}`;
+export function getInvitationPath(code: string): `/invitation/${string}` | `/referral/${string}` {
+  return `/${isReferralCode(code) ? 'referral' : 'invitation'}/${encodeURIComponent(code)}`;
 }
 
 async function openPendingInvite(): Promise<void> {
@@ -22,7 +24,7 @@ async function openPendingInvite(): Promise<void> {
   router.push(getInvitationPath(code));
 }
 
-/** Opens Join for the saved code, once, when the calling layout gains focus. */
+/** Opens the invitation for the saved code, once, when the calling layout gains focus. */
 export function usePendingInvite(): void {
   useFocusEffect(
     useCallback(() => {

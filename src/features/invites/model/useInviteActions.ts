@@ -7,9 +7,13 @@ import { showErrorToast, showToast } from '@/shared/ui/toast';
 
 export type PactInvite = NonNullable<Pact['invite']>;
 
-type InviteActions = { copyCode: () => void; copyLink: () => void; shareInvite: () => void };
+type InviteActions = {
+  copyCode: () => void;
+  copyLink: () => void;
+  shareMessage: (message: string) => void;
+};
 
-export function useInviteActions({ code, url }: PactInvite, title: string): InviteActions {
+export function useInviteActions({ code, url }: PactInvite): InviteActions {
   const { haptics, sharing } = useAdapters();
 
   function copyText(text: string, confirmation: string): void {
@@ -20,8 +24,6 @@ export function useInviteActions({ code, url }: PactInvite, title: string): Invi
   return {
     copyCode: () => copyText(code, t('invite.codeCopied')),
     copyLink: () => copyText(url, t('invite.linkCopied')),
-    shareInvite: () => {
-      sharing.shareText(t('invite.shareMessage', { title, url, code })).catch(showErrorToast);
-    },
+    shareMessage: (message) => void sharing.shareText(message).catch(showErrorToast),
   };
 }

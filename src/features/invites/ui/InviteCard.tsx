@@ -7,14 +7,15 @@ import { Card } from '@/shared/ui/Card';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
+import { isReferralCode } from '../model/inviteCode';
 import { useInviteActions, type PactInvite } from '../model/useInviteActions';
 import { InviteQrCode } from './InviteQrCode';
 
-type Props = { invite: PactInvite; title: string };
+type Props = { invite: PactInvite };
 
 /** The code, the link and the QR code of an invite, with their copy buttons. */
-export function InviteCard({ invite, title }: Props): ReactNode {
-  const { copyCode, copyLink } = useInviteActions(invite, title);
+export function InviteCard({ invite }: Props): ReactNode {
+  const { copyCode, copyLink } = useInviteActions(invite);
   const buttonProps = { variant: 'outlined', size: 'medium', style: styles.button } as const;
   return (
     <Card tone="brand">
@@ -28,7 +29,7 @@ export function InviteCard({ invite, title }: Props): ReactNode {
           testID="invite-code"
           maxFontSizeMultiplier={1.1}
           aria-label={t('invite.codeLabel', { spelledCode: [...invite.code].join(' ') })}
-          style={styles.code}
+          style={[styles.code, isReferralCode(invite.code) && styles.longCode]}
         >
           {invite.code}
         </Text>
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center' },
   // Letter spacing also follows the last character, and the padding centres the code again.
   code: { fontSize: 36, lineHeight: 42, letterSpacing: 6, paddingLeft: 6 },
+  longCode: { fontSize: 30, letterSpacing: 3, paddingLeft: 3 },
   button: { flexGrow: 1 },
 });

@@ -55,7 +55,9 @@ type Props = {
 
 export function InviteContent({ detail, invite, isNew, onRefresh }: Props): ReactNode {
   const { pact } = detail;
-  const { shareInvite } = useInviteActions(invite, pact.terms.title);
+  const { shareMessage } = useInviteActions(invite);
+  const shareInvite = (): void =>
+    shareMessage(t('invite.shareMessage', { ...invite, title: pact.terms.title }));
   const exitButton = isNew
     ? { title: t('invite.viewPact'), onPress: () => router.replace(`/pact/${pact.id}`) }
     : { title: t('common.done'), onPress: navigateBack };
@@ -66,7 +68,7 @@ export function InviteContent({ detail, invite, isNew, onRefresh }: Props): Reac
         {pact.memberCount >= pact.terms.maxMembers && (
           <Notice icon="people" tone="warning" text={t('invite.full')} />
         )}
-        <InviteCard invite={invite} title={pact.terms.title} />
+        <InviteCard invite={invite} />
         <InviteStoryRow pact={pact} invite={invite} />
         <JoinedMembers detail={detail} />
       </ScrollContent>

@@ -26,6 +26,12 @@ export function ProfileSection({ user }: Props): ReactNode {
           leading={<IconTile icon="paw" />}
           onPress={() => router.push('/me/pet-name')}
         />
+        <ListRow
+          title={t('me.profile.species')}
+          caption={user.pet ? t(`onboarding.species.${user.pet.species}.name`) : undefined}
+          leading={<IconTile icon="color-wand" tone="violet" />}
+          onPress={() => router.push('/me/species')}
+        />
       </RowGroup>
     </Section>
   );

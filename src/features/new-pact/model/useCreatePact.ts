@@ -1,11 +1,13 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useIsPro } from '@/features/billing/model/useIsPro';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import type { PactDraft } from '@/features/pact-types/setup/PactSetup';
 import { getPactDetailQuery, invalidatePact } from '@/features/pacts/model/pactQueries';
 import { invalidateCurrentUser } from '@/features/session/model/useCurrentUser';
+import { isProRequiredError } from '@/shared/api/proRequiredError';
 import { queryClient } from '@/shared/api/queryClient';
 import type { Pact, PactDetail } from '@/shared/api/types';
 
@@ -17,7 +19,8 @@ export type CreatePactMutation = UseMutationResult<Pact, Error, PactDraft>;
 /** Every attempt sends the same id, so a retry after a lost response creates no second pact. */
 export function useCreatePact(): CreatePactMutation {
   const [pactId] = useState(() => randomUUID());
-  return useMutation({
+  const isPro = useIsPro();
+  const mutation = useMutation({
     meta: { showsOwnError: true },
     mutationFn: async (draft: PactDraft) => {
       const pact = await createPact(pactId, extractTerms(draft));
@@ -41,4 +44,12 @@ export function useCreatePact(): CreatePactMutation {
     // Both a new pact and a refusal can mean that the cached plan is out of date.
     onSettled: () => void invalidateCurrentUser(),
   });
+
+  // A purchase on the Paywall lifts the limit, so the same draft can be confirmed again.
+  const { error, reset } = mutation;
+  useEffect(() => {
+    if (isPro && isProRequiredError(error)) reset();
+  }, [error, isPro, reset]);
+
+  return mutation;
 }

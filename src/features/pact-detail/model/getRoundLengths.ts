@@ -3,7 +3,8 @@ export function getRoundLengths(
   planLengths: readonly number[],
   pactLength: number,
 ): { lengths: number[]; defaultLength: number } {
-  const lengths = [...new Set([...planLengths, pactLength])].sort((a, b) => a - b);
   const maxLength = planLengths.length > 0 ? Math.max(...planLengths) : pactLength;
-  return { lengths, defaultLength: Math.min(pactLength, maxLength) };
+  const defaultLength = Math.min(pactLength, maxLength);
+  const lengths = [...new Set([...planLengths, defaultLength])].sort((a, b) => a - b);
+  return { lengths, defaultLength };
 }

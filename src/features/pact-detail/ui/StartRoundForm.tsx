@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { getLockedRoundLengths } from '@/features/billing/model/getLockedRoundLengths';
+import { openPaywall } from '@/features/billing/model/openPaywall';
 import { getStakesFact } from '@/features/pacts/model/describeTerms';
 import { describeSeats, MemberList } from '@/features/pacts/ui/MemberList';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
@@ -56,8 +58,9 @@ export function StartRoundForm({
   isStarting,
   onStart,
 }: Props): ReactNode {
-  const planLengths = useCurrentUser().data?.plan.roundDays ?? [];
-  const { lengths, defaultLength } = getRoundLengths(planLengths, pact.terms.roundDays);
+  const plan = useCurrentUser().data?.plan;
+  const lockedLengths = plan ? getLockedRoundLengths(plan) : [];
+  const { lengths, defaultLength } = getRoundLengths(plan?.roundDays ?? [], pact.terms.roundDays);
   const [roundDays, setRoundDays] = useState(defaultLength);
   const preview = useRoundPreview(pact.id, roundDays);
 
@@ -81,6 +84,14 @@ export function StartRoundForm({
                 text={t('pacts.facts.roundDays', { count })}
                 isSelected={count === roundDays}
                 onPress={() => setRoundDays(count)}
+              />
+            ))}
+            {lockedLengths.map((count) => (
+              <Chip
+                key={count}
+                icon="lock-closed"
+                text={t('paywall.lockedOption', { option: t('pacts.facts.roundDays', { count }) })}
+                onPress={() => openPaywall('roundLength')}
               />
             ))}
           </Row>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useHomePact } from '@/features/check-ins/model/useQueuedViews';
@@ -9,12 +8,14 @@ import { t } from '@/shared/i18n/i18n';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import type { ButtonProps } from '@/shared/ui/Button';
 
+import { useNextRoundButton } from '../model/useNextRoundButton';
 import { RecapCard } from './RecapCard';
 
 type Props = { recap: Schemas['Recap']; now: Date };
 
 export function RecapActions({ recap, now }: Props): ReactNode {
   const pact = useHomePact(recap.pact.id);
+  const nextRoundButton = useNextRoundButton(recap);
   const [isSharing, setIsSharing] = useState(false);
   const shareButton: ButtonProps = {
     title: t('recap.share'),
@@ -25,13 +26,7 @@ export function RecapActions({ recap, now }: Props): ReactNode {
   return (
     <>
       {pact && canStartRound(pact, now) ? (
-        <ActionBar
-          secondary={shareButton}
-          primary={{
-            title: t('managePact.startRound.action'),
-            onPress: () => router.push(`/pact/${pact.id}/start`),
-          }}
-        />
+        <ActionBar secondary={shareButton} primary={nextRoundButton} />
       ) : (
         <ActionBar primary={shareButton} />
       )}

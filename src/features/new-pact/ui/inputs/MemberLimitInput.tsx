@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { LockedOption } from '@/features/billing/ui/LockedOption';
 import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
 import { LIMITS } from '@/shared/api/limits.gen';
 import { t } from '@/shared/i18n/i18n';
@@ -19,6 +20,14 @@ export function MemberLimitInput({ draft, plan, onAnswer }: AnswerInputProps): R
         maxValue={plan.maxMembers}
         onChange={setMaxMembers}
       />
+      {plan.maxMembers < plan.proLimits.maxMembers && (
+        <LockedOption
+          benefit="members"
+          icon="people"
+          title={t('newPact.members.lockedTitle', { maxMembers: plan.maxMembers })}
+          caption={t('newPact.members.lockedCaption', { maxMembers: plan.proLimits.maxMembers })}
+        />
+      )}
       <Button title={t('common.continue')} onPress={() => onAnswer({ maxMembers })} />
     </Column>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getLockedRoundLengths } from '@/features/billing/model/getLockedRoundLengths';
+import { openPaywall } from '@/features/billing/model/openPaywall';
 import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
@@ -18,10 +20,21 @@ export function RoundLengthInput({ draft, plan, onAnswer }: AnswerInputProps): R
           style={styles.option}
         />
       ))}
+      {getLockedRoundLengths(plan).map((count) => (
+        <Button
+          key={count}
+          title={t('paywall.lockedOption', { option: t('pacts.facts.roundDays', { count }) })}
+          icon="lock-closed"
+          variant="outlined"
+          onPress={() => openPaywall('roundLength')}
+          style={styles.lockedOption}
+        />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1, minWidth: '30%' },
+  lockedOption: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { LockedOption } from '@/features/billing/ui/LockedOption';
 import { OptionCard } from '@/features/pact-types/setup/OptionCard';
 import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
 import { t } from '@/shared/i18n/i18n';
@@ -20,11 +21,18 @@ export function StakesInput({ draft, plan, onAnswer }: AnswerInputProps): ReactN
   }
   return (
     <Column gap="sm">
-      {plan.canCreateMoneyPact && (
+      {plan.canCreateMoneyPact ? (
         <OptionCard
           icon="restaurant"
           {...t('newPact.stakes.forfeit', { returnObjects: true })}
           onPress={() => setIsFormOpen(true)}
+        />
+      ) : (
+        <LockedOption
+          benefit="pacts"
+          icon="restaurant"
+          title={t('newPact.stakes.forfeit.title')}
+          caption={t('newPact.stakes.lockedCaption')}
         />
       )}
       <OptionCard

@@ -1,0 +1,1 @@
+export { ReferralInviteScreen as default } from '@/features/referrals/ReferralInviteScreen';

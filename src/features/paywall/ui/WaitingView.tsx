@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { t } from '@/shared/i18n/i18n';
+import { navigateBack } from '@/shared/navigation/navigateBack';
+import { ActionBar } from '@/shared/ui/ActionBar';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { Header } from '@/shared/ui/Header';
+import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
+
+type Props = { outcome: 'pending' | 'unconfirmed' };
+
+/** Replaces the offer while a purchase is under way, so that it cannot be made twice. */
+export function WaitingView({ outcome }: Props): ReactNode {
+  return (
+    <Screen
+      hasGradient
+      header={<Header navigation="close" title={t('paywall.title')} />}
+      footer={<ActionBar primary={{ title: t('common.done'), onPress: navigateBack }} />}
+    >
+      <ScrollContent aria-live="polite">
+        <EmptyState
+          illustration={outcome === 'pending' ? 'mail' : 'shield'}
+          title={t(`paywall.waiting.${outcome}`)}
+          message={t(`paywall.outcome.${outcome}`)}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
