@@ -55,3 +55,9 @@ test('offers no start during a round', async () => {
   await renderStartRound(buildPact());
   expect(await screen.findByText('No round to start')).toBeOnTheScreen();
 });
+
+test('opens the Paywall from a locked length', async () => {
+  await renderStartRound();
+  fireEvent.press(await screen.findByRole('button', { name: '30 days · Pro' }));
+  expect(await screen.findByText('Long enough to stick')).toBeOnTheScreen();
+});

@@ -38,3 +38,10 @@ test('finds the code of a share message, whatever the title', () => {
     { seed: 1 },
   );
 });
+
+test.each(['t9h3-e6wb', 'https://example.com/invite/T9H3E6WB', 'pawpact://invite/t9h3e6wb'])(
+  'finds the personal code in %j',
+  (text) => {
+    expect(parseInviteCode(text)).toBe('T9H3E6WB');
+  },
+);
