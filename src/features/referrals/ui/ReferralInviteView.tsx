@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MomentHeading } from '@/features/pet/ui/MomentHeading';
 import { ArrivingPostcard } from '@/features/postcards/ui/ArrivingPostcard';
+import { StepHeading } from '@/features/session/ui/StepHeading';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
@@ -60,7 +60,8 @@ export function ReferralInviteView({ invite: { code, inviter, status } }: Props)
         ) : (
           <FriendshipScene friendSpecies={status === 'own_code' ? undefined : inviter.species} />
         )}
-        <MomentHeading
+        <StepHeading
+          align="center"
           title={t(`referrals.invite.${stage}.title`, { name })}
           message={t(`referrals.invite.${stage}.message`, { name })}
         />
