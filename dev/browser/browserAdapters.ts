@@ -9,6 +9,7 @@ import { appleSignIn } from './appleSignIn';
 import { backgroundTask } from './backgroundTask';
 import { recordDeviceCall } from './controls';
 import { haptics } from './haptics';
+import { health } from './health';
 import { location } from './location';
 import { network } from './network';
 import { photos } from './photos';
@@ -24,6 +25,7 @@ export const browserAdapters: Adapters = {
   clock: devClock,
   DateTimePicker: TextDateTimePicker,
   haptics,
+  health,
   // A browser reports no currency.
   locale: { ...locale, getCurrencyCode: () => 'USD' },
   location,

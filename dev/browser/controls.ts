@@ -21,13 +21,16 @@ export const STORAGE_KEYS = {
   /** The JSON Entitlement that the fake store holds. */
   entitlement: 'dev.entitlement',
   pendingPlanId: 'dev.pendingPlanId',
+  /** JSON HealthSamples, which replace the generated ones. */
+  healthSamples: 'dev.healthSamples',
 } as const;
 
 export type PurchaseOutcome = PurchaseResult['outcome'];
 
+/** Each key holds a PermissionStatus. That of 'health' holds any HealthPermission. */
 export const PERMISSION_STORAGE_PREFIX = 'dev.permission.';
 
-export type PermissionName = 'push' | 'camera';
+export type PermissionName = 'push' | 'camera' | 'health';
 
 export const PHOTO_STORAGE_PREFIX = 'dev.photo.';
 

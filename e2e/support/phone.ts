@@ -1,6 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
-import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
+import type { HealthPermission } from '@/shared/adapters/HealthSource';
 import { buildSecureStorageEntries } from '@test/storedSession';
 
 import {
@@ -28,7 +28,7 @@ export type PhoneOptions = {
   timeZone?: string;
   viewport?: BrowserContextOptions['viewport'];
   /** Each defaults to 'granted'. */
-  permissions?: Partial<Record<PermissionName, PermissionStatus>>;
+  permissions?: Partial<Record<PermissionName, HealthPermission>>;
 };
 
 export type Phone = {
@@ -67,6 +67,7 @@ export async function launchPhone(
   for (const [name, status] of Object.entries({
     push: 'granted',
     camera: 'granted',
+    health: 'granted',
     ...permissions,
   })) {
     storedValues[PERMISSION_STORAGE_PREFIX + name] = status;

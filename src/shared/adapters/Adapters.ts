@@ -6,6 +6,7 @@ import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
 import type { Haptics } from './Haptics';
+import type { HealthSource } from './HealthSource';
 import type { Locale } from './Locale';
 import type { Location } from './Location';
 import type { Network } from './Network';
@@ -24,6 +25,7 @@ export type Adapters = {
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: Haptics;
+  health: HealthSource;
   locale: Locale;
   location: Location;
   network: Network;

@@ -36,8 +36,10 @@ function createOptions(userId: string, isErased = (): boolean => false): Persist
     maxAge: Infinity,
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which is every query when offline.
-      shouldDehydrateQuery: ({ state }) =>
-        state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_QUERY_AGE_MS,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        !meta?.isMemoryOnly &&
+        state.data !== undefined &&
+        Date.now() - state.dataUpdatedAt < MAX_QUERY_AGE_MS,
       shouldDehydrateMutation: () => false,
     },
   };

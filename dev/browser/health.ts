@@ -1,0 +1,19 @@
+import type { HealthSource } from '@/shared/adapters/HealthSource';
+
+import { devClock } from '../devClock';
+import { createHealthReaders, generateHealthSamples, type HealthSamples } from '../healthSamples';
+import { recordDeviceCall, STORAGE_KEYS } from './controls';
+import { getPermission, requestPermission } from './permissions';
+
+export const health: HealthSource = {
+  name: 'Apple Health',
+  getPermission: () => getPermission('health'),
+  requestPermission: () => requestPermission('health'),
+  openSettings: async () => recordDeviceCall('openHealthSettings'),
+  ...createHealthReaders((range) => {
+    const storedSamples = localStorage.getItem(STORAGE_KEYS.healthSamples);
+    return storedSamples === null
+      ? generateHealthSamples(range, devClock.getNow())
+      : (JSON.parse(storedSamples) as Partial<HealthSamples>);
+  }),
+};
