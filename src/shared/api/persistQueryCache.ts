@@ -9,12 +9,10 @@ import {
 
 import { getUserStorageKey } from '../storage/userStorageKeys';
 import { queryClient } from './queryClient';
+import { serializeQueryCache } from './serializeQueryCache';
 
 /** Increment when a cached response changes shape. An older cache is discarded and fetched again. */
 const CACHE_VERSION = '1';
-
-/** Queries older than this are not saved, which bounds the size of the cache. */
-const MAX_QUERY_AGE_MS = 60 * 24 * 60 * 60 * 1000;
 
 function createOptions(userId: string, isErased = (): boolean => false): PersistQueryClientOptions {
   const persister = createAsyncStoragePersister({
@@ -28,6 +26,7 @@ function createOptions(userId: string, isErased = (): boolean => false): Persist
     },
     key: getUserStorageKey(userId, 'query-cache'),
     throttleTime: 250,
+    serialize: serializeQueryCache,
   });
   return {
     queryClient,
@@ -36,10 +35,7 @@ function createOptions(userId: string, isErased = (): boolean => false): Persist
     maxAge: Infinity,
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which is every query when offline.
-      shouldDehydrateQuery: ({ state, meta }) =>
-        !meta?.isMemoryOnly &&
-        state.data !== undefined &&
-        Date.now() - state.dataUpdatedAt < MAX_QUERY_AGE_MS,
+      shouldDehydrateQuery: ({ state, meta }) => !meta?.isMemoryOnly && state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
   };
