@@ -2,6 +2,7 @@ import account from './en/account.json';
 import calendar from './en/calendar.json';
 import checkIns from './en/checkIns.json';
 import common from './en/common.json';
+import dayOff from './en/dayOff.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
 import gifts from './en/gifts.json';
@@ -17,7 +18,9 @@ import meals from './en/meals.json';
 import missedDay from './en/missedDay.json';
 import mood from './en/mood.json';
 import moodClues from './en/moodClues.json';
+import myData from './en/myData.json';
 import newPact from './en/newPact.json';
+import nudges from './en/nudges.json';
 import onboarding from './en/onboarding.json';
 import pactDetail from './en/pactDetail.json';
 import pactTypes from './en/pactTypes.json';
@@ -40,6 +43,8 @@ import safety from './en/safety.json';
 import shareCards from './en/shareCards.json';
 import shell from './en/shell.json';
 import signIn from './en/signIn.json';
+import treats from './en/treats.json';
+import undo from './en/undo.json';
 import votes from './en/votes.json';
 import wake from './en/wake.json';
 import weekReview from './en/weekReview.json';
@@ -53,6 +58,7 @@ export const en = {
   calendar,
   checkIns,
   common,
+  dayOff,
   errors,
   feed,
   gifts,
@@ -68,7 +74,9 @@ export const en = {
   missedDay,
   mood,
   moodClues,
+  myData,
   newPact,
+  nudges,
   onboarding,
   pactDetail,
   pactTypes,
@@ -91,6 +99,8 @@ export const en = {
   shareCards,
   shell,
   signIn,
+  treats,
+  undo,
   votes,
   wake,
   weekReview,
