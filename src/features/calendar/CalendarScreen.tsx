@@ -12,6 +12,7 @@ import { ScrollContent } from '@/shared/ui/ScrollContent';
 
 import { CalendarHeader } from './ui/CalendarHeader';
 import { DayCard } from './ui/DayCard';
+import { InsightRows } from './ui/InsightRows';
 import { MonthGrid } from './ui/MonthGrid';
 import { WeekReviewRow } from './ui/WeekReviewRow';
 
@@ -45,6 +46,7 @@ export function CalendarScreen(): ReactNode {
         />
         <DayCard key={selectedDate} date={selectedDate} today={today} query={query} />
         <WeekReviewRow selectedDate={selectedDate} now={now} />
+        <InsightRows month={month} />
         {month !== getMonth(today) && (
           <Button
             title={t('calendar.backToToday')}

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
+import { buildSession } from '@test/builders';
 import { buildTotals, buildYearSummary } from '@test/calendarBuilders';
+import { buildProUser } from '@test/proBuilders';
 import { renderApp } from '@test/renderApp';
 import { storeMoods } from '@test/storedMoods';
 
@@ -47,12 +49,20 @@ test('counts only the moods of the year', async () => {
   expect(await screen.findByLabelText('Great: 1 day')).toBeOnTheScreen();
 });
 
-test('pages back to the year of the first round', async () => {
+test('pages a Pro user back to the year of the first round', async () => {
   apiMock.onGet('/calendar/years/2026').reply(200, buildYearSummary({ year: 2026 }));
+  apiMock.onGet('/calendar/years/2027').reply(200, buildActiveYear({ firstYear: 2026 }));
+  await renderApp('/year/2027', { session: buildSession({ user: buildProUser() }) });
+  await screen.findByLabelText(JANUARY_LABEL);
+  fireEvent.press(screen.getByLabelText('Previous year'));
+  expect(await screen.findByText('A blank page, for now')).toBeOnTheScreen();
+});
+
+test('locks a past year for a free user', async () => {
   await renderYear(buildActiveYear({ firstYear: 2026 }));
   await screen.findByLabelText(JANUARY_LABEL);
   fireEvent.press(screen.getByLabelText('Previous year'));
-  expect(await screen.findByText('2026')).toBeOnTheScreen();
+  expect(await screen.findByText('Every year, with Pro')).toBeOnTheScreen();
 });
 
 test('shows the current year for a parameter that is invalid', async () => {

@@ -2,8 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getYear, MIN_YEAR } from '@/features/history/model/calendarDates';
-import { useYearSummary } from '@/features/history/model/historyQueries';
+import { invalidateHistory, useYearSummary } from '@/features/history/model/historyQueries';
 import { PeriodStepper } from '@/features/history/ui/PeriodStepper';
+import { ProGate } from '@/features/insights/ui/ProGate';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { t } from '@/shared/i18n/i18n';
 import { radius } from '@/shared/theme/metrics';
@@ -38,10 +39,15 @@ export function YearScreen(): ReactNode {
   const query = useYearSummary(year);
   const moodYears = Object.keys(moodStore.useValue()).map(getYear);
   const firstYear = Math.min(query.data?.firstYear ?? year, ...moodYears);
+  const content = query.data ? (
+    <YearContent summary={query.data} today={today} />
+  ) : (
+    <QueryFallback query={query} skeleton={SKELETON} />
+  );
 
   return (
     <Screen header={<Header title={t(year === currentYear ? 'year.title' : 'year.pastTitle')} />}>
-      <ScrollContent onRefresh={query.refetch}>
+      <ScrollContent onRefresh={invalidateHistory}>
         <PeriodStepper
           title={String(year)}
           previous={{
@@ -55,10 +61,12 @@ export function YearScreen(): ReactNode {
             onPress: () => router.setParams({ year: year + 1 }),
           }}
         />
-        {query.data ? (
-          <YearContent summary={query.data} today={today} />
+        {year === currentYear ? (
+          content
         ) : (
-          <QueryFallback query={query} skeleton={SKELETON} />
+          <ProGate lock="year" skeleton={SKELETON}>
+            {content}
+          </ProGate>
         )}
       </ScrollContent>
     </Screen>

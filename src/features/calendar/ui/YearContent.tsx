@@ -5,6 +5,7 @@ import { getMonth, getMonthStart } from '@/features/history/model/calendarDates'
 import { openCalendar } from '@/features/history/model/openCalendar';
 import { MonthBars } from '@/features/history/ui/MonthBars';
 import { YearHeatMap } from '@/features/history/ui/YearHeatMap';
+import { YearBreakdown } from '@/features/insights/ui/YearBreakdown';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { listMoodEntries, summarizeMoods } from '@/features/mood/model/summarizeMoods';
 import { MoodSummaryCard } from '@/features/mood/ui/MoodSummaryCard';
@@ -21,9 +22,8 @@ type Props = { summary: YearSummary; today: string };
 export function YearContent({ summary, today }: Props): ReactNode {
   const { year, days, months, totals } = summary;
   const currentMonth = getMonth(today);
-  const moods = summarizeMoods(
-    listMoodEntries(moodStore.useValue(), `${year}-01-01`, `${year}-12-31`),
-  );
+  const moodEntries = listMoodEntries(moodStore.useValue(), `${year}-01-01`, `${year}-12-31`);
+  const moods = summarizeMoods(moodEntries);
 
   if (days.length === 0 && !moods) {
     return (
@@ -60,6 +60,7 @@ export function YearContent({ summary, today }: Props): ReactNode {
           <Notice icon="happy-outline" text={t('year.noMoods')} />
         )}
       </Section>
+      <YearBreakdown summary={summary} moodEntries={moodEntries} />
     </>
   );
 }

@@ -14,7 +14,7 @@ import {
 import { getMonth, getMonthGridRange, getWeekEnd } from './calendarDates';
 import { applyCheckInToDays } from './calendarDays';
 
-const HISTORY_KEY = ['history'];
+export const HISTORY_KEY = ['history'];
 const MONTHS_KEY = [...HISTORY_KEY, 'month'];
 
 /** Covers whole weeks, so that a cached month also serves the reviews of its weeks offline. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { WeekReview } from '@/features/history/model/buildWeekReview';
+import { PactResultRow } from '@/features/history/ui/PactResultRow';
 import { MoodSummaryCard } from '@/features/mood/ui/MoodSummaryCard';
 import type { Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
@@ -13,7 +14,6 @@ import { Section } from '@/shared/ui/Section';
 import { Column, Row } from '@/shared/ui/Stack';
 
 import { Companions } from './Companions';
-import { PactResultRow } from './PactResultRow';
 import { ReviewHero } from './ReviewHero';
 import { WeekStrip } from './WeekStrip';
 

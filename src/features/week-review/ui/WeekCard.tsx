@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { WeekReview } from '@/features/history/model/buildWeekReview';
 import { formatWeekRange } from '@/features/history/model/reviewSchedule';
+import { PactResultRow } from '@/features/history/ui/PactResultRow';
 import { CardText } from '@/features/share-cards/ui/CardText';
 import type { Schemas } from '@/shared/api/types';
 import { PetFigure } from '@/shared/art/pet/PetFigure';
@@ -16,7 +17,6 @@ import { Column, Row } from '@/shared/ui/Stack';
 import { Wordmark } from '@/shared/ui/Wordmark';
 
 import { describeTotals, VERDICT_STYLES } from '../model/describeReview';
-import { PactResultRow } from './PactResultRow';
 import { WeekStrip } from './WeekStrip';
 
 const MAX_PACT_COUNT = 3;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PactResult } from '@/features/history/model/buildWeekReview';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { t } from '@/shared/i18n/i18n';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+
+import type { PactResult } from '../model/buildWeekReview';
 
 type Props = {
   result: PactResult;

@@ -1,0 +1,1 @@
+export { MoodCluesScreen as default } from '@/features/mood-clues/MoodCluesScreen';

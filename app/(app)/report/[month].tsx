@@ -1,0 +1,1 @@
+export { MonthReportScreen as default } from '@/features/insights/MonthReportScreen';

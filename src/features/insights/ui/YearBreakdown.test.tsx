@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiMock } from '@test/apiMock';
+import { buildPactSummary, buildSession } from '@test/builders';
+import { buildTotals } from '@test/calendarBuilders';
+import { buildProUser, buildYearReport } from '@test/proBuilders';
+import { renderApp } from '@test/renderApp';
+import { storeMoods } from '@test/storedMoods';
+
+const TOTALS = buildTotals({ keptCount: 3, dueCount: 4, bestStreak: 2 });
+const MONTHS = [{ month: '2027-01', totals: TOTALS }];
+const REPORT = buildYearReport({
+  totals: TOTALS,
+  months: MONTHS,
+  pacts: [{ pact: buildPactSummary({ title: 'Run' }), totals: TOTALS, months: MONTHS }],
+});
+
+async function renderYear(session = buildSession({ user: buildProUser() })) {
+  apiMock.onGet(/\/years\/2027$/).reply(200, REPORT);
+  await storeMoods({ mood: 5 });
+  return renderApp('/year/2027', { session });
+}
+
+test.each(['Run, check-ins each month: January 3', 'Mood trend: January Great'])(
+  'tells a screen reader “%s”',
+  async (label) => {
+    await renderYear();
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  },
+);
+
+test('opens the report of a month', async () => {
+  const app = await renderYear();
+  fireEvent.press(await screen.findByText('January report'));
+  expect(app.getPathname()).toBe('/report/2027-01');
+});
+
+test('leads a free user to the Paywall', async () => {
+  const app = await renderYear(buildSession());
+  fireEvent.press(await screen.findByLabelText('Full year view, needs Pro'));
+  expect(app.getPathname()).toBe('/paywall');
+});

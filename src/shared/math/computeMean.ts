@@ -1,0 +1,4 @@
+/** Returns NaN without values. */
+export function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
