@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getUserStorageKey } from '../../src/shared/storage/userStorageKeys';
 import { storeDemoMoods } from '../steps/calendar';
-import { grantPro } from '../steps/grantPro';
+import { grantPro } from '../steps/pro';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createUser, signInUser } from '../support/scenarios';

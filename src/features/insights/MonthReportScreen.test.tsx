@@ -76,8 +76,11 @@ test('shows the lock instead of an error when the server refuses', async () => {
   expect(await screen.findByText(LOCKED_TITLE)).toBeOnTheScreen();
 });
 
-test.each(['January report', 'Mood clues'])('“%s” opens the Paywall when free', async (title) => {
-  const app = await renderApp('/calendar');
+test.each([
+  ['January report', 'See your whole year'],
+  ['Mood clues', 'Get to know your moods'],
+])('“%s” opens the Paywall when free', async (title, paywallTitle) => {
+  await renderApp('/calendar');
   fireEvent.press(await screen.findByLabelText(`${title}, needs Pro`));
-  expect(app.getPathname()).toBe('/paywall');
+  expect(await screen.findByText(paywallTitle)).toBeOnTheScreen();
 });

@@ -21,9 +21,9 @@ async function renderClues(days, adapters = {}) {
 }
 
 test('leads a free user to the Paywall', async () => {
-  const app = await renderApp('/mood-clues');
+  await renderApp('/mood-clues');
   fireEvent.press(await screen.findByText('See Pro'));
-  expect(app.getPathname()).toBe('/paywall');
+  expect(await screen.findByText('Get to know your moods')).toBeOnTheScreen();
 });
 
 test('shows a clue with the days on each side', async () => {

@@ -30,13 +30,13 @@ test.each(['Run, check-ins each month: January 3', 'Mood trend: January Great'])
 );
 
 test('opens the report of a month', async () => {
-  const app = await renderYear();
+  await renderYear();
   fireEvent.press(await screen.findByText('January report'));
-  expect(app.getPathname()).toBe('/report/2027-01');
+  expect(await screen.findByText('January 2027')).toBeOnTheScreen();
 });
 
 test('leads a free user to the Paywall', async () => {
-  const app = await renderYear(buildSession());
+  await renderYear(buildSession());
   fireEvent.press(await screen.findByLabelText('Full year view, needs Pro'));
-  expect(app.getPathname()).toBe('/paywall');
+  expect(await screen.findByText('See your whole year')).toBeOnTheScreen();
 });
