@@ -2,11 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
-import { buildCheckIn, buildHome, buildPact, buildSession, buildUser, TODAY } from '@test/builders';
+import {
+  buildCheckIn,
+  buildHome,
+  buildPact,
+  buildSession,
+  buildUser,
+  NOW,
+  TODAY,
+} from '@test/builders';
 import { createFakeNetwork } from '@test/fakeAdapters';
 import { renderApp } from '@test/renderApp';
 
-import { checkInQueueStore } from './model/checkInQueue';
+import { checkInQueueStore, enqueueCheckIn } from './model/checkInQueue';
 
 const CHECK_IN_BUTTON = { name: 'Check in: Read 20 pages' };
 
@@ -75,6 +83,35 @@ test('doubles the delay between retries', async () => {
   await tapCheckIn();
   await advanceTimers(7500);
   expect(getSentCheckIns()).toHaveLength(4);
+});
+
+describe('a check-in that always gets a 500', () => {
+  beforeEach(async () => {
+    apiMock
+      .onPost('/checkins')
+      .reply(({ data }) =>
+        JSON.parse(data).id === 'failing'
+          ? [500, { code: 'internal_error', message: '' }]
+          : [200, buildCheckIn()],
+      );
+    const app = await renderApp('/', { adapters: { network: createFakeNetwork(false) } });
+    for (const id of ['failing', 'next']) {
+      const request = { id, roundId: 'round-1', date: TODAY, seal: '🔥', checkedInAt: NOW };
+      await act(() => enqueueCheckIn({ pactId: 'pact-1', pactTitle: 'Read 20 pages', request }));
+    }
+    await app.setOnline(true);
+    await advanceTimers(500);
+  });
+
+  test('does not block the next one', () => {
+    expect(checkInQueueStore.getValue()).toMatchObject([{ request: { id: 'failing' } }]);
+  });
+
+  test('is retried', async () => {
+    const sentCount = getSentCheckIns().length;
+    await advanceTimers(1000);
+    expect(getSentCheckIns().slice(sentCount)).toMatchObject([{ id: 'failing' }]);
+  });
 });
 
 test('keeps the queue across a restart', async () => {

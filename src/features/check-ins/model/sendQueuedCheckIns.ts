@@ -54,22 +54,37 @@ async function sendEntry(entry: QueueEntry, photos: Photos, userId: string): Pro
   if (photoKey) photos.deleteFile(photoKey);
 }
 
-async function drainQueue(photos: Photos): Promise<void> {
-  const entry = checkInQueueStore.getValue().find(isUnsent);
+/** `skippedErrors` holds, by check-in id, the failures that concern only their own entry. */
+async function drainQueue(photos: Photos, skippedErrors: Map<string, unknown>): Promise<void> {
   const { session } = useSessionStore.getState();
-  if (!entry || !session) return;
-  await sendEntry(entry, photos, session.userId);
-  await drainQueue(photos);
+  if (!session) return;
+  const entry = checkInQueueStore
+    .getValue()
+    .filter(isUnsent)
+    .find(({ request }) => !skippedErrors.has(request.id));
+  if (!entry) {
+    const [firstError] = skippedErrors.values();
+    if (firstError) throw firstError;
+    return;
+  }
+
+  try {
+    await sendEntry(entry, photos, session.userId);
+  } catch (error) {
+    if (!hasErrorCode(error, 'internal_error')) throw error;
+    skippedErrors.set(entry.request.id, error);
+  }
+  await drainQueue(photos, skippedErrors);
 }
 
 let activeDrain: Promise<void> | null = null;
 
 /**
- * Sends the unsent entries in order, and rejects at the first failure that is worth a retry.
- * Concurrent callers share one run.
+ * Sends the unsent entries in order, and rejects if one is left for a retry. An outage ends the run,
+ * but a 500 skips only its entry. Concurrent callers share one run.
  */
 export function sendQueuedCheckIns(photos: Photos): Promise<void> {
-  activeDrain ??= drainQueue(photos).finally(() => {
+  activeDrain ??= drainQueue(photos, new Map()).finally(() => {
     activeDrain = null;
   });
   return activeDrain;

@@ -11,7 +11,8 @@ import { sendQueuedCheckIns } from './sendQueuedCheckIns';
 export function useQueueSender(): void {
   const { photos } = useAdapters();
   const unsentCount = checkInQueueStore.useValue().filter(isUnsent).length;
-  const { isDeviceOnline, isServerReachable } = useConnectivity();
+  const isDeviceOnline = useConnectivity((state) => state.isDeviceOnline);
+  const isServerReachable = useConnectivity((state) => state.isServerReachable);
 
   useEffect(() => {
     if (unsentCount === 0 || !isDeviceOnline) return;
