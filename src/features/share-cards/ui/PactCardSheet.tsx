@@ -1,11 +1,9 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { Switch } from 'react-native';
 
 import type { Habit } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { space } from '@/shared/theme/metrics';
-import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
+import { SwitchRow } from '@/shared/ui/SwitchRow';
 
 import { hasPrivateTitle } from '../model/hasPrivateTitle';
 import { ShareCardSheet } from './ShareCardSheet';
@@ -23,17 +21,11 @@ export function PactCardSheet({ habit, renderCard, ...sheetProps }: Props): Reac
     <ShareCardSheet {...sheetProps} card={renderCard(isTitleShown)}>
       {isPrivate && (
         <RowGroup>
-          <ListRow
+          <SwitchRow
             title={t('shareCards.showTitle')}
             caption={t('shareCards.showTitleCaption')}
-            trailing={
-              <Switch
-                aria-label={t('shareCards.showTitle')}
-                value={isTitleShown}
-                onValueChange={setIsTitleShown}
-                hitSlop={space.md}
-              />
-            }
+            value={isTitleShown}
+            onChange={setIsTitleShown}
           />
         </RowGroup>
       )}

@@ -1,7 +1,7 @@
 import { callApi } from '@/shared/api/callApi';
 import type { Schemas } from '@/shared/api/types';
 
-export type ScreenViews = Schemas['UsageStatsRequest']['screenViews'];
+type ScreenViews = Schemas['UsageStatsRequest']['screenViews'];
 
 export function sendScreenViews(screenViews: ScreenViews): Promise<void> {
   return callApi('post', '/usage-stats', { body: { screenViews } });
