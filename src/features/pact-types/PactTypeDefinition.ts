@@ -26,6 +26,8 @@ export type CheckInFormProps<Type extends PactType> = {
   onSubmit: (details: CheckInDetails) => void;
 };
 
+export type CardFrameProps = { pact: Pact; children: ReactNode };
+
 export type DayAccessoryProps = { pact: Pact; day: Day };
 
 export type DetailSectionProps<Type extends PactType> = {
@@ -54,6 +56,8 @@ export type PactTypeDefinition<Type extends PactType = PactType> = {
   describeCheckIn?: (checkIn: NonNullable<Day['checkIn']>) => string | null;
   /** Replaces the one-tap form of the check-in sheet. */
   CheckInForm?: ComponentType<CheckInFormProps<Type>>;
+  /** Wraps the pact's card on Home, to attach the type's own controls. */
+  CardFrame?: ComponentType<CardFrameProps>;
   /** Drawn beside the title of the pact's card and of its check-in sheet. */
   DayAccessory?: ComponentType<DayAccessoryProps>;
   /** Drawn under the facts card of Pact Detail. */

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { HelpShortcut } from '@/features/help/ui/HelpShortcut';
-import { canAskForHelp } from '@/features/pact-types/quit/canAskForHelp';
+import { getPactType } from '@/features/pact-types/pactTypes';
 import { PactCard } from '@/features/pacts/ui/PactCard';
 import type { Pact } from '@/shared/api/types';
 
 type Props = { pact: Pact; now: Date };
 
 export function HomePactCard({ pact, now }: Props): ReactNode {
+  const { CardFrame } = getPactType(pact.terms.habit.type);
   const card = <PactCard pact={pact} now={now} />;
-  return canAskForHelp(pact) ? <HelpShortcut pact={pact}>{card}</HelpShortcut> : card;
+  return CardFrame ? <CardFrame pact={pact}>{card}</CardFrame> : card;
 }

@@ -1,6 +1,7 @@
 import { t } from '@/shared/i18n/i18n';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { QuitCardFrame } from './QuitCardFrame';
 import { QuitSection } from './QuitSection';
 import { quitSetup } from './setup';
 
@@ -21,5 +22,6 @@ export const quitDefinition: PactTypeDefinition<'quit'> = {
     },
   ],
   getRules: () => [t('pactTypes.quit.windowRule')],
+  CardFrame: QuitCardFrame,
   DetailSection: QuitSection,
 };
