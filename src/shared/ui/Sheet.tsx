@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/i18n';
 import { useAndroidBackButton } from '../navigation/useAndroidBackButton';
+import { useScreenBlur } from '../navigation/useScreenBlur';
 import { GUTTER, radius, space } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { IsInsideSheetContext } from './IsInsideSheetContext';
@@ -56,6 +57,8 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
 
   useRegisterOpenSheet();
   useAndroidBackButton(onClose);
+  // Sheets are drawn above the navigator, so one would cover a screen that a link or notification opens.
+  useScreenBlur(onClose);
 
   // The modal also reports the dismissal that follows an unmount, when another sheet may be open.
   function handleDismiss(): void {
