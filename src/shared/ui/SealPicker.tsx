@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '../adapters/AdaptersContext';
 import { t } from '../i18n/i18n';
@@ -7,10 +7,21 @@ import { GUTTER, space } from '../theme/metrics';
 import { Seal } from './Seal';
 import { Touchable } from './Touchable';
 
+const SEAL_SIZE = 48;
+const SEAL_GAP = space.sm;
+
 type Props = { seals: readonly string[]; value: string; onChange: (seal: string) => void };
 
 export function SealPicker({ seals, value, onChange }: Props): ReactNode {
   const { haptics } = useAdapters();
+  const windowWidth = useWindowDimensions().width;
+  const scrollRef = useRef<ScrollView>(null);
+
+  // The preselected seal can lie past the edge of the screen.
+  function scrollToSelectedSeal(): void {
+    const rightEdge = GUTTER + (seals.indexOf(value) + 1) * (SEAL_SIZE + SEAL_GAP);
+    scrollRef.current?.scrollTo({ x: Math.max(0, rightEdge - windowWidth), animated: false });
+  }
 
   function selectSeal(seal: string): void {
     haptics.playEffect('selection');
@@ -19,7 +30,9 @@ export function SealPicker({ seals, value, onChange }: Props): ReactNode {
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
+      onContentSizeChange={scrollToSelectedSeal}
       role="radiogroup"
       aria-label={t('common.seals')}
       keyboardShouldPersistTaps="handled"
@@ -35,7 +48,7 @@ export function SealPicker({ seals, value, onChange }: Props): ReactNode {
           aria-checked={seal === value}
           onPress={() => selectSeal(seal)}
         >
-          <Seal emoji={seal} size={48} isMuted={seal !== value} />
+          <Seal emoji={seal} size={SEAL_SIZE} isMuted={seal !== value} />
         </Touchable>
       ))}
     </ScrollView>
@@ -47,7 +60,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: space.sm,
+    gap: SEAL_GAP,
     paddingHorizontal: GUTTER,
   },
 });
