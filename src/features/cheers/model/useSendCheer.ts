@@ -2,7 +2,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { cacheCheer } from '@/features/feed/model/feedQuery';
-import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { useViewer } from '@/features/session/model/useViewer';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import type { Cheer } from '@/shared/api/types';
@@ -26,7 +26,7 @@ export function usePendingCheers(): Cheer[] {
 
 export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void {
   const { clock, haptics } = useAdapters();
-  const user = useCurrentUser().data;
+  const viewer = useViewer();
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: createCheer,
@@ -43,9 +43,8 @@ export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void
   });
 
   return ({ targetName, ...target }, { id = randomUUID(), seal, text }) => {
-    if (!user?.displayName || !user.pet) throw new Error('A cheer requires an onboarded user.');
-    const from = { id: user.id, displayName: user.displayName, species: user.pet.species };
+    if (!viewer) throw new Error('A cheer requires an onboarded user.');
     haptics.playEffect('selection');
-    mutate({ ...target, id, seal, text, from, createdAt: clock.getNow().toISOString() });
+    mutate({ ...target, id, seal, text, from: viewer, createdAt: clock.getNow().toISOString() });
   };
 }

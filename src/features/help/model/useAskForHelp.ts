@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 
+import { useViewer } from '@/features/session/model/useViewer';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Pact } from '@/shared/api/types';
 
 import { useHelpDeliveries, useSendHelpRequest } from './helpDelivery';
-import { useViewer } from './useViewer';
 
 /** Returns the handler that sends a request and opens its screen without awaiting the response. */
 export function useAskForHelp({ id: pactId, terms }: Pact): () => void {

@@ -1,12 +1,12 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
+import { useViewer } from '@/features/session/model/useViewer';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 
 import { createHelpReply, type HelpReply, type HelpRequest } from '../api/helpApi';
 import { addReply } from './helpRequests';
 import { receiveHelpReply } from './receiveHelpReply';
-import { useViewer } from './useViewer';
 
 export type ReplyContent = Pick<HelpReply, 'seal' | 'text'>;
 

@@ -1,6 +1,6 @@
 import { useMutationState } from '@tanstack/react-query';
 
-import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { useViewer } from '@/features/session/model/useViewer';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Schemas } from '@/shared/api/types';
 
@@ -16,7 +16,7 @@ export function useMealPicks(recap: Schemas['Recap']): {
   togglePick: (slot: MealSlot) => void;
 } {
   const { haptics } = useAdapters();
-  const user = useCurrentUser().data;
+  const viewer = useViewer();
   const { mutate } = useMealMutation(recap, savePick, MUTATION_KEY);
   const pendingPicks = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
@@ -24,12 +24,8 @@ export function useMealPicks(recap: Schemas['Recap']): {
   });
 
   function applyViewerPick(slots: MealSlot[], pick: SlotPick): MealSlot[] {
-    if (!user?.displayName || !user.pet) throw new Error('A meal pick requires an onboarded user.');
-    return applyPick(slots, pick, {
-      id: user.id,
-      displayName: user.displayName,
-      species: user.pet.species,
-    });
+    if (!viewer) throw new Error('A meal pick requires an onboarded user.');
+    return applyPick(slots, pick, viewer);
   }
 
   return {

@@ -6,7 +6,7 @@ import { EARTH_RADIUS_METERS, toRadians } from './distance';
 /** Screen points from the centre of the grid. `y` grows downwards. */
 export type GridOffset = { x: number; y: number };
 
-export type GridViewport = { center: Coordinates; metersPerPoint: number };
+type GridViewport = { center: Coordinates; metersPerPoint: number };
 
 const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_METERS);
 

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Position } from '@/shared/adapters/Location';
+import { useForegroundEffect } from '@/shared/navigation/useForegroundEffect';
 import { showErrorToast } from '@/shared/ui/toast';
 
 type Locator = {
@@ -19,19 +19,12 @@ export function useLocator(): Locator {
   const [isDenied, setIsDenied] = useState(false);
   const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
 
-  useEffect(() => {
-    function readPermission(): void {
-      location
-        .getPermission()
-        .then((permission) => setIsDenied(permission === 'denied'), showErrorToast);
-    }
-    readPermission();
-    // The user may return from Settings with another answer.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') readPermission();
-    });
-    return () => subscription.remove();
-  }, [location]);
+  // The user may return from Settings with another answer.
+  useForegroundEffect(() => {
+    location
+      .getPermission()
+      .then((permission) => setIsDenied(permission === 'denied'), showErrorToast);
+  });
 
   async function requestPosition(): Promise<Position | null> {
     setStatus('locating');

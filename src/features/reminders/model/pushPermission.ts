@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
 import type { PushGateway } from '@/shared/adapters/PushGateway';
+import { useForegroundEffect } from '@/shared/navigation/useForegroundEffect';
 import { createUserStore } from '@/shared/storage/createUserStore';
 import { showErrorToast } from '@/shared/ui/toast';
 
@@ -20,14 +19,7 @@ function setStatus(status: PermissionStatus): void {
 /** Null until the first read. Settings can change it, so it is read again on each foreground. */
 export function usePushPermission(): PermissionStatus | null {
   const { push } = useAdapters();
-  useEffect(() => {
-    const readStatus = () => void push.getPermission().then(setStatus, showErrorToast);
-    readStatus();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') readStatus();
-    });
-    return () => subscription.remove();
-  }, [push]);
+  useForegroundEffect(() => void push.getPermission().then(setStatus, showErrorToast));
   return useStore((state) => state.status);
 }
 

@@ -1,5 +1,6 @@
-import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import type { Person } from '@/shared/api/types';
+
+import { useCurrentUser } from './useCurrentUser';
 
 /** The signed-in user as friends see them, or undefined until the profile has loaded. */
 export function useViewer(): Person | undefined {
