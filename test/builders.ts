@@ -107,14 +107,6 @@ export const buildPact: Builder<'Pact'> = (overrides) => ({
   ...overrides,
 });
 
-export const buildJoinRequest: Builder<'JoinRequest'> = (overrides) => ({
-  pactId: 'pact-1',
-  pactTitle: buildTerms().title,
-  person: buildPerson({ id: 'user-3', displayName: 'Ava' }),
-  requestedAt: NOW,
-  ...overrides,
-});
-
 export const buildPetSummary: Builder<'PetSummary'> = (overrides) => ({
   personality: 'gentle',
   lastGiftDate: null,
@@ -252,64 +244,5 @@ export const buildPactSummary: Builder<'PactSummary'> = (overrides) => ({
   title: buildTerms().title,
   habit: buildTerms().habit,
   hasMoney: false,
-  ...overrides,
-});
-
-export const buildChallenge: Builder<'Challenge'> = (overrides) => ({
-  id: 'challenge-1',
-  pact: buildPactSummary(),
-  roundId: 'round-1',
-  checkIn: buildCheckIn({ userId: 'user-2', status: 'challenged' }),
-  person: buildFriend(),
-  openedBy: buildPerson({ id: 'user-3', displayName: 'Ava' }),
-  reason: 'That photo is from last week',
-  openedAt: NOW,
-  closesAt: '2027-01-20T12:00:00.000Z',
-  resolvedAt: null,
-  tally: { yesCount: 0, noCount: 0, remainingCount: 3 },
-  viewerVote: null,
-  canVote: true,
-  outcome: 'open',
-  ...overrides,
-});
-
-export const buildHelpRequest: Builder<'HelpRequest'> = (overrides) => ({
-  id: 'help-1',
-  pact: buildPactSummary({ title: 'No Sugar Club', habit: { type: 'quit' } }),
-  person: buildPerson(),
-  createdAt: NOW,
-  replies: [],
-  ...overrides,
-});
-
-export const buildHelpReply: Builder<'HelpReply'> = (overrides) => ({
-  id: 'help-reply-1',
-  helpRequestId: 'help-1',
-  pactId: 'pact-1',
-  from: buildFriend(),
-  seal: '💪',
-  text: 'You’ve got this',
-  createdAt: NOW,
-  ...overrides,
-});
-
-export const buildMiss: Builder<'Miss'> = (overrides) => ({
-  pact: buildPactSummary(),
-  person: buildPerson(),
-  roundId: 'round-1',
-  date: '2027-01-18',
-  kind: 'missed_day',
-  missCount: 1,
-  messages: [],
-  ...overrides,
-});
-
-export const buildMealSlot: Builder<'MealSlot'> = (overrides) => ({
-  id: 'slot-1',
-  startsAt: '2027-01-23T19:00:00.000Z',
-  isPicked: false,
-  isConfirmed: false,
-  pickCount: 0,
-  pickedBy: [],
   ...overrides,
 });

@@ -1,16 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
-import {
-  buildFriend,
-  buildHelpReply,
-  buildHelpRequest,
-  buildHome,
-  buildPact,
-  buildPactDetail,
-  buildTerms,
-} from '@test/builders';
+import { buildFriend, buildHome, buildPact, buildPactDetail, buildTerms } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { buildHelpReply, buildHelpRequest } from '@test/requestBuilders';
 import { emitSocketEvent } from '@test/socketMock';
 
 const REQUESTS_URL = '/pacts/pact-1/help-requests';
@@ -73,6 +67,20 @@ describe('the member who asks', () => {
     expect(await screen.findByLabelText('Breathe for a minute')).toBeOnTheScreen();
   });
 
+  test('reports a reply', async () => {
+    apiMock.onPost('/reports').reply(201, {});
+    await renderRequest(buildHelpRequest({ replies: [buildHelpReply()] }));
+    fireEvent.press(await screen.findByRole('button', { name: /You’ve got this/ }));
+    fireEvent.press(await screen.findByLabelText(/^Report this reply/));
+    fireEvent.press((await screen.findAllByRole('radio'))[0]);
+    fireEvent.press(screen.getByLabelText('Send report'));
+    await waitFor(() =>
+      expect(getRequestBodies('post', '/reports')).toMatchObject([
+        { subjectType: 'help_reply', subjectId: 'help-reply-1' },
+      ]),
+    );
+  });
+
   test('sees a reply live', async () => {
     await renderRequest();
     await emitSocketEvent('help:reply', buildHelpReply());
@@ -102,6 +110,14 @@ describe('a friend', () => {
     fireEvent.changeText(await screen.findByLabelText('Your message'), ' Call me ');
     fireEvent.press(screen.getByLabelText('Send'));
     expect(await screen.findByText(/“Call me” wasn’t sent/)).toBeOnTheScreen();
+  });
+
+  test('has the reply sheet closed when a link opens another screen', async () => {
+    await renderRequest(friendRequest);
+    fireEvent.press(screen.getByLabelText('Write your own'));
+    await screen.findByLabelText('Your message');
+    await act(async () => router.push('/inbox'));
+    expect(screen.queryByLabelText('Your message', { includeHiddenElements: true })).toBeNull();
   });
 
   test('is told when the request is unavailable', async () => {

@@ -3,19 +3,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import {
-  buildChallenge,
   buildCheckIn,
   buildDay,
   buildFeedItem,
   buildFriend,
   buildHome,
-  buildJoinRequest,
   buildPact,
   buildPactRound,
   TODAY,
 } from '@test/builders';
 import { createFakeClock, createFakeNetwork } from '@test/fakeAdapters';
+import { buildChallenge } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
+import { buildJoinRequest } from '@test/requestBuilders';
 import { emitSocketConnect, emitSocketEvent } from '@test/socketMock';
 
 const countHomeRequests = () => apiMock.history.get.filter(({ url }) => url === '/home').length;

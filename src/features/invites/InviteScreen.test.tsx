@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { apiMock } from '@test/apiMock';
-import { buildJoinRequest, buildPact, buildPactDetail, buildTerms } from '@test/builders';
+import { buildPact, buildPactDetail, buildTerms } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { buildJoinRequest } from '@test/requestBuilders';
 import { emitSocketEvent } from '@test/socketMock';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -7,10 +7,10 @@ import {
   buildDay,
   buildFriend,
   buildHome,
-  buildMiss,
   buildPact,
   buildPactRound,
 } from '@test/builders';
+import { buildMiss } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
 import { emitSocketConnect, emitSocketEvent } from '@test/socketMock';
 

@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
 import {
-  buildChallenge,
   buildCheer,
   buildDay,
   buildFeedItem,
@@ -11,6 +10,7 @@ import {
   buildPactDetail,
   TODAY,
 } from '@test/builders';
+import { buildChallenge } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
 
 const MENU_LABEL = 'More about Theo’s check-in';

@@ -7,13 +7,13 @@ import {
   buildFriend,
   buildGridRow,
   buildHome,
-  buildJoinRequest,
   buildPact,
   buildPactDetail,
   buildPactRound,
   buildRound,
 } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { buildJoinRequest } from '@test/requestBuilders';
 import { emitSocketEvent } from '@test/socketMock';
 
 async function renderDetail(overrides: Parameters<typeof buildPactDetail>[0] = {}) {

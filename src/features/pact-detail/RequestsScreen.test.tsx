@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
-import { buildFriend, buildJoinRequest, buildPact, buildPactDetail } from '@test/builders';
+import { buildFriend, buildPact, buildPactDetail } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { buildJoinRequest } from '@test/requestBuilders';
 import { emitSocketEvent } from '@test/socketMock';
 
 const joinRequests = [

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
-import { buildMealSlot, buildRecap } from '@test/builders';
+import { buildRecap } from '@test/builders';
+import { buildMealSlot } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
 import { emitSocketEvent } from '@test/socketMock';
 

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import {
-  buildChallenge,
   buildFriend,
   buildHome,
   buildPact,
@@ -13,6 +12,7 @@ import {
   buildTerms,
   NOW,
 } from '@test/builders';
+import { buildChallenge } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
 
 const RECAP_PATH = '/pact/pact-1/recap/round-1';

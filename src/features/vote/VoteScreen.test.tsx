@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
-import { buildChallenge, buildHome, buildPerson, NOW } from '@test/builders';
+import { buildHome, buildPerson, NOW } from '@test/builders';
+import { buildChallenge } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
 import { emitSocketEvent } from '@test/socketMock';
 

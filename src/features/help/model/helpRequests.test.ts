@@ -1,4 +1,5 @@
-import { buildFriend, buildHelpReply, buildHelpRequest, buildPerson, NOW } from '@test/builders';
+import { buildFriend, buildPerson, NOW } from '@test/builders';
+import { buildHelpReply, buildHelpRequest } from '@test/requestBuilders';
 
 import { addReply, selectWaitingRequests } from './helpRequests';
 

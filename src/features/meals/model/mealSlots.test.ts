@@ -1,4 +1,5 @@
-import { buildFriend, buildMealSlot, buildPerson, NOW } from '@test/builders';
+import { buildFriend, buildPerson, NOW } from '@test/builders';
+import { buildMealSlot } from '@test/outcomeBuilders';
 
 import { applyPick, findLeadingSlot, getSuggestedTime } from './mealSlots';
 

@@ -1,4 +1,5 @@
-import { buildMiss, buildPact, buildPactRound, TODAY } from '@test/builders';
+import { buildPact, buildPactRound, TODAY } from '@test/builders';
+import { buildMiss } from '@test/outcomeBuilders';
 
 import { describeMissGroup, getMissFacts, groupMisses } from './missGroups';
 

@@ -1,4 +1,5 @@
-import { buildCheer, buildFriend, buildMiss, buildPactDetail, buildPerson } from '@test/builders';
+import { buildCheer, buildFriend, buildPactDetail, buildPerson } from '@test/builders';
+import { buildMiss } from '@test/outcomeBuilders';
 
 import { getUnansweredMisses } from './getUnansweredMisses';
 

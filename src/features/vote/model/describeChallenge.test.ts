@@ -1,4 +1,4 @@
-import { buildChallenge } from '@test/builders';
+import { buildChallenge } from '@test/outcomeBuilders';
 
 import { describeChallenge } from './describeChallenge';
 

@@ -1,4 +1,5 @@
-import { buildChallenge, buildPerson, NOW } from '@test/builders';
+import { buildPerson, NOW } from '@test/builders';
+import { buildChallenge } from '@test/outcomeBuilders';
 
 import { getPollState } from './poll';
 
