@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { SafetySheet } from '@/features/safety/ui/SafetySheet';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { t } from '@/shared/i18n/i18n';
 import { formatTime } from '@/shared/time/format';
@@ -14,6 +15,8 @@ type Props = { replies: readonly HelpReply[] };
 /** The newest reply comes first, so that it arrives in view without a scroll. */
 export function ReplyBubbles({ replies }: Props): ReactNode {
   const userId = useUserId();
+  const [menuReplyId, setMenuReplyId] = useState<string | null>(null);
+  const menuReply = replies.find(({ id }) => id === menuReplyId);
   return (
     <Column gap="md" aria-live="polite">
       {[...replies].reverse().map(({ id, from, seal, text, createdAt }) =>
@@ -29,8 +32,16 @@ export function ReplyBubbles({ replies }: Props): ReactNode {
             })}
             text={text || t('help.wordlessReply')}
             seal={seal}
+            menu={{ hint: t('help.replyMenuHint'), onOpen: () => setMenuReplyId(id) }}
           />
         ),
+      )}
+      {menuReply && (
+        <SafetySheet
+          person={menuReply.from}
+          subject={{ kind: 'helpReply', helpReplyId: menuReply.id }}
+          onClose={() => setMenuReplyId(null)}
+        />
       )}
     </Column>
   );
