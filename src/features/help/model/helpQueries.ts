@@ -2,6 +2,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { queryClient } from '@/shared/api/queryClient';
+import { refreshQueries } from '@/shared/api/refreshQueries';
 import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
 
 import {
@@ -12,11 +13,11 @@ import {
 } from '../api/helpApi';
 import { addReply, addRequest } from './helpRequests';
 
-const ROOT_KEY = 'help';
+export const HELP_KEY_PREFIX = 'help';
 
 export function getHelpRequestQuery(helpRequestId: string): UseQueryOptions<HelpRequest> {
   return {
-    queryKey: [ROOT_KEY, 'request', helpRequestId],
+    queryKey: [HELP_KEY_PREFIX, 'request', helpRequestId],
     queryFn: () => fetchHelpRequest(helpRequestId),
     staleTime: 0,
   };
@@ -24,14 +25,14 @@ export function getHelpRequestQuery(helpRequestId: string): UseQueryOptions<Help
 
 export function getHelpListQuery(pactId: string): UseQueryOptions<HelpRequest[]> {
   return {
-    queryKey: [ROOT_KEY, 'list', pactId],
+    queryKey: [HELP_KEY_PREFIX, 'list', pactId],
     queryFn: () => fetchHelpRequests(pactId),
     staleTime: 0,
   };
 }
 
-export function invalidateHelpQueries(): void {
-  void queryClient.invalidateQueries({ queryKey: [ROOT_KEY] });
+export function refreshHelpQueries(): void {
+  void refreshQueries([HELP_KEY_PREFIX]);
 }
 
 /** Keeps a cached copy of `request`, which can have more replies than the argument. */
@@ -44,7 +45,7 @@ export function cacheHelpRequest(request: HelpRequest): void {
     getHelpListQuery(request.pact.id).queryKey,
     (requests) => requests && addRequest(requests, request),
   );
-  restartActiveFetches([ROOT_KEY]);
+  restartActiveFetches([HELP_KEY_PREFIX]);
 }
 
 export function cacheHelpReply(reply: HelpReply): void {
@@ -55,5 +56,5 @@ export function cacheHelpReply(reply: HelpReply): void {
   queryClient.setQueryData<HelpRequest[]>(getHelpListQuery(reply.pactId).queryKey, (requests) =>
     requests?.map((request) => addReply(request, reply)),
   );
-  restartActiveFetches([ROOT_KEY]);
+  restartActiveFetches([HELP_KEY_PREFIX]);
 }

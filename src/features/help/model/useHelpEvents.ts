@@ -1,6 +1,6 @@
 import { useSocketEvent } from '@/shared/api/socketEvents';
 
-import { cacheHelpRequest, invalidateHelpQueries } from './helpQueries';
+import { cacheHelpRequest, refreshHelpQueries } from './helpQueries';
 import { addRequest } from './helpRequests';
 import { updateHomeHelpRequests } from './homeHelpRequests';
 import { receiveHelpReply } from './receiveHelpReply';
@@ -12,5 +12,5 @@ export function useHelpEvents(): void {
     updateHomeHelpRequests((requests) => addRequest(requests, request));
   });
   useSocketEvent('help:reply', receiveHelpReply);
-  useSocketEvent('pact:update', invalidateHelpQueries);
+  useSocketEvent('pact:update', refreshHelpQueries);
 }

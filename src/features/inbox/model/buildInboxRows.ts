@@ -1,7 +1,7 @@
 import type { InboxItem } from '@/features/notifications/model/inboxUpdates';
 import { toDateString } from '@/shared/time/format';
 
-export type InboxRow =
+type InboxRow =
   { kind: 'date'; key: string; date: string } | { kind: 'item'; key: string; item: InboxItem };
 
 /** Puts a heading before the first item of each local date. */

@@ -1,5 +1,5 @@
 import { homeQuery } from '@/features/pacts/model/pactQueries';
-import { queryClient } from '@/shared/api/queryClient';
+import { refreshQueries } from '@/shared/api/refreshQueries';
 import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
 import { useSocketEvent } from '@/shared/api/socketEvents';
 
@@ -14,7 +14,5 @@ export function useInboxEvents(): void {
     restartActiveFetches(inboxQuery.queryKey);
     restartActiveFetches(homeQuery.queryKey);
   });
-  useSocketEvent('pact:update', () => {
-    void queryClient.invalidateQueries({ queryKey: inboxQuery.queryKey });
-  });
+  useSocketEvent('pact:update', () => void refreshQueries(inboxQuery.queryKey));
 }

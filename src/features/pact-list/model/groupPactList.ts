@@ -4,7 +4,7 @@ const GROUPS = ['requested', 'current', 'ended', 'archived'] as const;
 
 type Group = (typeof GROUPS)[number];
 
-export type PactListItem = { kind: 'heading'; group: Group } | { kind: 'pact'; pact: Pact };
+type PactListItem = { kind: 'heading'; group: Group } | { kind: 'pact'; pact: Pact };
 
 function getGroup({ membership, state }: Pact): Group {
   if (membership === 'requested') return 'requested';

@@ -10,7 +10,7 @@ import { findCurrentDay, getDayState, type DayState } from './dayState';
 
 export type PactAction = 'cancelRequest' | 'invite' | 'startRound' | 'checkIn' | 'viewRecap';
 
-export type PactPresentation = {
+type PactPresentation = {
   badge: PillProps;
   /** The main thing the viewer can do now. */
   action: PactAction | null;

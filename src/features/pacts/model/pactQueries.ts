@@ -1,7 +1,9 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 
 import { queryClient } from '@/shared/api/queryClient';
-import type { CheckIn, Cheer, PactDetail } from '@/shared/api/types';
+import { refreshQueries } from '@/shared/api/refreshQueries';
+import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+import type { CheckIn, Cheer, Home, Pact, PactDetail } from '@/shared/api/types';
 
 import { fetchHome, fetchPactDetail, fetchPacts } from '../api/pactsApi';
 import { applyCheckInToDetail, applyCheckInToHome, applyCheckInToPacts } from './applyCheckIn';
@@ -31,25 +33,39 @@ export async function invalidatePact(pactId: string): Promise<void> {
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
+/** Like `invalidatePact`, but also for closed screens, because the change can be a block. */
+export async function refreshPact(pactId: string): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: homeQuery.queryKey }),
+    queryClient.invalidateQueries({ queryKey: pactListQuery.queryKey }),
+    // `refreshQueries` would drop a restored list, which the Pacts tab needs offline.
+    queryClient.prefetchQuery(pactListQuery),
+    refreshQueries(getPactQueryKey(pactId)),
+  ]);
+}
+
+function updateCachedQuery<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {
+  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
+  // The write marks the data as fresh, although a closed screen's copy can be days old.
+  void queryClient.invalidateQueries({ queryKey, type: 'inactive', refetchType: 'none' });
+  restartActiveFetches(queryKey);
+}
+
 export function cacheMissMessage(cheer: Cheer): void {
-  queryClient.setQueryData<PactDetail>(
-    getPactDetailQuery(cheer.pactId).queryKey,
-    (detail) => detail && applyMissMessage(detail, cheer),
+  updateCachedQuery<PactDetail>(getPactDetailQuery(cheer.pactId).queryKey, (detail) =>
+    applyMissMessage(detail, cheer),
   );
 }
 
-/** Writes a check-in into the cached rows that show it, without a request. */
+/** Writes a check-in into the cached rows that show it. */
 export function cacheCheckIn(checkIn: CheckIn, viewerId: string): void {
-  queryClient.setQueryData(
-    homeQuery.queryKey,
-    (home) => home && applyCheckInToHome(home, checkIn, viewerId),
+  updateCachedQuery<Home>(homeQuery.queryKey, (home) =>
+    applyCheckInToHome(home, checkIn, viewerId),
   );
-  queryClient.setQueryData(
-    pactListQuery.queryKey,
-    (pacts) => pacts && applyCheckInToPacts(pacts, checkIn, viewerId),
+  updateCachedQuery<Pact[]>(pactListQuery.queryKey, (pacts) =>
+    applyCheckInToPacts(pacts, checkIn, viewerId),
   );
-  queryClient.setQueryData<PactDetail>(
-    getPactDetailQuery(checkIn.pactId).queryKey,
-    (detail) => detail && applyCheckInToDetail(detail, checkIn, viewerId),
+  updateCachedQuery<PactDetail>(getPactDetailQuery(checkIn.pactId).queryKey, (detail) =>
+    applyCheckInToDetail(detail, checkIn, viewerId),
   );
 }

@@ -1,16 +1,19 @@
 import { useQuery, type Query, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { HELP_KEY_PREFIX } from '@/features/help/model/helpQueries';
 import { hasErrorCode } from '@/shared/api/ApiError';
 import { queryClient } from '@/shared/api/queryClient';
 
 import { homeQuery, PACT_KEY_PREFIX } from './pactQueries';
 
-/** A failed refetch keeps its previous data, which a former member must no longer hold. */
+const MEMBER_ONLY_KEY_PREFIXES: unknown[] = [PACT_KEY_PREFIX, HELP_KEY_PREFIX];
+
+/** A failed refetch keeps its previous data, which a removed or blocked member must not hold. */
 function clearRefusedQuery(event: QueryCacheNotifyEvent): void {
   if (event.type !== 'updated' || event.action.type !== 'error') return;
   if (
-    event.query.queryKey[0] === PACT_KEY_PREFIX &&
+    MEMBER_ONLY_KEY_PREFIXES.includes(event.query.queryKey[0]) &&
     hasErrorCode(event.action.error, 'not_found')
   ) {
     event.query.setState({ data: undefined });

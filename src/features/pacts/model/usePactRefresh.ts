@@ -7,11 +7,11 @@ import type { Pact } from '@/shared/api/types';
 import { toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 
-import { getRecapQueryKey, homeQuery, invalidatePact } from './pactQueries';
+import { getRecapQueryKey, homeQuery, refreshPact } from './pactQueries';
 import { usePactEviction } from './usePactEviction';
 
 /** True when the local date changed, or a window opened or closed, after `from` and up to `to`. */
-export function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date): boolean {
+function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date): boolean {
   if (toDateString(from) !== toDateString(to)) return true;
   return pacts
     .flatMap((pact) => pact.round?.days ?? [])
@@ -21,7 +21,7 @@ export function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date)
 
 /** Refetches when the server reports a change, and when time alone changes what is due. */
 export function usePactRefresh(): void {
-  useSocketEvent('pact:update', ({ pactId }) => void invalidatePact(pactId));
+  useSocketEvent('pact:update', ({ pactId }) => void refreshPact(pactId));
   useSocketEvent(
     'meal:update',
     ({ pactId, roundId }) =>

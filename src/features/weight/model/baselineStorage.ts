@@ -3,7 +3,7 @@ import type { SecureStorage } from '@/shared/adapters/SecureStorage';
 import { createPactEntry, type PactEntry } from '@/shared/storage/createPactEntryStore';
 import { getUserStorageKey } from '@/shared/storage/userStorageKeys';
 
-export type Baseline = PactEntry<{ weightKg: number }>;
+type Baseline = PactEntry<{ weightKg: number }>;
 
 type BaselineStorage = {
   readBaseline: (pactId: string) => Promise<Baseline | null>;

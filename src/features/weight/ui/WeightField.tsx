@@ -14,7 +14,7 @@ import { showErrorToast } from '@/shared/ui/toast';
 import { WEIGHT_UNITS } from '../model/weights';
 import { useWeightUnit, weightUnitStore } from '../model/weightUnit';
 
-export type WeightValues = { text: string };
+type WeightValues = { text: string };
 
 type Props = {
   control: Control<WeightValues>;
