@@ -125,6 +125,7 @@ export const buildHome: Builder<'Home'> = (overrides) => ({
   joinRequests: [],
   helpRequests: [],
   challenges: [],
+  dayOffRequests: [],
   hasUnseenMiss: false,
   unreadCount: 0,
   ...overrides,
@@ -148,6 +149,8 @@ export const buildPactDetail: Builder<'PactDetail'> = (overrides) => ({
   holidays: [],
   rounds: [buildRound()],
   challenges: [],
+  dayOffRequests: [],
+  sentNudges: [],
   recentMisses: [],
   ...overrides,
 });
@@ -220,6 +223,7 @@ export const buildStanding: Builder<'Standing'> = (overrides) => ({
   dueCount: 3,
   missCount: 0,
   isTreater: false,
+  misses: [],
   ...overrides,
 });
 
@@ -235,6 +239,7 @@ export const buildRecap: Builder<'Recap'> = (overrides) => ({
   dueCount: 6,
   revisedAt: null,
   challenges: [],
+  dayOffRequests: [],
   meal: { slots: [] },
   ...overrides,
 });

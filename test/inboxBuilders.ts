@@ -22,8 +22,10 @@ export function buildInboxItem(overrides: Partial<InboxItem> = {}): InboxItem {
     text: 'Nice one!',
     helpRequestId: 'help-1',
     challengeId: 'challenge-1',
+    dayOffRequestId: 'day-off-1',
+    isApproved: true,
     outcome: 'upheld',
     mealTime: '2027-01-23T19:00:00.000Z',
   } as const;
-  return { ...fields, type: 'cheer', ...overrides };
+  return { ...fields, dates: ['2027-01-20'], type: 'cheer', ...overrides };
 }

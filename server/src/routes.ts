@@ -1,10 +1,12 @@
 import type { Route } from './http/route.js';
+import { accountExportRoutes } from './modules/account-export/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { blockRoutes } from './modules/blocks/routes.js';
 import { calendarRoutes } from './modules/calendar/routes.js';
 import { challengeRoutes } from './modules/challenges/routes.js';
 import { checkInRoutes } from './modules/check-ins/routes.js';
 import { cheerRoutes } from './modules/cheers/routes.js';
+import { dayOffRoutes } from './modules/days-off/routes.js';
 import { feedRoutes } from './modules/feed/routes.js';
 import { giftRoutes } from './modules/gifts/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -19,6 +21,7 @@ import { managementRoutes } from './modules/management/routes.js';
 import { mealRoutes } from './modules/meals/routes.js';
 import { membershipRoutes } from './modules/memberships/routes.js';
 import { missRoutes } from './modules/misses/routes.js';
+import { nudgeRoutes } from './modules/nudges/routes.js';
 import { pactRoutes } from './modules/pacts/routes.js';
 import { petChatRoutes } from './modules/pet-chats/routes.js';
 import { petRoutes } from './modules/pets/routes.js';
@@ -29,6 +32,7 @@ import { recapRoutes } from './modules/recaps/routes.js';
 import { referralRoutes } from './modules/referrals/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { roundRoutes } from './modules/rounds/routes.js';
+import { treatRoutes } from './modules/treats/routes.js';
 import { usageStatsRoutes } from './modules/usage-stats/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
@@ -49,8 +53,11 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...helpRoutes,
   ...challengeRoutes,
+  ...dayOffRoutes,
+  ...nudgeRoutes,
   ...missRoutes,
   ...mealRoutes,
+  ...treatRoutes,
   ...managementRoutes,
   ...petRoutes,
   ...giftRoutes,
@@ -63,6 +70,7 @@ export const routes: Route[] = [
   ...inboxRoutes,
   ...blockRoutes,
   ...reportRoutes,
+  ...accountExportRoutes,
   ...usageStatsRoutes,
   ...holidayRoutes,
   ...legalRoutes,

@@ -6,7 +6,7 @@ export type CheckInStatus = (typeof CHECK_IN_STATUSES)[number];
 export const CHECK_IN_SOURCES = ['manual', 'health', 'arrival'] as const;
 export type CheckInSource = (typeof CHECK_IN_SOURCES)[number];
 
-export const OFF_REASONS = ['unscheduled', 'holiday', 'not_member', 'ended'] as const;
+export const OFF_REASONS = ['unscheduled', 'holiday', 'not_member', 'ended', 'excused'] as const;
 export type OffReason = (typeof OFF_REASONS)[number];
 
 export const DAY_STATUSES = ['kept', 'missed', 'pending', 'rest', 'off', 'hidden'] as const;

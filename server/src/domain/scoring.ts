@@ -41,6 +41,23 @@ export const scoreDaily: ScoringRule = (storedDays, _roundStartDate, now) => {
   return { days, weeks: [], keptCount, missCount: missedDates.length, missedDates };
 };
 
+/** A check-in that was made before the vote's result, and synced after it, makes its date due again. */
+function isExcused(day: ScorableDay): boolean {
+  return day.offReason === 'excused' && day.checkIn === null;
+}
+
+function isDue(day: ScorableDay): boolean {
+  return day.offReason === null || (day.offReason === 'excused' && !isExcused(day));
+}
+
+/** Rounded down, so that even one excused date lowers `target`. */
+function prorateByExcusedDays(target: number, days: ScorableDay[]): number {
+  const excusedCount = days.filter(isExcused).length;
+  if (excusedCount === 0) return target;
+  const dueCount = days.filter(isDue).length;
+  return Math.floor((target * dueCount) / (dueCount + excusedCount));
+}
+
 /**
  * An absence, or the end of the pact, takes away the dates on which earlier rest days could be made
  * up. Up to the last such date, only the sessions that took place can be required.
@@ -48,7 +65,7 @@ export const scoreDaily: ScoringRule = (storedDays, _roundStartDate, now) => {
 function countAttainableSessions(days: (ScorableDay & { status: DayStatus })[]): number {
   const resumeIndex =
     days.findLastIndex(({ offReason }) => offReason === 'not_member' || offReason === 'ended') + 1;
-  const eligibleDays = days.slice(resumeIndex).filter((day) => day.offReason === null);
+  const eligibleDays = days.slice(resumeIndex).filter(isDue);
   return filterByStatus(days.slice(0, resumeIndex), 'kept').length + eligibleDays.length;
 }
 
@@ -60,7 +77,10 @@ function scoreWeek(
 ): Week {
   const proratedTarget = Math.round((weeklyTarget * days.length) / DAYS_PER_WEEK);
   const sessionCount = filterByStatus(days, 'kept').length;
-  const requiredCount = Math.min(proratedTarget, countAttainableSessions(days));
+  const requiredCount = Math.min(
+    prorateByExcusedDays(proratedTarget, days),
+    countAttainableSessions(days),
+  );
   const hasEnded = days.every((day) => now > day.closesAt);
   return {
     startDate,

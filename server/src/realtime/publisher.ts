@@ -11,7 +11,7 @@ interface Audience {
 }
 
 /** These hold nothing of a member's, or have one recipient, to whom blocks were already applied. */
-type NeutralEvent = 'pact:update' | 'meal:update' | 'inbox:new';
+type NeutralEvent = 'pact:update' | 'meal:update' | 'treat:update' | 'inbox:new' | 'nudge:new';
 
 /** The only way from a service to the sockets. Call it after the transaction has committed. */
 export interface Publisher {

@@ -45,9 +45,17 @@ test.each(routes.filter((route) => route.access === 'onboarded'))(
 
 const memberRoutes = routes.filter(
   (route) =>
-    (/\{(pactId|roundId|challengeId|helpRequestId|slotId)\}/.test(route.path) &&
+    (/\{(pactId|roundId|challengeId|dayOffRequestId|helpRequestId|slotId|treatId)\}/.test(
+      route.path,
+    ) &&
       !route.path.endsWith('/join')) ||
-    ['createCheckIn', 'createCheer', 'createChallenge'].includes(route.operationId),
+    [
+      'createCheckIn',
+      'createCheer',
+      'createChallenge',
+      'createDayOffRequest',
+      'createNudge',
+    ].includes(route.operationId),
 );
 
 test.each(memberRoutes)('$operationId responds with 404 to a non-member', async (route) => {

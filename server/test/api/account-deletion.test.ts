@@ -129,7 +129,7 @@ test('a finished recap is unchanged but for the former member', async () => {
   const [ownStanding, friendStanding] = recap.standings;
   expect(await owner.get(`/rounds/${round.id}/recap`)).toEqual({
     ...recap,
-    standings: [ownStanding, { ...friendStanding, person: null, hasLeft: true }],
+    standings: [ownStanding, { ...friendStanding, person: null, hasLeft: true, misses: null }],
   });
 });
 

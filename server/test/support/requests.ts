@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { getUtcDate } from '../../src/domain/dates.js';
+import { getTime } from './server.js';
 import type { TestUser } from './users.js';
 
 interface Entity {
@@ -20,6 +22,34 @@ export function openChallenge(user: TestUser, checkIn: Entity, reason?: string) 
 
 export function sendVote(user: TestUser, challenge: Entity, choice: 'yes' | 'no') {
   return user.send('post', `/challenges/${challenge.id}/vote`, { choice });
+}
+
+export function buildDayOffRequest(round: Entity, dates: string[], reason = 'I have the flu') {
+  return { id: randomUUID(), roundId: round.id, dates, reason };
+}
+
+export function sendDayOffRequest(user: TestUser, round: Entity, dates: string[]) {
+  return user.send('post', '/day-off-requests', buildDayOffRequest(round, dates));
+}
+
+export function requestDayOff(user: TestUser, round: Entity, dates: string[], reason?: string) {
+  return user.post('/day-off-requests', buildDayOffRequest(round, dates, reason));
+}
+
+export function sendDayOffVote(user: TestUser, request: Entity, choice: 'yes' | 'no') {
+  return user.send('post', `/day-off-requests/${request.id}/vote`, { choice });
+}
+
+export function sendUndo(user: TestUser, checkIn: Entity, undoneAt?: string) {
+  return user.send('delete', `/checkins/${checkIn.id}`).query({ undoneAt });
+}
+
+export function buildNudge(target: Entity, round: Entity, date = getUtcDate(getTime())) {
+  return { roundId: round.id, targetUserId: target.id, date };
+}
+
+export function sendNudge(user: TestUser, target: Entity, round: Entity, date?: string) {
+  return user.send('post', '/nudges', buildNudge(target, round, date));
 }
 
 export function askForHelp(user: TestUser, pact: Entity) {

@@ -8,17 +8,22 @@ import {
   buildPactRequest,
   requestToJoin,
   sendCheckIn,
+  STAKES,
   startPact,
 } from './pacts.js';
 import {
   askForHelp,
   buildChallenge,
+  buildDayOffRequest,
+  buildNudge,
   buildReply,
   buildReport,
   buildSlot,
   openChallenge,
+  requestDayOff,
+  sendNudge,
 } from './requests.js';
-import { getTime, server, setTime } from './server.js';
+import { getTime, server, setTime, settleAt } from './server.js';
 import { createUser, grantPro, requestCode, type TestUser } from './users.js';
 
 interface Sample {
@@ -29,30 +34,44 @@ interface Sample {
   params?: Record<string, string>;
 }
 
-/** On the last evening of a round: both missed yesterday, and the friend's check-in is challenged. */
+/** On the last evening of a round: both missed yesterday, and the friend has two open votes. */
 async function createScenario() {
   setTime('2027-01-11T05:00:00Z');
-  const { owner, friend, pact, round } = await startPact({ habit: { type: 'quit' }, roundDays: 2 });
+  const { owner, friend, pact, round } = await startPact({
+    habit: { type: 'quit' },
+    roundDays: 2,
+    stakes: STAKES,
+  });
   const requester = await createUser();
   await requestToJoin(requester, pact);
   setTime('2027-01-12T19:00:00Z');
+  await sendNudge(owner, friend, round).expect(200);
   const { body: checkIn } = await sendCheckIn(friend, round).expect(200);
   await owner.post('/cheers', buildCheer(friend, round));
   await friend.post('/cheers', buildCheer(owner, round, { date: '2027-01-11' }));
   const challenge = await openChallenge(owner, checkIn);
   const helpRequest = await askForHelp(friend, pact);
-  return { owner, friend, requester, pact, round, challenge, helpRequest };
+  const dayOff = await requestDayOff(friend, round, ['2027-01-11']);
+  return { owner, friend, requester, pact, round, challenge, helpRequest, dayOff };
 }
 
 /** A request that succeeds for `route`. A route with a body or a query needs an entry here. */
 export async function createSampleRequest(route: Route) {
-  const { owner, friend, requester, pact, round, challenge, helpRequest } = await createScenario();
+  const { owner, friend, requester, pact, round, challenge, helpRequest, dayOff } =
+    await createScenario();
   const report = buildReport('member', friend);
   const slot = buildSlot();
   const withSlot = async () => {
     setTime(round.endsAt);
     await owner.post(`/rounds/${round.id}/meal-slots`, slot);
     return {};
+  };
+  const withTreat = async () => {
+    await withSlot();
+    await owner.post(`/meal-slots/${slot.id}/confirm`);
+    await settleAt('2027-01-14T00:00:00Z');
+    const { items } = await friend.get('/me/treats');
+    return { user: friend, params: { treatId: items[0].id } };
   };
   const after = (request: () => Promise<unknown>) => () => request().then(() => ({}));
 
@@ -74,6 +93,7 @@ export async function createSampleRequest(route: Route) {
     updateUser: () => ({ body: { displayName: 'Sam', timeZone } }),
     savePet: () => ({ body: { name: 'Nabi', species: 'cat' } }),
     createPact: () => ({
+      user: friend,
       body: buildPactRequest({
         habit: { type: 'ontime', time: '09:00', placeName: 'Library', allowManualArrival: true },
         holidayRegion: 'US',
@@ -97,6 +117,17 @@ export async function createSampleRequest(route: Route) {
       return { user: friend, body: buildChallenge(checkIn) };
     },
     voteOnChallenge: () => ({ body: { choice: 'no' } }),
+    createDayOffRequest: () => ({ body: buildDayOffRequest(round, ['2027-01-12']) }),
+    voteOnDayOffRequest: () => ({ body: { choice: 'yes' } }),
+    createNudge: () => ({ user: friend, body: buildNudge(owner, round) }),
+    getTreatPage: withTreat,
+    markTreatDone: withTreat,
+    reopenTreat: withTreat,
+    async exportAccount() {
+      await grantPro(owner);
+      await withTreat();
+      return {};
+    },
     markMissesSeen: () => ({ body: { misses: [{ roundId: round.id, date: '2027-01-11' }] } }),
     proposeMealSlot() {
       setTime(round.endsAt);
@@ -154,6 +185,8 @@ export async function createSampleRequest(route: Route) {
     code: pact.invite.code,
     challengeId: challenge.id,
     helpRequestId: helpRequest.id,
+    dayOffRequestId: dayOff.id,
+    checkInId: randomUUID(),
     slotId: slot.id,
     photoId: randomUUID(),
     itemId: randomUUID(),

@@ -53,7 +53,7 @@ const CalendarDaySchema = z
     date: DateSchema,
     outcome: DateOutcomeSchema,
     entries: z.array(CalendarEntrySchema).meta({
-      description: 'The pacts that were due, or off for a holiday, by title.',
+      description: 'The pacts that were due, excused or off for a holiday, by title.',
     }),
   })
   .meta({ id: 'CalendarDay' });

@@ -10,7 +10,7 @@ import { listHistoryPacts } from './queries.js';
 import type { Calendar } from './schemas.js';
 
 function isListed({ status, offReason, missCount }: HistoryEntry): boolean {
-  return status !== 'off' || offReason === 'holiday' || missCount > 0;
+  return status !== 'off' || offReason === 'holiday' || offReason === 'excused' || missCount > 0;
 }
 
 function getDayKey({ roundId, date }: { roundId: string; date: LocalDate }): string {

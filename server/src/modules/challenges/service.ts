@@ -82,6 +82,11 @@ export async function voteOnChallenge(
   challengeId: string,
   choice: VoteChoice,
 ): Promise<Challenge> {
-  await castVote(dependencies, { pollId: challengeId, userId: caller.id, choice });
+  await castVote(dependencies, {
+    kind: 'challenge',
+    pollId: challengeId,
+    userId: caller.id,
+    choice,
+  });
   return getChallenge(dependencies, caller.id, challengeId);
 }

@@ -10,7 +10,7 @@ export async function listChallenges(
   viewerId: string,
   filter: PollFilter,
 ): Promise<Challenge[]> {
-  const polls = await listPollViews(pool, viewerId, filter, clock.now());
+  const polls = await listPollViews(pool, viewerId, { ...filter, kind: 'challenge' }, clock.now());
   if (polls.length === 0) return [];
   const pollIds = polls.map((poll) => poll.id);
   const rows = await listChallengedCheckIns(pool, pollIds);

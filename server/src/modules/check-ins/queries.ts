@@ -32,7 +32,8 @@ export function lockCheckInTarget(
     `SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
        round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
        round_days.target_at AS "targetAt", memberships.status = 'active' AS "isFromMember",
-       EXISTS (SELECT FROM check_ins WHERE id = $4) AS "isIdUsed"
+       EXISTS (SELECT FROM check_ins WHERE id = $4)
+         OR EXISTS (SELECT FROM undone_check_ins WHERE user_id = $1 AND id = $4) AS "isIdUsed"
      FROM rounds
      JOIN memberships ON memberships.pact_id = rounds.pact_id AND memberships.user_id = $1
      LEFT JOIN participants ON participants.round_id = rounds.id AND participants.user_id = $1
@@ -44,7 +45,7 @@ export function lockCheckInTarget(
   );
 }
 
-/** Returns null when the id is taken or the day already has a check-in. */
+/** Returns null when the id is taken or undone, or the day already has a check-in. */
 export function insertCheckIn(
   transaction: Transaction,
   participantId: string,
@@ -56,7 +57,8 @@ export function insertCheckIn(
     transaction,
     `INSERT INTO check_ins (participant_id, id, pact_id, round_id, user_id, date, seal,
        source, minutes, weight_pct_change, checked_in_at, received_at, is_synced_later)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13
+     WHERE NOT EXISTS (SELECT FROM undone_check_ins WHERE user_id = $5 AND id = $2)
      ON CONFLICT DO NOTHING
      RETURNING ${CHECK_IN_COLUMNS}`,
     [
@@ -77,6 +79,7 @@ export function listUserCheckIns(
   userId: string,
   range: DateRange,
 ): Promise<CheckIn[]> {
-  const text = `SELECT ${CHECK_IN_COLUMNS} FROM check_ins WHERE user_id = $1 AND date BETWEEN $2 AND $3`;
+  const text = `SELECT ${CHECK_IN_COLUMNS} FROM check_ins
+    WHERE user_id = $1 AND date BETWEEN $2 AND $3 ORDER BY checked_in_at`;
   return queryRows(database, text, [userId, range.startDate, range.endDate]);
 }

@@ -54,3 +54,24 @@ export const CheckInRequestSchema = z
   })
   .meta({ id: 'CheckInRequest' });
 export type CheckInRequest = z.infer<typeof CheckInRequestSchema>;
+
+export const CheckInParamsSchema = z.object({ checkInId: IdSchema });
+
+export const UndoQuerySchema = z.strictObject({
+  undoneAt: InstantInputSchema.optional().meta({
+    description:
+      'The device time of the undo. With it, an undo from inside the window is accepted after the window has closed.',
+  }),
+});
+
+export const UndoneCheckInSchema = CheckInSchema.pick({
+  id: true,
+  pactId: true,
+  roundId: true,
+  userId: true,
+  date: true,
+}).meta({
+  id: 'UndoneCheckIn',
+  description:
+    'The check-in is gone, with its photo, its cheers and their inbox items. pact:update follows.',
+});

@@ -10,12 +10,13 @@ import { rewardCheckIn } from '../pets/service.js';
 import { attachPhoto } from '../photos/queries.js';
 import { creditFirstCheckIn } from '../referrals/credits.js';
 import { lockReferralUsers } from '../referrals/queries.js';
-import { storeScores } from '../rounds/scores.js';
+import { reviseScores } from '../rounds/scores.js';
 import type { Caller } from '../users/caller.js';
 import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } from './queries.js';
 import type { CheckIn, CheckInRequest } from './schemas.js';
+import { isCheckInUndone } from './undo-queries.js';
 
-/** Returns null when the id is taken or the day already has a check-in. */
+/** Returns null when the id is taken or undone, or the day already has a check-in. */
 async function acceptCheckIn(
   change: Change,
   userId: string,
@@ -50,6 +51,9 @@ async function getResentCheckIn(
 ): Promise<CheckIn> {
   const checkIn = await findCheckIn(pool, request.id);
   if (!checkIn) {
+    if (await isCheckInUndone(pool, { id: request.id, userId })) {
+      throw new ApiError('check_in_undone', 'id: the check-in was undone', { field: 'id' });
+    }
     const message = `date: ${request.date} already has a check-in`;
     throw new ApiError('already_checked_in', message, { field: 'date' });
   }
@@ -104,8 +108,7 @@ export async function createCheckIn(
     const { photoId } = request;
     const checkIn = photoId ? await addPhoto(transaction, inserted, photoId) : inserted;
     if (!caller.hasCheckedIn) await creditFirstCheckIn(change, caller.id);
-    // Once the round is closed, a late sync repairs the day and the streak but not the standings.
-    if (target.state === 'recap') await storeScores(change, target);
+    await reviseScores(change, target);
     await queueCheckInEvent(change, caller, checkIn, target);
     return checkIn;
   });

@@ -3,7 +3,7 @@ import type { DateRange } from '../../domain/dates.js';
 import type { Cheer, CheerRequest } from './schemas.js';
 
 // checkInId comes from the day, so a message on a missed day follows a check-in that syncs later.
-const SELECT_CHEERS = `
+export const SELECT_CHEERS = `
   SELECT cheers.id, cheers.pact_id AS "pactId", cheers.round_id AS "roundId", cheers.date,
     check_ins.id AS "checkInId", cheers.target_user_id AS "targetUserId", people.person AS "from",
     cheers.seal, cheers.text, cheers.created_at AS "createdAt"

@@ -5,11 +5,9 @@ import type { LocalDate } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
 import { createCheerEvent } from '../../domain/traits.js';
-import { isVisible } from '../blocks/queries.js';
-import { listDaysByParticipant } from '../days/queries.js';
+import { listParticipantDays } from '../days/queries.js';
 import { notify } from '../inbox/notify.js';
-import { requireRoundMember } from '../rounds/access.js';
-import { findParticipantId } from '../rounds/participant-queries.js';
+import { findFriendParticipantId, lockMemberRound } from '../rounds/access.js';
 import type { RoundRecord } from '../rounds/queries.js';
 import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
@@ -22,7 +20,7 @@ async function hasCheckInOrMiss(
   { participantId, date }: { participantId: string; date: LocalDate },
   now: Date,
 ): Promise<boolean> {
-  const days = (await listDaysByParticipant(database, [participantId])).get(participantId) ?? [];
+  const days = await listParticipantDays(database, participantId);
   const { missedDates } = getHabitRules(round.habit).scoreDays(days, round.startDate, now);
   return missedDates.includes(date) || days.some((day) => day.date === date && day.checkIn);
 }
@@ -31,11 +29,10 @@ async function hasCheckInOrMiss(
 async function requireTarget(
   database: Database,
   callerId: string,
-  { roundId, targetUserId }: CheerRequest,
+  request: CheerRequest,
 ): Promise<string> {
-  const participantId = await findParticipantId(database, roundId, targetUserId);
-  const isFriend = targetUserId !== callerId && (await isVisible(database, callerId, targetUserId));
-  if (participantId && isFriend) return participantId;
+  const participantId = await findFriendParticipantId(database, callerId, request);
+  if (participantId) return participantId;
   const message = 'targetUserId: must be another participant of the round';
   throw new ApiError('cheer_not_allowed', message, { field: 'targetUserId' });
 }
@@ -56,7 +53,8 @@ export function createCheer(
 ): Promise<Cheer> {
   return runChange(dependencies, async (change) => {
     const { transaction, now } = change;
-    const { round, pact } = await requireRoundMember(transaction, request.roundId, caller.id);
+    // The lock holds back an undo, which deletes the cheers of its check-in.
+    const { round, pact } = await lockMemberRound(transaction, request.roundId, caller.id);
     const participantId = await requireTarget(transaction, caller.id, request);
     const newCheer = { ...request, participantId, pactId: pact.id, fromUserId: caller.id };
     if (!(await hasCheckInOrMiss(transaction, round, newCheer, now))) {

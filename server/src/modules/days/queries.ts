@@ -18,7 +18,7 @@ function toStoredDay({ participantId, checkIn, ...day }: DayRow): StoredDay {
   return { ...day, checkIn: checkIn && { ...checkIn, checkedInAt: new Date(checkIn.checkedInAt) } };
 }
 
-const ALL_DATES: DateRange = { startDate: '-infinity', endDate: 'infinity' };
+export const ALL_DATES: DateRange = { startDate: '-infinity', endDate: 'infinity' };
 
 /** Each participant's days within `range`, with their check-ins, in date order. */
 export async function listDaysByParticipant(
@@ -42,6 +42,13 @@ export async function listDaysByParticipant(
   );
   const groups = [...groupBy(rows, (row) => row.participantId)];
   return new Map(groups.map(([participantId, days]) => [participantId, days.map(toStoredDay)]));
+}
+
+export async function listParticipantDays(
+  database: Database,
+  participantId: string,
+): Promise<StoredDay[]> {
+  return (await listDaysByParticipant(database, [participantId])).get(participantId) ?? [];
 }
 
 const WINDOW_RECORD = `
@@ -139,7 +146,7 @@ export async function cancelRemainingDays(
   await execute(
     transaction,
     `UPDATE round_days SET off_reason = $3, holiday_name = NULL,
-       cancelled_at = CASE WHEN off_reason IS NULL THEN $4::timestamptz END
+       cancelled_at = CASE WHEN off_reason IS NULL THEN $4::timestamptz ELSE cancelled_at END
      FROM participants
      WHERE participants.id = round_days.participant_id AND participants.round_id = $1
        AND participants.user_id = coalesce($2, participants.user_id)

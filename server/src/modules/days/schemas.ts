@@ -25,7 +25,12 @@ export const DaySchema = z
     timeZone: z.string(),
     opensLabel: TimeSchema,
     closesLabel: TimeSchema,
-    offReason: z.enum(OFF_REASONS).nullable(),
+    offReason: z
+      .enum(OFF_REASONS)
+      .nullable()
+      .meta({
+        description: 'excused: a vote gave this member the date off. It takes no new check-in.',
+      }),
     holidayName: z.string().nullable(),
     checkIn: createNullableSchema(DayCheckInSchema),
   })

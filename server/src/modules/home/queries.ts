@@ -8,7 +8,7 @@ interface HomeSignals extends PetRow {
   unreadCount: number;
   mayHaveJoinRequests: boolean;
   mayHaveHelpRequests: boolean;
-  mayHaveChallenges: boolean;
+  mayHavePolls: boolean;
   mayHaveUnseenMiss: boolean;
 }
 
@@ -30,7 +30,7 @@ export function getHomeSignals(
        EXISTS (SELECT FROM joined JOIN help_requests USING (pact_id)
          WHERE created_at > $3) AS "mayHaveHelpRequests",
        EXISTS (SELECT FROM joined JOIN polls USING (pact_id)
-         WHERE result IS NULL) AS "mayHaveChallenges",
+         WHERE result IS NULL) AS "mayHavePolls",
        EXISTS (SELECT FROM round_days LEFT JOIN check_ins USING (participant_id, date)
          WHERE round_days.user_id = $1 AND date >= $4 AND NOT is_miss_seen
            AND coalesce(status = 'rejected', off_reason IS NULL AND closes_at < $2)

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DateSchema } from '../../http/fields.js';
 import { ChallengeSchema } from '../challenges/schemas.js';
+import { DayOffRequestSchema } from '../days-off/schemas.js';
 import { HelpRequestSchema } from '../help/schemas.js';
 import { JoinRequestSchema } from '../memberships/schemas.js';
 import { PactSchema } from '../pacts/schemas.js';
@@ -28,6 +29,12 @@ export const HomeSchema = z
     challenges: z.array(ChallengeSchema).meta({
       description: "The open challenges in all of the caller's pacts, closing soonest first.",
     }),
+    dayOffRequests: z
+      .array(DayOffRequestSchema)
+      .meta({
+        description:
+          "The open requests in all of the caller's pacts, including their own, closing soonest first.",
+      }),
     hasUnseenMiss: z.boolean().meta({ description: 'Whether GET /me/misses lists any.' }),
     unreadCount: z.int().meta({ description: 'Unread inbox items.' }),
   })

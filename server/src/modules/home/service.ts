@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { addMilliseconds, HOUR_MS } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
 import { listChallenges } from '../challenges/views.js';
+import { listDayOffRequests } from '../days-off/views.js';
 import { listWaitingHelpRequests } from '../help/views.js';
 import { listJoinRequests } from '../memberships/queries.js';
 import { getScoredRange, hasUnseenMisses } from '../misses/service.js';
@@ -21,17 +22,21 @@ async function getPendingItems(
   const helpSince = addMilliseconds(now, -LIMITS.helpWaitingHours * HOUR_MS);
   const missSince = getScoredRange(viewer, now).startDate;
   const signals = await getHomeSignals(pool, viewer.id, { now, helpSince, missSince });
-  const [joinRequests, helpRequests, challenges, hasUnseenMiss] = await Promise.all([
-    signals.mayHaveJoinRequests ? listJoinRequests(pool, viewer.id) : [],
-    signals.mayHaveHelpRequests ? listWaitingHelpRequests(pool, viewer.id, helpSince) : [],
-    signals.mayHaveChallenges ? listChallenges(dependencies, viewer.id, {}) : [],
-    signals.mayHaveUnseenMiss && hasUnseenMisses(dependencies, viewer),
-  ]);
+  const [joinRequests, helpRequests, challenges, dayOffRequests, hasUnseenMiss] = await Promise.all(
+    [
+      signals.mayHaveJoinRequests ? listJoinRequests(pool, viewer.id) : [],
+      signals.mayHaveHelpRequests ? listWaitingHelpRequests(pool, viewer.id, helpSince) : [],
+      signals.mayHavePolls ? listChallenges(dependencies, viewer.id, {}) : [],
+      signals.mayHavePolls ? listDayOffRequests(dependencies, viewer.id, {}) : [],
+      signals.mayHaveUnseenMiss && hasUnseenMisses(dependencies, viewer),
+    ],
+  );
   const { unreadCount } = signals;
   return {
     joinRequests,
     helpRequests,
     challenges,
+    dayOffRequests,
     hasUnseenMiss,
     unreadCount,
     pet: toPetSummary(signals),

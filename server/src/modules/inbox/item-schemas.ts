@@ -23,6 +23,7 @@ const AccountItemSchema = ItemSchema.extend({ pact: z.null() });
 
 const person = PersonSchema;
 const round = { roundId: IdSchema, roundIndex: z.int() };
+const dayOff = { person, dayOffRequestId: IdSchema, dates: z.array(DateSchema) };
 const message = { seal: z.string(), text: z.string() };
 
 /** All fields but ItemSchema's and `person` are stored as JSON, so an instant is a string here. */
@@ -57,6 +58,16 @@ export const InboxItemSchema = z
       person,
       challengeId: IdSchema,
       outcome: ChallengeOutcomeSchema.exclude(['open']),
+    }),
+    defineItem('day_off_requested', 'person asked for dates off.', dayOff),
+    defineItem('day_off_resolved', 'The request of person, who can be the caller, has a result.', {
+      ...dayOff,
+      isApproved: z.boolean(),
+    }),
+    defineItem('nudge', 'person nudged the caller to check in on date.', {
+      person,
+      roundId: IdSchema,
+      date: DateSchema,
     }),
     defineItem('recap_ready', 'The recap began.', round),
     defineItem('recap_revised', 'A late check-in or a vote changed who treats.', round),

@@ -97,7 +97,7 @@ export async function listItems(
   database: Database,
   userId: string,
   cursor: Cursor | undefined,
-  limit: number,
+  limit: number | null,
 ): Promise<InboxItem[]> {
   const rows = await queryRows<ItemRow>(
     database,

@@ -1,8 +1,10 @@
 import type { Dependencies } from '../../dependencies.js';
 import { listHiddenUserIds } from '../blocks/queries.js';
 import { listChallenges } from '../challenges/views.js';
+import { listDayOffRequests } from '../days-off/views.js';
 import { listJoinRequests } from '../memberships/queries.js';
 import { listPactMisses } from '../misses/service.js';
+import { listSentNudges } from '../nudges/queries.js';
 import { listRounds, toRound, type RoundRecord } from '../rounds/queries.js';
 import { scoreParticipants } from '../rounds/scores.js';
 import { listUpcomingHolidays } from '../rounds/service.js';
@@ -12,7 +14,12 @@ import { getPact } from './views.js';
 
 /** Keeps the totals, which the standings show anyway. */
 function hideDays(row: GridRow): GridRow {
-  const days = row.days.map((day) => ({ ...day, status: 'hidden' as const, checkIn: null }));
+  const days = row.days.map((day) => ({
+    ...day,
+    status: 'hidden' as const,
+    checkIn: null,
+    offReason: day.offReason === 'excused' ? null : day.offReason,
+  }));
   return { ...row, days, weeks: [] };
 }
 
@@ -43,14 +50,17 @@ export async function getPactDetail(
   const holidays = listUpcomingHolidays(pact, latestRound, timeZone, clock.now());
   const joinRequests = pact.isOwner ? await listJoinRequests(pool, viewer.id, pactId) : [];
   if (pact.membership === 'requested' || !latestRound) {
-    return { pact, holidays, joinRequests, grid: [], rounds: [], challenges: [], recentMisses: [] };
+    const activity = { challenges: [], dayOffRequests: [], sentNudges: [], recentMisses: [] };
+    return { pact, holidays, joinRequests, grid: [], rounds: [], ...activity };
   }
 
-  const [grid, challenges, recentMisses] = await Promise.all([
+  const [grid, challenges, dayOffRequests, sentNudges, recentMisses] = await Promise.all([
     getGrid(dependencies, viewer, latestRound),
     listChallenges(dependencies, viewer.id, { pactId }),
+    listDayOffRequests(dependencies, viewer.id, { pactId }),
+    listSentNudges(pool, { roundId: latestRound.id, fromUserId: viewer.id }, clock.now()),
     listPactMisses(dependencies, viewer, pactId),
   ]);
-  const roundList = rounds.map(toRound);
-  return { pact, holidays, joinRequests, grid, rounds: roundList, challenges, recentMisses };
+  const activity = { challenges, dayOffRequests, sentNudges, recentMisses };
+  return { pact, holidays, joinRequests, grid, rounds: rounds.map(toRound), ...activity };
 }

@@ -17,15 +17,17 @@ export interface PactRecord {
   memberCount: number;
 }
 
+/** Terms. Requires `pacts` in the FROM clause. */
+export const PACT_TERMS = `json_build_object(
+  'title', pacts.title, 'habit', pacts.habit, 'days', pacts.days,
+  'holidayRegion', pacts.holiday_region, 'roundDays', pacts.round_days,
+  'maxMembers', pacts.max_members, 'stakes', pacts.stakes)`;
+
 /** Requires `people AS owner` in the FROM clause. */
 export const PACT_COLUMNS = `
   pacts.id, pacts.state, pacts.time_zone AS "timeZone", pacts.invite_code AS "inviteCode",
   owner.person AS owner, owner.time_zone AS "ownerTimeZone",
-  json_build_object(
-    'title', pacts.title, 'habit', pacts.habit, 'days', pacts.days,
-    'holidayRegion', pacts.holiday_region, 'roundDays', pacts.round_days,
-    'maxMembers', pacts.max_members, 'stakes', pacts.stakes
-  ) AS terms,
+  ${PACT_TERMS} AS terms,
   (SELECT count(*)::int FROM memberships
    WHERE pact_id = pacts.id AND status = 'active') AS "memberCount"`;
 

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { createNullableSchema, DateSchema, IdSchema } from '../../http/fields.js';
 import { ChallengeSchema } from '../challenges/schemas.js';
+import { DayOffRequestSchema } from '../days-off/schemas.js';
 import { DaySchema, WorkoutWeekSchema } from '../days/schemas.js';
 import { HolidaySchema } from '../holidays/schemas.js';
 import { JoinRequestSchema } from '../memberships/schemas.js';
 import { MissSchema } from '../misses/schemas.js';
+import { NudgeSchema } from '../nudges/schemas.js';
 import { RoundSchema } from '../rounds/schemas.js';
 import { PersonSchema } from '../users/schemas.js';
 import { TermsSchema } from './terms-schemas.js';
@@ -25,12 +27,10 @@ const PactRoundSchema = z
     ...RoundSchema.shape,
     days: z.array(DaySchema),
     weeks: z.array(WorkoutWeekSchema),
-    hasHealthCheckIns: z
-      .boolean()
-      .meta({
-        description:
-          'Whether a check-in can have the source health: the owner had Pro at the start, and the pact is a workout, a wake-up or custom with targetSteps.',
-      }),
+    hasHealthCheckIns: z.boolean().meta({
+      description:
+        'Whether a check-in can have the source health: the owner had Pro at the start, and the pact is a workout, a wake-up or custom with targetSteps.',
+    }),
   })
   .meta({ id: 'PactRound', description: "The latest round, with the caller's days and weeks." });
 export type PactRound = z.infer<typeof PactRoundSchema>;
@@ -82,6 +82,18 @@ export const PactDetailSchema = z
     challenges: z.array(ChallengeSchema).meta({
       description: 'The open challenges of any round, closing soonest first.',
     }),
+    dayOffRequests: z
+      .array(DayOffRequestSchema)
+      .meta({
+        description:
+          "The open requests of any round, including the caller's own, closing soonest first.",
+      }),
+    sentNudges: z
+      .array(NudgeSchema)
+      .meta({
+        description:
+          "The caller's nudges whose window is still open. A friend is nudged today when one has their targetUserId and the date of their open day.",
+      }),
     recentMisses: z.array(MissSchema).meta({
       description:
         "The misses of the last recentMissDays, newest first: the friends' and the caller's own.",

@@ -32,15 +32,9 @@ const HabitSchema = z
     z
       .strictObject({
         type: z.literal('custom'),
-        targetSteps: z
-          .int()
-          .min(LIMITS.minTargetSteps)
-          .max(LIMITS.maxTargetSteps)
-          .nullish()
-          .meta({
-            description:
-              'A daily step goal, which health data can confirm. Absent or null for none.',
-          }),
+        targetSteps: z.int().min(LIMITS.minTargetSteps).max(LIMITS.maxTargetSteps).nullish().meta({
+          description: 'A daily step goal, which health data can confirm. Absent or null for none.',
+        }),
       })
       .meta({ id: 'CustomHabit' }),
   ])
@@ -50,7 +44,7 @@ export const PactTypeSchema = z
   .enum(HabitSchema.options.map((option) => option.shape.type.value))
   .meta({ id: 'PactType' });
 
-const StakesSchema = z
+export const StakesSchema = z
   .strictObject({
     text: createRequiredTextSchema(LIMITS.stakesTextLength),
     amountNote: createTextSchema(LIMITS.amountNoteLength)

@@ -30,7 +30,7 @@ export function listChats(
   database: Database,
   userId: string,
   cursor: Cursor | undefined,
-  limit: number,
+  limit: number | null,
 ): Promise<PetChat[]> {
   return queryRows(
     database,

@@ -21,7 +21,7 @@ export async function getPetDetail(
   const [row, { scores }, events] = await Promise.all([
     getPetRow(pool, caller.id, clock.now()),
     getPetTraits(pool, caller.id),
-    listTraitEvents(pool, caller.id),
+    listTraitEvents(pool, caller.id, LIMITS.traitEventListSize),
   ]);
   const collection = GIFT_CATALOGUE.map((id) => ({
     item: toCollectible(id),

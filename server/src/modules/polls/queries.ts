@@ -5,7 +5,7 @@ import type { RoundPolls } from '../../domain/round-states.js';
 
 export interface PollRecord {
   id: string;
-  kind: 'challenge';
+  kind: 'challenge' | 'day_off';
   pactId: string;
   roundId: string;
   subjectId: string;

@@ -3,6 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { decidePoll, type VoteChoice } from '../../domain/polls.js';
 import { runEach } from '../../jobs/run-each.js';
 import { applyChallengeResult } from '../challenges/result.js';
+import { applyDayOffResult } from '../days-off/result.js';
 import { advanceRound } from '../rounds/lifecycle.js';
 import { lockRound, type RoundRecord } from '../rounds/queries.js';
 import { findPoll, listOpenPolls, updatePollResult, type PollRecord } from './queries.js';
@@ -15,6 +16,7 @@ interface PollKind {
 /** Everything that differs between kinds once a poll is open. */
 const POLL_KINDS: Record<PollRecord['kind'], PollKind> = {
   challenge: { tieResult: 'yes', applyResult: applyChallengeResult },
+  day_off: { tieResult: 'no', applyResult: applyDayOffResult },
 };
 
 function getResult({ kind, tally, closesAt }: PollRecord, now: Date): VoteChoice | null {

@@ -4,9 +4,13 @@ import { createNullableSchema, IdSchema, InstantSchema } from '../../http/fields
 import { PactSummarySchema } from '../pacts/summary.js';
 import { PersonSchema } from '../users/schemas.js';
 
-const VoteChoiceSchema = z
+export const VoteChoiceSchema = z
   .enum(VOTE_CHOICES)
-  .meta({ id: 'VoteChoice', description: 'In a challenge, yes is Valid and no is Invalid.' });
+  .meta({
+    id: 'VoteChoice',
+    description:
+      'In a challenge, yes is Valid and no is Invalid. In a day-off request, yes excuses the dates.',
+  });
 
 const TallySchema = z
   .object({
@@ -44,7 +48,7 @@ export const VoteRequestSchema = z
 
 export const VoteUpdateSchema = z
   .object({
-    id: IdSchema.meta({ description: 'The id of the challenge.' }),
+    id: IdSchema.meta({ description: 'The id of the challenge or the day-off request.' }),
     pactId: IdSchema,
     roundId: IdSchema,
     tally: TallySchema,

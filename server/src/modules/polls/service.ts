@@ -34,14 +34,14 @@ function assertCanVote(view: PollView, now: Date): void {
 /** The round's lock serializes votes, so exactly one of them resolves the poll. */
 export function castVote(
   dependencies: Dependencies,
-  vote: { pollId: string; userId: string; choice: VoteChoice },
+  vote: { kind: NewPoll['kind']; pollId: string; userId: string; choice: VoteChoice },
 ): Promise<void> {
-  const { pollId, userId, choice } = vote;
+  const { kind, pollId, userId, choice } = vote;
   return runChange(dependencies, async (change) => {
     const { transaction, now } = change;
     const poll = await findPoll(transaction, pollId);
     const round = poll && (await lockRound(transaction, poll.roundId));
-    const [view] = await listPollViews(transaction, userId, { pollId }, now);
+    const [view] = await listPollViews(transaction, userId, { kind, pollId }, now);
     if (!round || !view) throw createNotMemberError();
     if (view.viewerVote === choice) return;
     assertCanVote(view, now);

@@ -1,7 +1,7 @@
 import { queryRows, type Database } from '../../db/query.js';
 import type { VoteChoice } from '../../domain/polls.js';
 import { PACT_SUMMARY } from '../pacts/summary.js';
-import { TALLY } from './queries.js';
+import { TALLY, type PollRecord } from './queries.js';
 import type { Poll } from './schemas.js';
 
 export type PollView = Poll & { result: VoteChoice | null };
@@ -27,23 +27,24 @@ const SELECT_VIEWS = `
     AND memberships.user_id = $1 AND memberships.status = 'active'
   JOIN pacts ON pacts.id = polls.pact_id
   LEFT JOIN people AS opener ON opener.id = polls.opened_by AND is_visible($1, polls.opened_by)
-  WHERE is_visible($1, polls.subject_id)`;
+  WHERE polls.kind = $3 AND is_visible($1, polls.subject_id)`;
 
-/** The polls that the viewer may see, closing soonest first. */
+/** The polls of one kind that the viewer may see, closing soonest first. */
 export function listPollViews(
   database: Database,
   viewerId: string,
-  { pollId, pactId, roundId }: PollFilter,
+  { kind, pollId, pactId, roundId }: PollFilter & Pick<PollRecord, 'kind'>,
   now: Date,
 ): Promise<PollView[]> {
-  if (pollId)
-    return queryRows(database, `${SELECT_VIEWS} AND polls.id = $3`, [viewerId, now, pollId]);
+  if (pollId) {
+    return queryRows(database, `${SELECT_VIEWS} AND polls.id = $4`, [viewerId, now, kind, pollId]);
+  }
   return queryRows(
     database,
     `${SELECT_VIEWS} AND polls.result IS NULL
-       AND polls.pact_id = coalesce($3, polls.pact_id)
-       AND polls.round_id = coalesce($4, polls.round_id)
+       AND polls.pact_id = coalesce($4, polls.pact_id)
+       AND polls.round_id = coalesce($5, polls.round_id)
      ORDER BY polls.closes_at, polls.id`,
-    [viewerId, now, pactId, roundId],
+    [viewerId, now, kind, pactId, roundId],
   );
 }

@@ -83,7 +83,7 @@ export function listPostcards(
   database: Database,
   { userId, now }: Reader,
   cursor: Cursor | undefined,
-  limit: number,
+  limit: number | null,
 ): Promise<Postcard[]> {
   return queryRows(
     database,

@@ -9,19 +9,20 @@ export const PurchaseRequestSchema = z
   .strictObject({ receipt: createRequiredTextSchema(LIMITS.receiptLength) })
   .meta({ id: 'PurchaseRequest' });
 
+export const SubscriptionSchema = z.object({
+  planId: PlanIdSchema,
+  trialEndsAt: InstantSchema.nullable(),
+  expiresAt: InstantSchema.meta({ description: 'Reward days follow it, up to proUntil.' }),
+});
+
 export const ProStatusSchema = z
   .object({
     isActive: z.boolean().meta({ description: 'Whether proUntil is in the future.' }),
     source: z.enum(PRO_SOURCES).nullable().meta({
       description: 'Why Pro is active now. Null when it is not.',
     }),
-    subscription: z
-      .object({
-        planId: PlanIdSchema,
-        trialEndsAt: InstantSchema.nullable(),
-        expiresAt: InstantSchema.meta({ description: 'Reward days follow it, up to proUntil.' }),
-      })
-      .nullable()
-      .meta({ description: 'The one that expires last, even if it has lapsed.' }),
+    subscription: SubscriptionSchema.nullable().meta({
+      description: 'The one that expires last, even if it has lapsed.',
+    }),
   })
   .meta({ id: 'ProStatus' });

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { createNullableSchema, IdSchema, InstantSchema } from '../../http/fields.js';
 import { ChallengeSchema } from '../challenges/schemas.js';
+import { DayOffRequestSchema } from '../days-off/schemas.js';
 import { MealSchema } from '../meals/schemas.js';
+import { MissSchema } from '../misses/schemas.js';
 import { PactSchema } from '../pacts/schemas.js';
 import { RoundSchema } from '../rounds/schemas.js';
 import { PersonSchema } from '../users/schemas.js';
@@ -16,6 +18,13 @@ const StandingSchema = z
     dueCount: z.int(),
     missCount: z.int(),
     isTreater: z.boolean(),
+    misses: z
+      .array(MissSchema.pick({ date: true, kind: true, missCount: true }))
+      .nullable()
+      .meta({
+        description:
+          'In date order. Null for a deleted or hidden member. In a closed round, a late sync can make them differ from missCount, which is final.',
+      }),
   })
   .meta({ id: 'Standing' });
 
@@ -34,6 +43,11 @@ export const RecapSchema = z
       description:
         'The open challenges that hold the round in voting. It can be voting without any until round.settlesAt.',
     }),
+    dayOffRequests: z
+      .array(DayOffRequestSchema)
+      .meta({
+        description: "The round's open requests, which hold it in voting as challenges do.",
+      }),
     meal: MealSchema,
   })
   .meta({ id: 'Recap' });

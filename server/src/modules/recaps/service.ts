@@ -1,7 +1,10 @@
 import type { Dependencies } from '../../dependencies.js';
 import { sumBy } from '../../domain/collections.js';
+import { describeMisses } from '../../domain/misses.js';
 import { computeStandings } from '../../domain/standings.js';
+import { listHiddenUserIds } from '../blocks/queries.js';
 import { listChallenges } from '../challenges/views.js';
+import { listDayOffRequests } from '../days-off/views.js';
 import { getMeal } from '../meals/queries.js';
 import { requireRoundMember } from '../rounds/access.js';
 import { toRound } from '../rounds/queries.js';
@@ -17,9 +20,12 @@ export async function getRecap(
   const { pool, clock } = dependencies;
   const { round, pact } = await requireRoundMember(pool, roundId, viewer.id);
   const participants = await scoreParticipants(pool, round, clock.now());
+  const hiddenUserIds = await listHiddenUserIds(pool, [viewer.id]);
   const { outcome, standings } = computeStandings(
-    participants.map(({ participantId, person, hasLeft, score }) => {
-      return { participantId, person, hasLeft, ...score };
+    participants.map(({ participantId, person, hasLeft, score, scorecard }) => {
+      const isShown = person !== null && !hiddenUserIds.includes(person.id);
+      const misses = isShown ? describeMisses(scorecard) : null;
+      return { participantId, person, hasLeft, ...score, misses };
     }),
   );
   const { id, state, terms, owner } = pact;
@@ -32,6 +38,7 @@ export async function getRecap(
     dueCount: sumBy(standings, (standing) => standing.dueCount),
     revisedAt: round.revisedAt,
     challenges: await listChallenges(dependencies, viewer.id, { roundId }),
+    dayOffRequests: await listDayOffRequests(dependencies, viewer.id, { roundId }),
     meal: await getMeal(pool, roundId, viewer.id),
   };
 }

@@ -1,6 +1,5 @@
 import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
-import { LIMITS } from '../../domain/limits.js';
 import { selectVisiblePerson } from '../users/queries.js';
 import type { Person } from '../users/schemas.js';
 import type { ReferredFriend } from './schemas.js';
@@ -57,6 +56,7 @@ export function findCodeOwner(database: Database, code: string): Promise<CodeOwn
 export function listReferredFriends(
   database: Database,
   inviterId: string,
+  limit: number | null,
 ): Promise<ReferredFriend[]> {
   return queryRows(
     database,
@@ -64,7 +64,7 @@ export function listReferredFriends(
        users.first_check_in_at IS NOT NULL AS "hasCheckedIn"
      FROM referrals JOIN users ON users.id = referrals.invitee_id
      WHERE referrals.inviter_id = $1 ORDER BY referrals.created_at DESC, users.id LIMIT $2`,
-    [inviterId, LIMITS.referralListSize],
+    [inviterId, limit],
   );
 }
 

@@ -8,7 +8,7 @@ export const ReferralRequestSchema = z
   .strictObject({ code: InviteInputSchema })
   .meta({ id: 'ReferralRequest' });
 
-const ReferredFriendSchema = z
+export const ReferredFriendSchema = z
   .object({
     person: createNullableSchema(PersonSchema).meta({ description: 'Null when hidden.' }),
     joinedAt: InstantSchema,

@@ -41,7 +41,7 @@ export async function getReferrals(dependencies: Dependencies, caller: Caller): 
     url: `${config.PUBLIC_URL}/invite/${code}`,
     checkedInCount: rewardedAt ? LIMITS.referralGoal : await countCheckedInFriends(pool, caller.id),
     rewardedAt,
-    friends: await listReferredFriends(pool, caller.id),
+    friends: await listReferredFriends(pool, caller.id, LIMITS.referralListSize),
     canRedeem: !state.isReferred && !state.hasCheckedIn,
     inviter,
   };

@@ -65,3 +65,12 @@ export async function updateScores(
     [JSON.stringify(scores)],
   );
 }
+
+export async function updateTreaters(
+  transaction: Transaction,
+  roundId: string,
+  participantIds: string[],
+): Promise<void> {
+  const text = 'UPDATE participants SET is_treater = (id = ANY ($2)) WHERE round_id = $1';
+  await execute(transaction, text, [roundId, participantIds]);
+}

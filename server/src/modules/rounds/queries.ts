@@ -62,6 +62,16 @@ export function lockActiveRounds(transaction: Transaction, userId: string): Prom
   );
 }
 
+/** Every round that the user has taken part in. */
+export function lockUserRounds(transaction: Transaction, userId: string): Promise<RoundRecord[]> {
+  return queryRows(
+    transaction,
+    `SELECT ${ROUND_COLUMNS} FROM rounds JOIN participants ON participants.round_id = rounds.id
+     WHERE participants.user_id = $1 ORDER BY rounds.id FOR NO KEY UPDATE OF rounds`,
+    [userId],
+  );
+}
+
 export function listDueRounds(database: Database, now: Date): Promise<{ id: string }[]> {
   return queryRows(database, 'SELECT id FROM rounds WHERE settles_at <= $1 ORDER BY settles_at', [
     now,

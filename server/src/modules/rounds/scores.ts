@@ -7,7 +7,12 @@ import type { Scorecard } from '../../domain/scoring.js';
 import { computeStandings, type Score } from '../../domain/standings.js';
 import { listDaysByParticipant, type StoredDay } from '../days/queries.js';
 import { notify } from '../inbox/notify.js';
-import { listParticipants, updateScores, type Participant } from './participant-queries.js';
+import {
+  listParticipants,
+  updateScores,
+  updateTreaters,
+  type Participant,
+} from './participant-queries.js';
 import { markRoundRevised, type RoundRecord } from './queries.js';
 
 interface ScoredParticipant extends Participant {
@@ -58,15 +63,25 @@ export async function storeScores(change: Change, round: RoundRecord): Promise<v
     participantId,
     ...(person ? toScore(scorecard) : score),
   }));
+  const verdict = getVerdict(newScores);
   await updateScores(transaction, newScores);
+  await updateTreaters(transaction, round.id, [...verdict.treaterIds]);
 
   const { id: roundId, pactId, index: roundIndex } = round;
   if (participants.some((participant) => participant.storedScore === null)) {
     await notify(change, { pactId }, { type: 'recap_ready', roundId, roundIndex });
-  } else if (!isDeepStrictEqual(getVerdict(oldScores), getVerdict(newScores))) {
+  } else if (!isDeepStrictEqual(getVerdict(oldScores), verdict)) {
     await markRoundRevised(transaction, roundId, now);
     await notify(change, { pactId }, { type: 'recap_revised', roundId, roundIndex });
   }
+}
+
+/**
+ * Applies a late check-in or undo to the standings of a locked round, during its recap. Afterwards
+ * such a change affects only the day and the streak.
+ */
+export async function reviseScores(change: Change, round: RoundRecord): Promise<void> {
+  if (round.state === 'recap') await storeScores(change, round);
 }
 
 /** Stores one user's score so far in a locked round, before their check-ins are deleted. */

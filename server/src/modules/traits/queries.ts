@@ -1,6 +1,5 @@
 import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
-import { LIMITS } from '../../domain/limits.js';
 import { TRAIT_REWARDS, TRAITS } from '../../domain/traits.js';
 import type { Trait, TraitEvent, TraitScores } from '../../domain/traits.js';
 import { selectPactSummary } from '../pacts/summary.js';
@@ -64,13 +63,17 @@ export function getPetTraits(database: Database, userId: string): Promise<PetTra
 }
 
 /** Newest first. */
-export function listTraitEvents(database: Database, userId: string): Promise<TraitEventView[]> {
+export function listTraitEvents(
+  database: Database,
+  userId: string,
+  limit: number | null,
+): Promise<TraitEventView[]> {
   return queryRows(
     database,
     `SELECT id, cause, trait, points, created_at AS "createdAt",
        ${selectPactSummary('trait_events.pact_id')} AS pact,
        ${selectVisiblePerson('trait_events.friend_id')} AS friend
      FROM trait_events WHERE user_id = $1 ORDER BY id DESC LIMIT $2`,
-    [userId, LIMITS.traitEventListSize],
+    [userId, limit],
   );
 }

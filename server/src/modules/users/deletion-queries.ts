@@ -1,23 +1,9 @@
-import { execute, queryRows } from '../../db/query.js';
+import { execute } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
-import { ROUND_COLUMNS, type RoundRecord } from '../rounds/queries.js';
 
 export async function ownsOpenPact(transaction: Transaction, userId: string): Promise<boolean> {
   const text = `SELECT FROM pacts WHERE owner_id = $1 AND state IN ('recruiting', 'active')`;
   return (await execute(transaction, text, [userId])) > 0;
-}
-
-export function lockUnclosedRounds(
-  transaction: Transaction,
-  userId: string,
-): Promise<RoundRecord[]> {
-  return queryRows(
-    transaction,
-    `SELECT ${ROUND_COLUMNS} FROM rounds JOIN participants ON participants.round_id = rounds.id
-     WHERE participants.user_id = $1 AND rounds.state <> 'closed'
-     ORDER BY rounds.id FOR NO KEY UPDATE OF rounds`,
-    [userId],
-  );
 }
 
 /** What the foreign keys do not do by themselves when the user `$1` is deleted, in order. */

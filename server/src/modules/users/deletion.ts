@@ -5,9 +5,9 @@ import { queueRevocation } from '../auth/apple-token-queries.js';
 import { sendRevocation } from '../auth/apple-tokens.js';
 import { lockPactsOfUsers } from '../pacts/management-queries.js';
 import { advanceRound } from '../rounds/lifecycle.js';
-import { findRound } from '../rounds/queries.js';
+import { findRound, lockUserRounds } from '../rounds/queries.js';
 import { freezeScore } from '../rounds/scores.js';
-import { deleteUser, lockUnclosedRounds, ownsOpenPact } from './deletion-queries.js';
+import { deleteUser, ownsOpenPact } from './deletion-queries.js';
 import { lockAccount } from './queries.js';
 
 /** The user stays in each round's standings as a former member, with the score so far. */
@@ -19,7 +19,8 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
     if (await ownsOpenPact(transaction, userId)) {
       throw new ApiError('owned_pacts_open', 'The user owns a recruiting or active pact');
     }
-    const rounds = await lockUnclosedRounds(transaction, userId);
+    const allRounds = await lockUserRounds(transaction, userId);
+    const rounds = allRounds.filter((round) => round.state !== 'closed');
     for (const round of rounds) await freezeScore(transaction, round, userId, now);
     const queuedToken = await queueRevocation(transaction, userId, now);
     await deleteUser(transaction, userId);

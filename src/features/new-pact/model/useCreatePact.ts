@@ -36,6 +36,8 @@ export function useCreatePact(): CreatePactMutation {
         holidays: [],
         rounds: [],
         challenges: [],
+        dayOffRequests: [],
+        sentNudges: [],
         recentMisses: [],
       };
       queryClient.setQueryData(getPactDetailQuery(pact.id).queryKey, detail);

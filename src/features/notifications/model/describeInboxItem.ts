@@ -97,6 +97,29 @@ const DESCRIBERS: { [K in Kind]: (item: ItemOf<K>) => InboxDescription } = {
     icon: 'checkmark-done',
     tone: 'violet',
   }),
+  day_off_requested: ({ pact, person }) => ({
+    ...t('inbox.kinds.dayOffRequested', { returnObjects: true, name: person.displayName }),
+    href: `/pact/${pact.id}`,
+    icon: 'bed',
+    tone: 'violet',
+    sender: person,
+  }),
+  day_off_resolved: ({ pact, person, isApproved }) => ({
+    title: t('inbox.kinds.dayOffResolved.title'),
+    body: t(`inbox.kinds.dayOffResolved.${isApproved ? 'approved' : 'declined'}`, {
+      name: person.displayName,
+    }),
+    href: `/pact/${pact.id}`,
+    icon: 'checkmark-done',
+    tone: 'violet',
+  }),
+  nudge: ({ pact, person }) => ({
+    ...t('inbox.kinds.nudge', { returnObjects: true, name: person.displayName }),
+    href: `/pact/${pact.id}`,
+    icon: 'notifications',
+    tone: 'brand',
+    sender: person,
+  }),
   recap_ready: (item) => ({
     ...t('inbox.kinds.recapReady', { returnObjects: true, index: item.roundIndex }),
     href: getRecapHref(item),
