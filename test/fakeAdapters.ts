@@ -92,6 +92,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     push: createFakePush(),
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareViewImage: jest.fn(async () => {}) },
+    widget: { setTimeline: jest.fn(async () => {}), clear: jest.fn(async () => {}) },
     ...overrides,
   };
 }

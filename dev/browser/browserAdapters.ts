@@ -16,6 +16,7 @@ import { photos } from './photos';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import { widget } from './widget';
 
 export const browserAdapters: Adapters = {
   apiUrl: devApiUrl,
@@ -36,4 +37,5 @@ export const browserAdapters: Adapters = {
   push,
   secureStorage,
   sharing,
+  widget,
 };

@@ -23,6 +23,8 @@ export const STORAGE_KEYS = {
   pendingPlanId: 'dev.pendingPlanId',
   /** JSON HealthSamples, which replace the generated ones. */
   healthSamples: 'dev.healthSamples',
+  /** The JSON array of WidgetEntry that a phone's widget would follow. */
+  widgetTimeline: 'dev.widgetTimeline',
 } as const;
 
 export type PurchaseOutcome = PurchaseResult['outcome'];

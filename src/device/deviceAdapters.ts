@@ -13,14 +13,14 @@ import { location } from './location';
 import { createPlaceMap } from './map/createPlaceMap';
 import { network } from './network';
 import { photos } from './photos';
-import { platformAdapters } from './platformAdapters';
+import { createPlatformAdapters } from './platformAdapters';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 
 export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
-    ...platformAdapters,
+    ...createPlatformAdapters(),
     apiUrl,
     appleSignIn,
     backgroundTask,

@@ -1,5 +1,8 @@
 import type { Adapters } from '@/shared/adapters/Adapters';
 
 import { healthConnect } from './health/healthConnect';
+import { createAndroidWidget } from './widget/androidWidget';
 
-export const platformAdapters: Pick<Adapters, 'health'> = { health: healthConnect };
+export function createPlatformAdapters(): Pick<Adapters, 'health' | 'widget'> {
+  return { health: healthConnect, widget: createAndroidWidget() };
+}

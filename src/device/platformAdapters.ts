@@ -2,5 +2,8 @@
 import type { Adapters } from '@/shared/adapters/Adapters';
 
 import { healthKit } from './health/healthKit';
+import { createIosWidget } from './widget/iosWidget';
 
-export const platformAdapters: Pick<Adapters, 'health'> = { health: healthKit };
+export function createPlatformAdapters(): Pick<Adapters, 'health' | 'widget'> {
+  return { health: healthKit, widget: createIosWidget() };
+}

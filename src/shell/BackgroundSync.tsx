@@ -10,6 +10,7 @@ import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
 import { useReminderSync } from '@/features/reminders/model/useReminderSync';
 import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
 import { useUsageStats } from '@/features/usage-stats/model/useUsageStats';
+import { useWidgetSync } from '@/features/widget/model/useWidgetSync';
 
 import { useSocketConnection } from './useSocketConnection';
 
@@ -28,5 +29,6 @@ export function BackgroundSync(): null {
   useReminderSync();
   useAnnouncedUntilUpdates();
   useUsageStats();
+  useWidgetSync();
   return null;
 }

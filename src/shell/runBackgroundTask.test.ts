@@ -94,9 +94,20 @@ test('saves the fetched pacts for the next launch', async () => {
   expect(await AsyncStorage.getItem('pawpact.user-1.query-cache')).toContain('Read 20 pages');
 });
 
-test('fetches nothing when notifications are denied', async () => {
+test('fetches only Home when notifications are denied', async () => {
   await runBackgroundTask({ ...adapters, push: createFakePush('denied') });
-  expect(apiMock.history.get).toEqual([]);
+  expect(apiMock.history.get).toMatchObject([{ url: '/home' }]);
+});
+
+test('updates the widget with the fetched pacts', async () => {
+  await runBackgroundTask(adapters);
+  expect(adapters.widget.setTimeline.mock.lastCall[0][0].todayStatus).toBe('due');
+});
+
+test('clears the widget when the session has ended', async () => {
+  apiMock.onGet('/home').reply(401, { code: 'unauthorized', message: 'Expired.' });
+  await expect(runBackgroundTask(adapters)).rejects.toThrow('Expired.');
+  expect(adapters.widget.clear).toHaveBeenCalledTimes(1);
 });
 
 test('makes no request when signed out', async () => {

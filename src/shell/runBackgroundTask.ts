@@ -7,6 +7,7 @@ import { planReminders } from '@/features/reminders/model/planReminders';
 import { reminderSettingsStore } from '@/features/reminders/model/reminderSettings';
 import { clearNotifications, syncReminders } from '@/features/reminders/model/syncReminders';
 import { restoreSession, useSessionStore } from '@/features/session/model/sessionStore';
+import { updateWidget } from '@/features/widget/model/updateWidget';
 import type { Adapters } from '@/shared/adapters/Adapters';
 import { httpClient } from '@/shared/api/httpClient';
 import { restoreQueryCache, saveQueryCache } from '@/shared/api/persistQueryCache';
@@ -30,12 +31,12 @@ async function restoreWithoutUi({ apiUrl, secureStorage }: Adapters): Promise<vo
 
 async function syncUser({ clock, photos, push }: Adapters, userId: string): Promise<void> {
   await sendQueuedCheckIns(photos);
+  // A round that started or ended while the app was closed changes the reminders and the widget.
+  const home = await fetchHome();
+  queryClient.setQueryData(homeQuery.queryKey, home);
   if ((await push.getPermission()) !== 'granted') return;
   await push.register(userId);
   await announceInboxItems(push);
-  // A round that started or ended while the app was closed changes the reminders.
-  const home = await fetchHome();
-  queryClient.setQueryData(homeQuery.queryKey, home);
   const input = {
     pacts: home.pacts,
     settings: reminderSettingsStore.getValue(),
@@ -44,7 +45,7 @@ async function syncUser({ clock, photos, push }: Adapters, userId: string): Prom
   await syncReminders(push, planReminders(input, clock.getNow()));
 }
 
-/** Sends the queue, announces new inbox items and updates the reminders, with or without a UI. */
+/** Sends the queue, announces inbox items and updates reminders and widget, with or without a UI. */
 export async function runBackgroundTask(adapters: Adapters): Promise<void> {
   // Restoring again would abort a running app's requests and replace its state in memory.
   if (!useSessionStore.getState().isRestored) await restoreWithoutUi(adapters);
@@ -55,11 +56,14 @@ export async function runBackgroundTask(adapters: Adapters): Promise<void> {
   } finally {
     if (getUserId() === session.userId) {
       // A sent check-in has left the queue, so an offline launch needs it in the saved cache.
-      await saveQueryCache(session.userId);
+      await Promise.all([
+        saveQueryCache(session.userId),
+        updateWidget(adapters.widget, session.userId, adapters.clock.getNow()),
+      ]);
     } else {
       // The session ended during the run, and there may be no UI to clean up after it.
       queryClient.clear();
-      await clearNotifications(adapters.push);
+      await Promise.all([clearNotifications(adapters.push), adapters.widget.clear()]);
     }
   }
 }

@@ -6,7 +6,7 @@ import { useAdapters } from '@/shared/adapters/AdaptersContext';
 
 /** Enables the background task while signed in, and clears what the system holds once signed out. */
 export function useDeviceSession(): void {
-  const { backgroundTask, photos, push } = useAdapters();
+  const { backgroundTask, photos, push, widget } = useAdapters();
   const isRestored = useSessionStore((state) => state.isRestored);
   const isSignedIn = useSessionStore((state) => state.session !== null);
 
@@ -14,9 +14,14 @@ export function useDeviceSession(): void {
     if (!isRestored) return;
     const updates = isSignedIn
       ? [backgroundTask.enable()]
-      : [backgroundTask.disable(), clearNotifications(push), photos.clearImageCache()];
+      : [
+          backgroundTask.disable(),
+          clearNotifications(push),
+          photos.clearImageCache(),
+          widget.clear(),
+        ];
     Promise.all(updates).catch((error: unknown) => {
       console.warn('Applying the session to the device failed. The next launch retries it.', error);
     });
-  }, [backgroundTask, isRestored, isSignedIn, photos, push]);
+  }, [backgroundTask, isRestored, isSignedIn, photos, push, widget]);
 }

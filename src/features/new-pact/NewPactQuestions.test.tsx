@@ -86,6 +86,14 @@ test('a custom pact needs its habit', async () => {
   expect(screen.getByText('Say what the habit is, or pick an idea.')).toBeOnTheScreen();
 });
 
+test('a custom pact takes a step goal', async () => {
+  await pressButtons('Something else');
+  await answerWithText('Habit', 'Walk outside');
+  await pressButtons('Set it up my way', 'Continue', 'Increase Steps a day', 'Set this goal');
+  await answerCommonQuestions();
+  expect((await confirmPact()).terms.habit).toEqual({ type: 'custom', targetSteps: 8500 });
+});
+
 test('a title over the limit is refused with the limit', async () => {
   await pressButtons('Something else');
   await answerWithText('Habit', 'a'.repeat(41));

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { HealthRule } from '@/features/health/model/HealthRule';
 import type { Day, Habit, Pact, PactDetail, Schemas } from '@/shared/api/types';
 import type { Tone } from '@/shared/theme/tones';
 import type { Fact } from '@/shared/ui/FactList';
@@ -12,9 +13,8 @@ export type PactType = Habit['type'];
 export type HabitOf<Type extends PactType> = Extract<Habit, { type: Type }>;
 
 /** The part of a check-in that depends on the pact type. */
-export type CheckInDetails = Pick<
-  Schemas['CheckInRequest'],
-  'source' | 'minutes' | 'weightPctChange'
+export type CheckInDetails = Partial<
+  Pick<Schemas['CheckInRequest'], 'source' | 'minutes' | 'weightPctChange' | 'checkedInAt'>
 >;
 
 export type CheckInFormProps<Type extends PactType> = {
@@ -54,6 +54,8 @@ export type PactTypeDefinition<Type extends PactType = PactType> = {
   getRules: (habit: HabitOf<Type>) => string[];
   /** What a check-in measured, such as "45 min". */
   describeCheckIn?: (checkIn: NonNullable<Day['checkIn']>) => string | null;
+  /** How health data proves the habit, if it can. */
+  getHealthRule?: (habit: HabitOf<Type>) => HealthRule | null;
   /** Replaces the one-tap form of the check-in sheet. */
   CheckInForm?: ComponentType<CheckInFormProps<Type>>;
   /** Wraps the pact's card on Home, to attach the type's own controls. */

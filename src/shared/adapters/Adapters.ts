@@ -15,6 +15,7 @@ import type { PlaceMapProps } from './PlaceMap';
 import type { PushGateway } from './PushGateway';
 import type { SecureStorage } from './SecureStorage';
 import type { Sharing } from './Sharing';
+import type { Widget } from './Widget';
 
 /** Everything the app needs from the device. The entry point supplies the implementations. */
 export type Adapters = {
@@ -37,4 +38,5 @@ export type Adapters = {
   push: PushGateway;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  widget: Widget;
 };

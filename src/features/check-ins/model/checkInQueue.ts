@@ -38,7 +38,7 @@ export function markQueueEntryRefused(
 }
 
 /** The check-in that the server is expected to return for `entry`. */
-export function toProvisionalCheckIn({ request, pactId }: QueueEntry, userId: string): CheckIn {
+function toProvisionalCheckIn({ request, pactId }: QueueEntry, userId: string): CheckIn {
   return {
     ...request,
     pactId,
@@ -51,4 +51,8 @@ export function toProvisionalCheckIn({ request, pactId }: QueueEntry, userId: st
     weightPctChange: request.weightPctChange ?? null,
     photoId: request.photoId ?? null,
   };
+}
+
+export function listUnsentCheckIns(entries: readonly QueueEntry[], userId: string): CheckIn[] {
+  return entries.filter(isUnsent).map((entry) => toProvisionalCheckIn(entry, userId));
 }

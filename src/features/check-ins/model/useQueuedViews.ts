@@ -11,16 +11,12 @@ import { getPactDetailQuery, homeQuery, pactListQuery } from '@/features/pacts/m
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { CheckIn, Home, Pact, PactDetail } from '@/shared/api/types';
 
-import { checkInQueueStore, isUnsent, toProvisionalCheckIn } from './checkInQueue';
+import { checkInQueueStore, listUnsentCheckIns } from './checkInQueue';
 
 export function useUnsentCheckIns(): CheckIn[] {
   const userId = useUserId();
   const entries = checkInQueueStore.useValue();
-  return useMemo(
-    () =>
-      userId ? entries.filter(isUnsent).map((entry) => toProvisionalCheckIn(entry, userId)) : [],
-    [entries, userId],
-  );
+  return useMemo(() => (userId ? listUnsentCheckIns(entries, userId) : []), [entries, userId]);
 }
 
 function useQueueOverlay<Data>(

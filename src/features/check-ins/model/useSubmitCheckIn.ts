@@ -18,7 +18,7 @@ type Submission = {
   submitCheckIn: (day: Day, seal: string, details: CheckInDetails) => void;
 };
 
-/** Queues one check-in for `pact`, with `photo` and the time of the tap. */
+/** Queues one check-in for `pact`, with `photo`. Its time is that of the tap, unless `details` has one. */
 export function useSubmitCheckIn(pact: Pact, photo: PhotoDraftState): Submission {
   const { clock, photos } = useAdapters();
   const userId = useUserId();
@@ -32,8 +32,8 @@ export function useSubmitCheckIn(pact: Pact, photo: PhotoDraftState): Submission
       showToast(t('photos.stillPreparing'), 'error');
       return;
     }
-    const now = clock.getNow();
-    if (!pact.round || !isInsideWindow(day, now)) {
+    const checkedInAt = details.checkedInAt ?? clock.getNow().toISOString();
+    if (!pact.round || !isInsideWindow(day, new Date(checkedInAt))) {
       showToast(t('checkIns.windowClosed'), 'error');
       return;
     }
@@ -47,8 +47,8 @@ export function useSubmitCheckIn(pact: Pact, photo: PhotoDraftState): Submission
         roundId: pact.round.id,
         date: day.date,
         seal,
-        checkedInAt: now.toISOString(),
         ...details,
+        checkedInAt,
         ...(photo.status === 'picked' && { photoId: queuePhoto(photos, userId, photo.uri) }),
       },
     }).catch(() => showToast(t('checkIns.saveFailed'), 'error'));

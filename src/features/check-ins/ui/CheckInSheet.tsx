@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
 import { usePhotoDraft } from '@/features/photos/model/usePhotoDraft';
-import { PhotoField } from '@/features/photos/ui/PhotoField';
 import type { Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatWeekday, toDateString } from '@/shared/time/format';
@@ -15,7 +14,7 @@ import { Sheet } from '@/shared/ui/Sheet';
 
 import { useAvailableSeals } from '../model/useAvailableSeals';
 import { useSubmitCheckIn } from '../model/useSubmitCheckIn';
-import { OneTapForm } from './OneTapForm';
+import { CheckInFields } from './CheckInFields';
 import { SealPreview } from './SealPreview';
 import { SealStamp } from './SealStamp';
 
@@ -23,14 +22,10 @@ type Props = { pact: Pact; onClose: () => void };
 
 export function CheckInSheet({ pact, onClose }: Props): ReactNode {
   const { habit, title } = pact.terms;
-  const {
-    defaultSeal,
-    acceptsPhotos,
-    DayAccessory,
-    CheckInForm = OneTapForm,
-  } = getPactType(habit.type);
+  const { defaultSeal, DayAccessory } = getPactType(habit.type);
   const now = useNow();
-  const { badge, today } = getPactPresentation(pact, now);
+  const { action, badge, today } = getPactPresentation(pact, now);
+  const isLate = action === 'lateCheckIn';
   const seals = useAvailableSeals();
   const [seal, setSeal] = useState(defaultSeal);
   const photoDraft = usePhotoDraft();
@@ -38,7 +33,7 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
 
   function renderContent(): ReactNode {
     if (isSubmitted) return <SealStamp seal={seal} onFinished={onClose} />;
-    if (today?.state !== 'open') {
+    if (!today || (today.state !== 'open' && !isLate)) {
       return (
         <>
           <Notice icon="time-outline" text={t('checkIns.notOpen')} />
@@ -50,14 +45,14 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
       <>
         <SealPreview seal={seal} />
         <SealPicker seals={seals} value={seal} onChange={setSeal} />
-        <CheckInForm
+        <CheckInFields
           pact={pact}
-          habit={habit}
           day={today.day}
+          isLate={isLate}
+          photoDraft={photoDraft}
           onSubmit={(details) => submitCheckIn(today.day, seal, details)}
-        >
-          {acceptsPhotos && <PhotoField draft={photoDraft} />}
-        </CheckInForm>
+          onClose={onClose}
+        />
       </>
     );
   }

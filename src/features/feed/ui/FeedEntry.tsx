@@ -37,6 +37,8 @@ function getLabels(checkIn: CheckIn, habit: Habit, isUnsent: boolean): PillProps
     labels.push({ text: t('feed.unsent'), icon: 'cloud-upload-outline', tone: 'warning' });
   if (checkIn.isSyncedLater)
     labels.push({ text: t('feed.syncedLater'), icon: 'cloud-done-outline' });
+  if (checkIn.source === 'health')
+    labels.push({ text: t('health.feedLabel'), icon: 'heart', tone: 'teal' });
   if (isManualArrival(habit, checkIn)) {
     labels.push({ text: t('feed.manualArrival'), icon: 'hand-left-outline' });
   }

@@ -12,6 +12,7 @@ export type HealthQuery<Data> = {
   /** Undefined unless the permission allows reading. */
   data: Data | undefined;
   isPending: boolean;
+  isFetching: boolean;
   isError: boolean;
   refetch: () => void;
   /** Shows the system prompt, then reads again. */
@@ -47,6 +48,7 @@ export function useHealthQuery<Data>(
     permission: result?.permission,
     data: result?.data,
     isPending: query.isPending,
+    isFetching: query.isFetching,
     isError: query.isError,
     refetch: () => void query.refetch(),
     requestPermission: () => request.mutate(),

@@ -2,12 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import type { PermissionStatus } from '@/shared/adapters/PermissionStatus';
+import type { HealthPermission } from '@/shared/adapters/HealthSource';
 import { showErrorToast } from '@/shared/ui/toast';
 
 import type { DevicePermission } from './devicePermissions';
 
-export type DisplayedStatus = PermissionStatus | 'unknown';
+export type DisplayedStatus = HealthPermission | 'unknown';
 
 type PermissionState = {
   /** Undefined until the first read, and `unknown` after a failed one. */
@@ -37,7 +37,7 @@ export function useDevicePermission(permission: DevicePermission): PermissionSta
   function changeAccess(): void {
     if (status === 'undetermined')
       permission.requestAccess(adapters).then(setStatus, showErrorToast);
-    else adapters.openAppSettings().catch(showErrorToast);
+    else (permission.openSettings?.(adapters) ?? adapters.openAppSettings()).catch(showErrorToast);
   }
 
   return { status, changeAccess };

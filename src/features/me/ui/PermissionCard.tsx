@@ -17,6 +17,8 @@ const STATUS_PILLS: Record<DisplayedStatus, Omit<PillProps, 'text'>> = {
   granted: { tone: 'success', icon: 'checkmark' },
   denied: { tone: 'warning', icon: 'close' },
   undetermined: { tone: 'neutral' },
+  undisclosed: { tone: 'info' },
+  unavailable: { tone: 'neutral' },
   unknown: { tone: 'neutral' },
 };
 
@@ -29,6 +31,7 @@ export function PermissionCard({ permission }: Props): ReactNode {
   const { name, icon, tone } = permission;
   const title = t(`permissions.${name}.title`);
   const statusText = t(`permissions.status.${status}`);
+  const isOff = status === 'denied' || status === 'unavailable';
   const actionTitle = t(status === 'undetermined' ? 'permissions.allow' : 'permissions.settings');
   return (
     <Card>
@@ -39,16 +42,17 @@ export function PermissionCard({ permission }: Props): ReactNode {
           <Pill text={statusText} {...STATUS_PILLS[status]} />
         </Row>
       </Row>
-      <Text tone="neutral">
-        {t(`permissions.${name}.${status === 'denied' ? 'denied' : 'purpose'}`)}
-      </Text>
-      <Button
-        size="medium"
-        variant={status === 'granted' ? 'outlined' : 'tinted'}
-        title={actionTitle}
-        label={`${actionTitle}: ${title}`}
-        onPress={changeAccess}
-      />
+      <Text tone="neutral">{t(`permissions.${name}.${isOff ? 'denied' : 'purpose'}`)}</Text>
+      {status === 'undisclosed' && <Text tone="neutral">{t('permissions.undisclosed')}</Text>}
+      {status !== 'unavailable' && (
+        <Button
+          size="medium"
+          variant={status === 'granted' ? 'outlined' : 'tinted'}
+          title={actionTitle}
+          label={`${actionTitle}: ${title}`}
+          onPress={changeAccess}
+        />
+      )}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useHome, useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useHasRecoverableMiss } from '@/features/health/model/useHasRecoverableMiss';
 import { useIsAnySheetOpen } from '@/shared/ui/openSheets';
 
 import { markMissesSeen } from '../api/missesApi';
@@ -34,13 +35,15 @@ function MissCheck(): null {
   return null;
 }
 
-/** Opens the missed-day screen over an idle Home, once no queued check-in can undo a miss. */
+/** Opens the missed-day screen over an idle Home, once neither the queue nor health data can undo a miss. */
 export function MissedDayPresenter(): ReactNode {
   const { data: home, dataUpdatedAt } = useHome();
   const isFocused = useIsFocused();
   const isQueueSent = useUnsentCheckIns().length === 0;
   const isSheetOpen = useIsAnySheetOpen();
-  if (!home?.hasUnseenMiss || !isFocused || !isQueueSent || isSheetOpen) return null;
+  const hasRecoverableMiss = useHasRecoverableMiss(home?.pacts ?? []);
+  const isFinal = isQueueSent && !hasRecoverableMiss;
+  if (!home?.hasUnseenMiss || !isFocused || !isFinal || isSheetOpen) return null;
   // `hasUnseenMiss` can stay true across a new miss, so each update of Home checks again.
   return <MissCheck key={dataUpdatedAt} />;
 }

@@ -1,6 +1,8 @@
 import { t } from '@/shared/i18n/i18n';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { describeStepGoal } from './describeStepGoal';
+import { getCustomHealthRule } from './healthRule';
 import { customSetup } from './setup';
 
 export const customDefinition: PactTypeDefinition<'custom'> = {
@@ -11,7 +13,23 @@ export const customDefinition: PactTypeDefinition<'custom'> = {
   acceptsPhotos: true,
   reminderLeadMinutes: 240,
   setup: customSetup,
-  summarizeHabit: () => t('pactTypes.custom.summary'),
-  getFacts: () => [],
-  getRules: () => [t('pactTypes.custom.windowRule')],
+  summarizeHabit: ({ targetSteps }) =>
+    targetSteps ? describeStepGoal(targetSteps) : t('pactTypes.custom.summary'),
+  getFacts: ({ targetSteps }) =>
+    targetSteps
+      ? [
+          {
+            icon: 'footsteps-outline',
+            name: t('pactTypes.custom.stepGoal.fact'),
+            value: describeStepGoal(targetSteps),
+          },
+        ]
+      : [],
+  getRules: ({ targetSteps }) => [
+    t('pactTypes.custom.windowRule'),
+    ...(targetSteps
+      ? [t('pactTypes.custom.stepGoal.rule', { goal: describeStepGoal(targetSteps) })]
+      : []),
+  ],
+  getHealthRule: getCustomHealthRule,
 };

@@ -2,6 +2,7 @@ import { t } from '@/shared/i18n/i18n';
 import { formatClockTime } from '@/shared/time/format';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { wakeHealthRule } from './healthRule';
 import { wakeSetup } from './setup';
 import { WakeSection } from './WakeSection';
 
@@ -18,5 +19,6 @@ export const wakeDefinition: PactTypeDefinition<'wake'> = {
     { icon: 'alarm-outline', name: t('pactTypes.wake.timeFact'), value: formatClockTime(time) },
   ],
   getRules: ({ time }) => [t('pactTypes.wake.windowRule', { time: formatClockTime(time) })],
+  getHealthRule: () => wakeHealthRule,
   DetailSection: WakeSection,
 };

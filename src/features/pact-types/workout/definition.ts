@@ -1,6 +1,7 @@
 import { t } from '@/shared/i18n/i18n';
 
 import type { PactTypeDefinition } from '../PactTypeDefinition';
+import { getWorkoutHealthRule } from './healthRule';
 import { workoutSetup } from './setup';
 import { DayWeekRing } from './WeekRing';
 import { WorkoutForm } from './WorkoutForm';
@@ -27,6 +28,7 @@ export const workoutDefinition: PactTypeDefinition<'workout'> = {
     t('pactTypes.workout.shortfallRule', habit),
   ],
   describeCheckIn: ({ minutes }) => (minutes === null ? null : t('common.minutes', { minutes })),
+  getHealthRule: getWorkoutHealthRule,
   CheckInForm: WorkoutForm,
   DayAccessory: DayWeekRing,
   DetailSection: WorkoutSection,

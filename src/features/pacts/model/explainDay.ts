@@ -36,7 +36,8 @@ function explainKeptDay({ pact, day, deviceTimeZone }: DayContext): string[] {
   if (!checkIn) return [];
   const time = formatCheckInTime(checkIn, day.timeZone !== deviceTimeZone);
   const reasons = [t('pactDetail.day.kept', { time })];
-  if (checkIn.isSyncedLater) reasons.push(t('pactDetail.day.syncedLater'));
+  if (checkIn.source === 'health') reasons.push(t('health.dayReason'));
+  else if (checkIn.isSyncedLater) reasons.push(t('pactDetail.day.syncedLater'));
   if (isManualArrival(pact.terms.habit, checkIn)) reasons.push(t('pactDetail.day.manualArrival'));
   if (checkIn.status === 'challenged') reasons.push(t('pactDetail.day.challenged'));
   return reasons;

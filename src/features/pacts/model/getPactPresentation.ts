@@ -7,8 +7,10 @@ import { formatDate, formatTime, formatTimeUntil, toDateString } from '@/shared/
 import type { PillProps } from '@/shared/ui/Pill';
 
 import { findCurrentDay, getDayState, type DayState } from './dayState';
+import { getHealthRule } from './getHealthRule';
 
-export type PactAction = 'cancelRequest' | 'invite' | 'startRound' | 'checkIn' | 'viewRecap';
+export type PactAction =
+  'cancelRequest' | 'invite' | 'startRound' | 'checkIn' | 'lateCheckIn' | 'viewRecap';
 
 type PactPresentation = {
   badge: PillProps;
@@ -57,12 +59,20 @@ function getDayBadge(day: Day, state: DayState, now: Date): PillProps {
   }
 }
 
+/** After the deadline, health data with its own time can still prove a day that has no check-in. */
+function getDayAction(pact: Pact, day: Day, state: DayState): PactAction | null {
+  if (state === 'open') return 'checkIn';
+  const isRecoverable =
+    pact.round?.hasHealthCheckIns && getHealthRule(pact.terms.habit)?.isRetroactive;
+  return state === 'missed' && day.checkIn === null && isRecoverable ? 'lateCheckIn' : null;
+}
+
 function presentRunningRound(pact: Pact, round: ViewerRound, now: Date): PactPresentation {
   const day = findCurrentDay(round.days, now);
   if (day && day.offReason !== 'not_member') {
     const state = getDayState(pact, day, now);
     return {
-      ...present(getDayBadge(day, state, now), state === 'open' ? 'checkIn' : null, 'invite'),
+      ...present(getDayBadge(day, state, now), getDayAction(pact, day, state), 'invite'),
       today: state === 'off' ? null : { day, state },
     };
   }

@@ -14,6 +14,7 @@ export function usePactActionButton(pact: Pact): (action: PactAction) => ButtonP
   const handlers: Record<PactAction, () => void> = {
     cancelRequest: () => cancelRequest.mutate(),
     checkIn: () => openCheckInSheet(pact.id),
+    lateCheckIn: () => openCheckInSheet(pact.id),
     invite: () => router.push(`/pact/${pact.id}/invite`),
     startRound: () => router.push(`/pact/${pact.id}/start`),
     viewRecap: () => router.push(`/pact/${pact.id}/recap/${pact.round?.id}`),
