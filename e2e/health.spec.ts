@@ -4,7 +4,7 @@ import { openCheckInSheet, pressButton } from './steps/checkIn';
 import { createHealthPact, createInterval, setHealthSamples, WORKOUT_HABIT } from './steps/health';
 import { test } from './support/fixtures';
 
-const ACCEPT_LABEL = 'Use this result from Apple Health';
+const ACCEPT_LABEL = 'Check in with this result from Apple Health';
 
 test('a workout from health data uploads only its result', async ({ server, clock, openPhone }) => {
   const { joon, path } = await createHealthPact(server, WORKOUT_HABIT, 'Sweat Squad');

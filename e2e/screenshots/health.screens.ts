@@ -34,7 +34,7 @@ test('a workout from health data', async ({ server, clock, openPhone }) => {
   await setHealthSamples(page, { workouts: [createInterval('07:00', '07:42')] });
   await captureSheet('health-workout', 'undisclosed', /42 min/);
 
-  await pressButton(page, 'Use this result from Apple Health');
+  await pressButton(page, 'Check in with this result from Apple Health');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByText('From health data').scrollIntoViewIfNeeded();
   await capture(page, 'health-in-feed');
@@ -60,7 +60,7 @@ test('a step goal', async ({ server, clock, openPhone }) => {
   await answerWithText(page, 'Habit', 'Walk outside');
   await chooseOption(page, 'Set it up my way');
   await chooseOption(page, 'Continue');
-  await expect(page.getByText('Steps a day')).toBeVisible();
+  await expect(page.getByText('Steps a day', { exact: true })).toBeVisible();
   await capture(page, 'health-step-goal-narrow');
 });
 

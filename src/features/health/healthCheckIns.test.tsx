@@ -14,7 +14,7 @@ import {
 } from '@test/renderPactType';
 
 const WORKOUT_HABIT = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 };
-const ACCEPT_LABEL = 'Use this result from Apple Health';
+const ACCEPT_LABEL = 'Check in with this result from Apple Health';
 const FILL_IN_LABEL = /^Fill in from Apple Health/;
 const workouts = [buildInterval('07:00', '07:40'), buildInterval('07:05', '07:42')];
 

@@ -48,7 +48,7 @@ export function CheckInFields({
         />
       )}
       {isLate ? (
-        <Button title={t('common.done')} variant="outlined" onPress={onClose} />
+        <Button title={t('common.close')} variant="outlined" onPress={onClose} />
       ) : (
         <CheckInForm pact={pact} habit={habit} day={day} onSubmit={onSubmit}>
           {acceptsPhotos && <PhotoField draft={photoDraft} />}

@@ -13,9 +13,14 @@ import { Text } from '@/shared/ui/Text';
 
 import type { HealthFinding, HealthResult } from '../model/HealthRule';
 
-type Props = { finding: HealthFinding; onAccept: (result: HealthResult) => void };
+type Props = {
+  finding: HealthFinding;
+  /** True when no manual check-in competes with the card's button. */
+  isPrimary: boolean;
+  onAccept: (result: HealthResult) => void;
+};
 
-export function FindingCard({ finding, onAccept }: Props): ReactNode {
+export function FindingCard({ finding, isPrimary, onAccept }: Props): ReactNode {
   const { name } = useAdapters().health;
   const { summary, progress, result } = finding;
   return (
@@ -35,8 +40,8 @@ export function FindingCard({ finding, onAccept }: Props): ReactNode {
           title={t('health.accept')}
           label={t('health.acceptLabel', { name })}
           size="medium"
-          variant="tinted"
-          icon="checkmark"
+          variant={isPrimary ? 'filled' : 'tinted'}
+
           onPress={() => onAccept(result)}
         />
       )}

@@ -1,6 +1,7 @@
 import { getMoodTagName, MOOD_TAG_ICONS } from '@/features/mood/model/moodTags';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { t } from '@/shared/i18n/i18n';
+import { formatCount } from '@/shared/text/formatCount';
 import type { IconName } from '@/shared/ui/Icon';
 
 import type { Factor } from './factors';
@@ -31,7 +32,7 @@ function describeFactor(factor: Factor): { icon: IconName; name: string } {
     case 'sleepMinutes':
       return { icon: 'bed-outline', name: formatSleep(factor.threshold) };
     case 'stepCount':
-      return { icon: 'footsteps-outline', name: factor.threshold.toLocaleString('en') };
+      return { icon: 'footsteps-outline', name: formatCount(factor.threshold) };
   }
 }
 
