@@ -24,7 +24,7 @@ test('a Pro user reads the report and a clue, and uploads no private value', asy
   const { mina, pact } = await createRunningPact(server);
   await checkIn(mina, pact);
   await grantPro(mina);
-  const phone = await openPhone({ user: mina, permissions: { health: 'granted' } });
+  const phone = await openPhone({ user: mina });
   const { page } = phone;
   await storeDemoMoods(page, mina.id, new Date(START_INSTANT));
   const uploads = recordUploads(page);

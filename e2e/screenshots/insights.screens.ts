@@ -40,7 +40,7 @@ test('reports and clues with history', async ({ server, openPhone }) => {
   await server.seedDemo();
   const user = await signInUser(server, 'mina@example.com');
   for (const [suffix, viewport] of [[''], ['-narrow', { width: 320, height: 568 }]]) {
-    const phone = await openPhone({ user, viewport, path: '/calendar' });
+    const phone = await openPhone({ user, viewport, permissions: { health: 'undetermined' } });
     const { page } = phone;
     await storeDemoMoods(page, user.id, new Date(START_INSTANT));
     await captureRoute(phone, '/report/2027-01', 'What stands out', `report${suffix}`);

@@ -7,7 +7,8 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-const BAR_SPACING = 6;
+const MIN_BAR_SPACING = 4;
+const MAX_BAR_WIDTH = 26;
 /** Room for the value above the tallest bar. */
 const HEADROOM = 16;
 
@@ -33,6 +34,8 @@ export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Pr
       ),
   }));
   const maxValue = Math.max(1, ...bars.map(({ value }) => value));
+  const columnWidth = width / columns.length;
+  const spacing = Math.max(MIN_BAR_SPACING, columnWidth - MAX_BAR_WIDTH);
 
   return (
     <View
@@ -48,9 +51,9 @@ export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Pr
           width={width}
           height={height}
           maxValue={(maxValue * height) / (height - HEADROOM)}
-          barWidth={width / columns.length - BAR_SPACING}
-          spacing={BAR_SPACING}
-          initialSpacing={BAR_SPACING / 2}
+          barWidth={columnWidth - spacing}
+          spacing={spacing}
+          initialSpacing={spacing / 2}
           endSpacing={0}
           barBorderTopLeftRadius={5}
           barBorderTopRightRadius={5}

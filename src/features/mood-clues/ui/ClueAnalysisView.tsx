@@ -35,7 +35,6 @@ export function ClueAnalysisView({ moodEntries, firstDate, today }: Props): Reac
       {!calendar.data && (
         <Notice
           icon="cloud-offline-outline"
-          tone="warning"
           text={t(isOffline ? 'moodClues.pactsOffline' : 'moodClues.pactsFailed')}
           action={
             isOffline
