@@ -45,6 +45,7 @@ test('reports and clues with history', async ({ server, openPhone }) => {
     await storeDemoMoods(page, user.id, new Date(START_INSTANT));
     await captureRoute(phone, '/report/2027-01', 'What stands out', `report${suffix}`);
     await captureAt(page, 'By pact', `report-pacts${suffix}`);
+    await captureAt(page, 'By weekday', `report-weekdays${suffix}`);
     await captureAt(page, 'Mood trend', `report-mood${suffix}`);
     await phone.restart('/year/2026');
     await expect(page.getByText('Month by month')).toBeVisible();

@@ -46,27 +46,30 @@ export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Pr
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <BarChart
-          data={bars}
-          width={width}
-          height={height}
-          maxValue={(maxValue * height) / (height - HEADROOM)}
-          barWidth={columnWidth - spacing}
-          spacing={spacing}
-          initialSpacing={spacing / 2}
-          endSpacing={0}
-          barBorderTopLeftRadius={5}
-          barBorderTopRightRadius={5}
-          frontColor={tones[tone].graphic}
-          disableScroll
-          disablePress
-          hideRules
-          hideYAxisText
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisColor={colors.borderStrong}
-          xAxisLabelsHeight={0}
-        />
+        // BarChart sets initialSpacing on two nested views, so a margin centres the bars instead.
+        <View style={{ marginLeft: spacing / 2 }}>
+          <BarChart
+            data={bars}
+            width={width - spacing}
+            height={height}
+            maxValue={(maxValue * height) / (height - HEADROOM)}
+            barWidth={columnWidth - spacing}
+            spacing={spacing}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderTopLeftRadius={5}
+            barBorderTopRightRadius={5}
+            frontColor={tones[tone].graphic}
+            disableScroll
+            disablePress
+            hideRules
+            hideYAxisText
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisColor={colors.borderStrong}
+            xAxisLabelsHeight={0}
+          />
+        </View>
       )}
       <Row style={styles.names}>
         {columns.map(({ name }, index) => (
