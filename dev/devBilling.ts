@@ -35,7 +35,11 @@ async function readEntitlement(): Promise<Entitlement | null> {
 
 /** A store whose receipts the dev server issues and accepts. */
 export const devBilling: Billing = {
-  getPlans: async () => ((await readPurchaseOutcome()) === 'unavailable' ? [] : BILLING_PLANS),
+  async getPlans() {
+    const delayMs = Number(await AsyncStorage.getItem(STORAGE_KEYS.plansDelayMs));
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return (await readPurchaseOutcome()) === 'unavailable' ? [] : BILLING_PLANS;
+  },
   async purchase(planId) {
     const outcome = await readPurchaseOutcome();
     if (outcome === 'success') return { outcome, entitlement: await grantEntitlement(planId) };

@@ -21,6 +21,8 @@ export const STORAGE_KEYS = {
   /** The JSON Entitlement that the fake store holds. */
   entitlement: 'dev.entitlement',
   pendingPlanId: 'dev.pendingPlanId',
+  /** How long the fake store takes to list its plans. */
+  plansDelayMs: 'dev.plansDelayMs',
   /** JSON HealthSamples, which replace the generated ones. */
   healthSamples: 'dev.healthSamples',
   /** The JSON array of WidgetEntry that a phone's widget would follow. */

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { STORAGE_KEYS } from '../../dev/browser/controls';
 import { chooseOption } from '../steps/newPact';
 import {
   fetchReferrals,
@@ -17,7 +18,8 @@ const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 async function captureText(page: Page, text: string, name: string) {
   const locator = page.getByText(text).filter({ visible: true }).last();
-  await locator.scrollIntoViewIfNeeded();
+  // A refetch can replace the element during the scroll.
+  await expect(() => locator.scrollIntoViewIfNeeded()).toPass();
   await capture(page, name);
 }
 
@@ -38,6 +40,16 @@ test('the offer and its outcomes', async ({ server, openPhone }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   await goOffline();
   await captureText(page, 'Bring the whole crew', 'paywall-offline-small');
+});
+
+test('the offer without prices', async ({ server, openPhone }) => {
+  const user = await createUser(server, 'Mina');
+  const { page, goOffline } = await openPhone({ user, path: '/me' });
+  await page.evaluate((key) => localStorage.setItem(key, '600000'), STORAGE_KEYS.plansDelayMs);
+  await chooseOption(page, 'Subscription');
+  await captureText(page, 'Go further together', 'paywall-loading');
+  await goOffline();
+  await captureText(page, 'Try again', 'paywall-offline');
 });
 
 test('a purchase from pending to Pro', async ({ server, openPhone }) => {

@@ -74,6 +74,16 @@ test('says that a purchase is safe when its receipt does not reach the server', 
   expect(await screen.findByText('Your purchase is safe')).toBeOnTheScreen();
 });
 
+test('sends the receipt again on a retry', async () => {
+  apiMock.onPost('/me/purchases').networkError();
+  await renderPaywall({ restore: async () => ENTITLEMENT });
+  await startTrial();
+  await screen.findByText('Your purchase is safe');
+  mockReceiptRedemption();
+  await pressButtons('Try again');
+  expect(await screen.findByText('Welcome to Pro!')).toBeOnTheScreen();
+});
+
 test('restores a subscription', async () => {
   mockReceiptRedemption();
   await renderPaywall({ restore: async () => ENTITLEMENT });

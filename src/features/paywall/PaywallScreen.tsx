@@ -26,7 +26,9 @@ export function PaywallScreen(): ReactNode {
     return <SubscribedView benefit={benefit} status={proStatus} isNew={!checkout.isIdle} />;
   }
   if (checkout.data === 'pending' || checkout.data === 'unconfirmed') {
-    return <WaitingView outcome={checkout.data} />;
+    return (
+      <WaitingView outcome={checkout.data} onRetry={() => checkout.mutate({ type: 'restore' })} />
+    );
   }
   return <OfferView benefit={benefit} rewardStatus={proStatus} checkout={checkout} />;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BENEFITS, type Benefit } from '@/features/billing/model/benefits';
 import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
 import type { Tone } from '@/shared/theme/tones';
 import type { IconName } from '@/shared/ui/Icon';
 import { IconTile } from '@/shared/ui/IconTile';
@@ -30,7 +31,7 @@ export function BenefitGrid({ leadBenefit }: Props): ReactNode {
   const otherBenefits = BENEFITS.filter((benefit) => benefit !== leadBenefit);
   const benefits = leadBenefit ? [leadBenefit, ...otherBenefits] : otherBenefits;
   return (
-    <Row wrap role="list">
+    <Row wrap role="list" style={styles.grid}>
       {benefits.map((benefit) => (
         <Row key={benefit} accessible role="listitem" style={[styles.benefit, { minWidth }]}>
           <IconTile {...TILES[benefit]} size={32} />
@@ -48,6 +49,7 @@ export function BenefitGrid({ leadBenefit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  grid: { marginBottom: space.sm },
   benefit: { flexBasis: '47%', flexGrow: 1 },
   title: { flex: 1 },
 });

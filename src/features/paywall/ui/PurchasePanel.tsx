@@ -21,7 +21,7 @@ export function PurchasePanel({ plan, checkout }: Props): ReactNode {
   const isRestoring = checkout.isPending && checkout.variables.type === 'restore';
   return (
     <BottomPanel>
-      {isOffline ? (
+      {isOffline && plan ? (
         <Notice icon="cloud-offline-outline" tone="warning" text={t('paywall.offline')} />
       ) : (
         <CheckoutNotice checkout={checkout} />

@@ -8,15 +8,22 @@ import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 
-type Props = { outcome: 'pending' | 'unconfirmed' };
+type Props = { outcome: 'pending' | 'unconfirmed'; onRetry: () => void };
 
 /** Replaces the offer while a purchase is under way, so that it cannot be made twice. */
-export function WaitingView({ outcome }: Props): ReactNode {
+export function WaitingView({ outcome, onRetry }: Props): ReactNode {
+  const doneButton = { title: t('common.done'), onPress: navigateBack };
+  const footer =
+    outcome === 'pending' ? (
+      <ActionBar primary={doneButton} />
+    ) : (
+      <ActionBar primary={{ title: t('common.retry'), onPress: onRetry }} secondary={doneButton} />
+    );
   return (
     <Screen
       hasGradient
       header={<Header navigation="close" title={t('paywall.title')} />}
-      footer={<ActionBar primary={{ title: t('common.done'), onPress: navigateBack }} />}
+      footer={footer}
     >
       <ScrollContent aria-live="polite">
         <EmptyState
