@@ -9,6 +9,7 @@ import { createOffsetClock } from '../dev/offsetClock';
 import { TextDateTimePicker } from '../dev/TextDateTimePicker';
 import { NOW } from './builders';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeFiles } from './fakeFiles';
 import { createFakeHealth } from './fakeHealth';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakePush, type FakePush } from './fakePush';
@@ -81,6 +82,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     billing: createFakeBilling(),
     clock: createFakeClock(),
     DateTimePicker: TextDateTimePicker,
+    files: createFakeFiles(),
     haptics: { playEffect: jest.fn() },
     health: createFakeHealth(),
     locale: { getTimeZone: () => 'UTC', getRegionCode: () => 'US', getCurrencyCode: () => 'USD' },

@@ -8,6 +8,7 @@ import { TextDateTimePicker } from '../TextDateTimePicker';
 import { appleSignIn } from './appleSignIn';
 import { backgroundTask } from './backgroundTask';
 import { recordDeviceCall } from './controls';
+import { files } from './files';
 import { haptics } from './haptics';
 import { health } from './health';
 import { location } from './location';
@@ -25,6 +26,7 @@ export const browserAdapters: Adapters = {
   billing: devBilling,
   clock: devClock,
   DateTimePicker: TextDateTimePicker,
+  files,
   haptics,
   health,
   // A browser reports no currency.

@@ -7,6 +7,7 @@ import { backgroundTask } from './backgroundTask';
 import { unavailableBilling } from './billing';
 import { clock } from './clock';
 import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
 import { haptics } from './haptics';
 import { locale } from './locale';
 import { location } from './location';
@@ -27,6 +28,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     billing: unavailableBilling,
     clock,
     DateTimePicker,
+    files,
     haptics,
     locale,
     location,

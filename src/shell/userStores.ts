@@ -3,7 +3,7 @@ import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
 import { openedReviewStore } from '@/features/history/model/openedReview';
 import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
 import { shownMissStore } from '@/features/misses/model/shownMisses';
-import { moodStore } from '@/features/mood/model/moodStore';
+import { moodDeletionStore, moodStore } from '@/features/mood/model/moodStore';
 import { onboardingDraftStore } from '@/features/onboarding/model/onboardingDraft';
 import { chatRepliesStore } from '@/features/pet-chat/model/chatReplies';
 import { placePinStore } from '@/features/places/model/placePins';
@@ -18,6 +18,7 @@ export const userStores = [
   chatRepliesStore,
   checkInQueueStore,
   droppedPhotoStore,
+  moodDeletionStore,
   moodStore,
   onboardingDraftStore,
   openedReviewStore,

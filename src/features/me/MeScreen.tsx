@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MyDataSection } from '@/features/my-data/ui/MyDataSection';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
@@ -45,6 +46,7 @@ export function MeScreen(): ReactNode {
           <QueryFallback query={query} size="section" skeleton={<ProfileSkeleton />} />
         )}
         <SafetySection />
+        <MyDataSection />
         <AboutSection />
         <AccountSection />
         <AppVersion />

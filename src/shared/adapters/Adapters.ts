@@ -5,6 +5,7 @@ import type { BackgroundTask } from './BackgroundTask';
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
+import type { Files } from './Files';
 import type { Haptics } from './Haptics';
 import type { HealthSource } from './HealthSource';
 import type { Locale } from './Locale';
@@ -25,6 +26,7 @@ export type Adapters = {
   billing: Billing;
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  files: Files;
   haptics: Haptics;
   health: HealthSource;
   locale: Locale;

@@ -20,15 +20,15 @@ test('replaces only the entry of the saved pact', async () => {
   expect(store.listEntries().map((entry) => entry.text)).toEqual(['second', 'other']);
 });
 
-test('erases the entries from the disk', async () => {
-  await store.eraseEntries();
+test('replaces the entries on the disk', async () => {
+  await store.replaceEntries([]);
   await store.loadUser('user-1');
   expect(store.listEntries()).toEqual([]);
 });
 
-test('keeps the entries of another user when erasing', async () => {
+test('keeps the entries of another user when replacing', async () => {
   await store.loadUser('user-2');
-  await store.eraseEntries();
+  await store.replaceEntries([]);
   await store.loadUser('user-1');
   expect(store.listEntries()).toHaveLength(1);
 });

@@ -3,11 +3,11 @@ import { createUserStore, type UserStore } from './createUserStore';
 /** A device-only value of one pact. `updatedAt` tells which of two copies is the newer. */
 export type PactEntry<Value> = Value & { pactId: string; updatedAt: string };
 
-type PactEntryStore<Value> = Pick<UserStore<unknown>, 'loadUser' | 'unloadUser'> & {
+export type PactEntryStore<Value> = Pick<UserStore<unknown>, 'loadUser' | 'unloadUser'> & {
   useEntry: (pactId: string) => PactEntry<Value> | undefined;
   saveEntry: (pactId: string, value: Value) => Promise<void>;
   listEntries: () => PactEntry<Value>[];
-  eraseEntries: () => Promise<void>;
+  replaceEntries: (entries: PactEntry<Value>[]) => Promise<void>;
 };
 
 /** `updatedAt` is storage metadata like a file's modification time, so it uses the system clock. */
@@ -28,6 +28,7 @@ export function createPactEntryStore<Value extends object>(name: string): PactEn
         [pactId]: createPactEntry(pactId, value),
       })),
     listEntries: () => Object.values(store.getValue()),
-    eraseEntries: () => store.updateValue(() => ({})),
+    replaceEntries: (entries) =>
+      store.replaceValue(Object.fromEntries(entries.map((entry) => [entry.pactId, entry]))),
   };
 }

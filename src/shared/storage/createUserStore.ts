@@ -8,6 +8,8 @@ export type UserStore<Value> = {
   getValue: () => Value;
   /** Applies the change at once and resolves when it is on disk. */
   updateValue: (update: (value: Value) => Value) => Promise<void>;
+  /** Applies the change only once it is on disk, so a failed write changes nothing. */
+  replaceValue: (value: Value) => Promise<void>;
   loadUser: (userId: string) => Promise<void>;
   /** Forgets the value in memory. The stored copy stays for the user's next sign-in. */
   unloadUser: () => void;
@@ -37,15 +39,31 @@ export function createUserStore<Value>(name: string, emptyValue: Value): UserSto
     }
   }
 
+  function getStorageKey(): string {
+    const { storageKey } = useStore.getState();
+    if (storageKey === null) throw new Error(`The store ${name} has no user loaded.`);
+    return storageKey;
+  }
+
+  function writeValue(storageKey: string, value: Value): Promise<void> {
+    const stored: StoredValue<Value> = { version: FORMAT_VERSION, value };
+    return AsyncStorage.setItem(storageKey, JSON.stringify(stored));
+  }
+
   return {
     useValue: () => useStore((state) => state.value),
     getValue: () => useStore.getState().value,
     updateValue: async (update) => {
-      const { storageKey, value } = useStore.getState();
-      if (storageKey === null) throw new Error(`The store ${name} has no user loaded.`);
-      const stored: StoredValue<Value> = { version: FORMAT_VERSION, value: update(value) };
-      useStore.setState({ value: stored.value });
-      await AsyncStorage.setItem(storageKey, JSON.stringify(stored));
+      const storageKey = getStorageKey();
+      const value = update(useStore.getState().value);
+      useStore.setState({ value });
+      await writeValue(storageKey, value);
+    },
+    replaceValue: async (value) => {
+      const storageKey = getStorageKey();
+      await writeValue(storageKey, value);
+      // The user may have signed out during the write.
+      if (useStore.getState().storageKey === storageKey) useStore.setState({ value });
     },
     loadUser: async (userId) => {
       const storageKey = getUserStorageKey(userId, name);

@@ -17,11 +17,19 @@ type SaveMood = (date: string, mood: Mood, tags?: MoodTag[]) => void;
 /** Moods are device-only: no request or socket event may contain them. */
 export const moodStore = createUserStore<MoodEntries>('moods', {});
 
+/** When each date's mood was last cleared, so that importing an older file does not restore it. */
+export const moodDeletionStore = createUserStore<Partial<Record<string, string>>>(
+  'moodDeletions',
+  {},
+);
+
+function reportWriteError(error: unknown): void {
+  console.warn('Failed to write the mood entries.', error);
+  showToast(t('mood.saveFailed'), 'error');
+}
+
 function updateEntries(update: (entries: MoodEntries) => MoodEntries): void {
-  moodStore.updateValue(update).catch((error: unknown) => {
-    console.warn('Failed to write the mood entries.', error);
-    showToast(t('mood.saveFailed'), 'error');
-  });
+  moodStore.updateValue(update).catch(reportWriteError);
 }
 
 export function useMoodEntry(date: string): MoodEntry | undefined {
@@ -39,6 +47,9 @@ export function useSaveMood(): SaveMood {
   };
 }
 
-export function clearMood(date: string): void {
+export function clearMood(date: string, now: Date): void {
+  moodDeletionStore
+    .updateValue((deletions) => ({ ...deletions, [date]: now.toISOString() }))
+    .catch(reportWriteError);
   updateEntries(({ [date]: _clearedEntry, ...otherEntries }) => otherEntries);
 }

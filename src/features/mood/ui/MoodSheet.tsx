@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, formatWeekday, toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
@@ -20,10 +21,11 @@ type Props = { date: string; onClose: () => void };
 export function MoodSheet({ date, onClose }: Props): ReactNode {
   const entry = useMoodEntry(date);
   const saveMood = useSaveMood();
+  const { clock } = useAdapters();
   const isToday = date === toDateString(useNow());
 
   function handleClear(): void {
-    clearMood(date);
+    clearMood(date, clock.getNow());
     onClose();
   }
 

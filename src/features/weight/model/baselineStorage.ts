@@ -3,12 +3,13 @@ import type { SecureStorage } from '@/shared/adapters/SecureStorage';
 import { createPactEntry, type PactEntry } from '@/shared/storage/createPactEntryStore';
 import { getUserStorageKey } from '@/shared/storage/userStorageKeys';
 
-type Baseline = PactEntry<{ weightKg: number }>;
+export type Baseline = PactEntry<{ weightKg: number }>;
 
 type BaselineStorage = {
   readBaseline: (pactId: string) => Promise<Baseline | null>;
   saveBaseline: (pactId: string, weightKg: number) => Promise<void>;
   listBaselines: () => Promise<Baseline[]>;
+  replaceBaselines: (baselines: Baseline[]) => Promise<void>;
   eraseBaselines: () => Promise<void>;
 };
 
@@ -25,13 +26,22 @@ export function createBaselineStorage(storage: SecureStorage, userId: string): B
   const readPactIds = async (): Promise<string[]> => (await readJson<string[]>(indexKey)) ?? [];
   const readBaseline = (pactId: string): Promise<Baseline | null> => readJson(getKey(pactId));
 
+  async function writeBaseline(baseline: Baseline): Promise<void> {
+    // The index is written first, so that an interrupted save leaves no unlisted value.
+    const pactIds = new Set(await readPactIds()).add(baseline.pactId);
+    await storage.setItem(indexKey, JSON.stringify([...pactIds]));
+    await storage.setItem(getKey(baseline.pactId), JSON.stringify(baseline));
+  }
+
   return {
     readBaseline,
-    async saveBaseline(pactId, weightKg) {
-      // The index is written first, so that an interrupted save leaves no unlisted value.
-      const pactIds = new Set(await readPactIds()).add(pactId);
-      await storage.setItem(indexKey, JSON.stringify([...pactIds]));
-      await storage.setItem(getKey(pactId), JSON.stringify(createPactEntry(pactId, { weightKg })));
+    saveBaseline: (pactId, weightKg) => writeBaseline(createPactEntry(pactId, { weightKg })),
+    async replaceBaselines(baselines) {
+      for (const pactId of await readPactIds()) {
+        const isRetained = baselines.some((baseline) => baseline.pactId === pactId);
+        if (!isRetained) await storage.removeItem(getKey(pactId));
+      }
+      for (const baseline of baselines) await writeBaseline(baseline);
     },
     async listBaselines() {
       const baselines = await Promise.all((await readPactIds()).map(readBaseline));
