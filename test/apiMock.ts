@@ -16,6 +16,7 @@ export function mockDefaultResponses(user: User): void {
   defaultsMock.onGet('/me').reply(200, user);
   defaultsMock.onGet('/home').reply(200, buildHome());
   defaultsMock.onGet('/calendar').reply(createCalendarReply([]));
+  defaultsMock.onGet('/me/treats').reply(200, { items: [], nextCursor: null });
   defaultsMock.onGet('/pacts').reply(200, { pacts: [] });
   defaultsMock.onGet(/\/feed$/).reply(200, { items: [], nextCursor: null });
   defaultsMock

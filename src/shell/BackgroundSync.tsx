@@ -9,6 +9,7 @@ import { useInboxEvents } from '@/features/notifications/model/useInboxEvents';
 import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
 import { useReminderSync } from '@/features/reminders/model/useReminderSync';
 import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
+import { useTreatEvents } from '@/features/treats/model/useTreatEvents';
 import { useUsageStats } from '@/features/usage-stats/model/useUsageStats';
 import { useWidgetSync } from '@/features/widget/model/useWidgetSync';
 
@@ -26,6 +27,7 @@ export function BackgroundSync(): null {
   useHistorySync();
   useInboxEvents();
   usePactRefresh();
+  useTreatEvents();
   useReminderSync();
   useAnnouncedUntilUpdates();
   useUsageStats();

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MyDataSection } from '@/features/my-data/ui/MyDataSection';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { TreatListRow } from '@/features/treats/ui/TreatListRow';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { Header } from '@/shared/ui/Header';
@@ -39,6 +40,7 @@ export function MeScreen(): ReactNode {
         {user ? (
           <>
             <ProfileCard user={user} />
+            <TreatListRow />
             <ProSection user={user} />
             <ProfileSection user={user} />
           </>

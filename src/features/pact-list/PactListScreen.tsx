@@ -8,6 +8,7 @@ import { FirstPactPrompt } from '@/features/pacts/ui/FirstPactPrompt';
 import { NewPactButton } from '@/features/pacts/ui/NewPactButton';
 import { PactCard } from '@/features/pacts/ui/PactCard';
 import { PactCardSkeletons } from '@/features/pacts/ui/PactCardSkeletons';
+import { TreatBanner } from '@/features/treats/ui/TreatBanner';
 import type { Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { GUTTER, space } from '@/shared/theme/metrics';
@@ -34,6 +35,7 @@ function PactList({ pacts, onRefresh }: PactListProps): ReactNode {
         data={groupPactList(pacts)}
         keyExtractor={(item) => (item.kind === 'heading' ? item.group : item.pact.id)}
         getItemType={(item) => item.kind}
+        ListHeaderComponent={<TreatBanner style={styles.item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
@@ -77,6 +79,7 @@ export function PactListScreen(): ReactNode {
         <PactList pacts={pacts} onRefresh={query.refetch} />
       ) : (
         <ScrollContent onRefresh={query.refetch}>
+          <TreatBanner />
           {pacts ? (
             <FirstPactPrompt />
           ) : (

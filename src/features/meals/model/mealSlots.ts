@@ -11,7 +11,7 @@ export type MealSlot = Schemas['MealSlot'];
 const DINNER_TIME = { hours: 19, minutes: 0, seconds: 0, milliseconds: 0 };
 
 /** "Sat 23 Jan, 11:00", in the device's time zone. */
-export function formatSlotTime({ startsAt }: MealSlot): string {
+export function formatSlotTime({ startsAt }: Pick<MealSlot, 'startsAt'>): string {
   return t('meals.time', { date: formatDate(startsAt), time: formatTime(startsAt) });
 }
 

@@ -1,0 +1,1 @@
+export { TreatListScreen as default } from '@/features/treats/TreatListScreen';

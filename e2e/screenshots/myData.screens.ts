@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+
+import { pressButton } from '../steps/checkIn';
+import { chooseFile, readFixtureText } from '../steps/myData';
+import { capture } from '../support/capture';
+import { test } from '../support/fixtures';
+import { createUser } from '../support/scenarios';
+
+test('import and export', async ({ server, openPhone }) => {
+  const user = await createUser(server, 'Mina');
+  const text = await readFixtureText(user.id);
+  const phone = await openPhone({ user, path: '/me' });
+  const { page } = phone;
+  async function captureText(expectedText, name) {
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await capture(page, name);
+  }
+
+  await page.getByText('Import my data').scrollIntoViewIfNeeded();
+  await capture(page, 'me-my-data');
+  await page.getByText('Import my data').click();
+  await captureText(/up to 25 MB/, 'import');
+  await chooseFile(page, text.replace('"mood": 5', '"mood": 6'));
+  await captureText(/Moods, entry 2/, 'import-invalid');
+  await chooseFile(page, text);
+  await captureText('What you’ll get', 'import-preview');
+  await pressButton(page, 'Add to this phone');
+  await captureText('All moved in', 'import-done');
+
+  await phone.restart('/me/import');
+  await chooseFile(page, text);
+  await captureText('You’re up to date', 'import-up-to-date');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await chooseFile(page, (await readFixtureText('other')).replace('"2027-01-16"', '"2027-01-15"'));
+  await captureText(/another Pawpact account/, 'import-320-other-account');
+
+  await phone.restart('/me/export');
+  await captureText('Starting weights', 'export-320');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await capture(page, 'export');
+  await page.route('**/me/export', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Failed.' } }),
+  );
+  await pressButton(page, 'Save or share the file');
+  await expect(page.getByRole('button', { name: 'Save or share the file' })).toBeEnabled();
+  await capture(page, 'export-failed');
+  await phone.goOffline();
+  await captureText(/You’re offline/, 'export-offline');
+});
