@@ -58,7 +58,7 @@ test('loading, failed, empty and full', async ({ server, openPhone }) => {
   await capture(page, 'treats-error');
 
   await page.unrouteAll();
-  await page.getByText('Try again').click();
+  await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('No treats yet')).toBeVisible();
   await capture(page, 'treats-empty');
 
