@@ -168,14 +168,14 @@ const DESCRIBERS: { [K in Kind]: (item: ItemOf<K>) => InboxDescription } = {
   }),
   referral_joined: ({ person }) => ({
     ...t('inbox.kinds.referralJoined', { returnObjects: true, name: person.displayName }),
-    href: '/me',
+    href: '/me/invite-friends',
     icon: 'mail',
     tone: 'brand',
     sender: person,
   }),
   referral_rewarded: ({ proUntil }) => ({
     ...t('inbox.kinds.referralRewarded', { returnObjects: true, date: formatDate(proUntil) }),
-    href: '/me',
+    href: '/me/invite-friends',
     icon: 'gift',
     tone: 'warning',
   }),
