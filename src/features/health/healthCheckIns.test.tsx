@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { saveQueryCache } from '@/shared/api/persistQueryCache';
 import { apiMock } from '@test/apiMock';
-import { buildDay, buildHome, buildMiss, buildPactRound, TODAY } from '@test/builders';
+import { buildDay, buildHome, buildPactRound, TODAY } from '@test/builders';
 import { buildInterval, createFakeHealth } from '@test/fakeHealth';
+import { buildMiss } from '@test/outcomeBuilders';
 import { renderApp } from '@test/renderApp';
 import {
   buildHabitPact,
