@@ -84,15 +84,16 @@ test('a check-in starts an adventure that brings a postcard', async ({
   await expect(page.getByRole('button', { name: 'Sandy Cove, 1 of 3 postcards' })).toBeVisible();
 });
 
-test('a new kind of pact makes a gentle pet curious', async ({ server, openPhone }) => {
+test('a second kind of pact makes a gentle pet curious', async ({ server, openPhone }) => {
   const mina = await createUser(server, 'Mina');
+  await createPact(mina);
   const { page } = await openPhone({ user: mina });
   await pressButton(page, 'About Mochi');
   await expect(page.getByText(/^Mochi strolls slowly/)).toBeVisible();
   await pressButton(page, 'Back');
 
-  await createPact(mina);
+  await createPact(mina, { habit: { type: 'quit' } });
   await pressButton(page, 'About Mochi');
   await expect(page.getByText(/^Mochi sniffs every corner/)).toBeVisible();
-  await expect(page.getByText('Tried a new kind of pact')).toBeVisible();
+  await expect(page.getByText('Tried a new kind of pact')).toHaveCount(2);
 });

@@ -12,16 +12,21 @@ test.each([
 ])('the demo can be seeded %s', async (_description, timeZone, now, streakCount) => {
   setTime(now);
   await seedDemo(server.dependencies, timeZone);
-  const { misses } = await (await signIn('remy@example.com', timeZone)).get('/me/misses');
+  const remy = await signIn('remy@example.com', timeZone);
+  expect((await remy.get('/home')).dayOffRequests).toMatchObject([{ canVote: true }]);
+  const { misses } = await remy.get('/me/misses');
   expect(misses).toMatchObject([{ messages: { length: 2 } }]);
   const mina = await signIn('mina@example.com', timeZone);
   expect(mina.user.pro.source).toBe('subscription');
   expect(await mina.get('/me/referrals')).toMatchObject({ checkedInCount: 2, rewardedAt: null });
+  expect((await mina.get('/me/treats')).owedCount).toBeGreaterThan(0);
+  expect((await mina.get('/me/treats?status=done')).items).toHaveLength(1);
   expect(await mina.get('/home')).toMatchObject({
     streak: { count: streakCount },
     pacts: { length: 8 },
     joinRequests: [{ person: { displayName: 'Sora' } }],
     challenges: [{ canVote: true, checkIn: { photoId: expect.any(String) } }],
+    dayOffRequests: [],
     hasUnseenMiss: false,
     pet: { seals: { length: 9 }, lastChatDate: null, adventure: null, unseenPostcardAt: null },
   });

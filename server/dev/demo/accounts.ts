@@ -61,7 +61,7 @@ export const DEMO_ACCOUNTS = {
     species: 'shiba',
     petName: 'Toast',
     hasPro: false,
-    description: 'Missed yesterday, and has two messages waiting',
+    description: 'Missed yesterday, with two messages and a day-off vote waiting',
   },
   sora: {
     email: 'sora@example.com',

@@ -4,7 +4,7 @@ import type { Scorecard } from './scoring.js';
 
 export const MISS_KINDS = ['missed_day', 'weekly_shortfall', 'rejected_check_in'] as const;
 
-interface DatedMiss {
+export interface DatedMiss {
   date: LocalDate;
   kind: (typeof MISS_KINDS)[number];
   missCount: number;

@@ -17,6 +17,9 @@ export const TRAIT_REWARDS: Record<TraitCause, { trait: Trait; points: number }>
   new_pact_type: { trait: 'curious', points: 15 },
 };
 
+/** Ties with the first pact type, so that a first pact alone leaves a new pet gentle. */
+export const INITIAL_GENTLE_SCORE = TRAIT_REWARDS.new_pact_type.points;
+
 /** A user earns the points of each combination of `cause`, `key` and `friendId` once. */
 export interface TraitEvent {
   cause: TraitCause;

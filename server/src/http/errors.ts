@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { ApiError, createFieldError, ERROR_STATUSES, type ErrorCode } from '../domain/errors.js';
@@ -31,12 +31,16 @@ export function toApiError(error: unknown): ApiError {
     : createFieldError('body', 'must be a JSON object in UTF-8');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+function sendErrorJson(response: Response, { code, message, field }: ApiError): void {
+  response.json({ code, message, field } satisfies z.infer<typeof ErrorSchema>);
+}
+
+export function createErrorHandler(logger: Logger, sendError = sendErrorJson): ErrorRequestHandler {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
 
     const apiError = toApiError(error);
-    const { code, message, field, retryAfterSeconds } = apiError;
+    const { code, retryAfterSeconds } = apiError;
     const status = ERROR_STATUSES[code];
     if (status >= 500) {
       // The route pattern is logged because the URL can contain an invite code.
@@ -44,6 +48,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       logger.error({ error: apiError, method: request.method, route }, 'Request failed');
     }
     if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).json({ code, message, field } satisfies z.infer<typeof ErrorSchema>);
+    sendError(response.status(status), apiError);
   };
 }

@@ -34,7 +34,7 @@ dd { margin: 0; font-weight: 600; text-align: right; }
 .code { margin: 0; padding: 8px; border-radius: 14px; background: var(--tint); color: var(--accent);
   font-size: 28px; font-weight: 800; letter-spacing: 0.2em; text-indent: 0.2em; user-select: all; }`;
 
-export function renderPawIcon(size: number): string {
+function renderPawIcon(size: number): string {
   return `<svg width="${size}" height="${size}" viewBox="0 0 24 24" fill="#ff5722" aria-hidden="true">
 <ellipse cx="3.600" cy="10.600" rx="2.300" ry="3" transform="rotate(-22 3.600 10.600)"/>
 <ellipse cx="8.800" cy="5.600" rx="2.500" ry="3.400" transform="rotate(-8 8.800 5.600)"/>
@@ -62,4 +62,11 @@ export function renderLayout(title: string, description: string, content: string
 <main>${content}</main>
 </body>
 </html>`;
+}
+
+/** A page of one centred card, with the same parameters as `renderLayout`. */
+export function renderCard(title: string, description: string, content: string): string {
+  const seal = `<div class="seal">${renderPawIcon(44)}</div>`;
+  const heading = `<h1>${escapeHtml(title)}</h1><p>${escapeHtml(description)}</p>`;
+  return renderLayout(title, description, `<div class="invite">${seal}${heading}${content}</div>`);
 }

@@ -1,5 +1,7 @@
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
+import { sendErrorPage } from './error-page.js';
+import { createErrorHandler } from './errors.js';
 import type { Route } from './route.js';
 
 export function createRouter(dependencies: Dependencies, routes: Route[]): Router {
@@ -9,6 +11,11 @@ export function createRouter(dependencies: Dependencies, routes: Route[]): Route
     router[route.method](expressPath, (request, response) =>
       route.serve(dependencies, request, response),
     );
+    if (route.contentType === 'text/html') {
+      // Mounted on the prefix, because a parameter that cannot be decoded matches no route.
+      const prefix = route.path.replace(/\/\{.*/, '');
+      router.use(prefix, createErrorHandler(dependencies.logger, sendErrorPage));
+    }
   }
   return router;
 }

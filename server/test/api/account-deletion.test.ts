@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { startWorker } from '../../src/jobs/worker.js';
 import { createContent, findTraces, startBusyPact } from '../support/activity.js';
@@ -15,6 +16,10 @@ import {
   buildReport,
   buildSlot,
   openChallenge,
+  requestDayOff,
+  sendDayOffVote,
+  sendNudge,
+  sendUndo,
   sendVote,
   uploadPhoto,
 } from '../support/requests.js';
@@ -44,8 +49,14 @@ test("afterwards no table holds the user's id, address or content", async () => 
   const { owner, friend: user, bystander, pact, round } = scenario;
   await user.patch('/me', { displayName: 'Leaving User', usageStats: true });
   await user.put('/me/pet', { name: 'Leaving Pet', species: 'cat' });
+  await sendNudge(owner, user, round).expect(200);
   const { traces, checkIn, ownChallenge } = await createContent(scenario, user);
   await sendVote(user, ownChallenge, 'no').expect(200);
+  const dayOff = await requestDayOff(user, round, ['2027-01-13'], 'Day-off reason');
+  await sendDayOffVote(user, await requestDayOff(owner, round, ['2027-01-13']), 'yes').expect(200);
+  await sendNudge(user, owner, round).expect(200);
+  const undoneId = randomUUID();
+  await sendUndo(user, { id: undoneId }).expect(204);
   await user.post('/reports', buildReport('member', owner, 'Report details'));
   await owner.post('/reports', buildReport('member', user));
   await owner.post('/reports', buildReport('check_in', checkIn));
@@ -70,7 +81,10 @@ test("afterwards no table holds the user's id, address or content", async () => 
     'Report details',
     'Solo pact',
     'leaving-script',
+    'Day-off reason',
     code,
+    dayOff.id,
+    undoneId,
   ];
   const allTraces = [user.id, user.email, await uploadPhoto(user), ...texts, ...traces];
   expect(findTraces(await dumpDatabase(), allTraces)).toEqual(allTraces);

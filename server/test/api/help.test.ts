@@ -108,3 +108,12 @@ test('requests are rate limited', async () => {
   for (let count = 0; count < LIMITS.helpRequestsPerHour; count++) await askForHelp(owner, pact);
   expectError(await sendHelpRequest(owner, pact), 429, 'rate_limited');
 });
+
+test('a resend does not count toward the rate limit', async () => {
+  const { owner, pact } = await startQuitPact();
+  const { id } = await askForHelp(owner, pact);
+  for (let count = 0; count < LIMITS.helpRequestsPerHour; count++) {
+    await owner.post(`/pacts/${pact.id}/help-requests`, { id });
+  }
+  expect((await sendHelpRequest(owner, pact)).status).toBe(200);
+});

@@ -115,3 +115,9 @@ test('refuses a slot while the round is running', async () => {
   const response = await owner.send('post', `/rounds/${round.id}/meal-slots`, buildSlot());
   expectError(response, 409, 'round_not_ended');
 });
+
+test('refuses a slot that is over a year away', async () => {
+  const { sendSlot } = await startRecap();
+  const response = await sendSlot(buildSlot('2028-01-12T00:00:01Z'));
+  expectError(response, 422, 'meal_slot_too_far', 'startsAt');
+});

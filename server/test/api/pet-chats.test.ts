@@ -2,7 +2,14 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/dates.js';
 import type { PetThreadPage } from '../../src/modules/pet-chats/schemas.js';
 import { expectError } from '../support/client.js';
-import { buildCheer, createPact, keepDays, sendCheckIn, startPact } from '../support/pacts.js';
+import {
+  buildCheer,
+  createPact,
+  keepDays,
+  sendCheckIn,
+  startGroupPact,
+  startPact,
+} from '../support/pacts.js';
 import { advanceTime, setTime, settleAt, setUpServer } from '../support/server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
@@ -134,4 +141,15 @@ test('the thread pages through chats and postcards, newest first', async () => {
   const first: PetThreadPage = (await getState(owner)).thread;
   const second: PetThreadPage = await owner.get(`/me/pet/thread?cursor=${first.nextCursor}`);
   expect([...first.items, ...second.items].map((item) => item.type)).toEqual(expectedTypes);
+});
+
+test('of two cheers for one date, the event names the later sender', async () => {
+  const { owner, friend, others, round } = await startGroupPact(1);
+  await sendCheckIn(owner, round).expect(200);
+  await friend.post('/cheers', buildCheer(owner, round));
+  setTime('2027-01-11T06:00:00Z');
+  await others[0].post('/cheers', buildCheer(owner, round));
+  const { events } = await getState(owner);
+  const event = events.find(({ type }: { type: string }) => type === 'cheer');
+  expect(event.friend.id).toBe(others[0].id);
 });

@@ -126,3 +126,11 @@ test("a member's Pro does not lift a free owner's limits", async () => {
   const { owner, pact } = await createSharedPact({}, { friend: await createUser({ isPro: true }) });
   expectError(await sendRoundStart(owner, pact, 30), 402, 'pro_required_round_length');
 });
+
+test('a change of plan within a subscription records its trial', async () => {
+  const user = await createUser();
+  for (const planId of ['monthly', 'yearly'] as const) {
+    await sendReceipt(user, issueReceipt(planId, getTime(), { subscriptionId: 'one' })).expect(200);
+  }
+  expect((await user.get('/me')).pro.source).toBe('trial');
+});

@@ -112,3 +112,24 @@ test("a deleted user's score survives a recomputation", async () => {
   const { standings } = await getRecap(owner, round);
   expect(standings[0]).toMatchObject({ person: null, keptCount: 3, missCount: 0 });
 });
+
+test('a late sync after the 72 hours revises nothing, even before the job has run', async () => {
+  const { owner, friend, round } = await finishRound([11, 12]);
+  setTime(new Date(CLOSES_AT));
+  await sendCheckIn(friend, round, { checkedInAt: '2027-01-13T12:00:00Z' }).expect(200);
+  expect(await getRecap(owner, round)).toMatchObject({ outcome: 'treaters', revisedAt: null });
+});
+
+test("the standings list each member's misses", async () => {
+  const { owner, round } = await finishRound([11, 13]);
+  expect((await getRecap(owner, round)).standings).toMatchObject([
+    { misses: [] },
+    { misses: [{ date: '2027-01-12', kind: 'missed_day', missCount: 1 }] },
+  ]);
+});
+
+test("a block hides a member's missed dates, but not their count", async () => {
+  const { owner, friend, round } = await finishRound([11, 13]);
+  await friend.put(`/blocks/${owner.id}`);
+  expect((await getRecap(owner, round)).standings[1]).toMatchObject({ missCount: 1, misses: null });
+});

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { INITIAL_GENTLE_SCORE } from '../../src/domain/traits.js';
 import {
   buildCheckIn,
   buildCheer,
@@ -9,7 +10,8 @@ import {
   startPact,
   WORKOUT,
 } from '../support/pacts.js';
-import { querySql, setTime, setUpServer } from '../support/server.js';
+import { sendUndo } from '../support/requests.js';
+import { setTime, setUpServer } from '../support/server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 setUpServer();
@@ -29,9 +31,22 @@ test('only the first pact of a type makes the pet more curious', async () => {
   expect((await getScores(user)).curious).toBe(30);
 });
 
+test('a first pact alone leaves a new pet gentle', async () => {
+  const user = await createUser();
+  await createPact(user);
+  expect(await getPersonality(user)).toBe('gentle');
+});
+
+test('a second pact type makes the pet curious', async () => {
+  const user = await createUser();
+  await createPact(user);
+  await createPact(user, { habit: { type: 'quit' } });
+  expect(await getPersonality(user)).toBe('curious');
+});
+
 test('an approved member earns the pact type too', async () => {
   const { friend } = await startPact();
-  expect(await getPersonality(friend)).toBe('curious');
+  expect((await getScores(friend)).curious).toBe(15);
 });
 
 test.each([
@@ -55,11 +70,11 @@ test('a resent check-in earns its points once', async () => {
   expect((await getScores(owner)).disciplined).toBe(2);
 });
 
-test('a check-in that replaces a deleted one earns no second point or adventure', async () => {
+test('a check-in that replaces an undone one earns no second point or adventure', async () => {
   const { owner, round } = await startPact({ habit: WORKOUT });
-  await sendCheckIn(owner, round, { minutes: 30 }).expect(200);
+  const { body: checkIn } = await sendCheckIn(owner, round, { minutes: 30 }).expect(200);
   const expected = await owner.get('/me/pet');
-  await querySql('DELETE FROM check_ins');
+  await sendUndo(owner, checkIn).expect(204);
   setTime('2027-01-11T06:00:00Z');
   await sendCheckIn(owner, round, { minutes: 30 }).expect(200);
   expect(await owner.get('/me/pet')).toEqual(expected);
@@ -70,7 +85,7 @@ test('cheers earn points once per friend and date', async () => {
   for (const user of [friend, others[0]]) await sendCheckIn(user, round).expect(200);
   for (const user of [friend, friend, others[0]])
     await owner.post('/cheers', buildCheer(user, round));
-  expect((await getScores(owner)).gentle).toBe(4);
+  expect((await getScores(owner)).gentle).toBe(INITIAL_GENTLE_SCORE + 4);
 });
 
 test('a tie keeps the personality', async () => {
@@ -78,7 +93,7 @@ test('a tie keeps the personality', async () => {
   await keepDays(owner, round, [11, 12, 13], { minutes: 30 });
   expect(await owner.get('/me/pet')).toMatchObject({
     scores: { energetic: 15, curious: 15 },
-    summary: { personality: 'curious' },
+    summary: { personality: 'gentle' },
   });
 });
 

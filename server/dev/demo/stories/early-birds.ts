@@ -1,6 +1,7 @@
 import type { Demo } from '../demo.js';
 import { scheduleMeal } from '../meals.js';
 import { requestToJoinPact, schedulePact } from '../pact-script.js';
+import { scheduleTreatDone } from '../treats.js';
 
 /** Theo treated after round 1, round 2 is on its ninth day, and Sora is waiting to join. */
 export function addEarlyBirds(demo: Demo): void {
@@ -43,6 +44,7 @@ export function addEarlyBirds(demo: Demo): void {
       { startsAt: demo.getInstant(-5, '10:30'), pickedBy: [joon] },
     ],
   });
+  scheduleTreatDone(demo, { pactId: id, recipient: ada, doneAt: demo.getInstant(-6, '13:00') });
   demo.schedule(demo.getInstant(-1, '21:40'), () =>
     requestToJoinPact(demo, { id, owner: mina }, sora),
   );

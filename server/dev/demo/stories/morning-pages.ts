@@ -1,10 +1,14 @@
+import { scheduleDayOffRequest } from '../days-off.js';
 import { EVERY_DAY, type Demo } from '../demo.js';
 import { schedulePact } from '../pact-script.js';
 
-/** Remy missed yesterday and has not seen it yet. Ada and Theo have each left a message. */
+/**
+ * Remy missed yesterday and has not seen it yet. Ada and Theo have each left a message. Remy's vote
+ * decides Theo's day-off request.
+ */
 export function addMorningPages(demo: Demo): void {
   const { remy, theo, ada } = demo.users;
-  schedulePact(demo, {
+  const pactId = schedulePact(demo, {
     members: [ada, theo, remy],
     createdDay: -5,
     terms: {
@@ -24,5 +28,13 @@ export function addMorningPages(demo: Demo): void {
         cheers: ['Three pages before coffee!', 'Your notebook must be nearly full'],
       },
     },
+  });
+  scheduleDayOffRequest(demo, {
+    pactId,
+    askedAt: demo.getInstant(-1, '23:59'),
+    requester: theo,
+    days: [1, 2],
+    reason: 'Two days of flights to my sister’s wedding',
+    yesVoters: [ada],
   });
 }

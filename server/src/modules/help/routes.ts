@@ -18,7 +18,6 @@ export const helpRoutes = [
     operationId: 'createHelpRequest',
     summary: "Ask a quit pact's members for help; a resend returns the first result",
     access: 'onboarded',
-    rateLimit: 'helpRequest',
     params: PactParamsSchema,
     body: CreateHelpRequestSchema,
     response: HelpRequestSchema,

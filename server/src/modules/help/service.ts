@@ -9,12 +9,15 @@ import { findRequest, insertReply, insertRequest, listReplies } from './queries.
 import type { HelpReply, HelpReplyRequest, HelpRequest } from './schemas.js';
 import { getHelpRequest } from './views.js';
 
-export function createHelpRequest(
+export async function createHelpRequest(
   dependencies: Dependencies,
   caller: Caller,
   pactId: string,
   id: string,
 ): Promise<HelpRequest> {
+  // The limit is low, so resends on a weak connection must not use it up.
+  const isResend = (await findRequest(dependencies.pool, caller.id, id)) !== null;
+  if (!isResend) await dependencies.rateLimiter.consume('helpRequest', caller.id);
   return runChange(dependencies, async (change) => {
     const { transaction, now } = change;
     const pact = await requireMember(transaction, pactId, caller.id);

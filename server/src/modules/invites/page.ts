@@ -1,14 +1,8 @@
 import escapeHtml from 'escape-html';
-import { renderLayout, renderPawIcon } from '../../http/page-layout.js';
+import { renderCard } from '../../http/page-layout.js';
 import type { Page } from '../../http/route.js';
 import { hasPactEnded } from '../pacts/access.js';
 import type { PactRecord } from '../pacts/queries.js';
-
-export function renderCard(title: string, description: string, content: string): string {
-  const seal = `<div class="seal">${renderPawIcon(44)}</div>`;
-  const heading = `<h1>${escapeHtml(title)}</h1><p>${escapeHtml(description)}</p>`;
-  return renderLayout(title, description, `<div class="invite">${seal}${heading}${content}</div>`);
-}
 
 function renderFact(label: string, value: string): string {
   return `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>`;

@@ -23,7 +23,7 @@ const TERMS: Sections = {
 
 const PRIVACY: Sections = {
   'What we keep':
-    'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet. Your pacts and what you post in them: check-ins, photos, cheers, calls for help and their replies, challenges, votes and meal picks. Your pet’s traits, gifts and postcards, and the replies you pick in its chat. Who invited you, and the plan and dates of your subscription, but never your payment details. Your inbox, your block list and your reports.',
+    'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet. Your pacts and what you post in them: check-ins, photos, cheers, calls for help and their replies, nudges, challenges, requests for a day off with their reasons, votes, meal picks and the treats you mark as done. If you take a check-in back, we keep only a random identifier and when you did it. Your pet’s traits, gifts and postcards, and the replies you pick in its chat. Who invited you, and the plan and dates of your subscription, but never your payment details. Your inbox, your block list and your reports.',
   'What stays on your phone':
     'Your weight, your location and the places you pin, your savings, your moods and your health data. A weigh-in sends only the percentage change. An arrival sends only that you arrived. A check-in from health data sends only its result: when you woke up, how long you worked out, or that you reached your steps. We save a photo without its location or camera details.',
   'Who sees what':
@@ -38,7 +38,7 @@ const PRIVACY: Sections = {
   'How long we keep it': `We keep your data while you have an account, and inbox items for ${LIMITS.inboxRetentionDays} days. A sign-in code lasts ${LIMITS.signInCodeMinutes} minutes, and a phone is signed out after at most six months without use.`,
   'Deleting your account':
     'You can delete your account under Me, once you have handed over or ended the pacts you own. That removes your profile, your pet and everything you posted. Your friends keep the pacts you shared, where your totals and votes stay without your name. Reports that were already e-mailed to us stay in our mailbox.',
-  'Your choices': 'You can ask us to show or correct your data.',
+  'Your choices': 'You can export your data under Me at any time, or ask us to show or correct it.',
 };
 
 const CONTACT: Sections = {

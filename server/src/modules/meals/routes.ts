@@ -14,7 +14,7 @@ export const mealRoutes = [
     method: 'post',
     path: '/rounds/{roundId}/meal-slots',
     operationId: 'proposeMealSlot',
-    summary: 'Propose a future meal time, up to maxMealSlots (owner only)',
+    summary: 'Propose a meal time within the next maxMealSlotDays, up to maxMealSlots (owner only)',
     access: 'onboarded',
     params: RoundParamsSchema,
     body: MealSlotRequestSchema,

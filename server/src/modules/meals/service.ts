@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies.js';
-import { addMilliseconds, HOUR_MS } from '../../domain/dates.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
 import { notify } from '../inbox/notify.js';
@@ -26,6 +26,12 @@ function assertFuture({ startsAt }: MealSlotRequest, now: Date): void {
   throw new ApiError('meal_slot_in_past', 'startsAt: must be in the future', { field: 'startsAt' });
 }
 
+function assertNotTooFar({ startsAt }: MealSlotRequest, now: Date): void {
+  if (startsAt <= addMilliseconds(now, LIMITS.maxMealSlotDays * DAY_MS)) return;
+  const message = `startsAt: must be within ${LIMITS.maxMealSlotDays} days`;
+  throw new ApiError('meal_slot_too_far', message, { field: 'startsAt' });
+}
+
 function assertRoomForSlot(slots: SlotRecord[], { startsAt }: MealSlotRequest): void {
   if (slots.some((slot) => slot.startsAt.getTime() === startsAt.getTime())) {
     throw new ApiError('meal_slot_exists', 'startsAt: is already proposed', { field: 'startsAt' });
@@ -47,6 +53,7 @@ export function proposeSlot(
     const slots = await listSlots(transaction, roundId);
     if (slots.some((slot) => slot.id === request.id)) return;
     assertFuture(request, now);
+    assertNotTooFar(request, now);
     assertRoomForSlot(slots, request);
     const isCreated = await insertSlot(transaction, { ...request, roundId, createdAt: now });
     if (!isCreated) throw createIdConflictError();

@@ -7,18 +7,20 @@ import type { Caller } from '../users/caller.js';
 import { listPactEvents } from './queries.js';
 import type { ChatEvent } from './schemas.js';
 
-function listDayEvents({ date, outcome, entries }: CalendarDay): ChatEvent[] {
-  return entries.flatMap(({ pact, status, missCount, cheers }) => {
+function listResultEvents({ date, outcome, entries }: CalendarDay): ChatEvent[] {
+  return entries.flatMap(({ pact, status, missCount }): ChatEvent[] => {
     const event = { date, pact, friend: null };
-    const events: ChatEvent[] = cheers.map(({ from }) => ({
-      ...event,
-      type: 'cheer',
-      friend: from,
-    }));
-    if (outcome === 'kept' && status === 'kept') events.push({ ...event, type: 'kept_day' });
-    if (missCount > 0) events.push({ ...event, type: 'miss' });
-    return events;
+    if (missCount > 0) return [{ ...event, type: 'miss' }];
+    return outcome === 'kept' && status === 'kept' ? [{ ...event, type: 'kept_day' }] : [];
   });
+}
+
+/** Newest first. */
+function listCheerEvents({ date, entries }: CalendarDay): ChatEvent[] {
+  return entries
+    .flatMap(({ pact, cheers }) => cheers.map((cheer) => ({ ...cheer, pact })))
+    .sort((first, second) => second.createdAt.getTime() - first.createdAt.getTime())
+    .map(({ pact, from }) => ({ type: 'cheer', date, pact, friend: from }));
 }
 
 /** The latest event of each type, newest first. */
@@ -36,7 +38,7 @@ export async function listChatEvents(
   const datedPactEvents = pactEvents.map(({ instant, ...event }) => {
     return { ...event, date: getLocalDate(instant, caller.timeZone), friend: null };
   });
-  return [...days.flatMap(listDayEvents), ...datedPactEvents]
+  return [...days.flatMap(listCheerEvents), ...days.flatMap(listResultEvents), ...datedPactEvents]
     .sort((first, second) => second.date.localeCompare(first.date))
     .filter(
       (event, index, events) => events.findIndex(({ type }) => type === event.type) === index,

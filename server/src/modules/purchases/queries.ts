@@ -25,6 +25,7 @@ export async function upsertSubscription(
      VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (id) DO UPDATE SET
        plan_id = CASE WHEN $5 > stored.expires_at THEN $3 ELSE stored.plan_id END,
+       trial_ends_at = greatest(stored.trial_ends_at, $4),
        expires_at = greatest(stored.expires_at, $5)
      WHERE stored.user_id = $2`,
     [subscriptionId, userId, planId, trialEndsAt, expiresAt],

@@ -23,7 +23,7 @@ const StandingSchema = z
       .nullable()
       .meta({
         description:
-          'In date order. Null for a deleted or hidden member. In a closed round, a late sync can make them differ from missCount, which is final.',
+          'In date order. They add up to missCount. Null for a deleted or hidden member.',
       }),
   })
   .meta({ id: 'Standing' });
@@ -43,11 +43,9 @@ export const RecapSchema = z
       description:
         'The open challenges that hold the round in voting. It can be voting without any until round.settlesAt.',
     }),
-    dayOffRequests: z
-      .array(DayOffRequestSchema)
-      .meta({
-        description: "The round's open requests, which hold it in voting as challenges do.",
-      }),
+    dayOffRequests: z.array(DayOffRequestSchema).meta({
+      description: "The round's open requests, which hold it in voting as challenges do.",
+    }),
     meal: MealSchema,
   })
   .meta({ id: 'Recap' });

@@ -22,9 +22,9 @@ export async function getRecap(
   const participants = await scoreParticipants(pool, round, clock.now());
   const hiddenUserIds = await listHiddenUserIds(pool, [viewer.id]);
   const { outcome, standings } = computeStandings(
-    participants.map(({ participantId, person, hasLeft, score, scorecard }) => {
+    participants.map(({ participantId, person, hasLeft, score, storedMisses, scorecard }) => {
       const isShown = person !== null && !hiddenUserIds.includes(person.id);
-      const misses = isShown ? describeMisses(scorecard) : null;
+      const misses = isShown ? (storedMisses ?? describeMisses(scorecard)) : null;
       return { participantId, person, hasLeft, ...score, misses };
     }),
   );

@@ -1,5 +1,6 @@
+import { renderCard } from '../../http/page-layout.js';
 import type { Page } from '../../http/route.js';
-import { renderAppLink, renderCard, renderInactiveInvitePage } from '../invites/page.js';
+import { renderAppLink, renderInactiveInvitePage } from '../invites/page.js';
 import type { CodeOwner } from './queries.js';
 
 export function renderReferralPage(owner: CodeOwner | null): Page {

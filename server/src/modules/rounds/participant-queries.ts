@@ -1,5 +1,6 @@
 import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
+import type { DatedMiss } from '../../domain/misses.js';
 import type { Score } from '../../domain/standings.js';
 import type { Person } from '../users/schemas.js';
 
@@ -10,6 +11,8 @@ export interface Participant {
   hasLeft: boolean;
   /** Null until the recap begins. */
   storedScore: Score | null;
+  /** Null until the recap begins, and once the account is deleted. */
+  storedMisses: DatedMiss[] | null;
 }
 
 /** In the order of joining the pact. */
@@ -19,7 +22,7 @@ export function listParticipants(database: Database, roundId: string): Promise<P
     `SELECT participants.id AS "participantId", people.person, participants.has_left AS "hasLeft",
        CASE WHEN kept_count IS NOT NULL
          THEN json_build_object('keptCount', kept_count, 'missCount', miss_count)
-       END AS "storedScore"
+       END AS "storedScore", participants.misses AS "storedMisses"
      FROM participants
      JOIN rounds ON rounds.id = participants.round_id
      LEFT JOIN people ON people.id = participants.user_id
@@ -55,12 +58,14 @@ export async function markParticipantLeft(
 
 export async function updateScores(
   transaction: Transaction,
-  scores: (Score & { participantId: string })[],
+  scores: (Score & { participantId: string; misses?: DatedMiss[] })[],
 ): Promise<void> {
   await execute(
     transaction,
-    `UPDATE participants SET kept_count = score."keptCount", miss_count = score."missCount"
-     FROM json_to_recordset($1) AS score ("participantId" uuid, "keptCount" int, "missCount" int)
+    `UPDATE participants SET kept_count = score."keptCount", miss_count = score."missCount",
+       misses = score.misses
+     FROM json_to_recordset($1)
+       AS score ("participantId" uuid, "keptCount" int, "missCount" int, misses jsonb)
      WHERE participants.id = score."participantId"`,
     [JSON.stringify(scores)],
   );

@@ -3,6 +3,7 @@ import type { Change } from '../../change.js';
 import type { Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
+import { describeMisses } from '../../domain/misses.js';
 import type { Scorecard } from '../../domain/scoring.js';
 import { computeStandings, type Score } from '../../domain/standings.js';
 import { listDaysByParticipant, type StoredDay } from '../days/queries.js';
@@ -61,7 +62,7 @@ export async function storeScores(change: Change, round: RoundRecord): Promise<v
   const oldScores = participants.map(({ participantId, score }) => ({ participantId, ...score }));
   const newScores = participants.map(({ participantId, person, score, scorecard }) => ({
     participantId,
-    ...(person ? toScore(scorecard) : score),
+    ...(person ? { ...toScore(scorecard), misses: describeMisses(scorecard) } : score),
   }));
   const verdict = getVerdict(newScores);
   await updateScores(transaction, newScores);
@@ -81,7 +82,9 @@ export async function storeScores(change: Change, round: RoundRecord): Promise<v
  * such a change affects only the day and the streak.
  */
 export async function reviseScores(change: Change, round: RoundRecord): Promise<void> {
-  if (round.state === 'recap') await storeScores(change, round);
+  // The settle job can be up to a minute behind the round's closing.
+  const hasExpired = round.settlesAt !== null && change.now >= round.settlesAt;
+  if (round.state === 'recap' && !hasExpired) await storeScores(change, round);
 }
 
 /** Stores one user's score so far in a locked round, before their check-ins are deleted. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TRAIT_CAUSES, TRAITS } from '../../domain/traits.js';
+import { INITIAL_GENTLE_SCORE, TRAIT_CAUSES, TRAITS } from '../../domain/traits.js';
 import { createNullableSchema, InstantSchema } from '../../http/fields.js';
 import { PactSummarySchema } from '../pacts/summary.js';
 import { PersonSchema } from '../users/schemas.js';
@@ -12,7 +12,10 @@ export const PersonalitySchema = z.enum(TRAITS).meta({
 
 export const TraitScoresSchema = z
   .object({ energetic: z.int(), gentle: z.int(), curious: z.int(), disciplined: z.int() })
-  .meta({ id: 'TraitScores', description: 'They start at 0 and only rise.' });
+  .meta({
+    id: 'TraitScores',
+    description: `gentle starts at ${INITIAL_GENTLE_SCORE} and the others at 0. They only rise.`,
+  });
 
 export const TraitEventSchema = z
   .object({

@@ -17,7 +17,7 @@ const DELETION_STATEMENTS = [
   'DELETE FROM pacts WHERE owner_id = $1',
   // Without their check-ins, the days would read as missed.
   `UPDATE round_days SET off_reason = 'not_member', holiday_name = NULL WHERE user_id = $1`,
-  'UPDATE participants SET has_left = true WHERE user_id = $1',
+  'UPDATE participants SET has_left = true, misses = NULL WHERE user_id = $1',
   `UPDATE polls SET reason = '' WHERE opened_by = $1`,
   `UPDATE reports SET details = '' WHERE reporter_id = $1`,
   `UPDATE reports SET subject_id = NULL, excerpt = '' WHERE target_id = $1`,

@@ -1,5 +1,6 @@
 import { execute, queryRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
+import { INITIAL_GENTLE_SCORE } from '../../domain/traits.js';
 import type { Pet, User } from './schemas.js';
 
 export interface Account extends Omit<User, 'plan' | 'pro'> {
@@ -57,8 +58,8 @@ export async function upsertPet(
 ): Promise<void> {
   await execute(
     database,
-    `INSERT INTO pets (user_id, species, name, created_at) VALUES ($1, $2, $3, $4)
+    `INSERT INTO pets (user_id, species, name, created_at, gentle_score) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (user_id) DO UPDATE SET species = $2, name = $3`,
-    [userId, pet.species, pet.name, now],
+    [userId, pet.species, pet.name, now, INITIAL_GENTLE_SCORE],
   );
 }
