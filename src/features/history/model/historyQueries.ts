@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
 import { queryClient } from '@/shared/api/queryClient';
+import { refreshQueries } from '@/shared/api/refreshQueries';
 import type { CheckIn } from '@/shared/api/types';
 
 import {
@@ -14,8 +15,11 @@ import {
 import { getMonth, getMonthGridRange, getWeekEnd } from './calendarDates';
 import { applyCheckInToDays } from './calendarDays';
 
-export const HISTORY_KEY = ['history'];
+const HISTORY_KEY = ['history'];
 const MONTHS_KEY = [...HISTORY_KEY, 'month'];
+const YEARS_KEY = [...HISTORY_KEY, 'year'];
+/** Under the history's key, so that whatever changes the calendar also refreshes the reports. */
+export const REPORTS_KEY = [...HISTORY_KEY, 'report'];
 
 /** Covers whole weeks, so that a cached month also serves the reviews of its weeks offline. */
 export function getMonthQuery(month: string): UseQueryOptions<CalendarDay[]> {
@@ -40,13 +44,33 @@ export function useDaysAroundWeek(weekStart: string): UseQueryResult<CalendarDay
 
 export function useYearSummary(year: number): UseQueryResult<YearSummary> {
   return useQuery({
-    queryKey: [...HISTORY_KEY, 'year', year],
+    queryKey: [...YEARS_KEY, year],
     queryFn: () => fetchYearSummary(year),
   });
 }
 
 export function invalidateHistory(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
+}
+
+function listCachedMonthsWithCheers(): string[] {
+  return queryClient
+    .getQueriesData<CalendarDay[]>({ queryKey: MONTHS_KEY })
+    .filter(([, days]) => days?.some((day) => day.entries.some(({ cheers }) => cheers.length > 0)))
+    .map(([queryKey]) => String(queryKey.at(-1)));
+}
+
+/**
+ * Also refetches what no screen shows, if it can name a person who has since become hidden.
+ * `refreshQueries` would drop the months that were restored from disk, which must work offline.
+ */
+export async function refreshHistory(): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: MONTHS_KEY }),
+    queryClient.invalidateQueries({ queryKey: YEARS_KEY }),
+    refreshQueries(REPORTS_KEY),
+    ...listCachedMonthsWithCheers().map((month) => queryClient.prefetchQuery(getMonthQuery(month))),
+  ]);
 }
 
 /** Writes the viewer's check-in into the cached months, and then refetches the server's scoring. */

@@ -9,7 +9,12 @@ import { toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 
 import { getMonth } from './calendarDates';
-import { cacheOwnCheckIn, getMonthQuery, invalidateHistory } from './historyQueries';
+import {
+  cacheOwnCheckIn,
+  getMonthQuery,
+  invalidateHistory,
+  refreshHistory,
+} from './historyQueries';
 
 /** An accepted check-in leaves the queue, and a refused one stays in it. */
 function useAcceptedCheckInCache(): void {
@@ -37,5 +42,5 @@ export function useHistorySync(): void {
     if (targetUserId === userId) void invalidateHistory();
   });
   useSocketEvent('vote:update', () => void invalidateHistory());
-  useSocketEvent('pact:update', () => void invalidateHistory());
+  useSocketEvent('pact:update', () => void refreshHistory());
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useIsPro } from '@/features/billing/model/useIsPro';
-import { HISTORY_KEY } from '@/features/history/model/historyQueries';
+import { REPORTS_KEY } from '@/features/history/model/historyQueries';
 import { hasErrorCode } from '@/shared/api/ApiError';
 
 import {
@@ -10,9 +10,6 @@ import {
   type MonthReport,
   type YearReport,
 } from '../api/insightsApi';
-
-/** Under the history's key, so that whatever changes the calendar also refreshes the reports. */
-const REPORTS_KEY = [...HISTORY_KEY, 'report'];
 
 export function useMonthReport(month: string): UseQueryResult<MonthReport> {
   return useQuery({
