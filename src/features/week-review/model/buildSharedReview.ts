@@ -6,7 +6,7 @@ import { t } from '@/shared/i18n/i18n';
 
 const NEUTRAL_SEAL = '🐾';
 
-export type ShareOptions = { showsMoods: boolean; showsPrivateTitles: boolean };
+type ShareOptions = { showsMoods: boolean; showsPrivateTitles: boolean };
 
 /** The type's icon and the seal would reveal the habit just as the title does. */
 function redactEntry(entry: CalendarEntry): CalendarEntry {
