@@ -48,7 +48,7 @@ export function buildChat({ type, setupMode, answers }: ChatState, plan: User['p
   const typeStep: ChatStep = { kind: 'type', id: 'type', prompts: [t('newPact.type.prompt')] };
   if (!type) return { answeredSteps: [], currentStep: typeStep, stepCount: MIN_STEP_COUNT };
 
-  const { setup, defaultSeal } = getPactType(type);
+  const { setup } = getPactType(type);
   const laterQuestions = [
     ...(setupMode === 'stepByStep' ? [...setup.optionalQuestions, ...COMMON_QUESTIONS] : []),
     createStakesQuestion(plan),
@@ -65,9 +65,10 @@ export function buildChat({ type, setupMode, answers }: ChatState, plan: User['p
     question,
   });
 
+  const emoji = t(`newPact.${type}.emoji`);
   const choice = t(`newPact.${type}.choice`);
   const steps: ChatStep[] = [
-    { ...typeStep, answerText: t('newPact.type.answer', { seal: defaultSeal, choice }) },
+    { ...typeStep, answerText: t('newPact.type.answer', { emoji, choice }) },
     ...setup.requiredQuestions.map(buildQuestionStep),
     {
       kind: 'suggestion',
