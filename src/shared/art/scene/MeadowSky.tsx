@@ -7,11 +7,13 @@ import { Sun } from '../shapes/Sun';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './SceneFrame';
 import type { ScenePalette } from './scenePalettes';
 
+/** To the left of the buttons in the top right corner of Home's scene. */
+const SUN_AND_MOON_X = 272;
 const MOONLIGHT = '#FFE9A8';
 const STARS = [
   [200, 24, 1.5],
-  [252, 70, 1.2],
-  [338, 92, 1.5],
+  [226, 62, 1.2],
+  [326, 104, 1.5],
   [130, 86, 1.2],
   [34, 74, 1.4],
   [88, 62, 1],
@@ -31,10 +33,10 @@ export function MeadowSky({ palette, widthRatio }: Props): ReactElement {
         colors={palette.sky}
       />
       {palette.sun ? (
-        <Sun x={304 * widthRatio} {...palette.sun} />
+        <Sun x={SUN_AND_MOON_X * widthRatio} {...palette.sun} />
       ) : (
         <>
-          <Moon x={304 * widthRatio} y={54} color={MOONLIGHT} />
+          <Moon x={SUN_AND_MOON_X * widthRatio} y={64} color={MOONLIGHT} />
           <Dots
             circles={STARS.map(([x, y, radius]) => [x * widthRatio, y, radius])}
             color={MOONLIGHT}

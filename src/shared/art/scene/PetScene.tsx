@@ -35,7 +35,7 @@ const Meadow = memo(function Meadow({
       </Canvas>
       <LoopLayer size={CANVAS_SIZE} loop={CLOUD_DRIFT}>
         <Canvas viewBox={viewBox}>
-          <Cloud x={280 * widthRatio} y={92} color={palette.cloud} opacity={0.92} />
+          <Cloud x={104 * widthRatio} y={86} color={palette.cloud} opacity={0.92} />
         </Canvas>
       </LoopLayer>
       <Canvas viewBox={viewBox}>

@@ -30,7 +30,7 @@ export const SCENE_PALETTES: Record<TimeOfDay, ScenePalette> = {
   },
   day: {
     sky: ['#FFE2CF', '#FFF6E3'],
-    sun: { y: 62, color: '#FFC84D' },
+    sun: { y: 80, color: '#FFC84D' },
     cloud: '#FFFFFF',
     farHill: '#F6DDB0',
     nearHill: '#CFE6A8',
