@@ -1,7 +1,5 @@
 import type { Files } from '@/shared/adapters/Files';
 
-import { recordDeviceCall } from './controls';
-
 /** Sharing downloads the file, and picking opens the browser's file chooser. */
 export const files: Files = {
   async shareJsonFile(fileName, text) {
@@ -25,5 +23,6 @@ export const files: Files = {
       };
       input.click();
     }),
-  deleteTemporaryFiles: async () => recordDeviceCall('deleteTemporaryFiles'),
+  // A browser makes no temporary file.
+  deleteTemporaryFiles: async () => {},
 };

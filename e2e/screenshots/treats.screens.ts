@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { buildFriend, buildPactSummary, buildPerson, NOW } from '@test/builders';
+import { buildFriend, buildPactSummary, NOW } from '@test/builders';
 import { buildTreat } from '@test/treatBuilders';
 
 import { capture } from '../support/capture';
@@ -24,8 +24,9 @@ const OPEN_TREATS = [
 const DONE_TREAT = buildTreat({
   id: 'treat-3',
   direction: 'owing',
+  recipients: [buildFriend()],
   doneAt: NOW,
-  doneBy: buildPerson(),
+  doneBy: buildFriend(),
 });
 
 test('a treat from the Pacts tab to done', async ({ server, clock, openPhone }) => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ApiError } from '@/shared/api/ApiError';
-import { useIsOffline } from '@/shared/api/connectivity';
+import { useConnectivity } from '@/shared/api/connectivity';
 import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import { t } from '@/shared/i18n/i18n';
 import { BottomPanel } from '@/shared/ui/BottomPanel';
@@ -25,7 +25,8 @@ import { KindCountList } from './ui/KindCountList';
 
 function ExportPanel(): ReactNode {
   const { mutate, error, isPending } = useExport();
-  const isOffline = useIsOffline();
+  // Not `useIsOffline`, so that a request that timed out can be retried.
+  const isOffline = useConnectivity((state) => !state.isDeviceOnline);
   const errorText = error instanceof ApiError ? getErrorMessage(error) : t('myData.export.failed');
   return (
     <BottomPanel>

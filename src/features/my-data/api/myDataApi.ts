@@ -1,5 +1,6 @@
 import { callApi } from '@/shared/api/callApi';
+import type { Schemas } from '@/shared/api/types';
 
-export function fetchServerData(): Promise<unknown> {
+export function fetchServerData(): Promise<Schemas['AccountExport']> {
   return callApi('get', '/me/export', {});
 }
