@@ -39,7 +39,7 @@ export const CheckInRequestSchema = z
     seal: SealSchema,
     checkedInAt: InstantInputSchema.meta({
       description:
-        'Inside the window. For the source health, when the sleep or workout ended, or the steps were reached.',
+        'Inside the window. For a wake-up check-in from health data, when the sleep ended.',
     }),
     source: CheckInSourceSchema.optional(),
     minutes: z.int().min(0).max(LIMITS.maxWorkoutMinutes).optional(),
