@@ -1,5 +1,6 @@
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
 import { droppedPhotoStore } from '@/features/check-ins/model/droppedPhotos';
+import { undoQueueStore } from '@/features/check-ins/model/undoQueue';
 import { openedReviewStore } from '@/features/history/model/openedReview';
 import { announcedUntilStore } from '@/features/local-notifications/model/announceInboxItems';
 import { shownMissStore } from '@/features/misses/model/shownMisses';
@@ -27,5 +28,6 @@ export const userStores = [
   reminderSettingsStore,
   savingsRateStore,
   shownMissStore,
+  undoQueueStore,
   weightUnitStore,
 ];

@@ -32,7 +32,7 @@ test('puts the time left in the check-in button', async () => {
 });
 
 test('shows the status as a disabled button when there is no action', async () => {
-  const days = [buildDay({ status: 'kept', checkIn: buildCheckIn() })];
+  const days = [buildDay({ status: 'kept', checkIn: buildCheckIn({ status: 'challenged' }) })];
   await renderDetail({ pact: buildPact({ round: buildPactRound({ days }) }) });
   expect(screen.getByRole('button', { name: 'Kept at 12:00' })).toBeDisabled();
 });

@@ -28,6 +28,9 @@ export type CheckInFormProps<Type extends PactType> = {
 
 export type CardFrameProps = { pact: Pact; children: ReactNode };
 
+/** Why a member takes a check-in back. Its words are in `undo.<kind>`. */
+export type UndoKind = 'mistake' | 'slip';
+
 export type DayAccessoryProps = { pact: Pact; day: Day };
 
 export type DetailSectionProps<Type extends PactType> = {
@@ -43,6 +46,8 @@ export type PactTypeDefinition<Type extends PactType = PactType> = {
   /** True when a day without a check-in is a rest day, not a miss. */
   hasRestDays: boolean;
   acceptsPhotos: boolean;
+  /** Defaults to 'mistake'. The pet answers a slip. */
+  undoKind?: UndoKind;
   /** The suggested reminder comes this long before the set time, or else before the window ends. */
   reminderLeadMinutes: number;
   setup: PactSetup<Type>;

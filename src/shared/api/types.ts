@@ -14,4 +14,5 @@ export type PactDetail = Schemas['PactDetail'];
 export type Person = Schemas['Person'];
 export type Round = Schemas['Round'];
 export type Terms = Schemas['Terms'];
+export type UndoneCheckIn = Schemas['UndoneCheckIn'];
 export type User = Schemas['User'];

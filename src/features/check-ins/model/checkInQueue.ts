@@ -14,8 +14,12 @@ export type QueueEntry = {
 /** Every check-in goes through this durable queue, online and offline. */
 export const checkInQueueStore = createUserStore<QueueEntry[]>('check-in-queue', []);
 
-export function isUnsent(entry: QueueEntry): boolean {
+export function isUnsent(entry: Pick<QueueEntry, 'refusalCode'>): boolean {
   return entry.refusalCode === null;
+}
+
+export function findQueueEntry(checkInId: string): QueueEntry | undefined {
+  return checkInQueueStore.getValue().find(({ request }) => request.id === checkInId);
 }
 
 export function enqueueCheckIn(entry: Omit<QueueEntry, 'refusalCode'>): Promise<void> {

@@ -8,12 +8,15 @@ import type { CheckIn } from '@/shared/api/types';
 import { createCheckIn } from '../api/checkInsApi';
 import {
   checkInQueueStore,
+  findQueueEntry,
   isUnsent,
   markQueueEntryRefused,
   removeQueueEntry,
   type QueueEntry,
 } from './checkInQueue';
 import { recordDroppedPhoto } from './droppedPhotos';
+import { sendUndo } from './sendUndo';
+import { listUndosOfDay, undoQueueStore } from './undoQueue';
 
 const PHOTO_ERROR_CODES = ['photo_not_uploaded', 'photo_not_allowed'] as const;
 
@@ -32,8 +35,8 @@ async function createCheckInWithPhoto(
   }
   const { photoId, ...request } = entry.request;
   const checkIn = await createCheckIn(request);
-  // A resend returns the first result, which may have the photo.
-  if (checkIn.photoId === null) await recordDroppedPhoto(entry);
+  // A resend returns the first result, which may have the photo. An undo deletes it on purpose.
+  if (checkIn.photoId === null && findQueueEntry(request.id)) await recordDroppedPhoto(entry);
   return checkIn;
 }
 
@@ -48,31 +51,51 @@ async function sendEntry(entry: QueueEntry, photos: Photos, userId: string): Pro
     await removeQueueEntry(request.id);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    await markQueueEntryRefused(request.id, error.code);
+    // After a refused undo the first check-in still keeps the day, so its redo needs no notice.
+    const isRedundant = error.code === 'already_checked_in' && listUndosOfDay(request).length > 0;
+    await (isRedundant
+      ? removeQueueEntry(request.id)
+      : markQueueEntryRefused(request.id, error.code));
   }
   void invalidatePact(pactId);
   if (photoKey) photos.deleteFile(photoKey);
+}
+
+type Send = { checkInId: string; run: () => Promise<void> };
+
+/** Undos go first. A redo waits for the undo of its day, or the server would find the day taken. */
+function listReadySends(photos: Photos, userId: string): Send[] {
+  const undos = undoQueueStore.getValue().filter(isUnsent);
+  const checkIns = checkInQueueStore
+    .getValue()
+    .filter((entry) => isUnsent(entry) && !listUndosOfDay(entry.request).some(isUnsent));
+  return [
+    ...undos.map((entry) => ({ checkInId: entry.checkIn.id, run: () => sendUndo(entry) })),
+    ...checkIns.map((entry) => ({
+      checkInId: entry.request.id,
+      run: () => sendEntry(entry, photos, userId),
+    })),
+  ];
 }
 
 /** `skippedErrors` holds, by check-in id, the failures that concern only their own entry. */
 async function drainQueue(photos: Photos, skippedErrors: Map<string, unknown>): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return;
-  const entry = checkInQueueStore
-    .getValue()
-    .filter(isUnsent)
-    .find(({ request }) => !skippedErrors.has(request.id));
-  if (!entry) {
+  const send = listReadySends(photos, session.userId).find(
+    ({ checkInId }) => !skippedErrors.has(checkInId),
+  );
+  if (!send) {
     const [firstError] = skippedErrors.values();
     if (firstError) throw firstError;
     return;
   }
 
   try {
-    await sendEntry(entry, photos, session.userId);
+    await send.run();
   } catch (error) {
     if (!hasErrorCode(error, 'internal_error')) throw error;
-    skippedErrors.set(entry.request.id, error);
+    skippedErrors.set(send.checkInId, error);
   }
   await drainQueue(photos, skippedErrors);
 }
@@ -80,7 +103,7 @@ async function drainQueue(photos: Photos, skippedErrors: Map<string, unknown>): 
 let activeDrain: Promise<void> | null = null;
 
 /**
- * Sends the unsent entries in order, and rejects if one is left for a retry. An outage ends the run,
+ * Sends both queues in order, and rejects if one is left for a retry. An outage ends the run,
  * but a 500 skips only its entry. Concurrent callers share one run.
  */
 export function sendQueuedCheckIns(photos: Photos): Promise<void> {

@@ -6,16 +6,18 @@ import { getRetryDelayMs } from '@/shared/api/getRetryDelayMs';
 
 import { checkInQueueStore, isUnsent } from './checkInQueue';
 import { sendQueuedCheckIns } from './sendQueuedCheckIns';
+import { undoQueueStore } from './undoQueue';
 
 /** Sends the queue whenever it has entries, with backoff that restarts when the network returns. */
 export function useQueueSender(): void {
   const { photos } = useAdapters();
-  const unsentCount = checkInQueueStore.useValue().filter(isUnsent).length;
+  const checkInCount = checkInQueueStore.useValue().filter(isUnsent).length;
+  const undoCount = undoQueueStore.useValue().filter(isUnsent).length;
   const isDeviceOnline = useConnectivity((state) => state.isDeviceOnline);
   const isServerReachable = useConnectivity((state) => state.isServerReachable);
 
   useEffect(() => {
-    if (unsentCount === 0 || !isDeviceOnline) return;
+    if (checkInCount + undoCount === 0 || !isDeviceOnline) return;
     let isCancelled = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,5 +33,5 @@ export function useQueueSender(): void {
       isCancelled = true;
       clearTimeout(retryTimer);
     };
-  }, [unsentCount, isDeviceOnline, isServerReachable, photos]);
+  }, [checkInCount, undoCount, isDeviceOnline, isServerReachable, photos]);
 }

@@ -1,17 +1,19 @@
-// Screens read pacts through these hooks, which lay the unsent check-ins over the server's data.
+// Screens read pacts through these hooks, which lay the unsent changes over the server's data.
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
-import {
-  applyCheckInToDetail,
-  applyCheckInToHome,
-  applyCheckInToPacts,
-} from '@/features/pacts/model/applyCheckIn';
+import { applyCheckInToDetail, applyCheckInToPacts } from '@/features/pacts/model/applyCheckIn';
+import { applyUndoToDetail, applyUndoToPacts } from '@/features/pacts/model/applyUndo';
 import { getPactDetailQuery, homeQuery, pactListQuery } from '@/features/pacts/model/pactQueries';
 import { useUserId } from '@/features/session/model/sessionStore';
-import type { CheckIn, Home, Pact, PactDetail } from '@/shared/api/types';
+import type { CheckIn, Home, Pact, PactDetail, UndoneCheckIn } from '@/shared/api/types';
 
 import { checkInQueueStore, listUnsentCheckIns } from './checkInQueue';
+import { applyOverlay, HOME_OVERLAY, type Overlay } from './queueOverlay';
+import { listUnsentUndos, undoQueueStore } from './undoQueue';
+
+const PACTS_OVERLAY = { applyUndo: applyUndoToPacts, applyCheckIn: applyCheckInToPacts };
+const DETAIL_OVERLAY = { applyUndo: applyUndoToDetail, applyCheckIn: applyCheckInToDetail };
 
 export function useUnsentCheckIns(): CheckIn[] {
   const userId = useUserId();
@@ -19,27 +21,31 @@ export function useUnsentCheckIns(): CheckIn[] {
   return useMemo(() => (userId ? listUnsentCheckIns(entries, userId) : []), [entries, userId]);
 }
 
-function useQueueOverlay<Data>(
-  applyCheckIn: (data: Data, checkIn: CheckIn, viewerId: string) => Data,
-): (data: Data) => Data {
+export function useUnsentUndos(): UndoneCheckIn[] {
+  const entries = undoQueueStore.useValue();
+  return useMemo(() => listUnsentUndos(entries), [entries]);
+}
+
+/** Returns a query's `select`. `overlay` must be a constant, or every render runs it again. */
+export function useQueueOverlay<Data>(overlay: Overlay<Data>): (data: Data) => Data {
+  const undos = useUnsentUndos();
   const checkIns = useUnsentCheckIns();
   return useCallback(
-    (data) =>
-      checkIns.reduce((result, checkIn) => applyCheckIn(result, checkIn, checkIn.userId), data),
-    [applyCheckIn, checkIns],
+    (data) => applyOverlay(data, overlay, { undos, checkIns }),
+    [overlay, undos, checkIns],
   );
 }
 
 export function useHome(): UseQueryResult<Home> {
-  return useQuery({ ...homeQuery, select: useQueueOverlay(applyCheckInToHome) });
+  return useQuery({ ...homeQuery, select: useQueueOverlay(HOME_OVERLAY) });
 }
 
 export function usePactList(): UseQueryResult<Pact[]> {
-  return useQuery({ ...pactListQuery, select: useQueueOverlay(applyCheckInToPacts) });
+  return useQuery({ ...pactListQuery, select: useQueueOverlay(PACTS_OVERLAY) });
 }
 
 export function usePactDetail(pactId: string): UseQueryResult<PactDetail> {
-  return useQuery({ ...getPactDetailQuery(pactId), select: useQueueOverlay(applyCheckInToDetail) });
+  return useQuery({ ...getPactDetailQuery(pactId), select: useQueueOverlay(DETAIL_OVERLAY) });
 }
 
 /** A current pact from Home's cache, which is there at once and offline. */

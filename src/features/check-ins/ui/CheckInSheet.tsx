@@ -15,6 +15,7 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { useAvailableSeals } from '../model/useAvailableSeals';
 import { useSubmitCheckIn } from '../model/useSubmitCheckIn';
 import { CheckInFields } from './CheckInFields';
+import { KeptCheckIn } from './KeptCheckIn';
 import { SealPreview } from './SealPreview';
 import { SealStamp } from './SealStamp';
 
@@ -30,8 +31,13 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
   const [seal, setSeal] = useState(defaultSeal);
   const photoDraft = usePhotoDraft();
   const { isSubmitted, submitCheckIn } = useSubmitCheckIn(pact, photoDraft.state);
+  const keptCheckIn = !isSubmitted && today?.state === 'kept' ? today.day.checkIn : null;
+  const weekday = formatWeekday(today?.day.date ?? toDateString(now));
 
   function renderContent(): ReactNode {
+    if (keptCheckIn) {
+      return <KeptCheckIn pact={pact} checkIn={keptCheckIn} now={now} onClose={onClose} />;
+    }
     if (isSubmitted) return <SealStamp seal={seal} onFinished={onClose} />;
     if (!today || (today.state !== 'open' && !isLate)) {
       return (
@@ -59,7 +65,7 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
 
   return (
     <Sheet
-      title={t('checkIns.title', { weekday: formatWeekday(today?.day.date ?? toDateString(now)) })}
+      title={t(keptCheckIn ? 'undo.keptTitle' : 'checkIns.title', { weekday })}
       subtitle={t('checkIns.subtitle', { title, status: badge.text })}
       accessory={today && DayAccessory && <DayAccessory pact={pact} day={today.day} />}
       onClose={onClose}

@@ -4,13 +4,15 @@ import { closeCheckInSheet, useCheckInSheetStore } from '@/features/pacts/model/
 
 import { useHome } from '../model/useQueuedViews';
 import { CheckInSheet } from './CheckInSheet';
+import { UndoSheet } from './UndoSheet';
 
 export function CheckInSheetHost(): ReactNode {
-  const pactId = useCheckInSheetStore((state) => state.pactId);
+  const { pactId, isUndoing } = useCheckInSheetStore();
   const pact = useHome().data?.pacts.find(({ id }) => id === pactId);
 
   // A sheet that is open at sign-out must not reopen for the next account.
   useEffect(() => closeCheckInSheet, []);
 
-  return pact && <CheckInSheet key={pact.id} pact={pact} onClose={closeCheckInSheet} />;
+  const PactSheet = isUndoing ? UndoSheet : CheckInSheet;
+  return pact && <PactSheet key={pact.id} pact={pact} onClose={closeCheckInSheet} />;
 }

@@ -8,6 +8,7 @@ import { showErrorToast } from '@/shared/ui/toast';
 
 import { checkInQueueStore, removeQueueEntry, type QueueEntry } from '../model/checkInQueue';
 import { dismissDroppedPhoto, droppedPhotoStore } from '../model/droppedPhotos';
+import { RefusedUndos } from './RefusedUndos';
 
 type Props = {
   /** Limits the list to one pact. */
@@ -37,7 +38,7 @@ function renderNotice(
   );
 }
 
-/** The check-ins that were refused or lost their photo, until the user dismisses them. */
+/** The refused check-ins and undos, and the lost photos, until the user dismisses them. */
 export function RefusedCheckIns({ pactId }: Props): ReactNode {
   const isListed = (entry: QueueEntry) => pactId === undefined || entry.pactId === pactId;
   const refusedEntries = checkInQueueStore.useValue().filter(({ refusalCode }) => refusalCode);
@@ -48,6 +49,7 @@ export function RefusedCheckIns({ pactId }: Props): ReactNode {
       {droppedPhotoEntries
         .filter(isListed)
         .map((entry) => renderNotice(entry, dismissDroppedPhoto))}
+      <RefusedUndos pactId={pactId} />
     </>
   );
 }

@@ -2,10 +2,10 @@ import type { UseInfiniteQueryOptions } from '@tanstack/react-query';
 
 import { cacheMissMessage, getPactQueryKey } from '@/features/pacts/model/pactQueries';
 import { queryClient } from '@/shared/api/queryClient';
-import type { Cheer, FeedItem, Schemas } from '@/shared/api/types';
+import type { Cheer, FeedItem, Schemas, UndoneCheckIn } from '@/shared/api/types';
 
 import { fetchFeedPage } from '../api/feedApi';
-import { addCheer, addFeedItem, trimFeed, type Feed } from './feedUpdates';
+import { addCheer, addFeedItem, removeFeedItem, trimFeed, type Feed } from './feedUpdates';
 
 type FeedQuery = UseInfiniteQueryOptions<Schemas['FeedPage'], Error, Feed, string[], string | null>;
 
@@ -45,6 +45,10 @@ function updateCachedFeed(pactId: string, update: (feed: Feed) => Feed): void {
 
 export function cacheFeedItem(item: FeedItem): void {
   updateCachedFeed(item.checkIn.pactId, (feed) => addFeedItem(feed, item));
+}
+
+export function evictFeedItem({ id, pactId }: UndoneCheckIn): void {
+  updateCachedFeed(pactId, (feed) => removeFeedItem(feed, id));
 }
 
 export function cacheCheer(cheer: Cheer): void {

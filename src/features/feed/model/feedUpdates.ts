@@ -23,6 +23,16 @@ export function addFeedItem(feed: Feed, item: FeedItem): Feed {
   };
 }
 
+export function removeFeedItem(feed: Feed, checkInId: string): Feed {
+  return {
+    ...feed,
+    pages: feed.pages.map((page) => ({
+      ...page,
+      items: page.items.filter(({ checkIn }) => checkIn.id !== checkInId),
+    })),
+  };
+}
+
 export function addCheerToItem(item: FeedItem, cheer: Cheer): FeedItem {
   const isNew =
     item.checkIn.id === cheer.checkInId && !item.cheers.some(({ id }) => id === cheer.id);

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useUnsentCheckIns, useUnsentUndos } from '@/features/check-ins/model/useQueuedViews';
 import type { Pact } from '@/shared/api/types';
 
 import { buildFeedRows, type FeedRow } from './buildFeedRows';
@@ -21,6 +21,7 @@ export function useFeed(pact: Pact): FeedState {
   const query = useInfiniteQuery({ ...getFeedQuery(pact.id), enabled: hasFeed });
   const { data: feed, hasNextPage, fetchNextPage } = query;
   const unsentCheckIns = useUnsentCheckIns();
+  const unsentUndos = useUnsentUndos();
   const isWall = pact.round?.days.some((day) => day.targetAt !== null) ?? false;
 
   const rows = useMemo(() => {
@@ -29,9 +30,11 @@ export function useFeed(pact: Pact): FeedState {
       if (!person || checkIn.pactId !== pact.id) return [];
       return [{ checkIn, person, cheers: [], challenge: null, challengeableUntil: null }];
     });
-    const items = feed ? getFeedItems(feed) : [];
+    const items = (feed ? getFeedItems(feed) : []).filter(
+      ({ checkIn }) => !unsentUndos.some(({ id }) => id === checkIn.id),
+    );
     return buildFeedRows({ items, unsentItems, hasNextPage, isWall });
-  }, [feed, hasNextPage, isWall, pact.id, pact.members, unsentCheckIns]);
+  }, [feed, hasNextPage, isWall, pact.id, pact.members, unsentCheckIns, unsentUndos]);
 
   const canLoadNextPage = hasNextPage && query.fetchStatus === 'idle' && !query.isError;
   // A wall starts with the earliest check-in, which is on the second page of a large pact.

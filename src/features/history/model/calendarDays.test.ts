@@ -1,7 +1,7 @@
 import { buildCheckIn, TODAY } from '@test/builders';
 import { buildCalendarDay, buildCalendarEntry } from '@test/calendarBuilders';
 
-import { applyCheckInToDays, getDaySeal } from './calendarDays';
+import { applyCheckInToDays, applyUndoToDays, getDaySeal } from './calendarDays';
 
 const MISSED_ENTRY = buildCalendarEntry({ status: 'missed', missCount: 1, checkIn: null });
 
@@ -36,4 +36,15 @@ test('a day shows the seal of its first check-in', () => {
 test('a rejected check-in leaves no seal', () => {
   const entries = [{ ...MISSED_ENTRY, checkIn: buildCheckIn({ status: 'rejected' }) }];
   expect(getDaySeal(buildCalendarDay({ entries }))).toBeNull();
+});
+
+test('an undo reopens its day on the calendar', () => {
+  const [day] = applyUndoToDays([buildCalendarDay()], buildCheckIn());
+  expect(day).toMatchObject({ outcome: 'pending', entries: [{ checkIn: null }] });
+});
+
+test('an undo leaves the day kept by another pact', () => {
+  const otherEntry = buildCalendarEntry({ checkIn: buildCheckIn({ id: 'other' }) });
+  const days = [buildCalendarDay({ entries: [buildCalendarEntry(), otherEntry] })];
+  expect(applyUndoToDays(days, buildCheckIn())[0].outcome).toBe('kept');
 });

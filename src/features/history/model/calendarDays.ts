@@ -1,5 +1,5 @@
 import { getMoodName } from '@/features/mood/model/moodScale';
-import type { CheckIn } from '@/shared/api/types';
+import type { CheckIn, UndoneCheckIn } from '@/shared/api/types';
 import type { Mood } from '@/shared/art/moodColors';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate } from '@/shared/time/format';
@@ -46,5 +46,23 @@ export function applyCheckInToDays(days: CalendarDay[], checkIn: CheckIn): Calen
     );
     const hasMiss = entries.some(({ missCount }) => missCount > 0);
     return { ...day, entries, outcome: hasMiss ? 'partial' : 'kept' };
+  });
+}
+
+function getOutcomeAfterUndo(entries: readonly CalendarEntry[]): DateOutcome {
+  const hasMiss = entries.some(({ missCount }) => missCount > 0);
+  if (entries.some(({ status }) => status === 'kept')) return hasMiss ? 'partial' : 'kept';
+  return hasMiss ? 'missed' : 'pending';
+}
+
+/** Reopens the entry that shows the check-in. Its cheers go with it, as they do on the server. */
+export function applyUndoToDays(days: CalendarDay[], undone: UndoneCheckIn): CalendarDay[] {
+  const isTarget = (entry: CalendarEntry): boolean => entry.checkIn?.id === undone.id;
+  return days.map((day) => {
+    if (!day.entries.some(isTarget)) return day;
+    const entries = day.entries.map((entry): CalendarEntry =>
+      isTarget(entry) ? { ...entry, status: 'pending', checkIn: null, cheers: [] } : entry,
+    );
+    return { ...day, entries, outcome: getOutcomeAfterUndo(entries) };
   });
 }

@@ -1,10 +1,9 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
-import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useQueueOverlay } from '@/features/check-ins/model/useQueuedViews';
 import { queryClient } from '@/shared/api/queryClient';
 import { refreshQueries } from '@/shared/api/refreshQueries';
-import type { CheckIn } from '@/shared/api/types';
+import type { CheckIn, UndoneCheckIn } from '@/shared/api/types';
 
 import {
   fetchCalendarDays,
@@ -13,13 +12,14 @@ import {
   type YearSummary,
 } from '../api/historyApi';
 import { getMonth, getMonthGridRange, getWeekEnd } from './calendarDates';
-import { applyCheckInToDays } from './calendarDays';
+import { applyCheckInToDays, applyUndoToDays } from './calendarDays';
 
 const HISTORY_KEY = ['history'];
 const MONTHS_KEY = [...HISTORY_KEY, 'month'];
 const YEARS_KEY = [...HISTORY_KEY, 'year'];
 /** Under the history's key, so that whatever changes the calendar also refreshes the reports. */
 export const REPORTS_KEY = [...HISTORY_KEY, 'report'];
+const DAYS_OVERLAY = { applyUndo: applyUndoToDays, applyCheckIn: applyCheckInToDays };
 
 /** Covers whole weeks, so that a cached month also serves the reviews of its weeks offline. */
 export function getMonthQuery(month: string): UseQueryOptions<CalendarDay[]> {
@@ -27,14 +27,9 @@ export function getMonthQuery(month: string): UseQueryOptions<CalendarDay[]> {
   return { queryKey: [...MONTHS_KEY, month], queryFn: () => fetchCalendarDays(from, to) };
 }
 
-/** The days of the whole weeks that overlap `month`, with the unsent check-ins applied. */
+/** The days of the whole weeks that overlap `month`, with the unsent changes applied. */
 export function useMonthDays(month: string): UseQueryResult<CalendarDay[]> {
-  const checkIns = useUnsentCheckIns();
-  const select = useCallback(
-    (days: CalendarDay[]) => checkIns.reduce(applyCheckInToDays, days),
-    [checkIns],
-  );
-  return useQuery({ ...getMonthQuery(month), select });
+  return useQuery({ ...getMonthQuery(month), select: useQueueOverlay(DAYS_OVERLAY) });
 }
 
 /** The days of a month that contains the whole week. */
@@ -80,4 +75,12 @@ export function cacheOwnCheckIn(checkIn: CheckIn): void {
     (days) => days && applyCheckInToDays(days, checkIn),
   );
   void invalidateHistory();
+}
+
+/** `pact:update` follows an undo and refetches the server's scoring. */
+export function evictCheckIn(undone: UndoneCheckIn): void {
+  queryClient.setQueriesData<CalendarDay[]>(
+    { queryKey: MONTHS_KEY },
+    (days) => days && applyUndoToDays(days, undone),
+  );
 }

@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
+import { useAcceptedUndos } from '@/features/check-ins/model/undoEvents';
+import { undoQueueStore } from '@/features/check-ins/model/undoQueue';
 import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useSocketEvent } from '@/shared/api/socketEvents';
@@ -11,17 +13,21 @@ import { useNow } from '@/shared/time/useNow';
 import { getMonth } from './calendarDates';
 import {
   cacheOwnCheckIn,
+  evictCheckIn,
   getMonthQuery,
   invalidateHistory,
   refreshHistory,
 } from './historyQueries';
 
-/** An accepted check-in leaves the queue, and a refused one stays in it. */
+/** An accepted check-in leaves the queue. A refused one stays, and an undone one changes queues. */
 function useAcceptedCheckInCache(): void {
   const unsentCheckIns = useUnsentCheckIns();
   const previousCheckInsRef = useRef(unsentCheckIns);
   useEffect(() => {
-    const queuedIds = checkInQueueStore.getValue().map(({ request }) => request.id);
+    const queuedIds = [
+      ...checkInQueueStore.getValue().map(({ request }) => request.id),
+      ...undoQueueStore.getValue().map(({ checkIn }) => checkIn.id),
+    ];
     previousCheckInsRef.current
       .filter(({ id }) => !queuedIds.includes(id))
       .forEach(cacheOwnCheckIn);
@@ -34,6 +40,7 @@ export function useHistorySync(): void {
   const userId = useUserId();
   useQuery(getMonthQuery(getMonth(toDateString(useNow()))));
   useAcceptedCheckInCache();
+  useAcceptedUndos(evictCheckIn);
 
   useSocketEvent('checkin:new', ({ checkIn }) => {
     if (checkIn.userId === userId) cacheOwnCheckIn(checkIn);

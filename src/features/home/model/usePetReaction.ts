@@ -1,18 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
+import { useUnsentCheckIns, useUnsentUndos } from '@/features/check-ins/model/useQueuedViews';
 import { useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
 
 import type { PetReaction } from './getPetGreeting';
 
 const REACTION_LINE_MS = 3500;
 
-/** The latest check-in made on this device. Each passes through the queue, and a refetch does not. */
+/**
+ * The latest check-in made on this device, unless it was undone. Each passes through the queue, and
+ * a refetch does not.
+ */
 function useLatestCheckInId(): string | undefined {
-  const queuedId = useUnsentCheckIns().at(-1)?.id;
-  const [latestId, setLatestId] = useState(queuedId);
-  if (queuedId !== undefined && queuedId !== latestId) setLatestId(queuedId);
+  const queuedIds = useUnsentCheckIns().map(({ id }) => id);
+  const undos = useUnsentUndos();
+  const [knownIds, setKnownIds] = useState(queuedIds);
+  const [latestId, setLatestId] = useState<string>();
+  const newId = queuedIds.find((id) => !knownIds.includes(id));
+  if (newId !== undefined) {
+    setKnownIds(queuedIds);
+    setLatestId(newId);
+  } else if (undos.some(({ id }) => id === latestId)) {
+    setLatestId(undefined);
+  }
   return latestId;
 }
 
@@ -24,7 +35,7 @@ export function usePetReaction(): { reaction: PetReaction; reactToTap: () => voi
   const checkInId = useLatestCheckInId();
   const [handledCheckInId, setHandledCheckInId] = useState(checkInId);
 
-  if (isFocused && !isSheetOpen && checkInId !== handledCheckInId) {
+  if (isFocused && !isSheetOpen && checkInId && checkInId !== handledCheckInId) {
     setHandledCheckInId(checkInId);
     setReaction({ cause: 'checkIn', count: reaction.count + 1 });
   }

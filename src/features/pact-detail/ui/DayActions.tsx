@@ -2,10 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { CheerTarget } from '@/features/cheers/model/cheerTarget';
+import { openUndoSheet } from '@/features/pacts/model/checkInSheetStore';
 import type { DayState } from '@/features/pacts/model/dayState';
+import { getUndoOffer } from '@/features/pacts/model/getUndoOffer';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Day, PactDetail, Person } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { useNow } from '@/shared/time/useNow';
 import { Button } from '@/shared/ui/Button';
 import { Column } from '@/shared/ui/Stack';
 
@@ -30,6 +33,7 @@ export function DayActions({
   const userId = useUserId();
   const challenge = challenges.find(({ checkIn }) => checkIn.id === day.checkIn?.id);
   const checkInId = state === 'kept' ? (day.checkIn?.id ?? null) : null;
+  const undoOffer = getUndoOffer(pact, useNow());
 
   function getCheerTarget(): CheerTarget | null {
     if (state !== 'kept' && state !== 'missed') return null;
@@ -50,6 +54,11 @@ export function DayActions({
     router.push(`/vote/${challengeId}`);
   }
 
+  function openUndo(): void {
+    onChange(null);
+    openUndoSheet(pact.id);
+  }
+
   return (
     <Column gap="sm">
       {target && (
@@ -59,6 +68,14 @@ export function DayActions({
             name: target.targetName,
           })}
           onPress={() => onChange({ kind: 'cheer', target })}
+        />
+      )}
+      {undoOffer?.checkIn.id === checkInId && (
+        <Button
+          variant="tinted"
+          icon="arrow-undo-outline"
+          title={t(`undo.${undoOffer.kind}.longAction`)}
+          onPress={openUndo}
         />
       )}
       {challenge && (

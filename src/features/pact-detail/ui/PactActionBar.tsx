@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { openUndoSheet } from '@/features/pacts/model/checkInSheetStore';
 import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
+import { getUndoOffer } from '@/features/pacts/model/getUndoOffer';
 import { usePactActionButton } from '@/features/pacts/model/usePactActionButton';
 import type { Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -12,8 +14,17 @@ type Props = { pact: Pact; now: Date };
 export function PactActionBar({ pact, now }: Props): ReactNode {
   const { badge, action, secondaryAction } = getPactPresentation(pact, now);
   const getActionButton = usePactActionButton(pact);
+  const undoOffer = getUndoOffer(pact, now);
 
   function getPrimaryButton(): ButtonProps {
+    if (undoOffer) {
+      const undoAction = t(`undo.${undoOffer.kind}.action`);
+      return {
+        title: t('undo.statusWithAction', { status: badge.text, action: undoAction }),
+        variant: 'tinted',
+        onPress: () => openUndoSheet(pact.id),
+      };
+    }
     if (!action) return { title: badge.text, icon: badge.icon, isDisabled: true };
     const button = getActionButton(action);
     if (action === 'cancelRequest') return { ...button, variant: 'outlined' };

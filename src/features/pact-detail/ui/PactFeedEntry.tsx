@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 
 import { VoteLabel } from '@/features/challenges/ui/VoteLabel';
 import { CheckInCheers } from '@/features/cheers/ui/CheckInCheers';
+import { CheerButton } from '@/features/cheers/ui/CheerButton';
 import type { FeedEntryRow } from '@/features/feed/model/buildFeedRows';
 import { FeedEntry } from '@/features/feed/ui/FeedEntry';
 import { MoreButton } from '@/features/feed/ui/MoreButton';
+import { openUndoSheet } from '@/features/pacts/model/checkInSheetStore';
+import { getUndoOffer } from '@/features/pacts/model/getUndoOffer';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -31,6 +34,16 @@ export function PactFeedEntry({ row, pact, detail, now, onOpenSheet }: Props): R
       onPress={() => onOpenSheet(getCheckInMenuSheet(item, now))}
     />
   );
+  const undoOffer = getUndoOffer(pact, now);
+  // A check-in that survived a vote is valid again, but stays final.
+  const undoButton = undoOffer?.checkIn.id === checkIn.id && challenge === null && (
+    <CheerButton
+      icon="arrow-undo-outline"
+      text={t(`undo.${undoOffer.kind}.action`)}
+      label={t(`undo.${undoOffer.kind}.longAction`)}
+      onPress={() => openUndoSheet(pact.id)}
+    />
+  );
 
   return (
     <FeedEntry
@@ -45,7 +58,7 @@ export function PactFeedEntry({ row, pact, detail, now, onOpenSheet }: Props): R
       <CheckInCheers
         item={item}
         canCheer={canCheerPerson(pact, person, userId)}
-        menuButton={menuButton}
+        menuButton={undoButton || menuButton}
         onWriteCheer={(target) => onOpenSheet({ kind: 'cheer', target })}
         onOpenCheerMenu={(cheer) => onOpenSheet(getCheerSafetySheet(cheer))}
       />

@@ -11,6 +11,7 @@ export const quitDefinition: PactTypeDefinition<'quit'> = {
   defaultSeal: '🌱',
   hasRestDays: false,
   acceptsPhotos: true,
+  undoKind: 'slip',
   reminderLeadMinutes: 180,
   setup: quitSetup,
   summarizeHabit: () => t('pactTypes.quit.summary'),

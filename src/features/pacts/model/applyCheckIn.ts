@@ -1,7 +1,7 @@
 // Pure, idempotent updates that show a check-in, whether it is queued, confirmed or a friend's.
 import type { CheckIn, Day, Home, Pact, PactDetail, Schemas } from '@/shared/api/types';
 
-type Schedule = { days: Day[]; weeks: Schemas['WorkoutWeek'][] };
+export type Schedule = { days: Day[]; weeks: Schemas['WorkoutWeek'][] };
 
 function lacksCheckIn({ days }: Schedule, date: string): boolean {
   return days.some((day) => day.date === date && day.checkIn === null);
@@ -9,6 +9,18 @@ function lacksCheckIn({ days }: Schedule, date: string): boolean {
 
 function getLaterDate(currentDate: string | null, date: string): string {
   return currentDate !== null && currentDate > date ? currentDate : date;
+}
+
+export function addSessions(
+  weeks: Schedule['weeks'],
+  date: string,
+  count: number,
+): Schedule['weeks'] {
+  return weeks.map((week) =>
+    week.startDate <= date && date <= week.endDate
+      ? { ...week, sessionCount: week.sessionCount + count }
+      : week,
+  );
 }
 
 function applyToSchedule<S extends Schedule>(schedule: S, checkIn: CheckIn): S {
@@ -19,11 +31,7 @@ function applyToSchedule<S extends Schedule>(schedule: S, checkIn: CheckIn): S {
     days: schedule.days.map((day) =>
       day.date === date ? { ...day, status: 'kept', checkIn } : day,
     ),
-    weeks: schedule.weeks.map((week) =>
-      week.startDate <= date && date <= week.endDate
-        ? { ...week, sessionCount: week.sessionCount + 1 }
-        : week,
-    ),
+    weeks: addSessions(schedule.weeks, date, 1),
   };
 }
 

@@ -3,11 +3,12 @@ import { queryOptions, type QueryKey, type UseQueryOptions } from '@tanstack/rea
 import { queryClient } from '@/shared/api/queryClient';
 import { refreshQueries } from '@/shared/api/refreshQueries';
 import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
-import type { CheckIn, Cheer, Home, Pact, PactDetail } from '@/shared/api/types';
+import type { CheckIn, Cheer, Home, Pact, PactDetail, UndoneCheckIn } from '@/shared/api/types';
 
 import { fetchHome, fetchPactDetail, fetchPacts } from '../api/pactsApi';
 import { applyCheckInToDetail, applyCheckInToHome, applyCheckInToPacts } from './applyCheckIn';
 import { applyMissMessage } from './applyMissMessage';
+import { applyUndoToDetail, applyUndoToHome, applyUndoToPacts } from './applyUndo';
 
 export const homeQuery = queryOptions({ queryKey: ['home'], queryFn: fetchHome });
 
@@ -67,5 +68,16 @@ export function cacheCheckIn(checkIn: CheckIn, viewerId: string): void {
   );
   updateCachedQuery<PactDetail>(getPactDetailQuery(checkIn.pactId).queryKey, (detail) =>
     applyCheckInToDetail(detail, checkIn, viewerId),
+  );
+}
+
+/** Removes a check-in from the cached rows that show it. */
+export function cacheUndo(undone: UndoneCheckIn, viewerId: string): void {
+  updateCachedQuery<Home>(homeQuery.queryKey, (home) => applyUndoToHome(home, undone, viewerId));
+  updateCachedQuery<Pact[]>(pactListQuery.queryKey, (pacts) =>
+    applyUndoToPacts(pacts, undone, viewerId),
+  );
+  updateCachedQuery<PactDetail>(getPactDetailQuery(undone.pactId).queryKey, (detail) =>
+    applyUndoToDetail(detail, undone, viewerId),
   );
 }

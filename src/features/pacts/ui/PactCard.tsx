@@ -16,6 +16,7 @@ import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
+import { openCheckInSheet } from '../model/checkInSheetStore';
 import { describeDays } from '../model/describeTerms';
 import { getPactPresentation } from '../model/getPactPresentation';
 import { getRoundProgress } from '../model/getRoundProgress';
@@ -51,7 +52,11 @@ export function PactCard({ pact, now }: Props): ReactNode {
   );
   const accessory = today && DayAccessory && <DayAccessory pact={pact} day={today.day} />;
   const keptCheckIn = today?.state === 'kept' && today.day.checkIn;
-  const seal = keptCheckIn && <Seal emoji={keptCheckIn.seal} size={44} />;
+  const keptButton = keptCheckIn && (
+    <Touchable label={t('undo.keptLabel', { title })} onPress={() => openCheckInSheet(pact.id)}>
+      {accessory || <Seal emoji={keptCheckIn.seal} size={44} />}
+    </Touchable>
+  );
 
   // The card's own control lies behind the content, because a button must not contain a button.
   return (
@@ -74,7 +79,7 @@ export function PactCard({ pact, now }: Props): ReactNode {
             </Text>
           </Column>
         </Row>
-        {accessory || seal ? <View style={styles.passive}>{accessory || seal}</View> : button}
+        {keptButton || (accessory ? <View style={styles.passive}>{accessory}</View> : button)}
       </Row>
       <Row style={styles.controls}>
         <Column fill style={styles.passive}>

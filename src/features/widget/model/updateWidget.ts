@@ -1,5 +1,4 @@
-import { checkInQueueStore, listUnsentCheckIns } from '@/features/check-ins/model/checkInQueue';
-import { applyCheckInToHome } from '@/features/pacts/model/applyCheckIn';
+import { applyQueuesToHome } from '@/features/check-ins/model/queueOverlay';
 import { homeQuery } from '@/features/pacts/model/pactQueries';
 import type { Widget } from '@/shared/adapters/Widget';
 import { queryClient } from '@/shared/api/queryClient';
@@ -10,9 +9,6 @@ import { buildWidgetTimeline } from './buildWidgetTimeline';
 export async function updateWidget(widget: Widget, userId: string, now: Date): Promise<void> {
   const cachedHome = queryClient.getQueryData(homeQuery.queryKey);
   if (!cachedHome) return;
-  const home = listUnsentCheckIns(checkInQueueStore.getValue(), userId).reduce(
-    (result, checkIn) => applyCheckInToHome(result, checkIn, userId),
-    cachedHome,
-  );
+  const home = applyQueuesToHome(cachedHome, userId);
   await widget.setTimeline(buildWidgetTimeline(home, now));
 }

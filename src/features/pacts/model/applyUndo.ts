@@ -1,0 +1,75 @@
+// Pure, idempotent updates that remove a check-in, whether its undo is queued, confirmed or a friend's.
+import type { Day, Home, Pact, PactDetail, UndoneCheckIn } from '@/shared/api/types';
+
+import { addSessions, type Schedule } from './applyCheckIn';
+
+function hasCheckIn({ days }: Schedule, { id }: UndoneCheckIn): boolean {
+  return days.some((day) => day.checkIn?.id === id);
+}
+
+function findLastKeptDate(days: readonly Day[]): string | null {
+  const keptDates = days.filter((day) => day.status === 'kept').map((day) => day.date);
+  return keptDates.sort().at(-1) ?? null;
+}
+
+function applyToSchedule<S extends Schedule>(schedule: S, undone: UndoneCheckIn): S {
+  if (!hasCheckIn(schedule, undone)) return schedule;
+  return {
+    ...schedule,
+    days: schedule.days.map((day) =>
+      day.checkIn?.id === undone.id ? { ...day, status: 'pending', checkIn: null } : day,
+    ),
+    weeks: addSessions(schedule.weeks, undone.date, -1),
+  };
+}
+
+function applyToPact(pact: Pact, undone: UndoneCheckIn, viewerId: string): Pact {
+  if (pact.round?.id !== undone.roundId) return pact;
+  const round = applyToSchedule(pact.round, undone);
+  // A pact holds only the viewer's days. The refetch after an undo supplies a friend's earlier date.
+  const lastKeptDate = undone.userId === viewerId ? findLastKeptDate(round.days) : null;
+  return {
+    ...pact,
+    round,
+    members: pact.members.map((member) =>
+      member.id === undone.userId && member.lastKeptDate === undone.date
+        ? { ...member, lastKeptDate }
+        : member,
+    ),
+  };
+}
+
+export function applyUndoToPacts(pacts: Pact[], undone: UndoneCheckIn, viewerId: string): Pact[] {
+  return pacts.map((pact) => applyToPact(pact, undone, viewerId));
+}
+
+/** The streak is a prediction. The server's count replaces it once the undo has been sent. */
+export function applyUndoToHome(home: Home, undone: UndoneCheckIn, viewerId: string): Home {
+  const pacts = applyUndoToPacts(home.pacts, undone, viewerId);
+  const days = pacts.flatMap((pact) => pact.round?.days ?? []);
+  const wasShown = home.pacts.some(({ round }) => round && hasCheckIn(round, undone));
+  const isDateStillKept = days.some((day) => day.date === undone.date && day.status === 'kept');
+  if (!wasShown || isDateStillKept || home.streak.lastKeptDate !== undone.date) {
+    return { ...home, pacts };
+  }
+  const count = home.streak.count - 1;
+  const lastKeptDate = count > 0 ? findLastKeptDate(days) : null;
+  return { ...home, pacts, streak: { count, lastKeptDate } };
+}
+
+export function applyUndoToDetail(
+  detail: PactDetail,
+  undone: UndoneCheckIn,
+  viewerId: string,
+): PactDetail {
+  if (detail.pact.round?.id !== undone.roundId) return detail;
+  return {
+    ...detail,
+    pact: applyToPact(detail.pact, undone, viewerId),
+    grid: detail.grid.map((row) =>
+      hasCheckIn(row, undone)
+        ? { ...applyToSchedule(row, undone), keptCount: row.keptCount - 1 }
+        : row,
+    ),
+  };
+}
