@@ -4,6 +4,7 @@ import {
   buildPactSummary,
   buildPerson,
   NOW,
+  TODAY,
   type Builder,
 } from './builders';
 
@@ -18,14 +19,10 @@ export const buildMiss: Builder<'Miss'> = (overrides) => ({
   ...overrides,
 });
 
-export const buildChallenge: Builder<'Challenge'> = (overrides) => ({
-  id: 'challenge-1',
+const OPEN_POLL = {
   pact: buildPactSummary(),
   roundId: 'round-1',
-  checkIn: buildCheckIn({ userId: 'user-2', status: 'challenged' }),
   person: buildFriend(),
-  openedBy: buildPerson({ id: 'user-3', displayName: 'Ava' }),
-  reason: 'That photo is from last week',
   openedAt: NOW,
   closesAt: '2027-01-20T12:00:00.000Z',
   resolvedAt: null,
@@ -33,6 +30,34 @@ export const buildChallenge: Builder<'Challenge'> = (overrides) => ({
   viewerVote: null,
   canVote: true,
   outcome: 'open',
+} as const;
+
+export const buildChallenge: Builder<'Challenge'> = (overrides) => ({
+  ...OPEN_POLL,
+  id: 'challenge-1',
+  checkIn: buildCheckIn({ userId: 'user-2', status: 'challenged' }),
+  openedBy: buildPerson({ id: 'user-3', displayName: 'Ava' }),
+  reason: 'That photo is from last week',
+  ...overrides,
+});
+
+export const buildDayOffRequest: Builder<'DayOffRequest'> = (overrides) => ({
+  ...OPEN_POLL,
+  id: 'day-off-1',
+  dates: ['2027-01-20'],
+  openedBy: buildFriend(),
+  reason: 'Down with the flu',
+  ...overrides,
+});
+
+export const buildNudge: Builder<'Nudge'> = (overrides) => ({
+  pact: buildPactSummary(),
+  roundId: 'round-1',
+  date: TODAY,
+  from: buildPerson(),
+  targetUserId: 'user-2',
+  closesAt: `${TODAY}T23:59:59.999Z`,
+  createdAt: NOW,
   ...overrides,
 });
 

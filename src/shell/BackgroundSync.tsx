@@ -1,4 +1,3 @@
-import { useVoteEvents } from '@/features/challenges/model/useVoteEvents';
 import { useCheckInEvents } from '@/features/check-ins/model/useCheckInEvents';
 import { useQueueSender } from '@/features/check-ins/model/useQueueSender';
 import { useFeedEvents } from '@/features/feed/model/useFeedEvents';
@@ -6,7 +5,9 @@ import { useHelpEvents } from '@/features/help/model/useHelpEvents';
 import { useHistorySync } from '@/features/history/model/useHistorySync';
 import { useAnnouncedUntilUpdates } from '@/features/local-notifications/model/announceInboxItems';
 import { useInboxEvents } from '@/features/notifications/model/useInboxEvents';
+import { useNudgeToasts } from '@/features/nudges/ui/useNudgeToasts';
 import { usePactRefresh } from '@/features/pacts/model/usePactRefresh';
+import { useVoteEvents } from '@/features/polls/model/useVoteEvents';
 import { useReminderSync } from '@/features/reminders/model/useReminderSync';
 import { useTimeZoneReport } from '@/features/session/model/useTimeZoneReport';
 import { useTreatEvents } from '@/features/treats/model/useTreatEvents';
@@ -23,6 +24,7 @@ export function BackgroundSync(): null {
   useCheckInEvents();
   useFeedEvents();
   useVoteEvents();
+  useNudgeToasts();
   useHelpEvents();
   useHistorySync();
   useInboxEvents();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
 import {
@@ -74,4 +74,11 @@ test('lists the votes that hold the result', async () => {
 test('says that a closed round is final', async () => {
   await renderRecap({ round: buildRound({ state: 'closed', settlesAt: null }) });
   expect(screen.getByText(/its result is final/)).toBeOnTheScreen();
+});
+
+test('lists a member’s missed dates without the pact’s grid', async () => {
+  const misses = [{ date: '2027-01-04', kind: 'missed_day', missCount: 1 } as const];
+  await renderRecap({ standings: [buildStanding({ missCount: 1, misses })] });
+  fireEvent.press(screen.getByLabelText('Why? You'));
+  expect(await screen.findByText('Monday 4 January')).toBeOnTheScreen();
 });

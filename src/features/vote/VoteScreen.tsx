@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import type { PollKind } from '@/features/polls/model/poll';
 import { isRefusal } from '@/shared/api/ApiError';
 import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
@@ -12,8 +13,8 @@ import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column } from '@/shared/ui/Stack';
 
-import { useChallenge } from './model/useChallenge';
-import { ChallengeView } from './ui/ChallengeView';
+import { usePoll } from './model/usePoll';
+import { PollView } from './ui/PollView';
 
 const SKELETON = (
   <Column gap="md">
@@ -25,14 +26,14 @@ const SKELETON = (
   </Column>
 );
 
-export function VoteScreen(): ReactNode {
-  const { challengeId } = useLocalSearchParams<{ challengeId: string }>();
-  const { query, challenge } = useChallenge(challengeId);
+function VoteScreen({ kind }: { kind: PollKind }): ReactNode {
+  const { pollId } = useLocalSearchParams<{ pollId: string }>();
+  const { query, poll } = usePoll(kind, pollId);
 
   return (
     <Screen header={<Header title={t('votes.title')} />}>
-      {challenge ? (
-        <ChallengeView challenge={challenge} onRefresh={query.refetch} />
+      {poll ? (
+        <PollView poll={poll} onRefresh={query.refetch} />
       ) : (
         <ScrollContent>
           {isRefusal(query.error) ? (
@@ -49,4 +50,12 @@ export function VoteScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+export function ChallengeVoteScreen(): ReactNode {
+  return <VoteScreen kind="challenge" />;
+}
+
+export function DayOffVoteScreen(): ReactNode {
+  return <VoteScreen kind="dayOff" />;
 }

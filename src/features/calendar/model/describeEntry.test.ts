@@ -16,6 +16,7 @@ test.each([
   ],
   ['Missed', { status: 'missed', missCount: 1, checkIn: null }],
   ['Still to do', { status: 'pending', checkIn: null }],
+  ['Excused by your friends’ vote', { status: 'off', offReason: 'excused', checkIn: null }],
   ['Off for the holiday', { status: 'off', offReason: 'holiday', checkIn: null }],
   ['Rest day · week ended 2 sessions short', { pact, status: 'rest', missCount: 2, checkIn: null }],
 ])('describes an entry as “%s”', (expectedText, overrides) => {

@@ -8,7 +8,8 @@ function describeStatus({ status, offReason, checkIn }: CalendarEntry, isFuture:
   if (checkIn) return t('calendar.entry.kept', { time: formatTime(checkIn.checkedInAt) });
   if (status === 'missed' || status === 'rest') return t(`calendar.entry.${status}`);
   if (status === 'pending') return t(`calendar.entry.${isFuture ? 'upcoming' : 'pending'}`);
-  return t(`calendar.entry.${offReason === 'holiday' ? 'holiday' : 'off'}`);
+  if (offReason === 'holiday' || offReason === 'excused') return t(`calendar.entry.${offReason}`);
+  return t('calendar.entry.off');
 }
 
 /** "Kept at 6:48 · 45 min". */

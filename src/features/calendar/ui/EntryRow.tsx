@@ -12,8 +12,13 @@ import { describeEntry } from '../model/describeEntry';
 
 const MARK_SIZE = 40;
 
-function EntryMark({ entry: { pact, status, checkIn } }: { entry: CalendarEntry }): ReactNode {
+function EntryMark({
+  entry: { pact, status, offReason, checkIn },
+}: {
+  entry: CalendarEntry;
+}): ReactNode {
   if (status === 'kept' && checkIn) return <Seal emoji={checkIn.seal} size={MARK_SIZE} />;
+  if (offReason === 'excused') return <IconTile icon="bed" tone="teal" size={MARK_SIZE} />;
   const { icon, tone } = getPactType(pact.habit.type);
   return <IconTile icon={icon} tone={status === 'pending' ? tone : 'neutral'} size={MARK_SIZE} />;
 }

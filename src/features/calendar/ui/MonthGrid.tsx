@@ -8,7 +8,11 @@ import {
   getWeekStart,
   listWeekDates,
 } from '@/features/history/model/calendarDates';
-import { describeDayMarks, getDaySeal } from '@/features/history/model/calendarDays';
+import {
+  describeDayMarks,
+  getDaySeal,
+  hasExcusedEntry,
+} from '@/features/history/model/calendarDays';
 import { DayTile } from '@/features/history/ui/DayTile';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { t } from '@/shared/i18n/i18n';
@@ -41,6 +45,7 @@ export function MonthGrid({ month, days, today, selectedDate, onSelect }: Props)
       date,
       outcome: day?.outcome ?? null,
       seal: day ? getDaySeal(day) : null,
+      isExcused: day !== undefined && hasExcusedEntry(day),
       mood: moodEntries[date]?.mood ?? null,
     };
     const description = describeDayMarks(marks);

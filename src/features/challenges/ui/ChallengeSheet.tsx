@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { getReasonDraft, setReasonDraft } from '@/features/polls/model/reasonDrafts';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { FeedItem } from '@/shared/api/types';
@@ -14,7 +15,6 @@ import { Seal } from '@/shared/ui/Seal';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Column } from '@/shared/ui/Stack';
 
-import { getReasonDraft, setReasonDraft } from '../model/reasonDrafts';
 import { useOpenChallenge } from '../model/useOpenChallenge';
 
 type Props = { item: FeedItem; onClose: () => void };

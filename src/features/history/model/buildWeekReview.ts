@@ -4,7 +4,7 @@ import type { Cheer, Person } from '@/shared/api/types';
 
 import type { CalendarDay, CalendarEntry } from '../api/historyApi';
 import { listWeekDates } from './calendarDates';
-import { getDaySeal, type DayMarks } from './calendarDays';
+import { getDaySeal, hasExcusedEntry, type DayMarks } from './calendarDays';
 
 /** The share of the decided days that a strong week keeps. */
 const STRONG_WEEK_RATIO = 0.7;
@@ -88,6 +88,7 @@ export function buildWeekReview(
       date: day.date,
       outcome: day.outcome,
       seal: getDaySeal(day),
+      isExcused: hasExcusedEntry(day),
       mood: moodEntries[day.date]?.mood ?? null,
     })),
     keptDayCount: countDays('kept'),

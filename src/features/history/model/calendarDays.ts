@@ -12,6 +12,7 @@ export type DayMarks = {
   outcome: DateOutcome | null;
   seal: string | null;
   mood: Mood | null;
+  isExcused: boolean;
 };
 
 /** The seal of the day's first valid check-in. */
@@ -22,11 +23,16 @@ export function getDaySeal({ entries }: CalendarDay): string | null {
   return checkIns[0]?.seal ?? null;
 }
 
+export function hasExcusedEntry({ entries }: CalendarDay): boolean {
+  return entries.some(({ offReason }) => offReason === 'excused');
+}
+
 /** "Tuesday 19 January, kept, mood Good", for screen readers. */
-export function describeDayMarks({ date, outcome, mood }: DayMarks): string {
+export function describeDayMarks({ date, outcome, mood, isExcused }: DayMarks): string {
   return [
     formatDate(date, 'EEEE d MMMM'),
     outcome && t(`calendar.outcome.${outcome}`),
+    isExcused && t('calendar.excusedLabel'),
     mood && t('calendar.moodLabel', { mood: getMoodName(mood) }),
   ]
     .filter(Boolean)

@@ -5,6 +5,7 @@ import { useMoodFill } from '@/features/mood/ui/useMoodFill';
 import { MoodFace } from '@/shared/art/MoodFace';
 import { radius } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
+import { IconTile } from '@/shared/ui/IconTile';
 import { Seal } from '@/shared/ui/Seal';
 import { Text } from '@/shared/ui/Text';
 
@@ -18,7 +19,7 @@ type Props = { marks: DayMarks; caption: string; isToday?: boolean; isFuture?: b
 
 /** A day's mood colour and seal. The face takes the seal's position, or its corner if it has one. */
 export function DayTile({
-  marks: { mood, outcome, seal },
+  marks: { mood, outcome, seal, isExcused },
   caption,
   isToday,
   isFuture,
@@ -28,6 +29,7 @@ export function DayTile({
   // A day that has not loaded is grey, so that it does not look like a day with nothing due.
   const plainFill = outcome === null ? colors.mutedFill : colors.surface;
   const fill = mood ? getMoodFill(mood) : plainFill;
+  const hasMark = seal !== null || isExcused;
   return (
     <View
       style={[
@@ -47,9 +49,10 @@ export function DayTile({
       </View>
       <View style={styles.mark}>
         {seal !== null && <Seal emoji={seal} size={MARK_SIZE} />}
+        {seal === null && isExcused && <IconTile icon="bed" tone="teal" size={MARK_SIZE} />}
         {mood !== null && (
-          <View style={seal !== null && [styles.badge, { borderColor: fill }]}>
-            <MoodFace mood={mood} size={seal === null ? MARK_SIZE : BADGE_SIZE} />
+          <View style={hasMark && [styles.badge, { borderColor: fill }]}>
+            <MoodFace mood={mood} size={hasMark ? BADGE_SIZE : MARK_SIZE} />
           </View>
         )}
       </View>

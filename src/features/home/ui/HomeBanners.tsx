@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
 import { selectWaitingRequests } from '@/features/help/model/helpRequests';
 import { HelpBanner } from '@/features/help/ui/HelpBanner';
 import { useUnopenedReviewWeek } from '@/features/history/model/useUnopenedReviewWeek';
 import { WeekReviewBanner } from '@/features/history/ui/WeekReviewBanner';
+import { listOpenPolls } from '@/features/polls/model/poll';
+import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
 import { InAppReminders } from '@/features/reminders/ui/InAppReminders';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Home } from '@/shared/api/types';
@@ -34,10 +35,10 @@ function renderJoinRequestBanners({ joinRequests }: Home): ReactElement[] {
   ));
 }
 
-function renderVoteBanners({ challenges }: Home, canVote: boolean): ReactElement[] {
-  return challenges
-    .filter((challenge) => challenge.canVote === canVote)
-    .map((challenge) => <OpenVoteBanners key={challenge.id} challenges={[challenge]} />);
+function renderVoteBanners(home: Home, canVote: boolean): ReactElement[] {
+  return listOpenPolls(home)
+    .filter((poll) => poll.canVote === canVote)
+    .map((poll) => <OpenVoteBanners key={poll.id} polls={[poll]} />);
 }
 
 /** Everything that waits for the user, the most urgent first. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useHomePact } from '@/features/check-ins/model/useQueuedViews';
+import { DayOffButton } from '@/features/day-off/ui/DayOffButton';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
@@ -22,6 +23,7 @@ export function MissReasonSheet({ group, onClose }: Props): ReactNode {
           <FactList facts={facts} />
         </Card>
       )}
+      <DayOffButton pactId={group.pact.id} dates={group.dates} onNavigate={onClose} />
       <Button variant="tinted" title={t('missedDay.gotIt')} onPress={onClose} />
     </Sheet>
   );

@@ -97,19 +97,19 @@ const DESCRIBERS: { [K in Kind]: (item: ItemOf<K>) => InboxDescription } = {
     icon: 'checkmark-done',
     tone: 'violet',
   }),
-  day_off_requested: ({ pact, person }) => ({
+  day_off_requested: ({ person, dayOffRequestId }) => ({
     ...t('inbox.kinds.dayOffRequested', { returnObjects: true, name: person.displayName }),
-    href: `/pact/${pact.id}`,
+    href: `/day-off/${dayOffRequestId}`,
     icon: 'bed',
     tone: 'violet',
     sender: person,
   }),
-  day_off_resolved: ({ pact, person, isApproved }) => ({
+  day_off_resolved: ({ person, dayOffRequestId, isApproved }) => ({
     title: t('inbox.kinds.dayOffResolved.title'),
     body: t(`inbox.kinds.dayOffResolved.${isApproved ? 'approved' : 'declined'}`, {
       name: person.displayName,
     }),
-    href: `/pact/${pact.id}`,
+    href: `/day-off/${dayOffRequestId}`,
     icon: 'checkmark-done',
     tone: 'violet',
   }),

@@ -74,7 +74,7 @@ export function DayGrid({ detail, round, now, onSelectDay }: Props): ReactNode {
       {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map((row) => (
         <MemberWeek
           key={row.participantId}
-          pact={detail.pact}
+          detail={detail}
           row={row}
           dates={dates}
           now={now}

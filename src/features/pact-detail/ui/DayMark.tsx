@@ -24,6 +24,12 @@ export function DayMark({ state, seal, size }: Props): ReactNode {
           <Icon name="close" size={size / 2} />
         </View>
       );
+    case 'excused':
+      return (
+        <View style={[frame, { backgroundColor: tones.teal.fill }]}>
+          <Icon name="bed" size={size * 0.55} color={tones.teal.text} />
+        </View>
+      );
     case 'open':
       return <View style={[frame, styles.ring, { borderColor: tones.brand.graphic }]} />;
     case 'rest':

@@ -72,7 +72,14 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
           ))}
         </Column>
       )}
-      <DayActions detail={detail} person={person} day={day} state={state} onChange={onChange} />
+      <DayActions
+        detail={detail}
+        person={person}
+        day={day}
+        state={state}
+        now={now}
+        onChange={onChange}
+      />
     </Sheet>
   );
 }

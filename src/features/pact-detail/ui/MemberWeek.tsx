@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { findOpenRequest } from '@/features/day-off/model/dayOffDates';
 import { getDayState } from '@/features/pacts/model/dayState';
 import { useUserId } from '@/features/session/model/sessionStore';
-import type { Pact, Schemas } from '@/shared/api/types';
+import type { PactDetail, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
@@ -18,14 +19,20 @@ import { DayMark } from './DayMark';
 import { GridLine } from './GridLine';
 
 type Props = {
-  pact: Pact;
+  detail: PactDetail;
   row: Schemas['GridRow'];
   dates: readonly string[];
   now: Date;
   onSelectDate: (date: string) => void;
 };
 
-export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): ReactNode {
+export function MemberWeek({
+  detail: { pact, dayOffRequests },
+  row,
+  dates,
+  now,
+  onSelectDate,
+}: Props): ReactNode {
   const { colors, tones } = useTheme();
   const name = getPersonName(row.person, useUserId());
 
@@ -33,8 +40,11 @@ export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): Reac
     const day = row.days.find((each) => each.date === date);
     if (!day) return null;
     const state = getDayState(pact, day, now);
-    const isChallenged = day.checkIn?.status === 'challenged';
-    const label = t(isChallenged ? 'pactDetail.grid.challengedCell' : 'pactDetail.grid.cell', {
+    const hasOpenVote =
+      day.checkIn?.status === 'challenged' ||
+      findOpenRequest(dayOffRequests, { roundId: pact.round?.id, userId: row.person?.id, date }) !==
+        undefined;
+    const label = t(hasOpenVote ? 'pactDetail.grid.openVoteCell' : 'pactDetail.grid.cell', {
       name,
       date: formatDate(date, 'EEEE d MMMM'),
       state: t(`pactDetail.dayState.${state}`),
@@ -42,7 +52,7 @@ export function MemberWeek({ pact, row, dates, now, onSelectDate }: Props): Reac
     return (
       <Touchable label={label} onPress={() => onSelectDate(date)} style={styles.cell}>
         <DayMark state={state} seal={day.checkIn?.seal} size={29} />
-        {isChallenged && (
+        {hasOpenVote && (
           <View
             style={[
               styles.voteDot,

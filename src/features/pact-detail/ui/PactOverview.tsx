@@ -1,12 +1,18 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
 import { RefusedCheckIns } from '@/features/check-ins/ui/RefusedCheckIns';
+import { useRequestableDates } from '@/features/day-off/model/useRequestableDates';
+import { DayOffRequestList } from '@/features/day-off/ui/DayOffRequestList';
+import { DayOffRow } from '@/features/day-off/ui/DayOffRow';
+import { listNudgeTargets } from '@/features/nudges/model/listNudgeTargets';
+import { NudgeRow } from '@/features/nudges/ui/NudgeRow';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
 import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
+import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
 import { ReminderRow } from '@/features/reminders/ui/ReminderRow';
+import { useUserId } from '@/features/session/model/sessionStore';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Notice } from '@/shared/ui/Notice';
@@ -37,6 +43,8 @@ const MAX_REQUEST_COUNT = 2;
 
 /** Everything above the feed. */
 export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): ReactNode {
+  const userId = useUserId();
+  const canAskForDayOff = useRequestableDates(pact.id).length > 0;
   const detail = detailQuery.data;
   const { habit, title } = pact.terms;
   const { DetailSection } = getPactType(habit.type);
@@ -71,7 +79,8 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
         />
       )}
       <RefusedCheckIns pactId={pact.id} />
-      <OpenVoteBanners challenges={detail?.challenges ?? []} />
+      <OpenVoteBanners polls={detail?.challenges ?? []} />
+      <DayOffRequestList requests={detail?.dayOffRequests ?? []} now={now} />
       {round ? (
         <>
           <RoundFactsCard
@@ -100,10 +109,12 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
               skeleton={<Skeleton height={220} />}
             />
           )}
+          {detail && <NudgeRow targets={listNudgeTargets(detail, userId, now)} />}
           {detail && <MissPrompts detail={detail} onOpenSheet={onOpenSheet} />}
           {isParticipating(pact) && (
             <RowGroup>
               <ReminderRow pact={pact} />
+              {canAskForDayOff && <DayOffRow pactId={pact.id} />}
             </RowGroup>
           )}
         </>

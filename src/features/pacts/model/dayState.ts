@@ -2,14 +2,15 @@ import { getPactType } from '@/features/pact-types/pactTypes';
 import type { Day, Pact } from '@/shared/api/types';
 import { toDateString } from '@/shared/time/format';
 
-/** The server's status of a day, with `pending` resolved against the clock. */
-export type DayState = Exclude<Day['status'], 'pending'> | 'upcoming' | 'open';
+/** The server's status of a day, with `pending` resolved against the clock and an excused `off` day set apart. */
+export type DayState = Exclude<Day['status'], 'pending'> | 'upcoming' | 'open' | 'excused';
 
 export function isInsideWindow(day: Day, now: Date): boolean {
   return Date.parse(day.opensAt) <= now.getTime() && now.getTime() <= Date.parse(day.closesAt);
 }
 
 export function getDayState(pact: Pact, day: Day, now: Date): DayState {
+  if (day.status === 'off' && day.offReason === 'excused') return 'excused';
   if (day.status !== 'pending') return day.status;
   if (isInsideWindow(day, now)) return 'open';
   if (now.getTime() < Date.parse(day.opensAt)) return 'upcoming';

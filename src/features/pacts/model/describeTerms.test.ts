@@ -21,3 +21,7 @@ test('the rules list the holidays', () => {
     'Days off for everyone: Martin Luther King Jr. Day (Mon 18 Jan).',
   );
 });
+
+test('the rules state the day off by vote', () => {
+  expect(getRuleSentences(buildTerms(), null, []).join()).toContain('Ask for a day off');
+});

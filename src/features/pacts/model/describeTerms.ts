@@ -81,6 +81,7 @@ export function getRuleSentences(
     );
     rules.push(t('pacts.rules.holidays', { holidays: formatList(names) }));
   }
+  rules.push(t('pacts.rules.dayOff'));
   rules.push(t(terms.stakes ? 'pacts.rules.stakes' : 'pacts.rules.noStakes'));
   return rules;
 }

@@ -25,6 +25,7 @@ test.each<[string, Partial<Day>, string]>([
     'isn’t one of the pact’s days',
   ],
   ['a day before joining', { status: 'off', offReason: 'not_member' }, 'Joined after this day'],
+  ['an excused day', { status: 'off', offReason: 'excused' }, 'voted'],
   ['a day after the pact ended', { status: 'off', offReason: 'ended' }, 'The pact ended'],
   ['a miss', { status: 'missed', closesLabel: '07:15' }, 'No check-in came before 7:15'],
   ['a closed day that is cached as pending', { date: '2027-01-18' }, 'No check-in came'],

@@ -55,6 +55,7 @@ function getReasons(context: DayContext, state: DayState): string[] {
     case 'kept':
       return explainKeptDay(context);
     case 'off':
+    case 'excused':
       return [explainDayOff(context)];
     case 'missed':
       return explainMissedDay(context);
@@ -108,6 +109,6 @@ export function explainDay(context: DayContext): {
   facts: Fact[];
 } {
   const state = getDayState(context.pact, context.day, context.now);
-  const facts = state === 'off' || state === 'hidden' ? [] : getWindowFacts(context);
+  const facts = context.day.status === 'off' || state === 'hidden' ? [] : getWindowFacts(context);
   return { state, reasons: getReasons(context, state), facts };
 }

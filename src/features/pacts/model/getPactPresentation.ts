@@ -53,6 +53,8 @@ function getDayBadge(day: Day, state: DayState, now: Date): PillProps {
     case 'missed':
     case 'hidden':
       return { text: t('pacts.badge.missed'), icon: 'moon' };
+    case 'excused':
+      return { text: t('pacts.badge.excused'), tone: 'teal', icon: 'bed' };
     case 'rest':
     case 'off':
       return { text: day.holidayName ?? t('pacts.badge.dayOff'), icon: 'cafe' };
@@ -73,7 +75,7 @@ function presentRunningRound(pact: Pact, round: ViewerRound, now: Date): PactPre
     const state = getDayState(pact, day, now);
     return {
       ...present(getDayBadge(day, state, now), getDayAction(pact, day, state), 'invite'),
-      today: state === 'off' ? null : { day, state },
+      today: day.status === 'off' ? null : { day, state },
     };
   }
 

@@ -1,30 +1,9 @@
-import { buildDay, buildGridRow, buildPact, NOW } from '@test/builders';
-
 import { explainMisses } from './explainMisses';
 
-function explainRow(overrides: Parameters<typeof buildGridRow>[0]) {
-  return explainMisses({
-    pact: buildPact(),
-    row: buildGridRow(overrides),
-    now: new Date(NOW),
-    deviceTimeZone: 'UTC',
-  });
-}
-
-test('lists only the missed days', () => {
-  const days = [buildDay({ date: '2027-01-18', status: 'missed' }), buildDay({ status: 'kept' })];
-  expect(explainRow({ days })).toEqual([
-    { title: 'Monday 18 January', reason: expect.stringContaining('No check-in came') },
-  ]);
-});
-
-test('lists a workout week that fell short', () => {
-  const week = {
-    startDate: '2027-01-11',
-    endDate: '2027-01-17',
-    requiredCount: 3,
-    sessionCount: 1,
-    missCount: 2,
-  };
-  expect(explainRow({ weeks: [week] })[0]?.reason).toContain('1 of the 3 workouts');
+test.each([
+  ['missed_day', 1, 'Monday 18 January', 'No check-in came in time.'],
+  ['rejected_check_in', 1, 'Monday 18 January', 'The group voted the check-in out.'],
+  ['weekly_shortfall', 2, 'Week to Mon 18 Jan', '2 workouts short of the week’s target.'],
+] as const)('explains a %s', (kind, missCount, title, reason) => {
+  expect(explainMisses([{ date: '2027-01-18', kind, missCount }])).toEqual([{ title, reason }]);
 });

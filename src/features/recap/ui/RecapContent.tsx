@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { OpenVoteBanners } from '@/features/challenges/ui/OpenVoteBanners';
 import { ConfirmedMealCard } from '@/features/meals/ui/ConfirmedMealCard';
 import { MealPicker } from '@/features/meals/ui/MealPicker';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { getStakesFact } from '@/features/pacts/model/describeTerms';
+import { listOpenPolls } from '@/features/polls/model/poll';
+import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate } from '@/shared/time/format';
@@ -22,7 +23,7 @@ import { Standings } from './Standings';
 type Props = { recap: Schemas['Recap']; now: Date };
 
 export function RecapContent({ recap, now }: Props): ReactNode {
-  const { pact, round, outcome, challenges, meal, revisedAt } = recap;
+  const { pact, round, outcome, meal, revisedAt } = recap;
   const { icon, tone } = getPactType(pact.terms.habit.type);
   const hasStakes = pact.terms.stakes !== null;
 
@@ -33,7 +34,7 @@ export function RecapContent({ recap, now }: Props): ReactNode {
       {isProvisional(round) && (
         <Notice tone="violet" icon="hourglass-outline" text={describeRoundState(round)} />
       )}
-      <OpenVoteBanners challenges={challenges} />
+      <OpenVoteBanners polls={listOpenPolls(recap)} />
       {revisedAt && (
         <Notice
           tone="info"
@@ -52,7 +53,7 @@ export function RecapContent({ recap, now }: Props): ReactNode {
           />
         </RowGroup>
       )}
-      <Standings recap={recap} now={now} />
+      <Standings recap={recap} />
       {round.state !== 'active' && <MealPicker recap={recap} now={now} />}
       {!isProvisional(round) && (
         <Notice

@@ -15,11 +15,11 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { MissesSheet } from './MissesSheet';
 import { StandingRow } from './StandingRow';
 
-type Props = { recap: Schemas['Recap']; now: Date };
+type Props = { recap: Schemas['Recap'] };
 
 const COLLAPSED_ROW_COUNT = 6;
 
-export function Standings({ recap: { pact, standings }, now }: Props): ReactNode {
+export function Standings({ recap: { pact, standings } }: Props): ReactNode {
   const userId = useUserId();
   const [isExpanded, setIsExpanded] = useState(false);
   const [explainedId, setExplainedId] = useState<string | null>(null);
@@ -61,12 +61,7 @@ export function Standings({ recap: { pact, standings }, now }: Props): ReactNode
         />
       )}
       {explainedStanding && (
-        <MissesSheet
-          pactId={pact.id}
-          standing={explainedStanding}
-          now={now}
-          onClose={() => setExplainedId(null)}
-        />
+        <MissesSheet standing={explainedStanding} onClose={() => setExplainedId(null)} />
       )}
     </Card>
   );

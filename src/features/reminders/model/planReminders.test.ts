@@ -77,6 +77,11 @@ test('plans nothing on a holiday', () => {
   expect(listFireTimes(buildPactWithDays('custom', [holiday]))).toEqual([]);
 });
 
+test('plans nothing on an excused day', () => {
+  const excusedDay = buildDay({ status: 'off', offReason: 'excused' });
+  expect(listFireTimes(buildPactWithDays('custom', [excusedDay]))).toEqual([]);
+});
+
 test('plans nothing for an ended pact', () => {
   expect(listFireTimes(buildPact({ state: 'ended' }))).toEqual([]);
 });

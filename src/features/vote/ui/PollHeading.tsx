@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
+import { getPollBadge, type Poll } from '@/features/polls/model/poll';
 import { Pill } from '@/shared/ui/Pill';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
-
-import { getPollBadge, type Poll } from '../model/poll';
 
 type Props = { poll: Poll; now: Date; title: string; message: string };
 

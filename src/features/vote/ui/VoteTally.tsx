@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { countVotes } from '@/features/challenges/model/tally';
+import { getChoiceName, type Poll } from '@/features/polls/model/poll';
+import { countVotes } from '@/features/polls/model/tally';
 import { t } from '@/shared/i18n/i18n';
 import { Card } from '@/shared/ui/Card';
 import { Pill } from '@/shared/ui/Pill';
@@ -10,14 +11,10 @@ import { Section } from '@/shared/ui/Section';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import type { ChoiceTexts, Poll } from '../model/poll';
+type Props = { poll: Poll };
 
-type Props = { poll: Poll; choiceNames: ChoiceTexts };
-
-export function VoteTally({
-  poll: { tally, viewerVote, resolvedAt },
-  choiceNames,
-}: Props): ReactNode {
+export function VoteTally({ poll }: Props): ReactNode {
+  const { tally, viewerVote, resolvedAt } = poll;
   const voterCount = countVotes(tally) + tally.remainingCount;
   const rows = [
     { choice: 'yes', voteCount: tally.yesCount, tone: 'success' },
@@ -36,13 +33,13 @@ export function VoteTally({
               <Row aria-hidden>
                 <Text variant="title">{voteCount}</Text>
                 <Text variant="label" style={styles.name}>
-                  {choiceNames[choice]}
+                  {getChoiceName(poll, choice)}
                 </Text>
               </Row>
               <ProgressBar
                 value={voteCount}
                 maxValue={voterCount}
-                label={t('votes.tally.choice', { choice: choiceNames[choice], voteCount })}
+                label={t('votes.tally.choice', { choice: getChoiceName(poll, choice), voteCount })}
                 tone={tone}
                 height={10}
               />

@@ -4,14 +4,32 @@ import { t } from '@/shared/i18n/i18n';
 import { formatDate, formatTimeUntil } from '@/shared/time/format';
 import type { PillProps } from '@/shared/ui/Pill';
 
-export type Poll = Omit<Schemas['Challenge'], 'checkIn' | 'outcome'>;
+export type Poll = Schemas['Challenge'] | Schemas['DayOffRequest'];
+
+export type PollKind = 'challenge' | 'dayOff';
 
 export type VoteChoice = Schemas['VoteChoice'];
 
-/** One text for each choice, such as its name. */
-export type ChoiceTexts = Record<VoteChoice, string>;
-
 export type PollState = 'canVote' | 'voted' | 'subject' | 'ineligible' | 'counting' | 'resolved';
+
+export function getPollKind(poll: Poll): PollKind {
+  return 'checkIn' in poll ? 'challenge' : 'dayOff';
+}
+
+export function getPollHref(poll: Poll): `/vote/${string}` | `/day-off/${string}` {
+  return getPollKind(poll) === 'challenge' ? `/vote/${poll.id}` : `/day-off/${poll.id}`;
+}
+
+export function getChoiceName(poll: Poll, choice: VoteChoice): string {
+  return t(`votes.${getPollKind(poll)}.choices.${choice}`);
+}
+
+export function listOpenPolls({
+  challenges,
+  dayOffRequests,
+}: Pick<Schemas['Home'], 'challenges' | 'dayOffRequests'>): Poll[] {
+  return [...challenges, ...dayOffRequests];
+}
 
 function hasExpired({ closesAt }: Poll, now: Date): boolean {
   return now.getTime() >= Date.parse(closesAt);

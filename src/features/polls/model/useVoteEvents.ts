@@ -1,15 +1,12 @@
 import { useSocketEvent } from '@/shared/api/socketEvents';
 
-import { invalidateChallenges, updateCachedChallenge } from './challengeQuery';
+import { invalidatePolls, updateCachedPoll } from './pollQuery';
 import { getLatestTally } from './tally';
 
 /** Keeps an open Vote screen live. A result arrives as `pact:update`, which also refetches the pact. */
 export function useVoteEvents(): void {
   useSocketEvent('vote:update', ({ id, tally }) =>
-    updateCachedChallenge(id, (challenge) => ({
-      ...challenge,
-      tally: getLatestTally(challenge.tally, tally),
-    })),
+    updateCachedPoll(id, (poll) => ({ ...poll, tally: getLatestTally(poll.tally, tally) })),
   );
-  useSocketEvent('pact:update', () => void invalidateChallenges());
+  useSocketEvent('pact:update', () => void invalidatePolls());
 }

@@ -2,21 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
-import { BottomPanel } from '@/shared/ui/BottomPanel';
 import { Button } from '@/shared/ui/Button';
 import { ConfirmSheet } from '@/shared/ui/ConfirmSheet';
 import { Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
 
-import type { ChoiceTexts, VoteChoice } from '../model/poll';
+import { getChoiceName, getPollKind, type Poll, type VoteChoice } from '../model/poll';
+import { useCastVote } from '../model/useCastVote';
 
 type Props = {
-  choiceNames: ChoiceTexts;
-  /** What each choice means, shown before the vote is cast. */
-  consequences: ChoiceTexts;
-  /** The choice that is being sent. */
-  pendingChoice: VoteChoice | null;
-  onVote: (choice: VoteChoice) => void;
+  poll: Poll;
+  /** For a row of a list: smaller buttons, whose labels name the person. */
+  isCompact?: boolean;
 };
 
 const CHOICES = [
@@ -25,47 +21,45 @@ const CHOICES = [
 ] as const;
 
 /** Both buttons have one style, so that the screen favours neither choice. */
-export function VoteButtons({
-  choiceNames,
-  consequences,
-  pendingChoice,
-  onVote,
-}: Props): ReactNode {
+export function VoteButtons({ poll, isCompact = false }: Props): ReactNode {
+  const { sendVote, pendingChoice } = useCastVote(poll);
   const [selectedChoice, setSelectedChoice] = useState<VoteChoice | null>(null);
+  const name = poll.person.displayName;
 
   function confirmChoice(choice: VoteChoice): void {
     setSelectedChoice(null);
-    onVote(choice);
+    sendVote(choice);
   }
 
   return (
-    <BottomPanel>
-      <Text variant="caption" tone="neutral" align="center">
-        {t('votes.final')}
-      </Text>
-      <Row gap="md">
-        {CHOICES.map(({ choice, icon }) => (
+    <Row gap="md">
+      {CHOICES.map(({ choice, icon }) => {
+        const title = getChoiceName(poll, choice);
+        return (
           <Button
             key={choice}
-            title={choiceNames[choice]}
+            title={title}
+            label={isCompact ? t('votes.rowChoice', { choice: title, name }) : title}
             icon={icon}
+            size={isCompact ? 'medium' : 'large'}
+            variant={isCompact ? 'outlined' : 'filled'}
             isLoading={pendingChoice === choice}
             isDisabled={pendingChoice !== null && pendingChoice !== choice}
             onPress={() => setSelectedChoice(choice)}
             style={styles.button}
           />
-        ))}
-      </Row>
+        );
+      })}
       {selectedChoice && (
         <ConfirmSheet
-          title={t('votes.confirm.title', { choice: choiceNames[selectedChoice] })}
-          message={consequences[selectedChoice]}
-          confirmTitle={t('votes.confirm.action', { choice: choiceNames[selectedChoice] })}
+          title={t('votes.confirm.title', { choice: getChoiceName(poll, selectedChoice) })}
+          message={t(`votes.${getPollKind(poll)}.consequences.${selectedChoice}`, { name })}
+          confirmTitle={t('votes.confirm.action', { choice: getChoiceName(poll, selectedChoice) })}
           onConfirm={() => confirmChoice(selectedChoice)}
           onClose={() => setSelectedChoice(null)}
         />
       )}
-    </BottomPanel>
+    </Row>
   );
 }
 

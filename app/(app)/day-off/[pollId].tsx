@@ -1,0 +1,1 @@
+export { DayOffVoteScreen as default } from '@/features/vote/VoteScreen';

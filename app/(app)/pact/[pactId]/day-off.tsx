@@ -1,0 +1,1 @@
+export { DayOffScreen as default } from '@/features/day-off/DayOffScreen';

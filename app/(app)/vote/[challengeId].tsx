@@ -1,1 +1,0 @@
-export { VoteScreen as default } from '@/features/vote/VoteScreen';

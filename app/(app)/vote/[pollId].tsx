@@ -1,0 +1,1 @@
+export { ChallengeVoteScreen as default } from '@/features/vote/VoteScreen';

@@ -1,0 +1,28 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { invalidatePact } from '@/features/pacts/model/pactQueries';
+import { getPollHref } from '@/features/polls/model/poll';
+import { setReasonDraft } from '@/features/polls/model/reasonDrafts';
+import type { Schemas } from '@/shared/api/types';
+
+import { createDayOffRequest } from '../api/dayOffApi';
+
+export type DayOffInput = Omit<Schemas['CreateDayOffRequest'], 'id'>;
+
+/** Every attempt sends one id, so a retry after a lost response returns the same request. */
+export function useRequestDayOff(
+  pactId: string,
+): UseMutationResult<Schemas['DayOffRequest'], Error, DayOffInput> {
+  const [id] = useState(() => randomUUID());
+  return useMutation({
+    mutationFn: (input: DayOffInput) => createDayOffRequest({ id, ...input }),
+    onSuccess: (request) => {
+      setReasonDraft(request.person.id, request.roundId, '');
+      router.replace(getPollHref(request));
+    },
+    onSettled: () => void invalidatePact(pactId),
+  });
+}
