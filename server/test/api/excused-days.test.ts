@@ -10,7 +10,7 @@ import {
   startPact,
   WORKOUT,
 } from '../support/pacts.js';
-import { listInboxItems, requestDayOff, sendDayOffVote } from '../support/requests.js';
+import { listInboxItems, requestDayOff, sendDayOffVote, sendUndo } from '../support/requests.js';
 import { setTime, settleAt, setUpServer } from '../support/server.js';
 
 setUpServer();
@@ -79,6 +79,18 @@ test('a date that was kept during the vote stays kept', async () => {
   await sendCheckIn(friend, round).expect(200);
   await sendDayOffVote(owner, request, 'yes').expect(200);
   expect(await listStatuses(friend, pact)).toEqual(['kept', 'off']);
+});
+
+test.each([
+  ['yes', 'off'],
+  ['no', 'pending'],
+] as const)('after the vote %s, an undo leaves the requested date %s', async (choice, status) => {
+  const { owner, friend, pact, round } = await startPact({ roundDays: 1 });
+  const request = await requestDayOff(friend, round, ['2027-01-11']);
+  const { body: checkIn } = await sendCheckIn(friend, round).expect(200);
+  await sendDayOffVote(owner, request, choice).expect(200);
+  await sendUndo(friend, checkIn).expect(204);
+  expect(await listStatuses(friend, pact)).toEqual([status]);
 });
 
 test('a check-in that was queued before the result still counts', async () => {

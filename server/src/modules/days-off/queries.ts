@@ -56,3 +56,18 @@ export async function excuseDays(
     [participantId, dates, now],
   );
 }
+
+/** Excuses a date of an approved request that `excuseDays` skipped, once its check-in is deleted. */
+export async function excuseApprovedDay(
+  transaction: Transaction,
+  { roundId, userId, date }: { roundId: string; userId: string; date: LocalDate },
+  now: Date,
+): Promise<void> {
+  const [record] = await queryRows<DayOffRecord>(
+    transaction,
+    `${SELECT_REQUESTS} JOIN polls ON polls.id = poll_id
+     WHERE polls.round_id = $1 AND polls.opened_by = $2 AND polls.result = 'yes' AND $3 = ANY (dates)`,
+    [roundId, userId, date],
+  );
+  if (record) await excuseDays(transaction, { ...record, dates: [date] }, now);
+}
