@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { enqueueCheckIn } from '@/features/check-ins/model/checkInQueue';
+import { enqueueUndo } from '@/features/check-ins/model/undoQueue';
 import { apiMock } from '@test/apiMock';
 import { buildSession, buildUser, NOW, TODAY } from '@test/builders';
 import { renderApp } from '@test/renderApp';
@@ -45,6 +46,15 @@ test('stays signed in when sign-out is cancelled', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
   await waitFor(() => expect(screen.queryByText('Sign out?')).toBeNull());
   expect(app.getPathname()).toBe('/me');
+});
+
+test('says that an unsent undo waits for the next sign-in', async () => {
+  const app = await renderApp('/me');
+  await app.setOnline(false);
+  const checkIn = { id: 'id', pactId: 'pact-1', roundId: 'round-1', userId: 'id', date: TODAY };
+  await act(() => enqueueUndo({ checkIn, undoneAt: NOW, pactTitle: 'Read 20 pages' }));
+  await openSignOutSheet();
+  expect(screen.getByText(/^Your friends still see a check-in you took back/)).toBeOnTheScreen();
 });
 
 test('says that an unsent check-in is kept for the account', async () => {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { checkInQueueStore, isUnsent } from '@/features/check-ins/model/checkInQueue';
+import { useUnsentCheckIns, useUnsentUndos } from '@/features/check-ins/model/useQueuedViews';
 import { useSignOut } from '@/features/session/model/useSignOut';
 import { t } from '@/shared/i18n/i18n';
 import { ConfirmSheet } from '@/shared/ui/ConfirmSheet';
@@ -10,10 +10,17 @@ import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Section } from '@/shared/ui/Section';
 
+function useSignOutMessage(): string {
+  const checkInCount = useUnsentCheckIns().length;
+  const undoCount = useUnsentUndos().length;
+  if (checkInCount > 0) return t('me.signOut.unsent', { count: checkInCount });
+  return t(undoCount > 0 ? 'me.signOut.unsentUndo' : 'me.signOut.message');
+}
+
 export function AccountSection(): ReactNode {
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = checkInQueueStore.useValue().filter(isUnsent).length;
+  const signOutMessage = useSignOutMessage();
 
   return (
     <Section title={t('me.account')}>
@@ -35,11 +42,7 @@ export function AccountSection(): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title={t('me.signOut.title')}
-          message={
-            unsentCount > 0
-              ? t('me.signOut.unsent', { count: unsentCount })
-              : t('me.signOut.message')
-          }
+          message={signOutMessage}
           confirmTitle={t('me.signOut.action')}
           isDestructive
           onConfirm={signOut}
