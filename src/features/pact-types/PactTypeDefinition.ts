@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { HealthRule } from '@/features/health/model/HealthRule';
-import type { Day, Habit, Pact, PactDetail, Schemas } from '@/shared/api/types';
+import type { CheckInSummary, Day, Habit, Pact, PactDetail, Schemas } from '@/shared/api/types';
 import type { Tone } from '@/shared/theme/tones';
 import type { Fact } from '@/shared/ui/FactList';
 import type { IconName } from '@/shared/ui/Icon';
@@ -58,7 +58,7 @@ export type PactTypeDefinition<Type extends PactType = PactType> = {
   /** The rules that an invitee agrees to, one sentence each. */
   getRules: (habit: HabitOf<Type>) => string[];
   /** What a check-in measured, such as "45 min". */
-  describeCheckIn?: (checkIn: NonNullable<Day['checkIn']>) => string | null;
+  describeCheckIn?: (checkIn: CheckInSummary) => string | null;
   /** How health data proves the habit, if it can. */
   getHealthRule?: (habit: HabitOf<Type>) => HealthRule | null;
   /** Replaces the one-tap form of the check-in sheet. */

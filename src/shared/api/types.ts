@@ -16,3 +16,6 @@ export type Round = Schemas['Round'];
 export type Terms = Schemas['Terms'];
 export type UndoneCheckIn = Schemas['UndoneCheckIn'];
 export type User = Schemas['User'];
+
+/** The fields that a check-in has both in the feed and on a day. */
+export type CheckInSummary = Omit<Schemas['DayCheckIn'], 'wasChallenged'>;

@@ -20,6 +20,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: Props): 
       trailing={
         <Switch
           aria-label={rowProps.title}
+          accessible
+          accessibilityState={{ checked: value }}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

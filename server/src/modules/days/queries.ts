@@ -34,7 +34,8 @@ export async function listDaysByParticipant(
        (SELECT json_build_object(
            'id', id, 'seal', seal, 'checkedInAt', checked_in_at, 'isSyncedLater', is_synced_later,
            'status', status, 'source', source, 'minutes', minutes,
-           'weightPctChange', weight_pct_change)
+           'weightPctChange', weight_pct_change,
+           'wasChallenged', EXISTS (SELECT FROM challenges WHERE check_in_id = check_ins.id))
         FROM check_ins
         WHERE participant_id = round_days.participant_id AND date = round_days.date) AS "checkIn"
      FROM round_days WHERE participant_id = ANY ($1) AND date BETWEEN $2 AND $3 ORDER BY date`,

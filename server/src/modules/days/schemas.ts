@@ -12,7 +12,9 @@ const DayCheckInSchema = CheckInSchema.pick({
   source: true,
   minutes: true,
   weightPctChange: true,
-}).meta({ id: 'DayCheckIn' });
+})
+  .extend({ wasChallenged: z.boolean().meta({ description: 'Stays true after the vote.' }) })
+  .meta({ id: 'DayCheckIn' });
 export type DayCheckIn = z.infer<typeof DayCheckInSchema>;
 
 export const DaySchema = z
@@ -25,12 +27,9 @@ export const DaySchema = z
     timeZone: z.string(),
     opensLabel: TimeSchema,
     closesLabel: TimeSchema,
-    offReason: z
-      .enum(OFF_REASONS)
-      .nullable()
-      .meta({
-        description: 'excused: a vote gave this member the date off. It takes no new check-in.',
-      }),
+    offReason: z.enum(OFF_REASONS).nullable().meta({
+      description: 'excused: a vote gave this member the date off. It takes no new check-in.',
+    }),
     holidayName: z.string().nullable(),
     checkIn: createNullableSchema(DayCheckInSchema),
   })

@@ -29,7 +29,9 @@ function applyToSchedule<S extends Schedule>(schedule: S, checkIn: CheckIn): S {
   return {
     ...schedule,
     days: schedule.days.map((day) =>
-      day.date === date ? { ...day, status: 'kept', checkIn } : day,
+      day.date === date
+        ? { ...day, status: 'kept', checkIn: { ...checkIn, wasChallenged: false } }
+        : day,
     ),
     weeks: addSessions(schedule.weeks, date, 1),
   };

@@ -15,7 +15,8 @@ export type UndoOffer = {
 /** The one undo policy: the viewer's unchallenged check-in, while its window is open. */
 export function getUndoOffer(pact: Pact, now: Date): UndoOffer | null {
   const day = getPactPresentation(pact, now).today?.day;
-  if (!pact.round || day?.checkIn?.status !== 'valid' || !isInsideWindow(day, now)) return null;
+  if (!pact.round || day?.checkIn?.status !== 'valid' || day.checkIn.wasChallenged) return null;
+  if (!isInsideWindow(day, now)) return null;
   const { undoKind = 'mistake' } = getPactType(pact.terms.habit.type);
   return { kind: undoKind, roundId: pact.round.id, day, checkIn: day.checkIn };
 }
