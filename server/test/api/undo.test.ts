@@ -93,6 +93,16 @@ test('refuses a rejected check-in', async () => {
   expectError(await sendUndo(friend, checkIn), 409, 'undo_challenged');
 });
 
+test('a day says that its upheld check-in was challenged', async () => {
+  const { owner, friend, checkIn } = await startKeptDay();
+  await sendVote(owner, await openChallenge(owner, checkIn), 'yes').expect(200);
+  const { body } = await friend.get('/home').expect(200);
+  expect(body.pacts[0].round.days[0].checkIn).toMatchObject({
+    status: 'valid',
+    wasChallenged: true,
+  });
+});
+
 test('of an undo and a concurrent challenge, one succeeds', RACE_OPTIONS, async () => {
   const { owner, friend, checkIn } = await startKeptDay();
   const outcomes = await listOutcomes([sendUndo(friend, checkIn), sendChallenge(owner, checkIn)]);

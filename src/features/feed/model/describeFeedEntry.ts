@@ -1,19 +1,17 @@
 import { getPactType } from '@/features/pact-types/pactTypes';
-import type { CheckIn, Day, Habit } from '@/shared/api/types';
+import type { CheckIn, CheckInSummary, Day, Habit } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatTime } from '@/shared/time/format';
-
-type DayCheckIn = NonNullable<Day['checkIn']>;
 
 const MIN_SHOWN_RUN_LENGTH = 3;
 
 /** Only a pact with a place distinguishes a manual check-in from one that location confirmed. */
-export function isManualArrival(habit: Habit, checkIn: DayCheckIn): boolean {
+export function isManualArrival(habit: Habit, checkIn: CheckInSummary): boolean {
   return 'allowManualArrival' in habit && checkIn.source === 'manual';
 }
 
 /** The time on the device's clock, marked as such when the member's zone is another one. */
-export function formatCheckInTime(checkIn: DayCheckIn, isOtherTimeZone: boolean): string {
+export function formatCheckInTime(checkIn: CheckInSummary, isOtherTimeZone: boolean): string {
   const time = formatTime(checkIn.checkedInAt);
   return isOtherTimeZone ? t('feed.yourTime', { time }) : time;
 }

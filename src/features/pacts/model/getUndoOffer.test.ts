@@ -30,6 +30,7 @@ test.each([
   ['without a check-in', { checkIn: null }],
   ['after the window', { now: `${TODAY}T12:15:00.001Z` }],
   ['for a challenged check-in', { checkIn: buildCheckIn({ status: 'challenged' }) }],
+  ['for a check-in that survived a vote', { checkIn: buildCheckIn({ wasChallenged: true }) }],
   ['in an ended pact', { state: 'ended' }],
 ])('is not offered %s', (_name, overrides) => {
   expect(getOffer(overrides)).toBeNull();
