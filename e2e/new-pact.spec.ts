@@ -117,6 +117,8 @@ test('a refused second forfeit becomes bragging rights', async ({ server, openPh
   await answerWithText(page, 'The treat', 'Brunch');
   await createPact(user, { stakes: { text: 'Dinner', amountNote: null } });
   await chooseOption(page, 'Create pact');
+  await expect(page.getByRole('heading', { name: 'Pawpact Pro' })).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
   await chooseOption(page, 'Play for bragging rights');
   const code = await confirmPact(page);
   const pact = (await fetchPacts(user)).find(({ invite }) => invite?.code === code);

@@ -18,12 +18,10 @@ export const SocketEventsSchema = z
     'help:reply': HelpReplySchema,
     'vote:update': VoteUpdateSchema,
     'meal:update': z.object({ pactId: IdSchema, roundId: IdSchema }),
-    'treat:update': z
-      .object({ pactId: IdSchema, roundId: IdSchema })
-      .meta({
-        description:
-          'A treat was marked done or reopened. The treat list is also stale after pact:update and meal:update.',
-      }),
+    'treat:update': z.object({ pactId: IdSchema, roundId: IdSchema }).meta({
+      description:
+        'A treat was marked done or reopened. The treat list is also stale after pact:update and meal:update.',
+    }),
     'inbox:new': InboxItemSchema,
     'pact:update': z.object({ pactId: IdSchema }).meta({
       description:

@@ -29,12 +29,10 @@ export const HomeSchema = z
     challenges: z.array(ChallengeSchema).meta({
       description: "The open challenges in all of the caller's pacts, closing soonest first.",
     }),
-    dayOffRequests: z
-      .array(DayOffRequestSchema)
-      .meta({
-        description:
-          "The open requests in all of the caller's pacts, including their own, closing soonest first.",
-      }),
+    dayOffRequests: z.array(DayOffRequestSchema).meta({
+      description:
+        "The open requests in all of the caller's pacts, including their own, closing soonest first.",
+    }),
     hasUnseenMiss: z.boolean().meta({ description: 'Whether GET /me/misses lists any.' }),
     unreadCount: z.int().meta({ description: 'Unread inbox items.' }),
   })

@@ -82,18 +82,14 @@ export const PactDetailSchema = z
     challenges: z.array(ChallengeSchema).meta({
       description: 'The open challenges of any round, closing soonest first.',
     }),
-    dayOffRequests: z
-      .array(DayOffRequestSchema)
-      .meta({
-        description:
-          "The open requests of any round, including the caller's own, closing soonest first.",
-      }),
-    sentNudges: z
-      .array(NudgeSchema)
-      .meta({
-        description:
-          "The caller's nudges whose window is still open. A friend is nudged today when one has their targetUserId and the date of their open day.",
-      }),
+    dayOffRequests: z.array(DayOffRequestSchema).meta({
+      description:
+        "The open requests of any round, including the caller's own, closing soonest first.",
+    }),
+    sentNudges: z.array(NudgeSchema).meta({
+      description:
+        "The caller's nudges whose window is still open. A friend is nudged today when one has their targetUserId and the date of their open day.",
+    }),
     recentMisses: z.array(MissSchema).meta({
       description:
         "The misses of the last recentMissDays, newest first: the friends' and the caller's own.",

@@ -4,13 +4,11 @@ import { createNullableSchema, IdSchema, InstantSchema } from '../../http/fields
 import { PactSummarySchema } from '../pacts/summary.js';
 import { PersonSchema } from '../users/schemas.js';
 
-export const VoteChoiceSchema = z
-  .enum(VOTE_CHOICES)
-  .meta({
-    id: 'VoteChoice',
-    description:
-      'In a challenge, yes is Valid and no is Invalid. In a day-off request, yes excuses the dates.',
-  });
+export const VoteChoiceSchema = z.enum(VOTE_CHOICES).meta({
+  id: 'VoteChoice',
+  description:
+    'In a challenge, yes is Valid and no is Invalid. In a day-off request, yes excuses the dates.',
+});
 
 const TallySchema = z
   .object({

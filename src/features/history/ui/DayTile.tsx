@@ -11,7 +11,7 @@ import { Text } from '@/shared/ui/Text';
 
 import type { DayMarks } from '../model/calendarDays';
 
-export const DAY_TILE_HEIGHT = 58;
+const DAY_TILE_HEIGHT = 58;
 const MARK_SIZE = 27;
 const BADGE_SIZE = 15;
 
