@@ -52,7 +52,11 @@ test('home on a small phone at night, offline', async ({ server, clock, openPhon
   await server.seedDemo();
   await clock.set('2027-01-19T22:40:00-05:00');
   const user = await signInUser(server, 'mina@example.com');
-  const phone = await openPhone({ user, viewport: { width: 320, height: 700 } });
+  const phone = await openPhone({
+    user,
+    viewport: { width: 320, height: 700 },
+    permissions: { health: 'undetermined' },
+  });
   await dismissMissedDay(phone.page);
   await expect(phone.page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await phone.goOffline();

@@ -98,7 +98,7 @@ test('recruiting, requests and the start of a round', async ({ server, openPhone
   await expect(page.getByText('See all 3 requests')).toBeVisible();
   await capture(page, 'detail-recruiting');
   await page.getByRole('button', { name: 'Start round', exact: true }).click();
-  await expect(page.getByText('First day')).toBeVisible();
+  await expect(page.getByText('First day', { exact: true })).toBeVisible();
   await capture(page, 'start-round');
 
   await joinPact(await createUser(server, 'Ada'), pact, mina);
