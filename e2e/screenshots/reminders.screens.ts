@@ -12,7 +12,7 @@ test('the permission sheet and the reminder settings', async ({ server, clock, o
   await clock.set('2027-01-19T21:10:00-05:00');
   const phone = await openPhone({ user: mina, permissions: { push: 'undetermined' } });
   const { page } = phone;
-  await expect(page.getByText('Want a nudge?')).toBeVisible();
+  await expect(page.getByText('Want a reminder?')).toBeVisible();
   await capture(page, 'reminder-permission');
 
   await pressButton(page, 'Not now');

@@ -7,7 +7,7 @@ import { createFakeClock } from '@test/fakeAdapters';
 import { createFakePush } from '@test/fakePush';
 import { renderApp } from '@test/renderApp';
 
-const PROMPT_TITLE = 'Want a nudge?';
+const PROMPT_TITLE = 'Want a reminder?';
 const IN_APP_REMINDER = 'Read 20 pages is waiting, Seal it';
 
 async function renderHome(push, time = '08:00', pact = buildPact()) {

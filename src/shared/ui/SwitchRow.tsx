@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
 
 import { space } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
 import { ListRow } from './ListRow';
 
 type Props = {
@@ -14,6 +15,7 @@ type Props = {
 };
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
@@ -25,6 +27,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: Props): 
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
+          trackColor={{ false: colors.borderStrong, true: colors.buttonFill }}
+          thumbColor={colors.onFill}
           hitSlop={space.md}
         />
       }
