@@ -41,10 +41,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
-    {
-      name: 'screenshots',
-      testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2 },
-    },
+    { name: 'screenshots', testMatch: '*.screens.ts', timeout: 600_000 },
   ],
 });

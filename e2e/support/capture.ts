@@ -2,7 +2,10 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { auditAccessibility } from './accessibility';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const WIDTHS = process.env.SCREENSHOT_WIDTHS?.split(',').map(Number) ?? [320, 430];
 const MAX_CAPTURE_ATTEMPTS = 8;
 
 /** Captures until two consecutive images are equal, so that no transition is caught halfway. */
@@ -15,17 +18,33 @@ async function captureStableImage(page: Page, outputPath: string): Promise<void>
   }
 }
 
-/** Writes screenshots/<name>.dark.png and screenshots/<name>.light.png of the current state. */
+/** A change is dispatched with the next frame, and React renders in a task after it. */
+async function waitForRender(page: Page): Promise<void> {
+  await page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
+      ),
+  );
+}
+
+/**
+ * Audits the current state with axe, and writes screenshots/<name>.<width>.<scheme>.png for each
+ * of `WIDTHS`, light and dark. The height is the scenario's.
+ */
 export async function capture(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize()!;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    // The change event is dispatched with the next frame, and React renders in a task after it.
-    await page.evaluate(
-      () =>
-        new Promise((resolve) =>
-          requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 1000 })),
-        ),
-    );
-    await captureStableImage(page, path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}.png`));
+    for (const width of WIDTHS) {
+      await page.setViewportSize({ ...viewport, width });
+      await waitForRender(page);
+      const fileName = `${name}.${width}.${colorScheme}.png`;
+      await captureStableImage(page, path.join(OUTPUT_DIRECTORY, fileName));
+    }
+    // Only the contrast differs between the schemes.
+    await auditAccessibility(page, name, colorScheme === 'dark' ? ['color-contrast'] : undefined);
   }
+  await page.setViewportSize(viewport);
+  await waitForRender(page);
 }
