@@ -1,34 +1,57 @@
-import { isInRange, type DateRange, type LocalDate } from './dates.js';
+import { addDays, getUtcDate, type LocalDate } from './dates.js';
 import type { ScorableDay } from './days.js';
 import type { Scorecard } from './scoring.js';
 
-interface StreakSegment {
-  /** The kept dates after the latest miss, newest first. */
-  keptDates: LocalDate[];
-  /** Whether the range contains a miss, so that earlier dates cannot extend the streak. */
-  isBroken: boolean;
+export interface Streak {
+  count: number;
+  lastKeptDate: LocalDate | null;
+}
+
+/** The streak as it stood at the end of `throughDate`. */
+export interface StreakCheckpoint extends Streak {
+  throughDate: LocalDate;
+}
+
+export const INITIAL_CHECKPOINT: StreakCheckpoint = {
+  throughDate: '1970-01-01',
+  count: 0,
+  lastKeptDate: null,
+};
+
+/** A date's windows open and close within this many days of the same UTC date, in every zone. */
+const MAX_WINDOW_OFFSET_DAYS = 2;
+
+/** Every window of this date has closed. */
+export function getLatestClosedDate(now: Date): LocalDate {
+  return addDays(getUtcDate(now), -MAX_WINDOW_OFFSET_DAYS);
+}
+
+/** No window of this date has opened. */
+export function getEarliestUnopenedDate(now: Date): LocalDate {
+  return addDays(getUtcDate(now), MAX_WINDOW_OFFSET_DAYS);
 }
 
 /**
- * The part of a streak within `range`, across all of a user's pacts. A date counts when it has a
- * valid check-in and no miss. A date with neither leaves the streak as it is.
+ * Continues `checkpoint` through `throughDate`, across all of a user's pacts. A date counts when it
+ * has a valid check-in and no miss. A date with neither leaves the streak as it is.
  */
-export function getStreakSegment(
+export function extendStreak(
+  checkpoint: StreakCheckpoint,
   scorecards: Scorecard<ScorableDay>[],
-  range: DateRange,
-): StreakSegment {
-  const lastMissedDate = scorecards
-    .flatMap((scorecard) => scorecard.missedDates)
-    .filter((date) => isInRange(date, range))
-    .sort()
-    .at(-1);
-  const keptDates = scorecards
-    .flatMap((scorecard) => scorecard.days)
-    .filter((day) => day.status === 'kept' && isInRange(day.date, range))
-    .map((day) => day.date)
-    .filter((date) => lastMissedDate === undefined || date > lastMissedDate);
-  return {
-    keptDates: [...new Set(keptDates)].sort().reverse(),
-    isBroken: lastMissedDate !== undefined,
-  };
+  throughDate: LocalDate,
+): StreakCheckpoint {
+  const missedDates = new Set(scorecards.flatMap((scorecard) => scorecard.missedDates));
+  const keptDates = scorecards.flatMap(({ days }) =>
+    days.filter((day) => day.status === 'kept').map((day) => day.date),
+  );
+  const newDates = [...new Set([...missedDates, ...keptDates])].filter(
+    (date) => checkpoint.throughDate < date && date <= throughDate,
+  );
+
+  let { count, lastKeptDate } = checkpoint;
+  for (const date of newDates.sort()) {
+    count = missedDates.has(date) ? 0 : count + 1;
+    lastKeptDate = count > 0 ? date : null;
+  }
+  return { throughDate, count, lastKeptDate };
 }

@@ -70,7 +70,7 @@ test('it continues across months without a round', async () => {
   expect(await getStreakCount(owner)).toBe(2);
 });
 
-test('workout weeks are scored whole wherever the history is split into chunks', async () => {
+test('workout weeks are scored whole wherever a checkpoint splits the history', async () => {
   const owner = await createUser({ isPro: true });
   const { round } = await startPact({ habit: WORKOUT, roundDays: 30 }, { owner });
   await keepDays(owner, round, [11, 17, 18, 24, 25, 31, 32, 38, 39], { minutes: 30 });

@@ -1,19 +1,25 @@
 import type { Database } from '../../db/query.js';
-import { addDays, getUtcDate, type DateRange, type LocalDate } from '../../domain/dates.js';
+import { countDaysBetween, type DateRange } from '../../domain/dates.js';
 import type { ScorableDay } from '../../domain/days.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
 import { listHistoryEntries, type HistoryEntry } from '../../domain/history.js';
 import type { Scorecard } from '../../domain/scoring.js';
-import { getStreakSegment } from '../../domain/streak.js';
-import { getHistoryChunk, type Participation } from './queries.js';
+import {
+  extendStreak,
+  getEarliestUnopenedDate,
+  getLatestClosedDate,
+  INITIAL_CHECKPOINT,
+  type Streak,
+} from '../../domain/streak.js';
+import {
+  getStreakHistory,
+  listParticipations,
+  upsertCheckpoint,
+  type Participation,
+} from './queries.js';
 
-const FIRST_CHUNK_DAYS = 21;
-
-/** A workout week that ends inside a chunk is scored from all of its days. */
-const WEEK_MARGIN_DAYS = 6;
-
-/** The date in UTC+14, for a window that opens on the evening before. */
-const MAX_DAYS_AHEAD_OF_UTC = 2;
+/** A shorter interval makes more reads write. A longer one makes every read score more days. */
+const CHECKPOINT_INTERVAL_DAYS = 7;
 
 function scoreParticipation(participation: Participation, now: Date): Scorecard<ScorableDay> {
   const days = participation.days.map(([date, closesAt, offReason, status]) => ({
@@ -25,23 +31,20 @@ function scoreParticipation(participation: Participation, now: Date): Scorecard<
   return getHabitRules(participation.habit).scoreDays(days, participation.roundStartDate, now);
 }
 
-/** Reads the history backwards, in chunks that double in length, and stops at the first miss. */
-export async function getStreak(
-  database: Database,
-  userId: string,
-  now: Date,
-): Promise<{ count: number; lastKeptDate: LocalDate | null }> {
-  const keptDates: LocalDate[] = [];
-  let endDate: LocalDate | null = addDays(getUtcDate(now), MAX_DAYS_AHEAD_OF_UTC);
-  for (let chunkDays = FIRST_CHUNK_DAYS; endDate !== null; chunkDays *= 2) {
-    const range: DateRange = { startDate: addDays(endDate, 1 - chunkDays), endDate };
-    const chunk = await getHistoryChunk(database, userId, range, WEEK_MARGIN_DAYS);
-    const scorecards = chunk.participations.map((item) => scoreParticipation(item, now));
-    const segment = getStreakSegment(scorecards, range);
-    keptDates.push(...segment.keptDates);
-    endDate = segment.isBroken ? null : chunk.previousDate;
+/** Scores only the days after the user's checkpoint, and advances a checkpoint that is due. */
+export async function getStreak(database: Database, userId: string, now: Date): Promise<Streak> {
+  const closedDate = getLatestClosedDate(now);
+  const unopenedDate = getEarliestUnopenedDate(now);
+  const history = await getStreakHistory(database, userId, { closedDate, unopenedDate });
+  const checkpoint = history.checkpoint ?? INITIAL_CHECKPOINT;
+  const scorecards = history.participations.map((item) => scoreParticipation(item, now));
+
+  if (countDaysBetween(checkpoint.throughDate, closedDate) >= CHECKPOINT_INTERVAL_DAYS) {
+    const nextCheckpoint = extendStreak(checkpoint, scorecards, closedDate);
+    await upsertCheckpoint(database, userId, history.revision, nextCheckpoint);
   }
-  return { count: keptDates.length, lastKeptDate: keptDates[0] ?? null };
+  const { count, lastKeptDate } = extendStreak(checkpoint, scorecards, unopenedDate);
+  return { count, lastKeptDate };
 }
 
 /** The user's result in every round on every date of `range`, in date order. */
@@ -51,8 +54,7 @@ export async function listHistory(
   range: DateRange,
   now: Date,
 ): Promise<HistoryEntry[]> {
-  const { participations } = await getHistoryChunk(database, userId, range, WEEK_MARGIN_DAYS);
-  const rounds = participations.map((item) => ({
+  const rounds = (await listParticipations(database, userId, range)).map((item) => ({
     ...item,
     scorecard: scoreParticipation(item, now),
   }));
