@@ -69,6 +69,53 @@ const LAYER_ZONES = [
   },
 ];
 
+/** Node and Chromium have these, so no test would notice that Hermes lacks them. */
+const METHODS_MISSING_IN_HERMES = [
+  'toSorted',
+  'isWellFormed',
+  'toWellFormed',
+  'union',
+  'intersection',
+  'difference',
+  'symmetricDifference',
+  'isSubsetOf',
+  'isSupersetOf',
+  'isDisjointFrom',
+];
+const STATICS_MISSING_IN_HERMES = {
+  AbortSignal: ['timeout', 'any'],
+  Array: ['fromAsync'],
+  Intl: [
+    'Segmenter',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'DisplayNames',
+    'Locale',
+    'DurationFormat',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['withResolvers', 'try'],
+};
+const HERMES_RULES = {
+  'no-restricted-globals': ['error', 'crypto', 'Iterator', 'document', 'localStorage'],
+  'no-restricted-properties': [
+    'error',
+    ...METHODS_MISSING_IN_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' })),
+    ...Object.entries(STATICS_MISSING_IN_HERMES).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: 'Hermes lacks it.' })),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        "MemberExpression[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!='next']",
+      message: 'Hermes lacks iterator helpers. Spread the iterator into an array first.',
+    },
+  ],
+};
+
 function restrictImports(files, group, message) {
   return {
     files,
@@ -118,7 +165,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
-    files: [...APP_SOURCE, ...SERVER_SOURCE, 'dev/**/*.{ts,tsx}', 'server/dev/**/*.ts'],
+    files: [...APP_SOURCE, ...SERVER_SOURCE, 'dev/**/*.{ts,tsx}', 'server/{dev,bench}/**/*.ts'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
@@ -135,6 +182,7 @@ module.exports = defineConfig([
       '@typescript-eslint/await-thenable': 'error',
     },
   },
+  { files: APP_SOURCE, ignores: TESTS, rules: HERMES_RULES },
   restrictImports(
     ['server/src/modules/**/routes.ts'],
     ['**/*[qQ]ueries', '**/*[qQ]ueries.js'],
