@@ -27,6 +27,7 @@ export const buildUser: Builder<'User'> = (overrides) => ({
   createdAt: '2027-01-01T09:00:00.000Z',
   proUntil: null,
   usageStats: false,
+  contentVersion: 0,
   pet: { name: 'Mochi', species: 'shiba' },
   pro: { isActive: false, source: null, subscription: null },
   plan: {

@@ -18,6 +18,10 @@ function extractAddress(mailbox: string): string {
 
 const MailboxSchema = z.string().regex(/\S@\S/, 'must contain an e-mail address');
 
+const FingerprintSchema = z
+  .string()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, separated by commas');
+
 const EnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -37,13 +41,20 @@ const EnvironmentSchema = z.object({
     .overwrite((pem) => pem.replaceAll('\\n', '\n'))
     .refine(isEllipticCurveKey, 'must be the contents of the .p8 file')
     .optional(),
+  ANDROID_PACKAGE: z.string().default('com.pawpact.app'),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .pipe(z.array(FingerprintSchema))
+    .optional(),
   DATABASE_POOL_SIZE: z.coerce.number('must be a connection count').int().min(2).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
 const ConfigSchema = EnvironmentSchema.superRefine((settings, context) => {
+  // APPLE_TEAM_ID can stand alone, for universal links.
+  if (!settings.APPLE_KEY_ID && !settings.APPLE_PRIVATE_KEY) return;
   const missingNames = APPLE_KEY_SETTINGS.filter((name) => settings[name] === undefined);
-  if (missingNames.length === APPLE_KEY_SETTINGS.length) return;
   for (const name of missingNames) context.addIssue({ code: 'custom', path: [name] });
 }).transform((settings) => ({
   ...settings,

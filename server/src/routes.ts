@@ -1,5 +1,6 @@
 import type { Route } from './http/route.js';
 import { accountExportRoutes } from './modules/account-export/routes.js';
+import { appLinkRoutes } from './modules/app-links/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { blockRoutes } from './modules/blocks/routes.js';
 import { calendarRoutes } from './modules/calendar/routes.js';
@@ -74,4 +75,5 @@ export const routes: Route[] = [
   ...usageStatsRoutes,
   ...holidayRoutes,
   ...legalRoutes,
+  ...appLinkRoutes,
 ];

@@ -10,15 +10,11 @@ export function getChallengeOutcome(result: VoteChoice | null): 'open' | 'upheld
   return result ? CHALLENGE_OUTCOMES[result] : 'open';
 }
 
-/**
- * The last instant at which an unchallenged check-in can be challenged. Null in a closed round, and
- * for someone who has left, who can neither answer nor gain a miss.
- */
+/** The last instant at which an unchallenged check-in can be challenged. Null in a closed round. */
 export function getChallengeDeadline(checkIn: {
   receivedAt: Date;
   roundState: RoundState;
-  isFromMember: boolean;
 }): Date | null {
-  if (checkIn.roundState === 'closed' || !checkIn.isFromMember) return null;
+  if (checkIn.roundState === 'closed') return null;
   return addMilliseconds(checkIn.receivedAt, LIMITS.challengeHours * HOUR_MS);
 }

@@ -10,7 +10,7 @@ setUpServer();
 const selectRoutes = (operationIds: string[]) =>
   routes.filter((route) => operationIds.includes(route.operationId));
 
-test('only sign-in, health and the HTML pages are public', () => {
+test('only sign-in, health, the HTML pages and the app links are public', () => {
   const publicPaths = routes.filter((route) => route.access === 'public').map(({ path }) => path);
   expect(publicPaths).toEqual([
     '/health',
@@ -22,6 +22,8 @@ test('only sign-in, health and the HTML pages are public', () => {
     '/terms',
     '/privacy',
     '/contact',
+    '/.well-known/apple-app-site-association',
+    '/.well-known/assetlinks.json',
   ]);
 });
 

@@ -168,3 +168,12 @@ test('a request without an eligible voter is declined at once', async () => {
   await friend.put(`/blocks/${owner.id}`);
   expect((await requestDayOff(friend, round, [DATE])).outcome).toBe('declined');
 });
+
+test("in a punctuality pact, yesterday is that of the member's own zone", async () => {
+  const { friend, round } = await startPact(
+    { habit: { type: 'ontime', time: '09:00', placeName: 'Library', allowManualArrival: true } },
+    { friend: await createUser({ timeZone: 'America/Los_Angeles' }) },
+  );
+  setTime('2027-01-12T20:00:00-08:00');
+  expect((await sendDayOffRequest(friend, round, ['2027-01-11'])).status).toBe(200);
+});

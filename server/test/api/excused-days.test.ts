@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { expectError } from '../support/client.js';
 import {
+  addMember,
   getGridRow,
   getOwnRound,
   keepDays,
@@ -81,6 +82,14 @@ test('a date that was kept during the vote stays kept', async () => {
   expect(await listStatuses(friend, pact)).toEqual(['kept', 'off']);
 });
 
+test('an approved date with a check-in shows that an undo would excuse it', async () => {
+  const { owner, friend, pact, round } = await startPact();
+  const request = await requestDayOff(friend, round, ['2027-01-11']);
+  await sendCheckIn(friend, round).expect(200);
+  await sendDayOffVote(owner, request, 'yes').expect(200);
+  expect((await getOwnRound(friend, pact)).days[0].offReason).toBe('excused');
+});
+
 test.each([
   ['yes', 'off'],
   ['no', 'pending'],
@@ -99,6 +108,22 @@ test('a check-in that was queued before the result still counts', async () => {
   ]);
   await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T04:00:00Z' }).expect(200);
   expect(await listStatuses(friend, pact)).toEqual(['kept']);
+});
+
+test('an excused date stays excused after leaving and rejoining', async () => {
+  const { owner, friend, pact } = await excuseFriend(await startPact());
+  await friend.post(`/pacts/${pact.id}/leave`);
+  await addMember(owner, pact, friend);
+  expect((await getOwnRound(friend, pact)).days[1].offReason).toBe('excused');
+});
+
+test('a date that was approved during an absence is excused after the rejoin', async () => {
+  const { owner, friend, pact, round } = await startPact();
+  const request = await requestDayOff(friend, round, [DATE]);
+  await friend.post(`/pacts/${pact.id}/leave`);
+  await sendDayOffVote(owner, request, 'yes').expect(200);
+  await addMember(owner, pact, friend);
+  expect((await getOwnRound(friend, pact)).days[1].offReason).toBe('excused');
 });
 
 test('an excused date takes no new check-in', async () => {

@@ -39,6 +39,13 @@ test('a transfer makes the member the owner, and tells them', async () => {
   expect(await listInboxItems(friend, 'ownership_received')).toHaveLength(1);
 });
 
+test('a resent transfer succeeds, and has no second effect', async () => {
+  const { owner, friend, pact } = await createSharedPact();
+  const result = await owner.post(`/pacts/${pact.id}/transfer`, { userId: friend.id });
+  expect(await owner.post(`/pacts/${pact.id}/transfer`, { userId: friend.id })).toEqual(result);
+  expect(await listInboxItems(friend, 'ownership_received')).toHaveLength(1);
+});
+
 test("the new owner's plan applies at the next round start", async () => {
   const owner = await createUser({ isPro: true });
   const { friend, pact } = await createSharedPact({ maxMembers: 20 }, { owner });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { expectError, listOutcomes } from '../support/client.js';
+import { expectError } from '../support/client.js';
 import { startPact } from '../support/pacts.js';
 import { settleAt, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
@@ -29,10 +29,14 @@ test('a free owner is refused', async () => {
   expectError(await sendNextRound(), 402, 'pro_required_next_round');
 });
 
+test('a resend returns the first result', async () => {
+  const sendNextRound = await finishRound(true);
+  const { body: round } = await sendNextRound().expect(200);
+  expect((await sendNextRound()).body).toEqual(round);
+});
+
 test('concurrent requests start one round', async () => {
   const sendNextRound = await finishRound(true);
-  expect(await listOutcomes([sendNextRound(), sendNextRound()])).toEqual([
-    'ok',
-    'round_in_progress',
-  ]);
+  const responses = await Promise.all([sendNextRound(), sendNextRound()]);
+  expect(responses).toMatchObject([{ body: { index: 2 } }, { body: { index: 2 } }]);
 });

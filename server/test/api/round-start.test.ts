@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { expectError, listOutcomes } from '../support/client.js';
 import {
@@ -69,6 +70,20 @@ test('concurrent starts create one round', async () => {
   const { owner, pact } = await createSharedPact();
   const outcomes = await listOutcomes([1, 2, 3].map(() => sendRoundStart(owner, pact)));
   expect(outcomes).toEqual(['ok', 'round_in_progress', 'round_in_progress']);
+});
+
+test('a resend returns the first result', async () => {
+  const { owner, pact } = await createSharedPact();
+  const request = { id: randomUUID(), roundDays: 7 };
+  const round = await owner.post(`/pacts/${pact.id}/rounds`, request);
+  expect(await owner.post(`/pacts/${pact.id}/rounds`, request)).toEqual(round);
+});
+
+test("refuses the id of another pact's round", async () => {
+  const { round } = await startPact();
+  const { owner, pact } = await createSharedPact();
+  const request = { id: round.id, roundDays: 7 };
+  expectError(await owner.send('post', `/pacts/${pact.id}/rounds`, request), 409, 'id_conflict');
 });
 
 test("two owners can start each other's pacts concurrently", async () => {

@@ -32,6 +32,8 @@ export function getSettings() {
     MAIL_FROM: 'Pawpact <hello@example.com>',
     PUBLIC_URL: 'https://pawpact.example',
     PORT: '0',
+    APPLE_TEAM_ID: 'TEAM123456',
+    ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
     DATABASE_POOL_SIZE: '6',
     LOG_LEVEL: 'error',
   };

@@ -5,11 +5,13 @@ import { cancelHiddenRequests, listSharedPactIds } from '../memberships/queries.
 import { createNotMemberError } from '../pacts/access.js';
 import { lockPactsOfUsers } from '../pacts/management-queries.js';
 import type { Caller } from '../users/caller.js';
+import { incrementContentVersions } from '../users/queries.js';
 import { deleteBlock, insertBlock, listBlocks } from './queries.js';
 import type { Block } from './schemas.js';
 
-/** The plain event makes both apps drop cached data, and tells the blocked user nothing more. */
-function queueCacheResets(change: Change, pactIds: string[], userIds: string[]): void {
+/** Makes both apps drop cached data, now or when they reconnect, without telling them why. */
+async function resetCaches(change: Change, pactIds: string[], userIds: string[]): Promise<void> {
+  await incrementContentVersions(change.transaction, userIds);
   for (const pactId of pactIds) queuePactUpdate(change, pactId, userIds);
 }
 
@@ -34,7 +36,7 @@ export async function blockUser(
     if (pactIds.length === 0) throw createNotMemberError();
     if (!(await insertBlock(transaction, caller.id, userId, now))) return;
     await cancelHiddenRequests(transaction, pactIds);
-    queueCacheResets(change, pactIds, [caller.id, userId]);
+    await resetCaches(change, pactIds, [caller.id, userId]);
   });
 }
 
@@ -46,6 +48,6 @@ export function unblockUser(
   return runChange(dependencies, async (change) => {
     if (!(await deleteBlock(change.transaction, caller.id, userId))) return;
     const pactIds = await listSharedPactIds(change.transaction, caller.id, userId);
-    queueCacheResets(change, pactIds, [caller.id, userId]);
+    await resetCaches(change, pactIds, [caller.id, userId]);
   });
 }

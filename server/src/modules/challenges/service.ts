@@ -7,7 +7,6 @@ import { isVisible } from '../blocks/queries.js';
 import { findCheckIn } from '../check-ins/queries.js';
 import type { CheckIn } from '../check-ins/schemas.js';
 import { notify } from '../inbox/notify.js';
-import { findMembershipStatus } from '../memberships/queries.js';
 import { createNotMemberError, requireMember } from '../pacts/access.js';
 import { castVote, openPoll } from '../polls/service.js';
 import { advanceRound } from '../rounds/lifecycle.js';
@@ -36,13 +35,8 @@ async function lockCheckInRound(
   return { checkIn, round: await advanceRound(change, round) };
 }
 
-async function assertChallengeable(
-  { transaction, now }: Change,
-  checkIn: CheckIn,
-  round: RoundRecord,
-): Promise<void> {
-  const isFromMember = (await findMembershipStatus(transaction, checkIn)) === 'active';
-  const deadline = getChallengeDeadline({ ...checkIn, roundState: round.state, isFromMember });
+function assertChallengeable(checkIn: CheckIn, round: RoundRecord, now: Date): void {
+  const deadline = getChallengeDeadline({ ...checkIn, roundState: round.state });
   if (deadline === null || now > deadline) {
     throw new ApiError('challenge_too_late', 'checkInId: can no longer be challenged', FIELD);
   }
@@ -54,7 +48,7 @@ export async function createChallenge(
   { id, checkInId, reason }: ChallengeRequest,
 ): Promise<Challenge> {
   await runChange(dependencies, async (change) => {
-    const { transaction } = change;
+    const { transaction, now } = change;
     const { checkIn, round } = await lockCheckInRound(change, caller.id, checkInId);
     const { pactId, userId: subjectId } = checkIn;
     if (subjectId === caller.id) {
@@ -63,7 +57,7 @@ export async function createChallenge(
     const existingId = await findChallengeId(transaction, checkInId);
     if (existingId === id) return;
     if (existingId) throw new ApiError('already_challenged', 'checkInId: has a challenge', FIELD);
-    await assertChallengeable(change, checkIn, round);
+    assertChallengeable(checkIn, round, now);
 
     const poll = { id, kind: 'challenge', subjectId, openedBy: caller.id, reason } as const;
     await openPoll(change, round, poll, async () => {

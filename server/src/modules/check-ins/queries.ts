@@ -14,7 +14,7 @@ export const CHECK_IN_COLUMNS = `
   (SELECT id FROM photos WHERE check_in_id = check_ins.id) AS "photoId"`;
 
 /** A round with one member's window on one date. The window is null when nothing is due. */
-export type CheckInTarget = RoundRecord & { isIdUsed: boolean; isFromMember: boolean } & (
+export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (
     ({ participantId: string } & Window) | { participantId: null }
   );
 
@@ -31,7 +31,7 @@ export function lockCheckInTarget(
     transaction,
     `SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
        round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
-       round_days.target_at AS "targetAt", memberships.status = 'active' AS "isFromMember",
+       round_days.target_at AS "targetAt",
        EXISTS (SELECT FROM check_ins WHERE id = $4)
          OR EXISTS (SELECT FROM undone_check_ins WHERE user_id = $1 AND id = $4) AS "isIdUsed"
      FROM rounds

@@ -75,14 +75,14 @@ async function queueCheckInEvent(
   change: Change,
   caller: Caller,
   checkIn: CheckIn,
-  { state: roundState, isFromMember }: CheckInTarget,
+  { state: roundState }: CheckInTarget,
 ): Promise<void> {
   const { pactId } = checkIn;
   // Friends may have left messages while the day looked missed.
   const cheers = checkIn.isSyncedLater
     ? await listCheersForCheckIns(change.transaction, caller.id, [checkIn.id])
     : [];
-  const row = { ...checkIn, person: caller.person, roundState, isFromMember, poll: null };
+  const row = { ...checkIn, person: caller.person, roundState, poll: null };
   const authorIds = [caller.id, ...cheers.map((cheer) => cheer.from.id)];
   change.afterCommit((publisher) =>
     publisher.publishContent({ pactId, authorIds }, 'checkin:new', toFeedItem(row, cheers)),

@@ -2,7 +2,6 @@ import { queuePactUpdate, runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
 import { findChallengeId } from '../challenges/queries.js';
-import { excuseApprovedDay } from '../days-off/queries.js';
 import { createNotMemberError } from '../pacts/access.js';
 import { lockUserRounds } from '../rounds/queries.js';
 import { reviseScores } from '../rounds/scores.js';
@@ -53,7 +52,6 @@ export function undoCheckIn(
     if (!round || checkIn.userId !== caller.id) throw createNotMemberError();
     await assertUndoable(change, checkIn, undoneAt);
     await deleteCheckIn(transaction, checkIn);
-    await excuseApprovedDay(transaction, checkIn, now);
     await reviseScores(change, round);
     queueUndoEvents(change, checkIn);
   });

@@ -42,7 +42,7 @@ export async function insertDayOffRecord(
   await execute(transaction, text, [pollId, participantId, dates]);
 }
 
-/** Skips a date that has a check-in. One made before `now` still counts, even if it syncs later. */
+/** A check-in that was made on such a date before `now` still counts, even if it syncs later. */
 export async function excuseDays(
   transaction: Transaction,
   { participantId, dates }: DayOffRecord,
@@ -51,23 +51,22 @@ export async function excuseDays(
   await execute(
     transaction,
     `UPDATE round_days SET off_reason = 'excused', cancelled_at = $3
-     WHERE participant_id = $1 AND date = ANY ($2) AND off_reason IS NULL
-       AND NOT EXISTS (SELECT FROM check_ins WHERE participant_id = $1 AND date = round_days.date)`,
+     WHERE participant_id = $1 AND date = ANY ($2) AND off_reason IS NULL`,
     [participantId, dates, now],
   );
 }
 
-/** Excuses a date of an approved request that `excuseDays` skipped, once its check-in is deleted. */
-export async function excuseApprovedDay(
+/** Excuses the approved dates that a rejoin has made due again. */
+export async function excuseApprovedDays(
   transaction: Transaction,
-  { roundId, userId, date }: { roundId: string; userId: string; date: LocalDate },
+  { roundId, userId }: { roundId: string; userId: string },
   now: Date,
 ): Promise<void> {
-  const [record] = await queryRows<DayOffRecord>(
+  const records = await queryRows<DayOffRecord>(
     transaction,
     `${SELECT_REQUESTS} JOIN polls ON polls.id = poll_id
-     WHERE polls.round_id = $1 AND polls.opened_by = $2 AND polls.result = 'yes' AND $3 = ANY (dates)`,
-    [roundId, userId, date],
+     WHERE polls.round_id = $1 AND polls.subject_id = $2 AND polls.result = 'yes'`,
+    [roundId, userId],
   );
-  if (record) await excuseDays(transaction, { ...record, dates: [date] }, now);
+  for (const record of records) await excuseDays(transaction, record, now);
 }

@@ -13,7 +13,7 @@ export const DayOffRequestSchema = z
     outcome: z.enum(DAY_OFF_OUTCOMES).meta({
       id: 'DayOffOutcome',
       description:
-        'approved: more yes than no, so each date without a check-in has the offReason excused. declined: anything else, including a tie or no votes. Nothing changes.',
+        'approved: more yes than no, so each date has the offReason excused, and one with a check-in stays kept. declined: anything else, including a tie or no votes. Nothing changes.',
     }),
   })
   .meta({
@@ -34,7 +34,7 @@ export const CreateDayOffRequestSchema = z
       .overwrite((dates) => [...new Set(dates)].sort())
       .meta({
         description:
-          "The caller's days of the round from yesterday on, in the pact's timeZone or else the caller's. Each has no offReason and no check-in, and is in no open request. Yesterday counts even if the round ended with it.",
+          "The caller's days of the round from yesterday on, in the caller's own timeZone. Each has no offReason and no check-in, and is in no open request. Yesterday counts even if the round ended with it.",
       }),
     reason: createRequiredTextSchema(LIMITS.dayOffReasonLength),
   })

@@ -32,7 +32,7 @@ export async function createDayOffRequest(
       throw new ApiError('day_off_not_due', message, { field: 'roundId' });
     }
     const requester = {
-      today: getLocalDate(now, pact.timeZone ?? caller.timeZone),
+      today: getLocalDate(now, caller.timeZone),
       days: await listParticipantDays(transaction, participantId),
       requestedDates: await listRequestedDates(transaction, participantId),
     };

@@ -9,7 +9,6 @@ import type { Person } from '../users/schemas.js';
 export interface FeedRow extends CheckIn {
   person: Person;
   roundState: RoundState;
-  isFromMember: boolean;
   poll: { id: string; result: VoteChoice | null } | null;
 }
 
@@ -24,8 +23,6 @@ export function listFeedRows(
     database,
     `SELECT ${CHECK_IN_COLUMNS}, (SELECT person FROM people WHERE id = check_ins.user_id) AS person,
        (SELECT state FROM rounds WHERE id = check_ins.round_id) AS "roundState",
-       (SELECT status = 'active' FROM memberships
-        WHERE pact_id = $1 AND user_id = check_ins.user_id) AS "isFromMember",
        (SELECT json_build_object('id', polls.id, 'result', polls.result)
         FROM challenges JOIN polls ON polls.id = challenges.poll_id
         WHERE challenges.check_in_id = check_ins.id) AS poll

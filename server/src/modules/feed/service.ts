@@ -11,7 +11,7 @@ import type { FeedPage } from './schemas.js';
 
 /** `cheers` can include those of other check-ins. */
 export function toFeedItem(row: FeedRow, cheers: Cheer[]): FeedPage['items'][number] {
-  const { person, poll, roundState, isFromMember, ...checkIn } = row;
+  const { person, poll, roundState, ...checkIn } = row;
   return {
     checkIn,
     person,

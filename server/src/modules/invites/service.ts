@@ -7,7 +7,7 @@ import { findMembershipStatus } from '../memberships/queries.js';
 import { isPactFull } from '../pacts/access.js';
 import { findPactByInviteCode, type PactRecord } from '../pacts/queries.js';
 import { findLatestRound } from '../rounds/queries.js';
-import { listUpcomingHolidays } from '../rounds/service.js';
+import { listUpcomingHolidays } from '../rounds/planning.js';
 import type { Invite } from './schemas.js';
 
 /** `input` is a code as typed, or a pasted link. */

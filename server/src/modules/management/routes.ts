@@ -36,7 +36,7 @@ export const managementRoutes = [
     ...PACT_ACTION,
     path: '/pacts/{pactId}/transfer',
     operationId: 'transferPact',
-    summary: 'Make another active member the owner (owner only)',
+    summary: 'Make another active member the owner (owner only); a resend changes nothing',
     body: TransferRequestSchema,
     response: PactSchema,
     handle: ({ dependencies, caller, params, body }) =>

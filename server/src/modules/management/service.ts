@@ -11,13 +11,15 @@ import {
 } from '../memberships/queries.js';
 import type { MemberParams } from '../memberships/schemas.js';
 import {
+  assertOwner,
   assertPactOpen,
   createMemberNotFoundError,
   hasPactEnded,
   lockOwnedPact,
+  requireMember,
 } from '../pacts/access.js';
 import { updateInviteCode, updateOwner, updatePactState } from '../pacts/management-queries.js';
-import type { PactRecord } from '../pacts/queries.js';
+import { lockPact, type PactRecord } from '../pacts/queries.js';
 import type { Pact } from '../pacts/schemas.js';
 import { getPact } from '../pacts/views.js';
 import { endActiveRound } from '../rounds/lifecycle.js';
@@ -54,20 +56,28 @@ export const rotateInviteCode: PactAction = (dependencies, caller, pactId) =>
   });
 
 /** The plan's limits apply to the new owner only at the next round start. */
-export function transferPact(
+export async function transferPact(
   dependencies: Dependencies,
   caller: Caller,
   membership: MemberParams,
 ): Promise<Pact> {
   const { pactId, userId } = membership;
-  return changeOwnedPact(dependencies, caller, pactId, async (change) => {
+  await runChange(dependencies, async (change) => {
     const { transaction } = change;
+    await lockPact(transaction, pactId);
+    const pact = await requireMember(transaction, pactId, caller.id);
+    const isResend = userId === pact.owner.id && userId !== caller.id;
+    if (isResend) return;
+
+    assertOwner(pact, caller.id);
     const status = await findMembershipStatus(transaction, membership);
     if (status !== 'active' || userId === caller.id) throw createMemberNotFoundError();
     await updateOwner(transaction, pactId, userId);
     notifyCancelledRequesters(change, pactId, await cancelHiddenRequests(transaction, [pactId]));
     await notify(change, membership, { type: 'ownership_received' });
+    queuePactUpdate(change, pactId);
   });
+  return getPact(dependencies, caller, pactId);
 }
 
 export const endPact: PactAction = (dependencies, caller, pactId) =>

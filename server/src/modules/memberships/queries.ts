@@ -97,6 +97,17 @@ export async function listSharedPactIds(
   return rows.map((row) => row.id);
 }
 
+/** The present and former members of `pactIds`. */
+export async function listJoinedUserIds(database: Database, pactIds: string[]): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    `SELECT DISTINCT user_id AS id FROM memberships
+     WHERE pact_id = ANY ($1) AND joined_at IS NOT NULL`,
+    [pactIds],
+  );
+  return rows.map((row) => row.id);
+}
+
 async function cancelRequests(
   transaction: Transaction,
   pactIds: string[],

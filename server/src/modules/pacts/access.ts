@@ -23,15 +23,19 @@ export async function requireMember(
   return pact;
 }
 
+export function assertOwner(pact: PactRecord, userId: string): void {
+  if (pact.owner.id !== userId) {
+    throw new ApiError('owner_required', 'The caller is not the owner of the pact');
+  }
+}
+
 export async function requireOwner(
   database: Database,
   pactId: string,
   userId: string,
 ): Promise<PactRecord> {
   const pact = await requireMember(database, pactId, userId);
-  if (pact.owner.id !== userId) {
-    throw new ApiError('owner_required', 'The caller is not the owner of the pact');
-  }
+  assertOwner(pact, userId);
   return pact;
 }
 

@@ -7,7 +7,7 @@ import { listPactMisses } from '../misses/service.js';
 import { listSentNudges } from '../nudges/queries.js';
 import { listRounds, toRound, type RoundRecord } from '../rounds/queries.js';
 import { scoreParticipants } from '../rounds/scores.js';
-import { listUpcomingHolidays } from '../rounds/service.js';
+import { listUpcomingHolidays } from '../rounds/planning.js';
 import type { Caller } from '../users/caller.js';
 import type { GridRow, PactDetail } from './schemas.js';
 import { getPact } from './views.js';

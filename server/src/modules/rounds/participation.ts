@@ -1,6 +1,7 @@
 import type { Transaction } from '../../db/transaction.js';
 import { groupBy } from '../../domain/collections.js';
 import { createSchedule, getMovedWindow, getRoundEnd } from '../../domain/schedule.js';
+import { excuseApprovedDays } from '../days-off/queries.js';
 import {
   cancelRemainingDays,
   insertParticipants,
@@ -52,6 +53,7 @@ export async function joinActiveRound(
   const round = await lockLatestRound(transaction, pact.id);
   if (round?.state !== 'active' || round.endsAt <= now) return;
   await enrollMembers(transaction, pact, round, [member], now);
+  await excuseApprovedDays(transaction, { roundId: round.id, userId }, now);
   await recomputeRoundEnd(transaction, round);
 }
 

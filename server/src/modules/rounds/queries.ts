@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Habit } from '../../domain/habits/registry.js';
 import type { Holiday } from '../../domain/holidays.js';
@@ -78,19 +78,20 @@ export function listDueRounds(database: Database, now: Date): Promise<{ id: stri
   ]);
 }
 
+/** Returns null when the id is taken. */
 export function insertRound(
   transaction: Transaction,
-  round: Omit<RoundRecord, 'id' | 'state' | 'habit' | 'settlesAt' | 'revisedAt'>,
+  round: Omit<RoundRecord, 'state' | 'habit' | 'settlesAt' | 'revisedAt'>,
   now: Date,
-): Promise<RoundRecord> {
-  const { pactId, index, startDate, endDate, endsAt, holidays, ownerHadPro } = round;
-  return queryRow(
+): Promise<RoundRecord | null> {
+  const { id, pactId, index, startDate, endDate, endsAt, holidays, ownerHadPro } = round;
+  return queryOptionalRow(
     transaction,
     `INSERT INTO rounds (pact_id, index, start_date, end_date, ends_at, settles_at, holidays,
-       owner_had_pro, created_at)
-     VALUES ($1, $2, $3, $4, $5, $5, $6, $7, $8)
+       owner_had_pro, created_at, id)
+     VALUES ($1, $2, $3, $4, $5, $5, $6, $7, $8, $9) ON CONFLICT (id) DO NOTHING
      RETURNING ${ROUND_COLUMNS}`,
-    [pactId, index, startDate, endDate, endsAt, JSON.stringify(holidays), ownerHadPro, now],
+    [pactId, index, startDate, endDate, endsAt, JSON.stringify(holidays), ownerHadPro, now, id],
   );
 }
 

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/route.js';
 import { PactParamsSchema } from '../pacts/schemas.js';
+import { previewRound } from './planning.js';
 import {
   RoundParamsSchema,
   RoundPreviewQuerySchema,
@@ -7,7 +8,7 @@ import {
   RoundSchema,
   StartRoundRequestSchema,
 } from './schemas.js';
-import { previewRound, startNextRound, startRound } from './service.js';
+import { startNextRound, startRound } from './service.js';
 
 export const roundRoutes = [
   defineRoute({
@@ -32,13 +33,14 @@ export const roundRoutes = [
     body: StartRoundRequestSchema,
     response: RoundSchema,
     handle: ({ dependencies, caller, params, body }) =>
-      startRound(dependencies, caller, params.pactId, body.roundDays),
+      startRound(dependencies, caller, params.pactId, body.roundDays, body.id),
   }),
   defineRoute({
     method: 'post',
     path: '/rounds/{roundId}/next',
     operationId: 'startNextRound',
-    summary: 'Start the next round with the length of this one (owner with Pro only)',
+    summary:
+      'Start the next round with the length of this one (owner with Pro only); a resend returns it',
     access: 'onboarded',
     params: RoundParamsSchema,
     response: RoundSchema,

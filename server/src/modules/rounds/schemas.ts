@@ -28,7 +28,10 @@ export const RoundSchema = z
 export type Round = z.infer<typeof RoundSchema>;
 
 export const StartRoundRequestSchema = z
-  .strictObject({ roundDays: RoundDaysSchema })
+  .strictObject({
+    id: IdSchema.optional().meta({ description: 'A resend with the same id returns the round.' }),
+    roundDays: RoundDaysSchema,
+  })
   .meta({ id: 'StartRoundRequest' });
 
 export const RoundPreviewQuerySchema = z.strictObject({

@@ -3,19 +3,22 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
 import { queueRevocation } from '../auth/apple-token-queries.js';
 import { sendRevocation } from '../auth/apple-tokens.js';
+import { listJoinedUserIds } from '../memberships/queries.js';
 import { lockPactsOfUsers } from '../pacts/management-queries.js';
 import { advanceRound } from '../rounds/lifecycle.js';
 import { findRound, lockUserRounds } from '../rounds/queries.js';
 import { freezeScore } from '../rounds/scores.js';
 import { deleteUser, ownsOpenPact } from './deletion-queries.js';
-import { lockAccount } from './queries.js';
+import { incrementContentVersions } from './queries.js';
 
 /** The user stays in each round's standings as a former member, with the score so far. */
 export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
   const refreshToken = await runChange(dependencies, async (change) => {
     const { transaction, now } = change;
     const pactIds = await lockPactsOfUsers(transaction, [userId]);
-    await lockAccount(transaction, userId);
+    const memberIds = await listJoinedUserIds(transaction, pactIds);
+    // Also locks the user's own row.
+    await incrementContentVersions(transaction, [userId, ...memberIds]);
     if (await ownsOpenPact(transaction, userId)) {
       throw new ApiError('owned_pacts_open', 'The user owns a recruiting or active pact');
     }

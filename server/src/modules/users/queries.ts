@@ -10,7 +10,7 @@ export interface Account extends Omit<User, 'plan' | 'pro'> {
 export const ACCOUNT_COLUMNS = `
   users.id, users.email, users.display_name AS "displayName", users.time_zone AS "timeZone",
   users.created_at AS "createdAt", users.pro_until AS "proUntil", users.usage_stats AS "usageStats",
-  users.first_check_in_at IS NOT NULL AS "hasCheckedIn",
+  users.content_version AS "contentVersion", users.first_check_in_at IS NOT NULL AS "hasCheckedIn",
   (SELECT json_build_object('name', name, 'species', species)
    FROM pets WHERE user_id = users.id) AS pet`;
 
@@ -48,6 +48,19 @@ export async function updateProUntil(
   proUntil: Date,
 ): Promise<void> {
   await execute(transaction, 'UPDATE users SET pro_until = $2 WHERE id = $1', [userId, proUntil]);
+}
+
+/** Locks the users in id order. */
+export async function incrementContentVersions(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<void> {
+  await execute(
+    transaction,
+    `UPDATE users SET content_version = content_version + 1
+     WHERE id IN (SELECT id FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE)`,
+    [userIds],
+  );
 }
 
 export async function upsertPet(

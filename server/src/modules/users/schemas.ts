@@ -38,6 +38,10 @@ export const UserSchema = z
     proUntil: InstantSchema.nullable(),
     pro: ProStatusSchema,
     usageStats: z.boolean().meta({ description: 'Whether the app may send screen-view counts.' }),
+    contentVersion: z.int().meta({
+      description:
+        'Changes when content that the app may have cached is no longer visible. The app then discards its cache.',
+    }),
     pet: createNullableSchema(PetSchema),
     plan: z.object({
       ...PlanLimitsSchema.shape,
