@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { applyClockOffset } from '../devClock';
 import { CLOCK_OFFSET_EVENT } from './controls';
@@ -7,6 +7,8 @@ import { CLOCK_OFFSET_EVENT } from './controls';
 export function prepareBrowser(): void {
   // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A sheet moves the screen reader's focus with sendAccessibilityEvent, which it lacks too.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
   const style = document.createElement('style');
   style.textContent = 'input:focus, textarea:focus { outline: none; }';

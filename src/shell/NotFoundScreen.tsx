@@ -4,16 +4,19 @@ import type { ReactNode } from 'react';
 import { t } from '@/shared/i18n/i18n';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Screen } from '@/shared/ui/Screen';
+import { ScrollContent } from '@/shared/ui/ScrollContent';
 
 export function NotFoundScreen(): ReactNode {
   return (
     <Screen hidesOfflineBanner>
-      <EmptyState
-        illustration="search"
-        title={t('shell.notFound.title')}
-        message={t('shell.notFound.message')}
-        action={{ title: t('shell.notFound.action'), onPress: () => router.replace('/') }}
-      />
+      <ScrollContent>
+        <EmptyState
+          illustration="search"
+          title={t('shell.notFound.title')}
+          message={t('shell.notFound.message')}
+          action={{ title: t('shell.notFound.action'), onPress: () => router.replace('/') }}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { queryClient } from '@/shared/api/queryClient';
+import { AccessibilityLayer } from '@/shared/ui/AccessibilityLayer';
 import { ToastHost } from '@/shared/ui/toast';
 
 import { OverlayContext } from './OverlayContext';
@@ -34,7 +35,9 @@ export function RootLayout(): ReactNode {
       <QueryClientProvider client={queryClient}>
         <BottomSheetModalProvider>
           <StatusBar style="auto" />
-          <RootNavigator stage={stage} />
+          <AccessibilityLayer style={styles.root}>
+            <RootNavigator stage={stage} />
+          </AccessibilityLayer>
           {overlay}
         </BottomSheetModalProvider>
         <ToastHost />

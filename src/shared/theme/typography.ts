@@ -20,3 +20,15 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** For bars of fixed height, such as the header and the tab bar. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Headings grow less than body text, as the system's do, so that a long word still fits a line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.45,
+  title: 1.6,
+  heading: 1.8,
+};

@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { BottomPanel } from './BottomPanel';
 import { Button, type ButtonProps } from './Button';
 import { Row } from './Stack';
 
 type Props = { primary: ButtonProps; secondary?: ButtonProps };
 
-/** The fixed bar of a detail screen: one button, or two at a ratio of 1:2. */
+/** The fixed bar of a detail screen: one button, or two at a ratio of 1:2. Large text stacks them. */
 export function ActionBar({ primary, secondary }: Props): ReactNode {
+  if (useIsTextLarge()) {
+    return (
+      <BottomPanel>
+        <Button {...primary} />
+        {secondary && <Button variant="outlined" size="medium" {...secondary} />}
+      </BottomPanel>
+    );
+  }
   return (
     <BottomPanel>
       <Row gap="md" style={styles.row}>
@@ -21,6 +30,7 @@ export function ActionBar({ primary, secondary }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  primary: { flex: 2 },
-  secondary: { flex: 1 },
+  primary: { flex: 1 },
+  // A title that needs more than a third keeps its width instead of wrapping.
+  secondary: { minWidth: '32%', maxWidth: '50%' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
 import { useTheme } from '../theme/useTheme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { EmphasisText } from './EmphasisText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,24 +35,27 @@ export function Banner({
       onPress={onPress}
       style={[styles.banner, { backgroundColor: tones[tone].fill }]}
     >
-      {leading}
-      <EmphasisText text={text} emphasis={emphasis} style={styles.text} />
-      <Text variant="bodyStrong" tone={tone}>
-        {actionTitle}
-      </Text>
+      <AdaptiveRow
+        gap="sm"
+        leading={leading}
+        trailing={
+          <Text variant="bodyStrong" tone={tone}>
+            {actionTitle}
+          </Text>
+        }
+      >
+        <EmphasisText text={text} emphasis={emphasis} />
+      </AdaptiveRow>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'center',
     minHeight: 48,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  text: { flex: 1 },
 });

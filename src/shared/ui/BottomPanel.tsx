@@ -1,24 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, space } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { Column } from './Stack';
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    // Android emits only the `Did` events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 type Props = { children: ReactNode };
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SpotIllustration } from '../art/SpotIllustration';
 import { space } from '../theme/metrics';
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { Button, type ButtonProps } from './Button';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -24,9 +25,13 @@ export function EmptyState({
   size = 'screen',
 }: Props): ReactNode {
   const isScreen = size === 'screen';
+  const isTextLarge = useIsTextLarge();
   return (
-    <Column gap="sm" style={[styles.container, isScreen && styles.screen]}>
-      <SpotIllustration name={illustration} size={isScreen ? 160 : 104} />
+    <Column
+      gap="sm"
+      style={[styles.container, isScreen && styles.screen, isTextLarge && styles.largeText]}
+    >
+      <SpotIllustration name={illustration} size={isScreen && !isTextLarge ? 160 : 104} />
       <Text variant={isScreen ? 'title' : 'label'} align="center" role="heading">
         {title}
       </Text>
@@ -41,5 +46,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
   screen: { flexGrow: 1, paddingHorizontal: space.xl, paddingBottom: 64 },
+  largeText: { paddingHorizontal: 0, paddingBottom: space.lg },
   action: { marginTop: space.md, minWidth: 180 },
 });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { space } from '../theme/metrics';
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -10,24 +12,28 @@ export type Fact = { icon: IconName; name: string; value: string };
 type Props = { facts: readonly Fact[] };
 
 export function FactList({ facts }: Props): ReactNode {
+  const isStacked = useIsTextLarge();
   return (
     <Column gap="md">
       {facts.map(({ icon, name, value }) => (
-        <Row key={name} gap="lg" style={styles.row} accessible>
+        <Column key={name} style={!isStacked && styles.row} accessible>
           <Row>
             <Icon name={icon} size={18} />
-            <Text tone="neutral">{name}</Text>
+            <Text tone="neutral" style={styles.name}>
+              {name}
+            </Text>
           </Row>
-          <Text variant="bodyStrong" align="right" style={styles.value}>
+          <Text variant="bodyStrong" style={!isStacked && styles.value}>
             {value}
           </Text>
-        </Row>
+        </Column>
       ))}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  value: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  name: { flexShrink: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { t } from '../i18n/i18n';
 import { navigateBack } from '../navigation/navigateBack';
 import { GUTTER, HEADER_HEIGHT, space } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -34,7 +35,15 @@ export function Header({
       )}
       <Column fill>
         {typeof title === 'string' ? (
-          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         ) : (

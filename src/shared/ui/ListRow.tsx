@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/metrics';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -27,20 +28,21 @@ export function ListRow({
   isDestructive,
 }: Props): ReactNode {
   const content = (
-    <Row gap="md" style={styles.row}>
-      {leading}
-      <Column fill>
-        <Text variant="label" tone={isDestructive ? 'danger' : undefined}>
-          {title}
-        </Text>
-        {caption !== undefined && (
-          <Text variant="caption" tone="neutral">
-            {caption}
+    <AdaptiveRow leading={leading} trailing={trailing} style={styles.row}>
+      <Row gap="md">
+        <Column fill>
+          <Text variant="label" tone={isDestructive ? 'danger' : undefined}>
+            {title}
           </Text>
-        )}
-      </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} />)}
-    </Row>
+          {caption !== undefined && (
+            <Text variant="caption" tone="neutral">
+              {caption}
+            </Text>
+          )}
+        </Column>
+        {onPress && !trailing && <Icon name="chevron-forward" size={18} />}
+      </Row>
+    </AdaptiveRow>
   );
   if (!onPress) return content;
   return (

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PetAvatar } from '../art/pet/PetAvatar';
 import type { Species } from '../art/pet/types';
 import { space } from '../theme/metrics';
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Seal } from './Seal';
@@ -23,6 +24,8 @@ type Props = {
 /** An incoming message with its sender's avatar, a caption that names them, and their seal. */
 export function MessageCard({ species, caption, text, seal, menu }: Props): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const sealImage = <Seal emoji={seal} size={36} />;
   const message = (
     <Row accessible={!menu} style={styles.message}>
       <PetAvatar species={species} size={40} />
@@ -39,8 +42,9 @@ export function MessageCard({ species, caption, text, seal, menu }: Props): Reac
             {menu && <Icon name="ellipsis-horizontal" size={16} />}
           </Row>
           <Text variant="paragraph">{text}</Text>
+          {isTextLarge && sealImage}
         </Column>
-        <Seal emoji={seal} size={36} />
+        {!isTextLarge && sealImage}
       </Row>
     </Row>
   );

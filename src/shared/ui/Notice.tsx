@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, space } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
 import { useTheme } from '../theme/useTheme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,27 +19,30 @@ type Props = {
 /** A compact tinted message with an optional action. */
 export function Notice({ icon, text, tone = 'neutral', action }: Props): ReactNode {
   const { tones } = useTheme();
+  const actionButton = action && (
+    <Touchable label={action.title} onPress={action.onPress} style={styles.action}>
+      <Text variant="bodyStrong">{action.title}</Text>
+    </Touchable>
+  );
   return (
-    <Row style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
-      <Icon name={icon} size={18} color={tones[tone].text} />
-      <Text tone={tone} style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <Touchable label={action.title} onPress={action.onPress} style={styles.action}>
-          <Text variant="bodyStrong">{action.title}</Text>
-        </Touchable>
-      )}
-    </Row>
+    <AdaptiveRow
+      gap="sm"
+      leading={<Icon name={icon} size={18} color={tones[tone].text} />}
+      trailing={actionButton}
+      style={[styles.notice, { backgroundColor: tones[tone].fill }]}
+    >
+      <Text tone={tone}>{text}</Text>
+    </AdaptiveRow>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 14, borderRadius: radius.md },
-  text: { flex: 1, paddingVertical: space.md },
+  notice: { paddingHorizontal: 14, paddingVertical: space.md, borderRadius: radius.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    // The touch target reaches into the padding instead of making the notice taller.
+    marginVertical: -space.sm,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -15,7 +15,7 @@ export function OfflineBanner(): ReactNode {
   return (
     <Row role="status" style={[styles.banner, { backgroundColor: tones.warning.fill }]}>
       <Icon name="cloud-offline-outline" size={16} color={tones.warning.text} />
-      <Text variant="captionStrong" tone="warning">
+      <Text variant="captionStrong" tone="warning" style={styles.text}>
         {t('common.offlineBanner')}
       </Text>
     </Row>
@@ -30,4 +30,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
     borderRadius: radius.md,
   },
+  text: { flexShrink: 1 },
 });

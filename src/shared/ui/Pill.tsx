@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,10 +12,11 @@ export type PillProps = { text: string; tone?: Tone; icon?: IconName };
 
 export function Pill({ text, tone = 'neutral', icon }: PillProps): ReactNode {
   const { tones } = useTheme();
+  const lineCount = useIsTextLarge() ? 2 : 1;
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} size={13} color={tones[tone].text} />}
-      <Text variant="captionStrong" tone={tone} numberOfLines={1} style={styles.text}>
+      <Text variant="captionStrong" tone={tone} numberOfLines={lineCount} style={styles.text}>
         {text}
       </Text>
     </View>
@@ -29,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: space.xs,
-    borderRadius: radius.full,
+    borderRadius: radius.xl,
   },
   text: { flexShrink: 1 },
 });

@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/useTheme';
 import { OfflineBanner } from './OfflineBanner';
 import { Column } from './Stack';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 type Props = {
   header?: ReactNode;
@@ -27,9 +28,13 @@ export function Screen({
 }: Props): ReactNode {
   const { colors, gradients } = useTheme();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // Android's hide event reports the window without its system bars, which would leave their
+      // height as padding in an edge-to-edge layout.
+      enabled={Platform.OS === 'ios' || isKeyboardVisible}
       style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {hasGradient && (

@@ -20,6 +20,8 @@ export function ScrollContent({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      // A hardware keyboard can scroll content without a control only if the view takes focus.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       refreshControl={refreshControl}

@@ -2,24 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/metrics';
-import { Column, Row } from './Stack';
+import { AdaptiveRow } from './AdaptiveRow';
+import { Column } from './Stack';
 import { Text } from './Text';
 
 type Props = { title: string; caption?: string; size?: 'medium' | 'large'; children?: ReactNode };
 
 export function Section({ title, caption, size = 'medium', children }: Props): ReactNode {
+  const captionText = caption !== undefined && (
+    <Text variant="caption" tone="neutral">
+      {caption}
+    </Text>
+  );
   return (
     <Column gap="md" style={styles.section}>
-      <Row>
-        <Text variant={size === 'large' ? 'title' : 'heading'} role="heading" style={styles.title}>
+      <AdaptiveRow gap="sm" trailing={captionText}>
+        <Text variant={size === 'large' ? 'title' : 'heading'} role="heading">
           {title}
         </Text>
-        {caption !== undefined && (
-          <Text variant="caption" tone="neutral">
-            {caption}
-          </Text>
-        )}
-      </Row>
+      </AdaptiveRow>
       {children}
     </Column>
   );
@@ -27,5 +28,4 @@ export function Section({ title, caption, size = 'medium', children }: Props): R
 
 const styles = StyleSheet.create({
   section: { marginTop: space.sm },
-  title: { flex: 1 },
 });

@@ -1,21 +1,16 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '../i18n/i18n';
 import { useAndroidBackButton } from '../navigation/useAndroidBackButton';
 import { useScreenBlur } from '../navigation/useScreenBlur';
-import { GUTTER, radius, space } from '../theme/metrics';
-import { useTheme } from '../theme/useTheme';
+import { GUTTER, space } from '../theme/metrics';
+import { AccessibilityLayer } from './AccessibilityLayer';
+import { AdaptiveRow } from './AdaptiveRow';
 import { IsInsideSheetContext } from './IsInsideSheetContext';
 import { useRegisterOpenSheet } from './openSheets';
-import { Column, Row } from './Stack';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
 
 type Props = {
@@ -27,23 +22,12 @@ type Props = {
   children: ReactNode;
 };
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-    />
-  );
-}
-
 /** A bottom sheet that opens when it mounts and slides away when it unmounts. */
 export function Sheet({ title, subtitle, accessory, onClose, children }: Props): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const headingRef = useRef<View>(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -55,7 +39,7 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
     };
   }, []);
 
-  useRegisterOpenSheet();
+  const sheetId = useRegisterOpenSheet();
   useAndroidBackButton(onClose);
   // Sheets are drawn above the navigator, so one would cover a screen that a link or notification opens.
   useScreenBlur(onClose);
@@ -65,46 +49,55 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
     if (isMountedRef.current) onClose();
   }
 
+  function focusHeading(snapIndex: number): void {
+    if (snapIndex === 0 && headingRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={focusHeading}
       onDismiss={handleDismiss}
       stackBehavior="push"
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - space.lg}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.borderStrong }]}
+      // Edge-to-edge Android does not resize the window, so the sheet moves itself in this mode.
+      android_keyboardInputMode="adjustPan"
+      enableBlurKeyboardOnGesture
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          gap="lg"
+        <AccessibilityLayer
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, space.lg) }]}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom + space.sm, space.lg) }]}
         >
-          <Row gap="md">
-            <Column fill>
+          <AdaptiveRow trailing={accessory}>
+            <View ref={headingRef} accessible>
               <Text variant="title" role="heading">
                 {title}
               </Text>
               {subtitle !== undefined && <Text tone="neutral">{subtitle}</Text>}
-            </Column>
-            {accessory}
-          </Row>
+            </View>
+          </AdaptiveRow>
           <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-        </Column>
+        </AccessibilityLayer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radius.xl },
-  handle: { width: 40 },
-  content: { paddingHorizontal: GUTTER, paddingTop: space.sm },
+  content: { gap: space.lg, paddingHorizontal: GUTTER, paddingTop: space.sm },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { t } from '../i18n/i18n';
 import { space } from '../theme/metrics';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 type Props = {
@@ -27,35 +28,43 @@ export function Stepper({
   step = 1,
   onChange,
 }: Props): ReactNode {
+  function changeValue(difference: number): void {
+    const nextValue = Math.min(maxValue, Math.max(minValue, value + difference));
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
+  const controls = (
+    <Row>
+      <IconButton
+        icon="remove"
+        variant="muted"
+        label={t('common.decrease', { label })}
+        isDisabled={value <= minValue}
+        onPress={() => changeValue(-step)}
+      />
+      <Text variant="title" align="center" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        variant="muted"
+        label={t('common.increase', { label })}
+        isDisabled={value >= maxValue}
+        onPress={() => changeValue(step)}
+      />
+    </Row>
+  );
   return (
     <Card style={styles.card}>
-      <Row>
-        <Column fill>
-          <Text variant="label">{label}</Text>
-          {caption !== undefined && (
-            <Text variant="caption" tone="neutral">
-              {caption}
-            </Text>
-          )}
-        </Column>
-        <IconButton
-          icon="remove"
-          variant="muted"
-          label={t('common.decrease', { label })}
-          isDisabled={value <= minValue}
-          onPress={() => onChange(Math.max(minValue, value - step))}
-        />
-        <Text variant="title" align="center" aria-live="polite" style={styles.value}>
-          {value}
-        </Text>
-        <IconButton
-          icon="add"
-          variant="muted"
-          label={t('common.increase', { label })}
-          isDisabled={value >= maxValue}
-          onPress={() => onChange(Math.min(maxValue, value + step))}
-        />
-      </Row>
+      <AdaptiveRow gap="sm" trailing={controls}>
+        <Text variant="label">{label}</Text>
+        {caption !== undefined && (
+          <Text variant="caption" tone="neutral">
+            {caption}
+          </Text>
+        )}
+      </AdaptiveRow>
     </Card>
   );
 }

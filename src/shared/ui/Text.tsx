@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { Tone } from '../theme/tones';
-import { typography, type TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALE, maxFontScales, typography, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 type Props = TextProps & {
@@ -17,7 +17,7 @@ export function Text({ variant = 'body', tone, align, style, ...textProps }: Pro
   const color = tone ? tones[tone].text : colors.text;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color, textAlign: align }, style]}
       {...textProps}
     />

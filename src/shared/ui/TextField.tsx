@@ -4,8 +4,9 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { countCharacters } from '../text/countCharacters';
 import { radius, space } from '../theme/metrics';
-import { fontFamily } from '../theme/typography';
+import { fontFamily, MAX_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { FieldError } from './FieldError';
 import { IsInsideSheetContext } from './IsInsideSheetContext';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -32,7 +33,6 @@ export function TextField({
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
   const characterCount = countCharacters(inputProps.value.trim());
   const restingBorderColor = isFocused ? tones.brand.graphic : colors.borderStrong;
-  const message = error ?? hint;
 
   return (
     <Column gap="sm">
@@ -48,8 +48,9 @@ export function TextField({
       </Row>
       <Input
         aria-label={label}
+        accessibilityHint={error ?? hint}
         keyboardAppearance={mode}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         selectionColor={tones.brand.graphic}
         onFocus={() => setIsFocused(true)}
@@ -66,9 +67,10 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {message !== undefined && (
-        <Text variant="caption" tone={error ? 'danger' : 'neutral'} aria-live="polite">
-          {message}
+      {error !== undefined && <FieldError message={error} />}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" tone="neutral">
+          {hint}
         </Text>
       )}
     </Column>

@@ -17,7 +17,7 @@ export function Wordmark({ fontSize }: Props): ReactNode {
         allowFontScaling={false}
         style={{ fontFamily: fontFamily.bold, fontSize, letterSpacing: -0.5, color: colors.text }}
       >
-        Paw<Text style={{ color: tones.brand.graphic }}>pact</Text>
+        Paw<Text style={{ color: tones.brand.text }}>pact</Text>
       </Text>
     </Row>
   );

@@ -1,16 +1,23 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 
-const useOpenSheetCount = create<number>(() => 0);
+/** The ids of the open sheets, the topmost last. */
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Counts the calling component as an open sheet while it is mounted. */
-export function useRegisterOpenSheet(): void {
+/** Lists the calling component as an open sheet while it is mounted, and returns its id. */
+export function useRegisterOpenSheet(): string {
+  const sheetId = useId();
   useEffect(() => {
-    useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
-  }, []);
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, sheetId] }));
+    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((id) => id !== sheetId) }));
+  }, [sheetId]);
+  return sheetId;
 }
 
 export function useIsAnySheetOpen(): boolean {
-  return useOpenSheetCount((count) => count > 0);
+  return useOpenSheets(({ ids }) => ids.length > 0);
+}
+
+export function useTopSheetId(): string | undefined {
+  return useOpenSheets(({ ids }) => ids.at(-1));
 }
