@@ -3,8 +3,13 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { auditAccessibility } from './accessibility';
+import { FONT_SCALE } from './fontScale';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const OUTPUT_DIRECTORY = path.join(
+  __dirname,
+  '../../screenshots',
+  FONT_SCALE === 1 ? '' : `font-scale-${FONT_SCALE}`,
+);
 const WIDTHS = process.env.SCREENSHOT_WIDTHS?.split(',').map(Number) ?? [320, 430];
 const MAX_CAPTURE_ATTEMPTS = 8;
 

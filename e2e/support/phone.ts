@@ -12,6 +12,7 @@ import {
   type PermissionName,
 } from '../../dev/browser/controls';
 import { startApiProxy } from './apiProxy';
+import { emulateFontScale } from './fontScale';
 import { cacheMediaQueryResults } from './mediaQueries';
 import type { TestUser } from './scenarios';
 import { DEFAULT_TIME_ZONE, type ClockState, type TestServer } from './testServer';
@@ -81,6 +82,7 @@ export async function launchPhone(
     ...(viewport && { viewport }),
   });
   await context.addInitScript(cacheMediaQueryResults);
+  await emulateFontScale(context);
   const page = await context.newPage();
   page.on('pageerror', onPageError);
   const devTools = await context.newCDPSession(page);
