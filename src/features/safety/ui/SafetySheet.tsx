@@ -13,8 +13,14 @@ import { BlockSheet } from './BlockSheet';
 import { ReportSheet, type ReportSheetProps } from './ReportSheet';
 import { UnblockSheet } from './UnblockSheet';
 
+type Props = ReportSheetProps & {
+  subtitle?: string;
+  /** Further rows, drawn first. */
+  children?: ReactNode;
+};
+
 /** The menu that leads to reporting `subject`, and to blocking or unblocking `person`. */
-export function SafetySheet({ person, subject, onClose }: ReportSheetProps): ReactNode {
+export function SafetySheet({ person, subject, subtitle, onClose, children }: Props): ReactNode {
   const [step, setStep] = useState<'menu' | 'report' | 'block' | 'unblock'>('menu');
   const blockStep = useIsBlocked(person) ? 'unblock' : 'block';
   if (step === 'report') return <ReportSheet person={person} subject={subject} onClose={onClose} />;
@@ -26,10 +32,12 @@ export function SafetySheet({ person, subject, onClose }: ReportSheetProps): Rea
   return (
     <Sheet
       title={name}
+      subtitle={subtitle}
       accessory={<PetAvatar species={person.species} size={48} />}
       onClose={onClose}
     >
       <RowGroup>
+        {children}
         <ListRow
           title={t(`safety.report.title.${subjectType}`, { name })}
           caption={t('safety.report.caption')}
