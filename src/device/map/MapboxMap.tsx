@@ -5,6 +5,7 @@ import MapView, { Circle, Marker, UrlTile, type Region } from 'react-native-maps
 
 import type { Coordinates } from '@/shared/adapters/Location';
 import type { PlaceMapProps } from '@/shared/adapters/PlaceMap';
+import { t } from '@/shared/i18n/i18n';
 import { useTheme } from '@/shared/theme/useTheme';
 
 import { MapboxAttribution } from './MapboxAttribution';
@@ -45,6 +46,7 @@ export function MapboxMap({
       <GestureDetector gesture={Gesture.Native().disallowInterruption(true).enabled(isInteractive)}>
         <MapView
           ref={mapRef}
+          accessibilityLabel={t(pin ? 'places.map.withPin' : 'places.map.withoutPin')}
           style={[StyleSheet.absoluteFill, { pointerEvents: isInteractive ? 'auto' : 'none' }]}
           initialRegion={center ? getStreetRegion(center) : WORLD_REGION}
           // Android hides its own map through mapType, and iOS through shouldReplaceMapContent.

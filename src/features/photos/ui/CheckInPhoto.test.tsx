@@ -48,3 +48,11 @@ test('opens full screen', async () => {
   fireEvent.press(screen.getByLabelText(LABEL));
   expect(await screen.findByLabelText('Close')).toBeOnTheScreen();
 });
+
+test('the viewer loads again after a failure', async () => {
+  await renderPhoto();
+  fireEvent.press(screen.getByLabelText(LABEL));
+  fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'error');
+  fireEvent.press(screen.getByLabelText('Try again'));
+  expect(screen.UNSAFE_getAllByType(Image)).toHaveLength(2);
+});

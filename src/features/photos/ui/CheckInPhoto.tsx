@@ -33,7 +33,7 @@ export function CheckInPhoto({ photoId, label }: Props): ReactNode {
       <Touchable
         label={t('photos.loadFailed')}
         onPress={() => setFailedUri(null)}
-        style={frameStyle}
+        style={[frameStyle, styles.failure]}
       >
         <Icon name="image-outline" size={28} />
         <Text tone="neutral" align="center">
@@ -44,11 +44,15 @@ export function CheckInPhoto({ photoId, label }: Props): ReactNode {
   }
   return (
     <>
-      <Touchable label={label} onPress={() => setIsViewerOpen(true)} style={frameStyle}>
+      <Touchable
+        label={label}
+        onPress={() => setIsViewerOpen(true)}
+        style={[frameStyle, styles.photo]}
+      >
         <Icon name="image-outline" size={28} />
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={photoId}
           cachePolicy="memory-disk"
           transition={150}
@@ -66,7 +70,6 @@ export function CheckInPhoto({ photoId, label }: Props): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
-    aspectRatio: 16 / 10,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
@@ -74,4 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     overflow: 'hidden',
   },
+  photo: { aspectRatio: 16 / 10 },
+  failure: { minHeight: 140 },
 });

@@ -29,7 +29,13 @@ export function PhotoField({ draft }: Props): ReactNode {
         <ListRow
           title={t('photos.added')}
           caption={t('photos.audience')}
-          leading={<Image source={state.uri} alt={t('photos.preview')} style={styles.preview} />}
+          leading={
+            <Image
+              source={state.uri}
+              accessibilityLabel={t('photos.preview')}
+              style={styles.preview}
+            />
+          }
           trailing={
             <IconButton
               icon="trash-outline"

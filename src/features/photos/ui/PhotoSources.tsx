@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PhotoSource } from '@/shared/adapters/Photos';
-import { LIMITS } from '@/shared/api/limits.gen';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { Button } from '@/shared/ui/Button';
@@ -12,8 +11,6 @@ import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { PhotoDraftState } from '../model/usePhotoDraft';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const SOURCES = [
   { source: 'camera', icon: 'camera' },
@@ -31,7 +28,7 @@ export function PhotoSources({ status, onPick }: Props): ReactNode {
       {status === 'failed' && (
         <Notice icon="alert-circle-outline" tone="warning" text={t('photos.pickFailed')} />
       )}
-      <Row>
+      <Row wrap>
         {SOURCES.map(({ source, icon }) => (
           <Button
             key={source}
@@ -46,7 +43,7 @@ export function PhotoSources({ status, onPick }: Props): ReactNode {
         ))}
       </Row>
       <Text variant="caption" tone="neutral">
-        {t('photos.limit', { megabytes: LIMITS.photoBytes / BYTES_PER_MEGABYTE })}
+        {t('photos.privacy')}
       </Text>
     </Column>
   );
@@ -54,5 +51,5 @@ export function PhotoSources({ status, onPick }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

@@ -8,8 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/shared/i18n/i18n';
 import { GUTTER, HEADER_HEIGHT } from '@/shared/theme/metrics';
 import { darkTheme } from '@/shared/theme/themes';
+import { Button } from '@/shared/ui/Button';
+import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Row } from '@/shared/ui/Stack';
+import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { usePhotoSource } from '../model/usePhotoSource';
@@ -32,24 +34,28 @@ export function PhotoViewer({ photoId, label, onClose }: Props): ReactNode {
     >
       <StatusBar style="light" />
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.screen}>
-        <ZoomableView onSwipeAway={onClose}>
-          {hasFailed ? (
+      <GestureHandlerRootView style={styles.screen} onAccessibilityEscape={onClose}>
+        {hasFailed ? (
+          <Column gap="lg" style={styles.failure}>
+            <Icon name="image-outline" size={48} color={darkTheme.colors.textMuted} />
             <Text align="center" style={styles.text}>
               {t('photos.unavailable')}
             </Text>
-          ) : (
+            <Button title={t('common.retry')} size="medium" onPress={() => setHasFailed(false)} />
+          </Column>
+        ) : (
+          <ZoomableView onSwipeAway={onClose}>
             <Image
               source={source}
-              alt={label}
+              accessibilityLabel={label}
               contentFit="contain"
               cachePolicy="memory-disk"
               allowDownscaling={false}
               onError={() => setHasFailed(true)}
               style={StyleSheet.absoluteFill}
             />
-          )}
-        </ZoomableView>
+          </ZoomableView>
+        )}
         <Row gap="md" style={[styles.header, { top: insets.top }]}>
           <Text variant="label" numberOfLines={1} style={[styles.text, styles.title]}>
             {label}
@@ -64,6 +70,7 @@ export function PhotoViewer({ photoId, label, onClose }: Props): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: darkTheme.colors.background },
   header: { position: 'absolute', left: GUTTER, right: GUTTER, minHeight: HEADER_HEIGHT },
+  failure: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER },
   title: { flex: 1 },
   text: { color: darkTheme.colors.text },
 });

@@ -35,9 +35,11 @@ export function ZoomableView({ onSwipeAway, children }: Props): ReactNode {
   }
 
   const pinch = Gesture.Pinch()
+    .withTestId('pinch')
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
     .onEnd(() => settleAtScale(scale.get()));
   const pan = Gesture.Pan()
+    .withTestId('pan')
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
@@ -49,6 +51,7 @@ export function ZoomableView({ onSwipeAway, children }: Props): ReactNode {
       else settleAtScale(scale.get());
     });
   const doubleTap = Gesture.Tap()
+    .withTestId('double-tap')
     .numberOfTaps(2)
     .onEnd(() => settleAtScale(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
 
@@ -63,7 +66,9 @@ export function ZoomableView({ onSwipeAway, children }: Props): ReactNode {
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
       <View collapsable={false} style={styles.fill}>
-        <Animated.View style={[styles.fill, contentStyle]}>{children}</Animated.View>
+        <Animated.View testID="zoomable-content" style={[styles.fill, contentStyle]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

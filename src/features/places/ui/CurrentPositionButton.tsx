@@ -4,11 +4,11 @@ import type { Coordinates } from '@/shared/adapters/Location';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
+import { SettingsNotice } from '@/shared/ui/SettingsNotice';
 import { Column } from '@/shared/ui/Stack';
 
 import { isAccurate } from '../model/checkArrival';
 import { useLocator } from '../model/useLocator';
-import { LocationDeniedNotice } from './LocationDeniedNotice';
 
 type Props = { onLocate: (coordinates: Coordinates) => void };
 
@@ -22,7 +22,7 @@ export function CurrentPositionButton({ onLocate }: Props): ReactNode {
     if (position) onLocate({ latitude: position.latitude, longitude: position.longitude });
   }
 
-  if (isDenied) return <LocationDeniedNotice />;
+  if (isDenied) return <SettingsNotice icon="navigate-outline" text={t('places.picker.denied')} />;
   return (
     <Column gap="sm" aria-live="polite">
       <Button

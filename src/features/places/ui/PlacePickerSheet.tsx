@@ -11,8 +11,8 @@ import { Sheet } from '@/shared/ui/Sheet';
 
 import { ARRIVAL_RADIUS_METERS } from '../model/checkArrival';
 import { formatCoordinates, parseCoordinates } from '../model/coordinatesText';
-import { PlaceView } from './PlaceView';
 import { CurrentPositionButton } from './CurrentPositionButton';
+import { PlaceView } from './PlaceView';
 
 const MAP_SHARE_OF_WINDOW = 0.3;
 
