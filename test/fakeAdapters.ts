@@ -82,6 +82,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     billing: createFakeBilling(),
     clock: createFakeClock(),
     DateTimePicker: TextDateTimePicker,
+    exactAlarms: { isAllowed: jest.fn(async () => true), openSettings: jest.fn(async () => {}) },
     files: createFakeFiles(),
     haptics: { playEffect: jest.fn() },
     health: createFakeHealth(),

@@ -8,6 +8,7 @@ import { TextDateTimePicker } from '../TextDateTimePicker';
 import { appleSignIn } from './appleSignIn';
 import { backgroundTask } from './backgroundTask';
 import { recordDeviceCall } from './controls';
+import { exactAlarms } from './exactAlarms';
 import { files } from './files';
 import { haptics } from './haptics';
 import { health } from './health';
@@ -26,6 +27,7 @@ export const browserAdapters: Adapters = {
   billing: devBilling,
   clock: devClock,
   DateTimePicker: TextDateTimePicker,
+  exactAlarms,
   files,
   haptics,
   health,

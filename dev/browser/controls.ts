@@ -25,6 +25,8 @@ export const STORAGE_KEYS = {
   plansDelayMs: 'dev.plansDelayMs',
   /** JSON HealthSamples, which replace the generated ones. */
   healthSamples: 'dev.healthSamples',
+  /** 'true' makes every read of health data fail. */
+  isHealthFailing: 'dev.isHealthFailing',
   /** The JSON array of WidgetEntry that a phone's widget would follow. */
   widgetTimeline: 'dev.widgetTimeline',
 } as const;
@@ -34,7 +36,7 @@ export type PurchaseOutcome = PurchaseResult['outcome'];
 /** Each key holds a PermissionStatus. That of 'health' holds any HealthPermission. */
 export const PERMISSION_STORAGE_PREFIX = 'dev.permission.';
 
-export type PermissionName = 'push' | 'camera' | 'health';
+export type PermissionName = 'push' | 'exactAlarms' | 'camera' | 'health';
 
 export const PHOTO_STORAGE_PREFIX = 'dev.photo.';
 

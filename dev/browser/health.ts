@@ -11,6 +11,9 @@ export const health: HealthSource = {
   requestPermission: () => requestPermission('health'),
   openSettings: async () => recordDeviceCall('openHealthSettings'),
   ...createHealthReaders((range) => {
+    if (localStorage.getItem(STORAGE_KEYS.isHealthFailing) === 'true') {
+      throw new Error(`${STORAGE_KEYS.isHealthFailing} is set, so the health read fails.`);
+    }
     const storedSamples = localStorage.getItem(STORAGE_KEYS.healthSamples);
     return storedSamples === null
       ? generateHealthSamples(range, devClock.getNow())

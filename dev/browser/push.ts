@@ -16,6 +16,10 @@ function writeNotifications(notifications: StoredNotification[]): void {
   localStorage.setItem(STORAGE_KEYS.notifications, JSON.stringify(notifications));
 }
 
+function listOtherNotifications(id: string): StoredNotification[] {
+  return readNotifications().filter((notification) => notification.id !== id);
+}
+
 /** Keeps notifications in localStorage, where the end-to-end harness reads and taps them. */
 export const push: PushGateway = {
   getPermission: () => getPermission('push'),
@@ -23,12 +27,12 @@ export const push: PushGateway = {
   register: async (token) => recordDeviceCall('registerPush', token),
   schedule: async (reminder) =>
     writeNotifications([
-      ...readNotifications(),
+      ...listOtherNotifications(reminder.id),
       { ...reminder, fireAt: reminder.fireAt.toISOString() },
     ]),
   present: async (notification) => writeNotifications([...readNotifications(), notification]),
   listIds: async () => readNotifications().map(({ id }) => id),
-  cancel: async (id) => writeNotifications(readNotifications().filter((each) => each.id !== id)),
+  cancel: async (id) => writeNotifications(listOtherNotifications(id)),
   onReceive(listener) {
     function consumeTap(): void {
       const target = localStorage.getItem(STORAGE_KEYS.tappedTarget);

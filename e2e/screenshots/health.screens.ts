@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { PERMISSION_STORAGE_PREFIX } from '../../dev/browser/controls';
+import { PERMISSION_STORAGE_PREFIX, STORAGE_KEYS } from '../../dev/browser/controls';
 import { openCheckInSheet, pressButton } from '../steps/checkIn';
 import { createHealthPact, createInterval, setHealthSamples, WORKOUT_HABIT } from '../steps/health';
 import { answerWithText, chooseOption, choosePactType } from '../steps/newPact';
@@ -48,12 +48,12 @@ test('a step goal', async ({ server, clock, openPhone }) => {
   const habit = { type: 'custom', targetSteps: 12000 } as const;
   const { joon, path } = await createHealthPact(server, habit, 'Walk it off');
   await clock.set(EVENING);
-  const phone = await openPhone({ user: joon, path, viewport: { width: 320, height: 640 } });
+  const phone = await openPhone({ user: joon, path });
   const { page } = phone;
   const steps = [{ ...createInterval('08:00', '18:00'), count: 9340, sourceId: 'phone' }];
   await setHealthSamples(page, { steps });
   await expect((await openCheckInSheet(page)).getByText(/to go until/)).toBeVisible();
-  await capture(page, 'health-steps-short-narrow');
+  await capture(page, 'health-steps-short');
 
   await phone.restart('/new-pact');
   await choosePactType(page, 'custom');
@@ -61,7 +61,7 @@ test('a step goal', async ({ server, clock, openPhone }) => {
   await chooseOption(page, 'Set it up my way');
   await chooseOption(page, 'Continue');
   await expect(page.getByText('Steps a day', { exact: true })).toBeVisible();
-  await capture(page, 'health-step-goal-narrow');
+  await capture(page, 'health-step-goal');
 });
 
 test('a morning after its deadline', async ({ server, clock, openPhone }) => {
@@ -74,6 +74,31 @@ test('a morning after its deadline', async ({ server, clock, openPhone }) => {
   await pressButton(page, 'I was up: Early Birds');
   await expect(page.getByText(/You woke at/)).toBeVisible();
   await capture(page, 'health-late-sheet');
+
+  await setHealthSamples(page, { sleep: [createInterval('00:30', '07:50')] });
+  await pressButton(page.getByRole('dialog'), 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressButton(page, 'I was up: Early Birds');
+  await expect(page.getByText(/Tomorrow is a new morning/)).toBeVisible();
+  await capture(page, 'health-overslept');
+});
+
+test('a workout that is too short', async ({ server, clock, openPhone }) => {
+  const { joon, path } = await createHealthPact(server, WORKOUT_HABIT, 'Sweat Squad');
+  await clock.set(EVENING);
+  const { page } = await openPhone({ user: joon, path });
+  await setHealthSamples(page, { workouts: [createInterval('07:00', '07:18')] });
+  await expect((await openCheckInSheet(page)).getByText(/12 min to go/)).toBeVisible();
+  await capture(page, 'health-workout-short');
+});
+
+test('a failed read', async ({ server, clock, openPhone }) => {
+  const { joon, path } = await createHealthPact(server, WORKOUT_HABIT, 'Sweat Squad');
+  await clock.set(EVENING);
+  const { page } = await openPhone({ user: joon, path });
+  await page.evaluate((key) => localStorage.setItem(key, 'true'), STORAGE_KEYS.isHealthFailing);
+  await expect((await openCheckInSheet(page)).getByText(/didn’t answer/)).toBeVisible();
+  await capture(page, 'health-read-failed');
 });
 
 test('a free owner', async ({ server, openPhone }) => {

@@ -19,7 +19,7 @@ test('the permission sheet and the reminder settings', async ({ server, clock, o
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture(page, 'reminder-in-app');
 
-  await phone.restart(`/pact/${pact.id}`);
+  await phone.restart(`/pact/${pact.id}/manage`);
   await page.getByRole('button', { name: /^Reminder, / }).click();
   const sheet = page.getByRole('dialog', { name: 'Reminder' });
   await expect(sheet).toBeVisible();
@@ -38,4 +38,18 @@ test('the permission sheet and the reminder settings', async ({ server, clock, o
 
   await sheet.getByRole('radio', { name: 'Off' }).click();
   await capture(page, 'reminder-settings-off');
+});
+
+test('an Android phone without exact alarms', async ({ server, openPhone }) => {
+  const terms = { title: 'Early Birds', habit: { type: 'wake', time: '07:00' } } as const;
+  const { mina, pact } = await createRunningPact(server, terms);
+  const phone = await openPhone({ user: mina, permissions: { exactAlarms: 'denied' } });
+  const { page } = phone;
+  await page.getByText(/may be late/).scrollIntoViewIfNeeded();
+  await capture(page, 'reminder-may-be-late');
+
+  await phone.restart(`/pact/${pact.id}/manage`);
+  await page.getByRole('button', { name: /^Reminder, / }).click();
+  await expect(page.getByText(/Alarms & reminders/)).toBeVisible();
+  await capture(page, 'reminder-settings-inexact');
 });

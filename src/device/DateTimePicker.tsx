@@ -3,6 +3,7 @@ import ModalDateTimePicker from 'react-native-modal-datetime-picker';
 
 import type { DateTimePickerProps } from '@/shared/adapters/DateTimePicker';
 import { t } from '@/shared/i18n/i18n';
+import { useTheme } from '@/shared/theme/useTheme';
 
 export function DateTimePicker({
   mode,
@@ -11,6 +12,7 @@ export function DateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
+  const { tones } = useTheme();
   return (
     <ModalDateTimePicker
       isVisible
@@ -18,6 +20,7 @@ export function DateTimePicker({
       mode={mode}
       date={initialValue}
       minimumDate={minimumValue}
+      buttonTextColorIOS={tones.brand.text}
       confirmTextIOS={t('common.done')}
       cancelTextIOS={t('common.cancel')}
       onConfirm={onConfirm}

@@ -3,6 +3,7 @@ import {
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { location } from './location';
 
@@ -21,6 +22,18 @@ test('reads the when-in-use permission', async () => {
 test('returns the answer to the when-in-use prompt', async () => {
   requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
   expect(await location.requestPermission()).toBe('denied');
+});
+
+test.each([
+  ['android', 'granted', 'undetermined'],
+  ['android', 'denied', 'denied'],
+  ['ios', 'granted', 'denied'],
+])('on %s, a denial after the answer %s reads as %s', async (platform, answer, expectedStatus) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  requestForegroundPermissionsAsync.mockResolvedValue({ status: answer });
+  await location.requestPermission();
+  getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  expect(await location.getPermission()).toBe(expectedStatus);
 });
 
 test('returns the position with its accuracy', async () => {

@@ -44,7 +44,9 @@ const KEY = { userId: 'user-1', photoId: 'photo-1' };
 
 function mockCameraPhoto(width, height) {
   const saveAsync = async ({ format }) => ({ uri: `file:///cache/encoded.${format}` });
-  const context = { resize: jest.fn(), renderAsync: async () => ({ width, height, saveAsync }) };
+  const release = jest.fn();
+  const renderAsync = async () => ({ width, height, saveAsync, release });
+  const context = { resize: jest.fn(), renderAsync, release };
   launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/original.heic' }] });
   ImageManipulator.manipulate.mockReturnValue(context);
   return context;
@@ -75,6 +77,12 @@ test.each([
   const context = mockCameraPhoto(width, height);
   await photos.pickPhoto('camera');
   expect(context.resize.mock.calls).toEqual(expectedCalls);
+});
+
+test('releases both decoded images and their context', async () => {
+  const { release } = mockCameraPhoto(4032, 3024);
+  await photos.pickPhoto('camera');
+  expect(release).toHaveBeenCalledTimes(3);
 });
 
 test('saves a photo in the user’s document directory', () => {

@@ -28,13 +28,17 @@ function getFile({ userId, photoId }: PhotoKey): File {
 async function encodeJpeg(sourceUri: string): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
   // The decoded size has the EXIF orientation applied.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   const edge = LIMITS.photoEdgePixels;
   if (Math.max(width, height) > edge) {
     context.resize(width >= height ? { width: edge } : { height: edge });
   }
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const resized = await context.renderAsync();
+  const { uri } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded photo takes 50 MB or more, which would otherwise wait for the garbage collector.
+  [original, resized, context].forEach((nativeObject) => nativeObject.release());
+  return uri;
 }
 
 export const photos: Photos = {

@@ -22,6 +22,7 @@ jest.mock('expo-notifications', () => ({
 const [foregroundHandler] = Notifications.setNotificationHandler.mock.calls[0];
 const target = { type: 'checkIn', pactId: 'pact-1' };
 const notification = { id: 'id-1', title: 'Title', body: 'Body', target };
+const fireAt = new Date('2027-01-19T20:00:00Z');
 
 function buildResponse(recipient) {
   return { notification: { request: { content: { data: { recipient, target } } } } };
@@ -34,7 +35,10 @@ function subscribe() {
   return { listener, emitResponse };
 }
 
-beforeEach(() => push.register('user-1'));
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-19T08:00:00Z') });
+  return push.register('user-1');
+});
 
 test.each([
   ['granted', { status: 'granted', granted: true, canAskAgain: true }],
@@ -59,17 +63,37 @@ test('creates the Android channels on registration', () => {
 });
 
 test('shows a notification while the app is open', async () => {
-  expect(await foregroundHandler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  expect(await foregroundHandler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
 });
 
 test('schedules a reminder for its instant', async () => {
-  const fireAt = new Date('2027-01-19T20:00:00Z');
   await push.schedule({ ...notification, fireAt });
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'id-1',
-    content: { title: 'Title', body: 'Body', sound: true, data: { recipient: 'user-1', target } },
+    content: {
+      title: 'Title',
+      body: 'Body',
+      sound: true,
+      interruptionLevel: 'active',
+      data: { recipient: 'user-1', target },
+    },
     trigger: { type: 'date', date: fireAt, channelId: 'reminders' },
   });
+});
+
+test('lets a time-sensitive reminder through a Focus', async () => {
+  await push.schedule({ ...notification, fireAt, isTimeSensitive: true });
+  const [{ content }] = Notifications.scheduleNotificationAsync.mock.calls[0];
+  expect(content.interruptionLevel).toBe('timeSensitive');
+});
+
+test('skips a reminder whose instant has passed', async () => {
+  jest.setSystemTime(fireAt);
+  await push.schedule({ ...notification, fireAt });
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
 test('presents a notification without a delay', async () => {

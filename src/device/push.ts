@@ -13,6 +13,7 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
+  type NotificationContentInput,
   type NotificationResponse,
   type NotificationTriggerInput,
 } from 'expo-notifications';
@@ -23,6 +24,8 @@ import type {
   PushGateway,
 } from '@/shared/adapters/PushGateway';
 import { t } from '@/shared/i18n/i18n';
+
+import { clock } from './clock';
 
 type NotificationData = { recipient: string | null; target: NotificationTarget };
 
@@ -36,7 +39,8 @@ setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -44,9 +48,10 @@ setNotificationHandler({
 async function addNotification(
   { id, title, body, target }: LocalNotification,
   trigger: NotificationTriggerInput,
+  interruptionLevel: NotificationContentInput['interruptionLevel'] = 'active',
 ): Promise<void> {
   const data: NotificationData = { recipient, target };
-  const content = { title, body, data, sound: true };
+  const content = { title, body, data, sound: true, interruptionLevel };
   await scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
@@ -67,12 +72,15 @@ export const push: PushGateway = {
       });
     }
   },
-  schedule: (reminder) =>
-    addNotification(reminder, {
-      type: SchedulableTriggerInputTypes.DATE,
-      date: reminder.fireAt,
-      channelId: 'reminders',
-    }),
+  async schedule(reminder) {
+    // iOS rejects an instant in the past, and a reminder can become due after it was planned.
+    if (reminder.fireAt <= clock.getNow()) return;
+    await addNotification(
+      reminder,
+      { type: SchedulableTriggerInputTypes.DATE, date: reminder.fireAt, channelId: 'reminders' },
+      reminder.isTimeSensitive ? 'timeSensitive' : 'active',
+    );
+  },
   present: (notification) => addNotification(notification, { channelId: 'activity' }),
   async listIds() {
     const pending = await getAllScheduledNotificationsAsync();

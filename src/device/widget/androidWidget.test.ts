@@ -28,7 +28,7 @@ test('redraws when the timeline changes', async () => {
 });
 
 test.each([
-  [4999, 'Done for today'],
+  [4999, 'Done for Thu'],
   [5000, 'Not done yet'],
 ])('a periodic update at %i ms draws "%s"', async (nowMs, expected) => {
   await createAndroidWidget().setTimeline(TIMELINE);

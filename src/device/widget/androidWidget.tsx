@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { format } from 'date-fns';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -18,7 +19,8 @@ async function renderCurrentEntry(): Promise<WidgetRepresentation> {
   const nowMs = clock.getNow().getTime();
   // The first entry also applies if the clock was set back.
   const entry = entries.filter(({ startMs }) => startMs <= nowMs).at(-1) ?? entries[0];
-  const content = getWidgetContent(entry ?? null);
+  // The picture outlives midnight until the next update, so it names its weekday instead of "today".
+  const content = getWidgetContent(entry ?? null, format(nowMs, 'EEE'));
   return {
     light: <AndroidStreakWidget content={content} colors={content.light} />,
     dark: <AndroidStreakWidget content={content} colors={content.dark} />,

@@ -43,9 +43,12 @@ function getColors({ colors, tones }: Theme, state: WidgetState | null): WidgetC
   } as WidgetColors;
 }
 
-/** `state` is null when nobody is signed in. */
-export function getWidgetContent(state: WidgetState | null): WidgetContent {
-  const statusText = t(`widget.status.${state?.todayStatus ?? 'signedOut'}`);
+/** `state` is null when nobody is signed in. `day` names the day that the status is about. */
+export function getWidgetContent(
+  state: WidgetState | null,
+  day: string = t('widget.today'),
+): WidgetContent {
+  const statusText = t(`widget.status.${state?.todayStatus ?? 'signedOut'}`, { day });
   return {
     streakText: state ? String(state.streakCount) : t('widget.noStreak'),
     streakCaption: t('widget.streak'),

@@ -5,6 +5,7 @@ import type { BackgroundTask } from './BackgroundTask';
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePicker';
+import type { ExactAlarms } from './ExactAlarms';
 import type { Files } from './Files';
 import type { Haptics } from './Haptics';
 import type { HealthSource } from './HealthSource';
@@ -26,6 +27,7 @@ export type Adapters = {
   billing: Billing;
   clock: Clock;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  exactAlarms: ExactAlarms;
   files: Files;
   haptics: Haptics;
   health: HealthSource;

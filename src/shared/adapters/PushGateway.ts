@@ -14,7 +14,11 @@ export type LocalNotification = {
   target: NotificationTarget;
 };
 
-export type LocalReminder = LocalNotification & { fireAt: Date };
+export type LocalReminder = LocalNotification & {
+  fireAt: Date;
+  /** True when the deadline follows within minutes. It then breaks through an iPhone's Focus. */
+  isTimeSensitive: boolean;
+};
 
 /** Notifications that the device raises itself. There is no push vendor. */
 export type PushGateway = {
@@ -23,6 +27,7 @@ export type PushGateway = {
   requestPermission: () => Promise<PermissionStatus>;
   /** Prepares delivery to the recipient that `token` identifies, which is the user's id. */
   register: (token: string) => Promise<void>;
+  /** Replaces a pending reminder with the same id. */
   schedule: (reminder: LocalReminder) => Promise<void>;
   /** Shows `notification` at once. */
   present: (notification: LocalNotification) => Promise<void>;

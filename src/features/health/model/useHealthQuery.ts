@@ -36,7 +36,7 @@ export function useHealthQuery<Data>(
     retry: false,
     staleTime: 0,
     gcTime: 0,
-    // The saved cache is part of the phone's cloud backup, which must not hold health data.
+    // Health data is never written to the app's storage.
     meta: { isMemoryOnly: true },
   });
   const request = useMutation({

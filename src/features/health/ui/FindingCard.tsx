@@ -41,7 +41,6 @@ export function FindingCard({ finding, isPrimary, onAccept }: Props): ReactNode 
           label={t('health.acceptLabel', { name })}
           size="medium"
           variant={isPrimary ? 'filled' : 'tinted'}
-
           onPress={() => onAccept(result)}
         />
       )}

@@ -37,8 +37,9 @@ export function HealthOffer({ pactId, rule, day, isLate, onAccept }: Props): Rea
     isLate ? reason : t('health.withManualHint', { reason });
 
   if (query.isPending) return <Skeleton height={66} />;
-  if (query.data)
+  if (query.data) {
     return <FindingCard finding={query.data} isPrimary={isLate} onAccept={onAccept} />;
+  }
 
   switch (query.permission) {
     case undefined:

@@ -7,7 +7,7 @@ import { useUnopenedReviewWeek } from '@/features/history/model/useUnopenedRevie
 import { WeekReviewBanner } from '@/features/history/ui/WeekReviewBanner';
 import { listOpenPolls } from '@/features/polls/model/poll';
 import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
-import { InAppReminders } from '@/features/reminders/ui/InAppReminders';
+import { useReminderBanners } from '@/features/reminders/ui/useReminderBanners';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Home } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -15,7 +15,6 @@ import { space } from '@/shared/theme/metrics';
 import { Button } from '@/shared/ui/Button';
 import { Column } from '@/shared/ui/Stack';
 
-import { useInAppReminderCount } from '../model/useInAppReminderCount';
 import { JoinRequestBanner } from './JoinRequestBanner';
 
 type Props = { home: Home; now: Date };
@@ -46,33 +45,26 @@ export function HomeBanners({ home, now }: Props): ReactNode {
   const userId = useUserId();
   const [isExpanded, setIsExpanded] = useState(false);
   const reviewWeek = useUnopenedReviewWeek(now);
+  const reminderBanners = useReminderBanners();
   const banners = [
     ...selectWaitingRequests(home.helpRequests, userId, now).map((request) => (
       <HelpBanner key={request.id} request={request} />
     )),
+    ...reminderBanners,
     ...renderJoinRequestBanners(home),
     ...renderVoteBanners(home, true),
     ...(reviewWeek ? [<WeekReviewBanner key="week-review" weekStart={reviewWeek} />] : []),
     ...renderVoteBanners(home, false),
   ];
-  const reminderCount = useInAppReminderCount();
-  const totalCount = banners.length + reminderCount;
-  if (totalCount === 0) return null;
+  if (banners.length === 0) return null;
 
-  // The reminders are one element, so they fold together.
-  const isFoldable = totalCount > COLLAPSED_BANNER_COUNT;
+  const isFoldable = banners.length > COLLAPSED_BANNER_COUNT;
   const isFolded = isFoldable && !isExpanded;
-  const foldedCount = totalCount - Math.min(banners.length, COLLAPSED_BANNER_COUNT);
-  const unfoldTitle = t(banners.length > 0 ? 'home.moreBanners' : 'home.foldedReminders', {
-    count: foldedCount,
-  });
+  const unfoldTitle = t('home.moreBanners', { count: banners.length - COLLAPSED_BANNER_COUNT });
 
   return (
     <Column style={isFoldable && styles.withToggle}>
-      <Column gap="sm">
-        {isFolded ? banners.slice(0, COLLAPSED_BANNER_COUNT) : banners}
-        {!isFolded && <InAppReminders />}
-      </Column>
+      <Column gap="sm">{isFolded ? banners.slice(0, COLLAPSED_BANNER_COUNT) : banners}</Column>
       {isFoldable && (
         <Button
           variant="plain"

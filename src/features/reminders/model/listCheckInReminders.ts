@@ -24,6 +24,7 @@ function createReminder(pact: Pact, day: Day, setting: ReminderSetting): Reminde
     body: t(`reminders.body.${pact.terms.habit.type}`, { duration }),
     target: { type: 'checkIn', pactId: pact.id },
     fireAt,
+    isTimeSensitive: day.targetAt !== null,
     expiresAt: new Date(day.closesAt),
   };
 }

@@ -16,6 +16,7 @@ function createReminder(weekStart: string): Reminder {
     body: t('weekReview.reminderBody'),
     target: { type: 'route', href: `/week/${weekStart}` },
     fireAt,
+    isTimeSensitive: false,
     expiresAt: fireAt,
   };
 }

@@ -39,6 +39,13 @@ test.each([
   expect(listFireTimes(buildPactWithDays(type, [day]))).toEqual([expectedTime]);
 });
 
+test.each([
+  ['wake', WAKE_DAY, true],
+  ['custom', buildDay(), false],
+])('marks only a reminder with a set time as time-sensitive: %s', (type, day, isTimeSensitive) => {
+  expect(planPact(buildPactWithDays(type, [day])).pending).toMatchObject([{ isTimeSensitive }]);
+});
+
 test('states the time that is left when it fires', () => {
   const [{ body }] = planPact(buildPactWithDays('wake', [WAKE_DAY])).pending;
   expect(body).toBe('Good morning! You have 15 min to check in.');

@@ -12,9 +12,17 @@ function createPlan(setting, now = NOW) {
   return { ...plan, pending: plan.pending.filter(({ target }) => target.type === 'checkIn') };
 }
 
-test('schedules nothing twice', async () => {
+test('a repeated sync adds no notification', async () => {
   const push = createFakePush();
   await Promise.all([syncReminders(push, createPlan()), syncReminders(push, createPlan())]);
+  expect(await push.listIds()).toHaveLength(3);
+});
+
+test('schedules a listed reminder again, whose alarm the system may have dropped', async () => {
+  const push = createFakePush();
+  await syncReminders(push, createPlan());
+  push.schedule.mockClear();
+  await syncReminders(push, createPlan());
   expect(push.schedule).toHaveBeenCalledTimes(3);
 });
 

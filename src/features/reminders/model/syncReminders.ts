@@ -24,7 +24,10 @@ export function listNotificationIds({ due, pending }: ReminderPlan): string[] {
   return [...due, ...pending].map(getNotificationId);
 }
 
-/** Cancels and schedules only what differs between the system's reminders and `plan`. */
+/**
+ * Makes the system's reminders match `plan`. A reminder that is already listed is scheduled again,
+ * because Android drops alarms on a force stop and when exact alarms are turned off.
+ */
 export function syncReminders(push: PushGateway, plan: ReminderPlan): Promise<void> {
   return enqueueUpdate(async () => {
     const existingIds = (await push.listIds()).filter((id) => id.startsWith(ID_PREFIX));
@@ -33,8 +36,7 @@ export function syncReminders(push: PushGateway, plan: ReminderPlan): Promise<vo
       if (!plannedIds.includes(id)) await push.cancel(id);
     }
     for (const reminder of plan.pending) {
-      const id = getNotificationId(reminder);
-      if (!existingIds.includes(id)) await push.schedule({ ...reminder, id });
+      await push.schedule({ ...reminder, id: getNotificationId(reminder) });
     }
   });
 }

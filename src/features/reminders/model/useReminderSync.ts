@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 
+import { useExactAlarmAccess } from './exactAlarmAccess';
 import { usePushPermission } from './pushPermission';
 import { listNotificationIds, syncReminders } from './syncReminders';
 import { useReminderPlan } from './useReminderPlan';
@@ -10,6 +11,8 @@ import { useReminderPlan } from './useReminderPlan';
 export function useReminderSync(): void {
   const { push } = useAdapters();
   const isGranted = usePushPermission() === 'granted';
+  // An alarm becomes exact only when it is scheduled again.
+  const areAlarmsExact = useExactAlarmAccess().isAllowed;
   const plan = useReminderPlan();
   // The plan is a new object every minute, so the effect depends on its content.
   const planKey = plan && listNotificationIds(plan).join();
@@ -23,5 +26,5 @@ export function useReminderSync(): void {
 
   useEffect(() => {
     if (isGranted) syncPlan();
-  }, [isGranted, planKey]);
+  }, [areAlarmsExact, isGranted, planKey]);
 }

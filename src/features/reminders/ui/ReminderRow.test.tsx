@@ -13,8 +13,13 @@ const QUIT_PACT = buildPact({
   round: buildPactRound({ days: [buildDay({ opensAt: `${TODAY}T18:00:00Z` })] }),
 });
 
-async function openSettings({ pact = QUIT_PACT, permission = 'granted' } = {}) {
+async function openSettings({
+  pact = QUIT_PACT,
+  permission = 'granted',
+  areAlarmsExact = true,
+} = {}) {
   const adapters = createFakeAdapters({ push: createFakePush(permission) });
+  adapters.exactAlarms.isAllowed.mockResolvedValue(areAlarmsExact);
   await reminderSettingsStore.loadUser('user-1');
   render(
     <AdaptersContext value={adapters}>
@@ -66,4 +71,10 @@ test('offers the system prompt while the permission is undetermined', async () =
   await openSettings({ permission: 'undetermined' });
   fireEvent.press(await screen.findByLabelText('Allow'));
   expect(await screen.findByLabelText('Reminder, At 21:00')).toBeOnTheScreen();
+});
+
+test('leads to “Alarms & reminders” while exact alarms are off', async () => {
+  const { exactAlarms } = await openSettings({ areAlarmsExact: false });
+  fireEvent.press(await screen.findByLabelText('Allow'));
+  expect(exactAlarms.openSettings).toHaveBeenCalled();
 });
