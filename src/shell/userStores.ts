@@ -12,12 +12,14 @@ import { pushPromptAnsweredStore } from '@/features/reminders/model/pushPermissi
 import { reminderSettingsStore } from '@/features/reminders/model/reminderSettings';
 import { savingsRateStore } from '@/features/savings/model/savingsRates';
 import { weightUnitStore } from '@/features/weight/model/weightUnit';
+import { draftStore } from '@/shared/storage/drafts';
 
 /** The device-only data that is loaded for the signed-in user before the first screen. */
 export const userStores = [
   announcedUntilStore,
   chatRepliesStore,
   checkInQueueStore,
+  draftStore,
   droppedPhotoStore,
   moodDeletionStore,
   moodStore,

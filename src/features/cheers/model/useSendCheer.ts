@@ -7,11 +7,12 @@ import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { getErrorMessage } from '@/shared/api/getErrorMessage';
 import type { Cheer } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { saveDraft } from '@/shared/storage/drafts';
 import { showToast } from '@/shared/ui/toast';
 
 import { createCheer } from '../api/cheersApi';
 import { isApplause } from './applause';
-import { setCheerDraft, type CheerDraft } from './cheerDrafts';
+import { getCheerDraftKey, type CheerDraft } from './cheerDrafts';
 import type { CheerTarget } from './cheerTarget';
 
 const MUTATION_KEY = ['cheer'];
@@ -20,6 +21,14 @@ const MUTATION_KEY = ['cheer'];
 export function usePendingCheers(): Cheer[] {
   return useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as Cheer,
+  });
+}
+
+/** The cheers in flight and those that were accepted in the last few minutes. */
+export function useSentCheers(): Cheer[] {
+  return useMutationState({
+    filters: { mutationKey: MUTATION_KEY, predicate: ({ state }) => state.status !== 'error' },
     select: (mutation) => mutation.state.variables as Cheer,
   });
 }
@@ -37,13 +46,18 @@ export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void
       if (checkInId === null) showToast(t('feed.miss.sent'));
     },
     onError: (error, cheer) => {
-      if (!isApplause(cheer)) setCheerDraft(cheer.from.id, cheer, cheer);
+      const { id, seal, text } = cheer;
+      const draft: CheerDraft = { seal, text, failedCheer: { id, seal, text } };
+      if (!isApplause(cheer)) saveDraft(getCheerDraftKey(cheer), draft);
       showToast(t('feed.cheers.failed', { reason: getErrorMessage(error) }), 'error');
     },
   });
 
-  return ({ targetName, ...target }, { id = randomUUID(), seal, text }) => {
+  return ({ targetName, ...target }, { seal, text: typedText, failedCheer }) => {
     if (!viewer) throw new Error('A cheer requires an onboarded user.');
+    const text = typedText.trim();
+    const isResend = failedCheer?.seal === seal && failedCheer.text === text;
+    const id = isResend ? failedCheer.id : randomUUID();
     haptics.playEffect('selection');
     mutate({ ...target, id, seal, text, from: viewer, createdAt: clock.getNow().toISOString() });
   };

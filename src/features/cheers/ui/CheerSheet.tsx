@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
-import { useUserId } from '@/features/session/model/sessionStore';
 import { LIMITS } from '@/shared/api/limits.gen';
 import { t } from '@/shared/i18n/i18n';
+import { clearDraft } from '@/shared/storage/drafts';
+import { useDraftForm } from '@/shared/storage/useDraftForm';
 import { formatDate } from '@/shared/time/format';
 import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
@@ -13,7 +14,7 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { Row } from '@/shared/ui/Stack';
 
 import { APPLAUSE_SEAL } from '../model/applause';
-import { getCheerDraft, setCheerDraft } from '../model/cheerDrafts';
+import { getCheerDraftKey, type CheerDraft } from '../model/cheerDrafts';
 import type { CheerTarget } from '../model/cheerTarget';
 import { useSendCheer } from '../model/useSendCheer';
 
@@ -25,32 +26,20 @@ const MISS_SEALS = [DEFAULT_SEAL, '🌱', '🤗', '💪', '☀️', '🐾'];
 
 /** Closing the sheet, or a failed send, keeps the text for the next time it opens on `target`. */
 export function CheerSheet({ target, onClose }: Props): ReactNode {
-  const userId = useUserId();
   const sendCheer = useSendCheer();
   const isMiss = target.checkInId === null;
   const textGroup = isMiss ? 'miss' : 'cheers';
   const phrases = Object.values(t(`feed.${textGroup}.phrases`, { returnObjects: true }));
-  const [draft] = useState(() => getCheerDraft(userId, target));
-  const { control, getValues, setValue, handleSubmit } = useForm({
-    mode: 'onChange',
-    defaultValues: { seal: draft?.seal ?? DEFAULT_SEAL, text: draft?.text ?? '' },
+  const draftKey = getCheerDraftKey(target);
+  const { control, getValues, setValue, handleSubmit } = useDraftForm<CheerDraft>(draftKey, {
+    seal: DEFAULT_SEAL,
+    text: '',
   });
   const { field: sealField } = useController({ control, name: 'seal' });
 
-  function getCurrentDraft(): NonNullable<typeof draft> {
-    const seal = getValues('seal');
-    const text = getValues('text').trim();
-    return draft?.seal === seal && draft.text === text ? draft : { seal, text };
-  }
-
-  function closeWithDraft(): void {
-    setCheerDraft(userId, target, getCurrentDraft());
-    onClose();
-  }
-
-  function submitCheer(): void {
-    setCheerDraft(userId, target, undefined);
-    sendCheer(target, getCurrentDraft());
+  function submitCheer(draft: CheerDraft): void {
+    clearDraft(draftKey);
+    sendCheer(target, draft);
     onClose();
   }
 
@@ -62,7 +51,7 @@ export function CheerSheet({ target, onClose }: Props): ReactNode {
     <Sheet
       title={t(`feed.${textGroup}.title`, { name: target.targetName })}
       subtitle={formatDate(target.date, 'EEEE d MMMM')}
-      onClose={closeWithDraft}
+      onClose={onClose}
     >
       <SealPicker
         seals={isMiss ? MISS_SEALS : SEALS}
