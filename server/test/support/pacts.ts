@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { GridRow, Pact } from '../../src/modules/pacts/schemas.js';
+import type { GridRow } from '../../src/modules/pacts/grid-schemas.js';
+import type { Pact } from '../../src/modules/pacts/schemas.js';
 import type { Terms } from '../../src/modules/pacts/terms-schemas.js';
 import { getTime, setTime } from './server.js';
 import { createUser, type TestUser } from './users.js';

@@ -103,6 +103,7 @@ export async function createSampleRequest(route: Route) {
     requestToJoin: () => ({ user: requester, body: { code: pact.invite.code } }),
     cancelRequest: () => ({ user: requester }),
     previewRound: () => ({ query: '?roundDays=7' }),
+    getGridWeek: () => ({ query: '?startDate=2027-01-11' }),
     startRound() {
       setTime(round.endsAt);
       return { body: { roundDays: 7 } };

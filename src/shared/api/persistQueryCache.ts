@@ -12,7 +12,7 @@ import { queryClient } from './queryClient';
 import { serializeQueryCache } from './serializeQueryCache';
 
 /** Increment when a cached response changes shape. An older cache is discarded and fetched again. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 function createOptions(userId: string, isErased = (): boolean => false): PersistQueryClientOptions {
   const persister = createAsyncStoragePersister({

@@ -1,41 +1,28 @@
 import type { Dependencies } from '../../dependencies.js';
-import { listHiddenUserIds } from '../blocks/queries.js';
+import { getLocalDate } from '../../domain/dates.js';
 import { listChallenges } from '../challenges/views.js';
 import { listDayOffRequests } from '../days-off/views.js';
 import { listJoinRequests } from '../memberships/queries.js';
-import { listPactMisses } from '../misses/service.js';
 import { listSentNudges } from '../nudges/queries.js';
-import { listRounds, toRound, type RoundRecord } from '../rounds/queries.js';
+import { listRounds, toRound } from '../rounds/queries.js';
 import { scoreParticipants } from '../rounds/scores.js';
 import { listUpcomingHolidays } from '../rounds/planning.js';
 import type { Caller } from '../users/caller.js';
-import type { GridRow, PactDetail } from './schemas.js';
+import { getPactActivity } from './detail-queries.js';
+import { getGrid, getWeekStartDate } from './grid.js';
+import { listRecentMisses } from './recent-misses.js';
+import type { PactDetail } from './schemas.js';
 import { getPact } from './views.js';
 
-/** Keeps the totals, which the standings show anyway. */
-function hideDays(row: GridRow): GridRow {
-  const days = row.days.map((day) => ({
-    ...day,
-    status: 'hidden' as const,
-    checkIn: null,
-    offReason: day.offReason === 'excused' ? null : day.offReason,
-  }));
-  return { ...row, days, weeks: [] };
-}
-
-async function getGrid(
-  { pool, clock }: Dependencies,
-  viewer: Caller,
-  round: RoundRecord,
-): Promise<GridRow[]> {
-  const hiddenUserIds = await listHiddenUserIds(pool, [viewer.id]);
-  const participants = await scoreParticipants(pool, round, clock.now());
-  return participants.map(({ participantId, person, hasLeft, score, scorecard }) => {
-    const { days, weeks } = scorecard;
-    const row = { participantId, person, hasLeft, ...score, days, weeks };
-    return person && hiddenUserIds.includes(person.id) ? hideDays(row) : row;
-  });
-}
+const WITHOUT_ROUND = {
+  grid: [],
+  gridWeekStartDate: null,
+  rounds: [],
+  challenges: [],
+  dayOffRequests: [],
+  sentNudges: [],
+  recentMisses: [],
+};
 
 export async function getPactDetail(
   dependencies: Dependencies,
@@ -43,24 +30,39 @@ export async function getPactDetail(
   pactId: string,
 ): Promise<PactDetail> {
   const { pool, clock } = dependencies;
+  const { id: viewerId } = viewer;
+  const now = clock.now();
   const pact = await getPact(dependencies, viewer, pactId);
-  const rounds = await listRounds(pool, pactId);
-  const [latestRound] = rounds;
-  const timeZone = pact.timeZone ?? viewer.timeZone;
-  const holidays = listUpcomingHolidays(pact, latestRound, timeZone, clock.now());
-  const joinRequests = pact.isOwner ? await listJoinRequests(pool, viewer.id, pactId) : [];
-  if (pact.membership === 'requested' || !latestRound) {
-    const activity = { challenges: [], dayOffRequests: [], sentNudges: [], recentMisses: [] };
-    return { pact, holidays, joinRequests, grid: [], rounds: [], ...activity };
+  const [rounds, { hasJoinRequests, hasOpenPolls, hasOpenNudges, hiddenUserIds }] =
+    await Promise.all([listRounds(pool, pactId), getPactActivity(pool, viewerId, pactId, now)]);
+  const [round, ...earlierRounds] = rounds;
+  const holidays = listUpcomingHolidays(pact, round, pact.timeZone ?? viewer.timeZone, now);
+  const joinRequests =
+    pact.isOwner && hasJoinRequests ? await listJoinRequests(pool, viewerId, pactId) : [];
+  if (pact.membership === 'requested' || !round) {
+    return { pact, holidays, joinRequests, ...WITHOUT_ROUND };
   }
 
-  const [grid, challenges, dayOffRequests, sentNudges, recentMisses] = await Promise.all([
-    getGrid(dependencies, viewer, latestRound),
-    listChallenges(dependencies, viewer.id, { pactId }),
-    listDayOffRequests(dependencies, viewer.id, { pactId }),
-    listSentNudges(pool, { roundId: latestRound.id, fromUserId: viewer.id }, clock.now()),
-    listPactMisses(dependencies, viewer, pactId),
+  const today = getLocalDate(now, viewer.timeZone);
+  const gridWeekStartDate = getWeekStartDate(round, today);
+  const scope = { round, participants: await scoreParticipants(pool, round, now), hiddenUserIds };
+  const [grid, recentMisses, challenges, dayOffRequests, sentNudges] = await Promise.all([
+    getGrid(dependencies, scope, gridWeekStartDate),
+    listRecentMisses(dependencies, { ...scope, viewerId, today, pact, earlierRounds }),
+    hasOpenPolls ? listChallenges(dependencies, viewerId, { pactId }) : [],
+    hasOpenPolls ? listDayOffRequests(dependencies, viewerId, { pactId }) : [],
+    hasOpenNudges ? listSentNudges(pool, { roundId: round.id, fromUserId: viewerId }, now) : [],
   ]);
-  const activity = { challenges, dayOffRequests, sentNudges, recentMisses };
-  return { pact, holidays, joinRequests, grid, rounds: rounds.map(toRound), ...activity };
+  return {
+    pact,
+    holidays,
+    joinRequests,
+    grid,
+    gridWeekStartDate,
+    rounds: rounds.map(toRound),
+    challenges,
+    dayOffRequests,
+    sentNudges,
+    recentMisses,
+  };
 }

@@ -1,5 +1,8 @@
 import { defineRoute } from '../../http/route.js';
+import { RoundParamsSchema } from '../rounds/schemas.js';
 import { getPactDetail } from './detail.js';
+import { GridWeekQuerySchema, GridWeekSchema } from './grid-schemas.js';
+import { getGridWeek } from './grid.js';
 import {
   CreatePactRequestSchema,
   PactDetailSchema,
@@ -37,11 +40,23 @@ export const pactRoutes = [
     method: 'get',
     path: '/pacts/{pactId}',
     operationId: 'getPactDetail',
-    summary: 'Get a pact with its day grid; a pending requester gets only the terms',
+    summary: 'Get a pact with its totals and current week; a pending requester gets only the terms',
     access: 'onboarded',
     params: PactParamsSchema,
     response: PactDetailSchema,
     handle: ({ dependencies, caller, params }) =>
       getPactDetail(dependencies, caller, params.pactId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/rounds/{roundId}/grid',
+    operationId: 'getGridWeek',
+    summary: "Get seven dates of a round's day grid",
+    access: 'onboarded',
+    params: RoundParamsSchema,
+    query: GridWeekQuerySchema,
+    response: GridWeekSchema,
+    handle: ({ dependencies, caller, params, query }) =>
+      getGridWeek(dependencies, caller, params.roundId, query.startDate),
   }),
 ];

@@ -9,6 +9,7 @@ import { MissSchema } from '../misses/schemas.js';
 import { NudgeSchema } from '../nudges/schemas.js';
 import { RoundSchema } from '../rounds/schemas.js';
 import { PersonSchema } from '../users/schemas.js';
+import { GridRowSchema } from './grid-schemas.js';
 import { TermsSchema } from './terms-schemas.js';
 
 export const PactParamsSchema = z.object({ pactId: IdSchema });
@@ -59,24 +60,15 @@ export const CreatePactRequestSchema = z
   .meta({ id: 'CreatePactRequest' });
 export type CreatePactRequest = z.infer<typeof CreatePactRequestSchema>;
 
-const GridRowSchema = z
-  .object({
-    person: createNullableSchema(PersonSchema),
-    participantId: IdSchema,
-    hasLeft: z.boolean(),
-    days: z.array(DaySchema),
-    weeks: z.array(WorkoutWeekSchema),
-    keptCount: z.int(),
-    missCount: z.int(),
-  })
-  .meta({ id: 'GridRow' });
-export type GridRow = z.infer<typeof GridRowSchema>;
-
 export const PactDetailSchema = z
   .object({
     pact: PactSchema,
     joinRequests: z.array(JoinRequestSchema),
     grid: z.array(GridRowSchema),
+    gridWeekStartDate: DateSchema.nullable().meta({
+      description:
+        "The Monday of the caller's current week, or of the round's nearest one. Null without a grid.",
+    }),
     holidays: z.array(HolidaySchema),
     rounds: z.array(RoundSchema),
     challenges: z.array(ChallengeSchema).meta({

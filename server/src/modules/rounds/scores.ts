@@ -2,11 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Change } from '../../change.js';
 import type { Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
+import { getLaterDate, type LocalDate } from '../../domain/dates.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
 import { describeMisses } from '../../domain/misses.js';
 import type { Scorecard } from '../../domain/scoring.js';
 import { computeStandings, type Score } from '../../domain/standings.js';
-import { listDaysByParticipant, type StoredDay } from '../days/queries.js';
 import { notify } from '../inbox/notify.js';
 import {
   listParticipants,
@@ -15,10 +15,11 @@ import {
   type Participant,
 } from './participant-queries.js';
 import { markRoundRevised, type RoundRecord } from './queries.js';
+import { listLeanDaysByParticipant, type LeanDay } from './score-queries.js';
 
-interface ScoredParticipant extends Participant {
+export interface ScoredParticipant extends Participant {
   /** Computed from the days and check-ins as they are now. */
-  scorecard: Scorecard<StoredDay>;
+  scorecard: Scorecard<LeanDay>;
   /** What counts in the standings: the stored score once there is one. */
   score: Score;
 }
@@ -29,14 +30,16 @@ function toScore({ keptCount, missCount }: Score): Score {
   return { keptCount, missCount };
 }
 
+/** With `fromDate`, the scorecards omit the earlier days. */
 export async function scoreParticipants(
   database: Database,
   round: RoundRecord,
   now: Date,
+  fromDate: LocalDate | null = null,
 ): Promise<ScoredParticipant[]> {
   const participants = await listParticipants(database, round.id);
-  const participantIds = participants.map((participant) => participant.participantId);
-  const daysByParticipant = await listDaysByParticipant(database, participantIds);
+  const range = { startDate: getLaterDate(round.startDate, fromDate), endDate: round.endDate };
+  const daysByParticipant = await listLeanDaysByParticipant(database, round.id, range);
   const { scoreDays } = getHabitRules(round.habit);
   return participants.map((participant) => {
     const days = daysByParticipant.get(participant.participantId) ?? [];

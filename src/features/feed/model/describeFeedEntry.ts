@@ -1,5 +1,6 @@
 import { getPactType } from '@/features/pact-types/pactTypes';
-import type { CheckIn, CheckInSummary, Day, Habit } from '@/shared/api/types';
+import { getDayIndex } from '@/features/pacts/model/gridRows';
+import type { CheckIn, CheckInSummary, Day, Habit, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatTime } from '@/shared/time/format';
 
@@ -16,25 +17,41 @@ export function formatCheckInTime(checkIn: CheckInSummary, isOtherTimeZone: bool
   return isOtherTimeZone ? t('feed.yourTime', { time }) : time;
 }
 
-/** Counts the consecutive kept days that end on `date`. A day off neither adds nor breaks. */
-export function countDaysRunning(days: readonly Day[], date: string): number {
-  if (!days.some((day) => day.date === date)) return 0;
-  return days
-    .filter((day) => day.date <= date && day.status !== 'off')
-    .reduce((dayCount, day) => (day.status === 'kept' ? dayCount + 1 : 0), 0);
+/** What the latest round's grid knows about a check-in's day. */
+export type EntryContext = { runningDayCount: number; timeZone: string | undefined };
+
+/** Counts the consecutive kept days that end at `dayIndex`. A day off neither adds nor breaks. */
+export function countDaysRunning(statuses: readonly Day['status'][], dayIndex: number): number {
+  if (statuses[dayIndex] === undefined) return 0;
+  return statuses
+    .slice(0, dayIndex + 1)
+    .filter((status) => status !== 'off')
+    .reduce((dayCount, status) => (status === 'kept' ? dayCount + 1 : 0), 0);
 }
 
-/** "6:21 · 45 min · 9 days running". `days` are the member's, in the latest round. */
+export function getEntryContext(
+  { pact: { round }, grid }: PactDetail,
+  { userId, date }: CheckIn,
+): EntryContext | undefined {
+  const row = grid.find(({ person }) => person?.id === userId);
+  if (!round || !row) return undefined;
+  return {
+    runningDayCount: countDaysRunning(row.statuses, getDayIndex(round, date)),
+    timeZone: (row.days.find((day) => day.date === date) ?? row.days[0])?.timeZone,
+  };
+}
+
+/** "6:21 · 45 min · 9 days running". */
 export function getEntryCaption(
   habit: Habit,
   checkIn: CheckIn,
-  days: readonly Day[],
+  context: EntryContext | undefined,
   deviceTimeZone: string,
 ): string {
-  const memberDay = days.find(({ date }) => date === checkIn.date) ?? days[0];
-  const dayCount = countDaysRunning(days, checkIn.date);
+  const dayCount = context?.runningDayCount ?? 0;
+  const timeZone = context?.timeZone ?? deviceTimeZone;
   return [
-    formatCheckInTime(checkIn, memberDay !== undefined && memberDay.timeZone !== deviceTimeZone),
+    formatCheckInTime(checkIn, timeZone !== deviceTimeZone),
     getPactType(habit.type).describeCheckIn?.(checkIn),
     dayCount >= MIN_SHOWN_RUN_LENGTH && t('feed.daysRunning', { dayCount }),
   ]

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CheckInPhoto } from '@/features/photos/ui/CheckInPhoto';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import type { CheckIn, Day, Habit, Person } from '@/shared/api/types';
+import type { CheckIn, Habit, Person } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
@@ -15,14 +15,13 @@ import { Seal } from '@/shared/ui/Seal';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import { getEntryCaption, isManualArrival } from '../model/describeFeedEntry';
+import { getEntryCaption, isManualArrival, type EntryContext } from '../model/describeFeedEntry';
 
 type Props = {
   checkIn: CheckIn;
   person: Person;
   habit: Habit;
-  /** The member's days in the latest round. */
-  days?: readonly Day[];
+  context?: EntryContext;
   isFirst?: boolean;
   isUnsent?: boolean;
   /** Drawn under the check-in, aligned with its text. */
@@ -49,7 +48,7 @@ export function FeedEntry({
   checkIn,
   person,
   habit,
-  days = [],
+  context,
   isFirst = false,
   isUnsent = false,
   children,
@@ -70,7 +69,7 @@ export function FeedEntry({
             style={styles.line}
           />
           <Text variant="caption" tone="neutral">
-            {getEntryCaption(habit, checkIn, days, locale.getTimeZone())}
+            {getEntryCaption(habit, checkIn, context, locale.getTimeZone())}
           </Text>
         </Column>
         <Seal emoji={checkIn.seal} size={44} isMuted={checkIn.status === 'rejected'} />

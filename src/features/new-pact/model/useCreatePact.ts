@@ -33,6 +33,7 @@ export function useCreatePact(): CreatePactMutation {
         pact,
         joinRequests: [],
         grid: [],
+        gridWeekStartDate: null,
         holidays: [],
         rounds: [],
         challenges: [],

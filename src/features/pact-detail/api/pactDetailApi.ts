@@ -13,6 +13,10 @@ export function answerJoinRequest(
   });
 }
 
+export function fetchGridWeek(roundId: string, startDate: string): Promise<Schemas['GridWeek']> {
+  return callApi('get', '/rounds/{roundId}/grid', { path: { roundId }, query: { startDate } });
+}
+
 export function fetchRoundPreview(
   pactId: string,
   roundDays: number,

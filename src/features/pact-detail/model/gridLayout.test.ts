@@ -4,16 +4,21 @@ import fc from 'fast-check';
 import { toDateString } from '@/shared/time/format';
 import { buildFriend, buildGridRow, buildRound } from '@test/builders';
 
-import { findWeekIndex, getRoundWeeks, sortGridRows } from './gridLayout';
+import {
+  getNearestWeekStartDate,
+  getWeekDates,
+  listWeekStartDates,
+  sortGridRows,
+} from './gridLayout';
 
 test('places every date of a round in one week that starts on Monday', () => {
   fc.assert(
     fc.property(fc.nat(730), fc.nat(89), (startOffset, endOffset) => {
       const start = addDays(parseISO('2027-01-01'), startOffset);
       const end = addDays(start, endOffset);
-      const weeks = getRoundWeeks(
+      const weeks = listWeekStartDates(
         buildRound({ startDate: toDateString(start), endDate: toDateString(end) }),
-      );
+      ).map(getWeekDates);
       const roundDates = eachDayOfInterval({ start, end }).map(toDateString);
       expect(weeks.flat().filter((date) => roundDates.includes(date))).toEqual(roundDates);
       expect(weeks.every((dates) => isMonday(parseISO(dates[0] ?? '')))).toBe(true);
@@ -23,13 +28,13 @@ test('places every date of a round in one week that starts on Monday', () => {
 });
 
 test.each([
-  ['2027-01-01', 0],
-  ['2027-01-24', 0],
-  ['2027-01-25', 1],
-  ['2027-03-01', 2],
-])('selects for %s the week at index %i', (date, expectedIndex) => {
-  const weeks = getRoundWeeks(buildRound({ startDate: '2027-01-19', endDate: '2027-02-01' }));
-  expect(findWeekIndex(weeks, date)).toBe(expectedIndex);
+  ['2027-01-01', '2027-01-18'],
+  ['2027-01-24', '2027-01-18'],
+  ['2027-01-25', '2027-01-25'],
+  ['2027-03-01', '2027-02-01'],
+])('selects for %s the week of %s', (date, expectedDate) => {
+  const round = buildRound({ startDate: '2027-01-19', endDate: '2027-02-01' });
+  expect(getNearestWeekStartDate(round, date)).toBe(expectedDate);
 });
 
 test('sorts the viewer first and those who left last', () => {

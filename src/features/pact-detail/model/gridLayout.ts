@@ -1,25 +1,26 @@
 import { addDays, eachWeekOfInterval, parseISO } from 'date-fns';
 
-import type { Round, Schemas } from '@/shared/api/types';
+import { getWeekStartDate, type GridRow } from '@/features/pacts/model/gridRows';
+import type { Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, toDateString } from '@/shared/time/format';
 
-type GridRow = Schemas['GridRow'];
-
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 
-/** The dates, Monday to Sunday, of each calendar week that the round touches. */
-export function getRoundWeeks({ startDate, endDate }: Round): string[][] {
-  const interval = { start: parseISO(startDate), end: parseISO(endDate) };
-  return eachWeekOfInterval(interval, { weekStartsOn: 1 }).map((monday) =>
-    WEEKDAY_OFFSETS.map((offset) => toDateString(addDays(monday, offset))),
-  );
+export function getWeekDates(weekStartDate: string): string[] {
+  return WEEKDAY_OFFSETS.map((offset) => toDateString(addDays(parseISO(weekStartDate), offset)));
 }
 
-/** The index of the week that holds `date`, or of the nearest week. */
-export function findWeekIndex(weeks: readonly string[][], date: string): number {
-  const index = weeks.findIndex((dates) => dates.some((weekDate) => weekDate >= date));
-  return index < 0 ? weeks.length - 1 : index;
+/** The Monday of each calendar week that the round touches. */
+export function listWeekStartDates({ startDate, endDate }: Round): string[] {
+  const interval = { start: parseISO(startDate), end: parseISO(endDate) };
+  return eachWeekOfInterval(interval, { weekStartsOn: 1 }).map((monday) => toDateString(monday));
+}
+
+/** The Monday of the round's week that holds `date`, or of its nearest week. */
+export function getNearestWeekStartDate({ startDate, endDate }: Round, date: string): string {
+  if (date < startDate) return getWeekStartDate(startDate);
+  return getWeekStartDate(date > endDate ? endDate : date);
 }
 
 /** "11 Jan – 17 Jan", from the first and the last of `dates`. */

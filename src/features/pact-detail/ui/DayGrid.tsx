@@ -1,20 +1,24 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useUserId } from '@/features/session/model/sessionStore';
 import type { PactDetail, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
 import { formatDate, toDateString } from '@/shared/time/format';
-import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import { describeDateRange, findWeekIndex, getRoundWeeks, sortGridRows } from '../model/gridLayout';
+import {
+  describeDateRange,
+  getNearestWeekStartDate,
+  getWeekDates,
+  listWeekStartDates,
+} from '../model/gridLayout';
+import { usePrefetchedGridWeek } from '../model/useGridWeek';
 import { GridLine } from './GridLine';
-import { MemberWeek } from './MemberWeek';
+import { GridRows } from './GridRows';
 
 type Props = {
   detail: PactDetail;
@@ -23,16 +27,17 @@ type Props = {
   onSelectDay: (participantId: string, date: string) => void;
 };
 
-const COLLAPSED_ROW_COUNT = 6;
-
 export function DayGrid({ detail, round, now, onSelectDay }: Props): ReactNode {
-  const rows = sortGridRows(detail.grid, useUserId());
-  const [isExpanded, setIsExpanded] = useState(false);
-  const [selectedWeekIndex, setSelectedWeekIndex] = useState<number | null>(null);
+  const [selectedStartDate, setSelectedStartDate] = useState<string>();
   const today = toDateString(now);
-  const weeks = getRoundWeeks(round);
-  const weekIndex = selectedWeekIndex ?? findWeekIndex(weeks, today);
-  const dates = weeks[weekIndex] ?? [];
+  const weekStartDate = selectedStartDate ?? getNearestWeekStartDate(round, today);
+  const dates = getWeekDates(weekStartDate);
+  const weekStartDates = listWeekStartDates(round);
+  const weekIndex = weekStartDates.indexOf(weekStartDate);
+  const previousStartDate = weekStartDates[weekIndex - 1];
+  const nextStartDate = weekStartDates[weekIndex + 1];
+  usePrefetchedGridWeek(detail, round, previousStartDate);
+  usePrefetchedGridWeek(detail, round, nextStartDate);
 
   // Each cell's label names its date, so screen readers skip these headings.
   function renderWeekday(date: string): ReactNode {
@@ -53,51 +58,36 @@ export function DayGrid({ detail, round, now, onSelectDay }: Props): ReactNode {
             {dates.includes(today) ? t('pactDetail.grid.thisWeek') : describeDateRange(dates)}
           </Text>
         </Column>
-        {weeks.length > 1 && (
+        {weekStartDates.length > 1 && (
           <>
             <IconButton
               icon="chevron-back"
               label={t('pactDetail.grid.previousWeek')}
-              isDisabled={weekIndex === 0}
-              onPress={() => setSelectedWeekIndex(weekIndex - 1)}
+              isDisabled={previousStartDate === undefined}
+              onPress={() => setSelectedStartDate(previousStartDate)}
             />
             <IconButton
               icon="chevron-forward"
               label={t('pactDetail.grid.nextWeek')}
-              isDisabled={weekIndex === weeks.length - 1}
-              onPress={() => setSelectedWeekIndex(weekIndex + 1)}
+              isDisabled={nextStartDate === undefined}
+              onPress={() => setSelectedStartDate(nextStartDate)}
             />
           </>
         )}
       </Row>
       <GridLine dates={dates} renderCell={renderWeekday} />
-      {(isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT)).map((row) => (
-        <MemberWeek
-          key={row.participantId}
-          detail={detail}
-          row={row}
-          dates={dates}
-          now={now}
-          onSelectDate={(date) => onSelectDay(row.participantId, date)}
-        />
-      ))}
-      {rows.length > COLLAPSED_ROW_COUNT && (
-        <Button
-          variant="plain"
-          size="medium"
-          title={
-            isExpanded
-              ? t('pactDetail.grid.showFewer')
-              : t('pactDetail.grid.showAll', { count: rows.length })
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
+      <GridRows
+        detail={detail}
+        round={round}
+        weekStartDate={weekStartDate}
+        now={now}
+        onSelectDay={onSelectDay}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 6 },
-  titleRow: { minHeight: MIN_TOUCH_SIZE, paddingLeft: space.sm },
+  card: { paddingTop: 2, paddingBottom: 6 },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, paddingLeft: space.lg, paddingRight: space.xs },
 });

@@ -16,7 +16,7 @@ import { Sheet } from '@/shared/ui/Sheet';
 import type { DetailSheet, SetDetailSheet } from '../model/DetailSheet';
 import { getMemberMenuSheet } from '../model/getMenuSheet';
 import { CheckInMenuSheet } from './CheckInMenuSheet';
-import { DaySheet } from './DaySheet';
+import { GridDaySheet } from './GridDaySheet';
 import { ManageConfirmSheet } from './ManageConfirmSheet';
 import { MemberMenuSheet } from './MemberMenuSheet';
 import { NewOwnerSheet } from './NewOwnerSheet';
@@ -82,11 +82,17 @@ export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): 
       return <OwnerLeaveSheet pact={pact} onChange={onChange} />;
     case 'confirm':
       return <ManageConfirmSheet pact={pact} action={sheet.action} onClose={closeSheet} />;
-    case 'day': {
-      const row = detail?.grid.find(({ participantId }) => participantId === sheet.participantId);
-      const day = row?.days.find(({ date }) => date === sheet.date);
-      if (!detail || !row || !day) return null;
-      return <DaySheet detail={detail} row={row} day={day} now={now} onChange={onChange} />;
-    }
+    case 'day':
+      if (!detail || !pact.round) return null;
+      return (
+        <GridDaySheet
+          detail={detail}
+          round={pact.round}
+          participantId={sheet.participantId}
+          date={sheet.date}
+          now={now}
+          onChange={onChange}
+        />
+      );
   }
 }

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/shared/theme/metrics';
+
+import { useGridHeading } from '../model/useGridHeading';
 
 type Props = {
   heading?: ReactNode;
@@ -7,16 +11,13 @@ type Props = {
   renderCell: (date: string) => ReactNode;
 };
 
-/** The window width, at the default text size, below which a name and seven cells do not fit. */
-const MIN_INLINE_WIDTH = 360;
-
-/** One line of the day grid. On a narrow screen, or with large text, the heading goes on top. */
+/** One line of the day grid. The cells share all the width that the heading leaves. */
 export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const { width } = useGridHeading();
+  const isInline = width !== null;
   return (
     <View style={isInline && styles.line}>
-      <View style={isInline ? styles.inlineHeading : styles.stackedHeading}>{heading}</View>
+      <View style={isInline ? { width } : styles.stackedHeading}>{heading}</View>
       <View style={[styles.line, isInline && styles.fill]}>
         {dates.map((date) => (
           <View key={date} style={styles.fill}>
@@ -31,6 +32,5 @@ export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  inlineHeading: { width: 94, paddingLeft: 6, paddingRight: 2 },
-  stackedHeading: { paddingLeft: 6, paddingTop: 4 },
+  stackedHeading: { paddingTop: space.xs },
 });

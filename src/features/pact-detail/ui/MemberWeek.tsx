@@ -5,18 +5,16 @@ import { findOpenRequest } from '@/features/day-off/model/dayOffDates';
 import { getDayState } from '@/features/pacts/model/dayState';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { PactDetail, Schemas } from '@/shared/api/types';
-import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
 import { MIN_TOUCH_SIZE, radius } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
-import { Column, Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 import { DayMark } from './DayMark';
 import { GridLine } from './GridLine';
+import { GridRowHeading } from './GridRowHeading';
 
 type Props = {
   detail: PactDetail;
@@ -51,7 +49,7 @@ export function MemberWeek({
     });
     return (
       <Touchable label={label} onPress={() => onSelectDate(date)} style={styles.cell}>
-        <DayMark state={state} seal={day.checkIn?.seal} size={29} />
+        <DayMark state={state} seal={day.checkIn?.seal} size={32} />
         {hasOpenVote && (
           <View
             style={[
@@ -64,29 +62,14 @@ export function MemberWeek({
     );
   }
 
-  const heading = (
-    <Row style={styles.heading}>
-      <PetAvatar species={row.person?.species ?? null} size={26} isMuted={row.hasLeft} />
-      <Column fill>
-        <Text variant="bodyStrong" tone={row.hasLeft ? 'neutral' : undefined} numberOfLines={1}>
-          {name}
-        </Text>
-        {row.hasLeft && (
-          <Text variant="caption" tone="neutral">
-            {t('pactDetail.grid.hasLeft')}
-          </Text>
-        )}
-      </Column>
-    </Row>
-  );
+  const heading = <GridRowHeading row={row} name={name} />;
   return <GridLine heading={heading} dates={dates} renderCell={renderCell} />;
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 6 },
   voteDot: {
     position: 'absolute',
-    top: 4,
+    top: 2,
     left: '56%',
     width: 13,
     height: 13,

@@ -4,6 +4,7 @@ import { VoteLabel } from '@/features/challenges/ui/VoteLabel';
 import { CheckInCheers } from '@/features/cheers/ui/CheckInCheers';
 import { CheerButton } from '@/features/cheers/ui/CheerButton';
 import type { FeedEntryRow } from '@/features/feed/model/buildFeedRows';
+import { getEntryContext } from '@/features/feed/model/describeFeedEntry';
 import { FeedEntry } from '@/features/feed/ui/FeedEntry';
 import { MoreButton } from '@/features/feed/ui/MoreButton';
 import { openUndoSheet } from '@/features/pacts/model/checkInSheetStore';
@@ -50,7 +51,7 @@ export function PactFeedEntry({ row, pact, detail, now, onOpenSheet }: Props): R
       checkIn={checkIn}
       person={person}
       habit={pact.terms.habit}
-      days={detail?.grid.find((gridRow) => gridRow.person?.id === person.id)?.days}
+      context={detail && getEntryContext(detail, checkIn)}
       isFirst={isFirst}
       isUnsent={isUnsent}
     >

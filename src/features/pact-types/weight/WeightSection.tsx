@@ -15,7 +15,8 @@ import { TrendLegend } from './TrendLegend';
 import { getTrends, getWeighInDates } from './trends';
 
 export function WeightSection({ detail: { pact, grid } }: DetailSectionProps<'weight'>): ReactNode {
-  const trends = getTrends(useNamedRows(grid));
+  const rows = useNamedRows(grid);
+  const trends = pact.round ? getTrends(pact.round, rows) : [];
   const dates = getWeighInDates(trends);
   return (
     <Column gap="md">

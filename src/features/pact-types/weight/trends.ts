@@ -1,4 +1,5 @@
-import type { Day } from '@/shared/api/types';
+import { getDateAtIndex } from '@/features/pacts/model/gridRows';
+import type { Round } from '@/shared/api/types';
 
 import type { NamedRow } from '../model/useNamedRows';
 
@@ -16,11 +17,10 @@ const MAX_SECTION_COUNT = 4;
 /** The chart clips a dot that lies on its bottom edge. */
 const BOTTOM_MARGIN_STEPS = 0.1;
 
-function toWeighIns(days: readonly Day[]): WeighIn[] {
-  return days.flatMap(({ date, status, checkIn }) => {
-    const percent = checkIn?.weightPctChange ?? null;
-    return status === 'kept' && percent !== null ? { date, percent } : [];
-  });
+function toWeighIns(round: Round, { weightPctChanges }: NamedRow): WeighIn[] {
+  return weightPctChanges.flatMap((percent, dayIndex) =>
+    percent === null ? [] : { date: getDateAtIndex(round, dayIndex), percent },
+  );
 }
 
 function getSortKey({ row, latest }: Trend): number {
@@ -28,10 +28,10 @@ function getSortKey({ row, latest }: Trend): number {
 }
 
 /** The viewer first, then the others by their latest percentage, lowest first. */
-export function getTrends(rows: readonly NamedRow[]): Trend[] {
+export function getTrends(round: Round, rows: readonly NamedRow[]): Trend[] {
   return rows
     .map((row) => {
-      const weighIns = toWeighIns(row.days);
+      const weighIns = toWeighIns(round, row);
       return { row, weighIns, latest: weighIns.at(-1) };
     })
     .sort((first, second) => getSortKey(first) - getSortKey(second));

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   buildCheckIn,
   buildDay,
+  buildGridRow,
   buildHome,
   buildPact,
   buildPactDetail,
@@ -75,4 +76,20 @@ test('applying check-ins a second time changes nothing', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('a late check-in of an earlier week moves one miss to the kept days', () => {
+  const row = buildGridRow({ days: [], statuses: ['missed'], missCount: 1 });
+  const { grid } = applyCheckInToDetail(
+    buildPactDetail({ grid: [row] }),
+    buildCheckIn(),
+    VIEWER_ID,
+  );
+  expect(grid[0]).toMatchObject({ statuses: ['kept'], keptCount: 1, missCount: 0 });
+});
+
+test('a weigh-in extends the member’s trend', () => {
+  const detail = buildPactDetail({ grid: [buildGridRow({ weightPctChanges: [null, null] })] });
+  const { grid } = applyCheckInToDetail(detail, buildCheckIn({ weightPctChange: -1 }), VIEWER_ID);
+  expect(grid[0].weightPctChanges).toEqual([-1, null]);
 });

@@ -1,10 +1,12 @@
 // Pure, idempotent updates that show a check-in, whether it is queued, confirmed or a friend's.
-import type { CheckIn, Day, Home, Pact, PactDetail, Schemas } from '@/shared/api/types';
+import type { CheckIn, Day, Home, Pact, PactDetail, Round, Schemas } from '@/shared/api/types';
+
+import { getDayIndex, setDayResult, type GridRow } from './gridRows';
 
 export type Schedule = { days: Day[]; weeks: Schemas['WorkoutWeek'][] };
 
-function lacksCheckIn({ days }: Schedule, date: string): boolean {
-  return days.some((day) => day.date === date && day.checkIn === null);
+function hasCheckInOn({ days }: Schedule, date: string): boolean {
+  return days.some((day) => day.date === date && day.checkIn !== null);
 }
 
 function getLaterDate(currentDate: string | null, date: string): string {
@@ -23,22 +25,25 @@ export function addSessions(
   );
 }
 
+function applyToDays(days: Day[], checkIn: CheckIn): Day[] {
+  return days.map((day) =>
+    day.date === checkIn.date && day.checkIn === null
+      ? { ...day, status: 'kept', checkIn: { ...checkIn, wasChallenged: false } }
+      : day,
+  );
+}
+
 function applyToSchedule<S extends Schedule>(schedule: S, checkIn: CheckIn): S {
-  const { date } = checkIn;
-  if (!lacksCheckIn(schedule, date)) return schedule;
   return {
     ...schedule,
-    days: schedule.days.map((day) =>
-      day.date === date
-        ? { ...day, status: 'kept', checkIn: { ...checkIn, wasChallenged: false } }
-        : day,
-    ),
-    weeks: addSessions(schedule.weeks, date, 1),
+    days: applyToDays(schedule.days, checkIn),
+    weeks: addSessions(schedule.weeks, checkIn.date, 1),
   };
 }
 
 function applyToPact(pact: Pact, checkIn: CheckIn, viewerId: string): Pact {
   if (pact.round?.id !== checkIn.roundId) return pact;
+  const isNew = checkIn.userId === viewerId && !hasCheckInOn(pact.round, checkIn.date);
   return {
     ...pact,
     members: pact.members.map((member) =>
@@ -46,7 +51,7 @@ function applyToPact(pact: Pact, checkIn: CheckIn, viewerId: string): Pact {
         ? { ...member, lastKeptDate: getLaterDate(member.lastKeptDate, checkIn.date) }
         : member,
     ),
-    round: checkIn.userId === viewerId ? applyToSchedule(pact.round, checkIn) : pact.round,
+    round: isNew ? applyToSchedule(pact.round, checkIn) : pact.round,
   };
 }
 
@@ -70,19 +75,41 @@ export function applyCheckInToHome(home: Home, checkIn: CheckIn, viewerId: strin
   };
 }
 
+/** A row has full days for one week only, so a check-in of another week shows in its status. */
+function applyToRow(row: GridRow, round: Round, checkIn: CheckIn): GridRow {
+  const dayIndex = getDayIndex(round, checkIn.date);
+  const status = row.statuses[dayIndex];
+  if (status === 'kept' || hasCheckInOn(row, checkIn.date)) return row;
+  return {
+    ...setDayResult(applyToSchedule(row, checkIn), dayIndex, 'kept', checkIn.weightPctChange),
+    keptCount: row.keptCount + 1,
+    missCount: row.missCount - Number(status === 'missed'),
+  };
+}
+
 export function applyCheckInToDetail(
   detail: PactDetail,
   checkIn: CheckIn,
   viewerId: string,
 ): PactDetail {
-  if (detail.pact.round?.id !== checkIn.roundId) return detail;
+  const { round } = detail.pact;
+  if (round?.id !== checkIn.roundId) return detail;
   return {
     ...detail,
     pact: applyToPact(detail.pact, checkIn, viewerId),
     grid: detail.grid.map((row) =>
-      row.person?.id === checkIn.userId && lacksCheckIn(row, checkIn.date)
-        ? { ...applyToSchedule(row, checkIn), keptCount: row.keptCount + 1 }
-        : row,
+      row.person?.id === checkIn.userId ? applyToRow(row, round, checkIn) : row,
     ),
   };
+}
+
+export function applyCheckInToGridWeek(
+  week: Schemas['GridWeek'],
+  checkIn: CheckIn,
+): Schemas['GridWeek'] {
+  if (week.roundId !== checkIn.roundId) return week;
+  const rows = week.rows.map((row) =>
+    row.userId === checkIn.userId ? { ...row, days: applyToDays(row.days, checkIn) } : row,
+  );
+  return { ...week, rows };
 }

@@ -1,7 +1,16 @@
 // Pure, idempotent updates that remove a check-in, whether its undo is queued, confirmed or a friend's.
-import type { Day, Home, Pact, PactDetail, UndoneCheckIn } from '@/shared/api/types';
+import type {
+  Day,
+  Home,
+  Pact,
+  PactDetail,
+  Round,
+  Schemas,
+  UndoneCheckIn,
+} from '@/shared/api/types';
 
 import { addSessions, type Schedule } from './applyCheckIn';
+import { getDayIndex, setDayResult, type GridRow } from './gridRows';
 
 function hasCheckIn({ days }: Schedule, { id }: UndoneCheckIn): boolean {
   return days.some((day) => day.checkIn?.id === id);
@@ -12,20 +21,23 @@ function findLastKeptDate(days: readonly Day[]): string | null {
   return keptDates.sort().at(-1) ?? null;
 }
 
+function applyToDays(days: Day[], undone: UndoneCheckIn): Day[] {
+  return days.map((day) =>
+    day.checkIn?.id === undone.id ? { ...day, status: 'pending', checkIn: null } : day,
+  );
+}
+
 function applyToSchedule<S extends Schedule>(schedule: S, undone: UndoneCheckIn): S {
-  if (!hasCheckIn(schedule, undone)) return schedule;
   return {
     ...schedule,
-    days: schedule.days.map((day) =>
-      day.checkIn?.id === undone.id ? { ...day, status: 'pending', checkIn: null } : day,
-    ),
+    days: applyToDays(schedule.days, undone),
     weeks: addSessions(schedule.weeks, undone.date, -1),
   };
 }
 
 function applyToPact(pact: Pact, undone: UndoneCheckIn, viewerId: string): Pact {
   if (pact.round?.id !== undone.roundId) return pact;
-  const round = applyToSchedule(pact.round, undone);
+  const round = hasCheckIn(pact.round, undone) ? applyToSchedule(pact.round, undone) : pact.round;
   // A pact holds only the viewer's days. The refetch after an undo supplies a friend's earlier date.
   const lastKeptDate = undone.userId === viewerId ? findLastKeptDate(round.days) : null;
   return {
@@ -57,19 +69,38 @@ export function applyUndoToHome(home: Home, undone: UndoneCheckIn, viewerId: str
   return { ...home, pacts, streak: { count, lastKeptDate } };
 }
 
+/** Outside the row's full days, only the status tells whether the date has a check-in. */
+function applyToRow(row: GridRow, round: Round, undone: UndoneCheckIn): GridRow {
+  const dayIndex = getDayIndex(round, undone.date);
+  const hasFullDay = row.days.some(({ date }) => date === undone.date);
+  const isShown = hasFullDay ? hasCheckIn(row, undone) : row.statuses[dayIndex] === 'kept';
+  if (!isShown) return row;
+  return {
+    ...setDayResult(applyToSchedule(row, undone), dayIndex, 'pending', null),
+    keptCount: row.keptCount - 1,
+  };
+}
+
 export function applyUndoToDetail(
   detail: PactDetail,
   undone: UndoneCheckIn,
   viewerId: string,
 ): PactDetail {
-  if (detail.pact.round?.id !== undone.roundId) return detail;
+  const { round } = detail.pact;
+  if (round?.id !== undone.roundId) return detail;
   return {
     ...detail,
     pact: applyToPact(detail.pact, undone, viewerId),
     grid: detail.grid.map((row) =>
-      hasCheckIn(row, undone)
-        ? { ...applyToSchedule(row, undone), keptCount: row.keptCount - 1 }
-        : row,
+      row.person?.id === undone.userId ? applyToRow(row, round, undone) : row,
     ),
   };
+}
+
+export function applyUndoToGridWeek(
+  week: Schemas['GridWeek'],
+  undone: UndoneCheckIn,
+): Schemas['GridWeek'] {
+  const rows = week.rows.map((row) => ({ ...row, days: applyToDays(row.days, undone) }));
+  return { ...week, rows };
 }

@@ -11,6 +11,7 @@ import {
 import type { Fact } from '@/shared/ui/FactList';
 
 import { getDayState, type DayState } from './dayState';
+import { getDayIndex } from './gridRows';
 
 type DayContext = {
   pact: Pact;
@@ -20,12 +21,13 @@ type DayContext = {
   deviceTimeZone: string;
 };
 
-function explainDayOff({ row, day }: DayContext): string {
+function explainDayOff({ pact, row, day }: DayContext): string {
   const { offReason, holidayName } = day;
   if (offReason !== 'not_member') {
     return t(`pactDetail.day.off.${offReason ?? 'unscheduled'}`, { holidayName });
   }
-  const hasEarlierDueDay = row.days.some(({ date, status }) => date < day.date && status !== 'off');
+  const dayIndex = pact.round ? getDayIndex(pact.round, day.date) : 0;
+  const hasEarlierDueDay = row.statuses.slice(0, dayIndex).some((status) => status !== 'off');
   return t(
     row.hasLeft && hasEarlierDueDay ? 'pactDetail.day.off.left' : 'pactDetail.day.off.joinedLater',
   );

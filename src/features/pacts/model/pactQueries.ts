@@ -3,12 +3,31 @@ import { queryOptions, type QueryKey, type UseQueryOptions } from '@tanstack/rea
 import { queryClient } from '@/shared/api/queryClient';
 import { refreshQueries } from '@/shared/api/refreshQueries';
 import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
-import type { CheckIn, Cheer, Home, Pact, PactDetail, UndoneCheckIn } from '@/shared/api/types';
+import type {
+  CheckIn,
+  Cheer,
+  Home,
+  Pact,
+  PactDetail,
+  Schemas,
+  UndoneCheckIn,
+} from '@/shared/api/types';
 
 import { fetchHome, fetchPactDetail, fetchPacts } from '../api/pactsApi';
-import { applyCheckInToDetail, applyCheckInToHome, applyCheckInToPacts } from './applyCheckIn';
+import {
+  applyCheckInToDetail,
+  applyCheckInToGridWeek,
+  applyCheckInToHome,
+  applyCheckInToPacts,
+} from './applyCheckIn';
 import { applyMissMessage } from './applyMissMessage';
-import { applyUndoToDetail, applyUndoToHome, applyUndoToPacts } from './applyUndo';
+import {
+  applyUndoToDetail,
+  applyUndoToGridWeek,
+  applyUndoToHome,
+  applyUndoToPacts,
+} from './applyUndo';
+import { getWeekStartDate } from './gridRows';
 
 export const homeQuery = queryOptions({ queryKey: ['home'], queryFn: fetchHome });
 
@@ -23,6 +42,11 @@ export function getPactQueryKey(pactId: string, ...parts: string[]): string[] {
 
 export function getPactDetailQuery(pactId: string): UseQueryOptions<PactDetail> {
   return { queryKey: getPactQueryKey(pactId, 'detail'), queryFn: () => fetchPactDetail(pactId) };
+}
+
+/** The key of the grid's week that holds `date`. */
+export function getGridWeekQueryKey(pactId: string, roundId: string, date: string): string[] {
+  return getPactQueryKey(pactId, 'grid', roundId, getWeekStartDate(date));
 }
 
 export function getRecapQueryKey(pactId: string, roundId: string): string[] {
@@ -69,6 +93,10 @@ export function cacheCheckIn(checkIn: CheckIn, viewerId: string): void {
   updateCachedQuery<PactDetail>(getPactDetailQuery(checkIn.pactId).queryKey, (detail) =>
     applyCheckInToDetail(detail, checkIn, viewerId),
   );
+  updateCachedQuery<Schemas['GridWeek']>(
+    getGridWeekQueryKey(checkIn.pactId, checkIn.roundId, checkIn.date),
+    (week) => applyCheckInToGridWeek(week, checkIn),
+  );
 }
 
 /** Removes a check-in from the cached rows that show it. */
@@ -79,5 +107,9 @@ export function cacheUndo(undone: UndoneCheckIn, viewerId: string): void {
   );
   updateCachedQuery<PactDetail>(getPactDetailQuery(undone.pactId).queryKey, (detail) =>
     applyUndoToDetail(detail, undone, viewerId),
+  );
+  updateCachedQuery<Schemas['GridWeek']>(
+    getGridWeekQueryKey(undone.pactId, undone.roundId, undone.date),
+    (week) => applyUndoToGridWeek(week, undone),
   );
 }

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { GridRow } from '@/features/pacts/model/gridRows';
+import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
+import { Text } from '@/shared/ui/Text';
+
+import { useGridHeading } from '../model/useGridHeading';
+
+type Props = { row: GridRow; name: string };
+
+/** A screen reader hears the member's totals here, before the seven days. */
+export function GridRowHeading({ row, name }: Props): ReactNode {
+  const { isNameBelowAvatar } = useGridHeading();
+  const { person, hasLeft, keptCount, missCount } = row;
+  const labelKey = hasLeft ? 'pactDetail.grid.formerRow' : 'pactDetail.grid.row';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(labelKey, { name, keptCount, missCount })}
+      style={isNameBelowAvatar ? styles.narrow : styles.wide}
+    >
+      <PetAvatar species={person?.species ?? null} size={24} isMuted={hasLeft} />
+      <View style={styles.name}>
+        <Text
+          variant={isNameBelowAvatar ? 'captionStrong' : 'bodyStrong'}
+          tone={hasLeft ? 'neutral' : undefined}
+          numberOfLines={1}
+        >
+          {name}
+        </Text>
+        {hasLeft && (
+          <Text variant="caption" tone="neutral" align={isNameBelowAvatar ? 'center' : undefined}>
+            {t('pactDetail.grid.hasLeft')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.md },
+  narrow: { alignItems: 'center', paddingLeft: space.xs, paddingVertical: space.xs },
+  name: { flexShrink: 1, maxWidth: '100%' },
+});

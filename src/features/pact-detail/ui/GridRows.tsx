@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUserId } from '@/features/session/model/sessionStore';
+import type { PactDetail, Round } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
+import { Button } from '@/shared/ui/Button';
+import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Skeleton } from '@/shared/ui/Skeleton';
+
+import { getWeekDates, sortGridRows } from '../model/gridLayout';
+import { useGridWeek } from '../model/useGridWeek';
+import { MemberWeek } from './MemberWeek';
+
+type Props = {
+  detail: PactDetail;
+  round: Round;
+  weekStartDate: string;
+  now: Date;
+  onSelectDay: (participantId: string, date: string) => void;
+};
+
+const COLLAPSED_ROW_COUNT = 6;
+
+export function GridRows({ detail, round, weekStartDate, now, onSelectDay }: Props): ReactNode {
+  const userId = useUserId();
+  const { rows, query } = useGridWeek(detail, round, weekStartDate);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const dates = getWeekDates(weekStartDate);
+  const rowCount = detail.grid.length;
+  const shownCount = isExpanded ? rowCount : Math.min(rowCount, COLLAPSED_ROW_COUNT);
+
+  if (!rows) {
+    const skeleton = Array.from({ length: shownCount }, (_, index) => (
+      <View key={index} style={styles.skeletonRow}>
+        <Skeleton height={28} />
+      </View>
+    ));
+    return <QueryFallback query={query} size="section" skeleton={skeleton} />;
+  }
+  return (
+    <>
+      {sortGridRows(rows, userId)
+        .slice(0, shownCount)
+        .map((row) => (
+          <MemberWeek
+            key={row.participantId}
+            detail={detail}
+            row={row}
+            dates={dates}
+            now={now}
+            onSelectDate={(date) => onSelectDay(row.participantId, date)}
+          />
+        ))}
+      {rowCount > COLLAPSED_ROW_COUNT && (
+        <Button
+          variant="plain"
+          size="medium"
+          title={
+            isExpanded
+              ? t('pactDetail.grid.showFewer')
+              : t('pactDetail.grid.showAll', { count: rowCount })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeletonRow: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md },
+});
