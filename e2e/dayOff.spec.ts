@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { pressButton } from './steps/checkIn';
+import { openPactSettings } from './steps/managePact';
 import { test } from './support/fixtures';
 import { createRunningPact } from './support/runningPact';
 import { checkIn } from './support/scenarios';
@@ -15,6 +16,7 @@ test('a day off granted by vote leaves no miss and the streak intact', async ({
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   const { page: joonPage } = await openPhone({ user: joon, path: '/' });
 
+  await openPactSettings(page);
   await page.getByRole('button', { name: /^Ask for a day off/ }).click();
   await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
   await pressButton(page, 'Travelling');

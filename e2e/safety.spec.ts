@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openCheckInSafetyMenu } from './steps/feed';
+import { openCheckInMenu } from './steps/feed';
 import { backgroundAndResumeApp, blockFromMenu } from './steps/safety';
 import { test } from './support/fixtures';
 import { createRunningPact } from './support/runningPact';
@@ -43,7 +43,7 @@ test('acceptance 10: a block hides check-ins in both directions', async ({
   ];
   for (const { phone, hiddenName } of views) await expectCheckInCount(phone.page, hiddenName, 1);
 
-  await openCheckInSafetyMenu(minaPhone.page, 'Joon');
+  await openCheckInMenu(minaPhone.page, 'Joon');
   await blockFromMenu(minaPhone.page, 'Joon');
   for (const { phone, hiddenName } of views) await expectCheckInCount(phone.page, hiddenName, 0);
 
@@ -65,7 +65,7 @@ test('a report reaches the operator’s inbox and the history', async ({ server,
   await checkIn(joon, pact);
   const { page, restart } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
 
-  await openCheckInSafetyMenu(page, 'Joon');
+  await openCheckInMenu(page, 'Joon');
   await page.getByRole('button', { name: 'Report this check-in' }).click();
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await page.getByRole('textbox', { name: 'Anything to add?' }).fill('Links to a shop');

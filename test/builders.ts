@@ -150,6 +150,7 @@ export const buildPactDetail: Builder<'PactDetail'> = (overrides) => ({
   joinRequests: [],
   grid: [buildGridRow(), buildGridRow({ person: buildFriend(), participantId: 'participant-2' })],
   gridWeekStartDate: '2027-01-18',
+  earlierKeptCount: 0,
   holidays: [],
   rounds: [buildRound()],
   challenges: [],

@@ -13,15 +13,19 @@ test('managing a pact', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: mina, path });
   await expect(page.getByText('As the owner')).toBeVisible();
   await capture(page, 'manage');
+  await pressRow(page, 'Get a new invite code');
+  await capture(page, 'manage-rotate-code');
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressRow(page, 'Joon');
   await capture(page, 'manage-member');
   await pressRow(page, 'Remove from the pact');
   await capture(page, 'manage-remove');
   await pressButton(page, 'Cancel');
 
-  const member = await openPhone({ user: joon, path, viewport: { width: 320, height: 700 } });
+  const member = await openPhone({ user: joon, path });
   await pressRow(member.page, 'Leave the pact');
-  await capture(member.page, 'manage-320-leave');
+  await capture(member.page, 'manage-leave');
 
   await pressRow(page, 'Leave the pact');
   await capture(page, 'manage-owner-leave');
@@ -30,6 +34,12 @@ test('managing a pact', async ({ server, openPhone }) => {
   await pressButton(page, 'End it for everyone');
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture(page, 'manage-ended');
+  await pressRow(page, 'Archive the pact');
+  await capture(page, 'manage-archive');
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await pressRow(page, 'Hand over the pact');
   await capture(page, 'manage-new-owner');
+  await pressRow(page.getByRole('dialog'), 'Joon');
+  await capture(page, 'manage-transfer');
 });

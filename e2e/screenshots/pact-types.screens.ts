@@ -12,7 +12,6 @@ import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createPact, createUser, joinPact, startRound } from '../support/scenarios';
 
-const SMALL_VIEWPORT = { width: 320, height: 700 };
 const SPECIES = ['shiba', 'cat'];
 
 test('wake', async ({ server, clock, openPhone }) => {
@@ -77,9 +76,8 @@ test('workout', async ({ server, clock, openPhone }) => {
   await expect(sheet).toBeHidden();
   await capture(page, 'workout-met');
 
-  await page.setViewportSize(SMALL_VIEWPORT);
   await pressButton(page, 'Earlier workouts');
-  await capture(page, 'workout-past-week-320');
+  await capture(page, 'workout-past-week');
 });
 
 test('weight form', async ({ server, openPhone }) => {
@@ -100,19 +98,13 @@ test('weight form', async ({ server, openPhone }) => {
   await enterWeight(sheet, '78,5');
   await capture(page, 'weight-form');
 
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await capture(page, 'weight-form-320');
-
   await pressButton(sheet, 'Weigh in');
   await expect(sheet).toBeHidden();
   await page.getByRole('button', { name: /^Your starting weight/ }).click();
-  await capture(page, 'weight-baseline-correction-320');
+  await capture(page, 'weight-baseline-correction');
 });
 
-for (const { memberCount, viewport } of [
-  { memberCount: 4 },
-  { memberCount: 30, viewport: SMALL_VIEWPORT },
-]) {
+for (const memberCount of [4, 30]) {
   test(`weight chart of ${memberCount} members`, async ({ server, clock, openPhone }) => {
     const names = ['Mina', 'Joon', 'Ada', 'Maximiliana Featherstone'];
     const members = [];
@@ -136,7 +128,7 @@ for (const { memberCount, viewport } of [
       }
       await clock.advance({ days: 2 });
     }
-    const { page } = await openPhone({ user: owner, path: `/pact/${pact.id}`, viewport });
+    const { page } = await openPhone({ user: owner, path: `/pact/${pact.id}` });
     await page
       .getByLabel(/^Chart of/)
       .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));

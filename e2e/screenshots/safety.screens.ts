@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { STORAGE_KEYS } from '../../dev/browser/controls';
-import { openCheckInSafetyMenu } from '../steps/feed';
+import { openCheckInMenu } from '../steps/feed';
 import { backgroundAndResumeApp } from '../steps/safety';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -14,7 +14,7 @@ test('report and block', async ({ openPhone, server }) => {
   const { mina, joon, pact } = await createRunningPact(server);
   await checkIn(joon, pact);
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
-  await openCheckInSafetyMenu(page, 'Joon');
+  await openCheckInMenu(page, 'Joon');
   const reportButton = page.getByRole('button', { name: 'Report this check-in' });
   await expect(reportButton).toBeInViewport();
   await capture(page, 'safety-menu');

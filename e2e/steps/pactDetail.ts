@@ -2,9 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 /** On Pact Detail or Requests. */
 export async function approveRequest(page: Page, name: string): Promise<void> {
-  const approveButton = page.getByRole('button', { name: `Approve ${name}` });
-  await approveButton.click();
-  await expect(approveButton).toBeHidden();
+  await page.getByRole('button', { name: `Approve ${name}` }).click();
+  await expect(page.getByText(`${name} is in!`)).toBeVisible();
 }
 
 /** From the owner's Pact Detail, and back to it. Without `roundDays` the default length is kept. */

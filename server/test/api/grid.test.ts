@@ -8,7 +8,7 @@ import {
   WORKOUT,
 } from '../support/pacts.js';
 import { openChallenge, sendVote } from '../support/requests.js';
-import { setTime, setUpServer } from '../support/server.js';
+import { setTime, settleAt, setUpServer } from '../support/server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
 setUpServer();
@@ -127,5 +127,24 @@ describe('the recent misses', () => {
     setTime('2027-01-12T12:00:00Z');
     const { recentMisses } = await owner.get(`/pacts/${pact.id}`);
     expect(recentMisses).toMatchObject([{ person: { id: owner.id } }]);
+  });
+});
+
+describe('earlierKeptCount', () => {
+  test('counts the kept days of a finished round', async () => {
+    const { owner, friend, pact, round } = await startTwoWeekPact();
+    await keepDays(friend, round, [12, 24]);
+    await settleAt('2027-01-25T09:00:00Z');
+    await sendRoundStart(owner, pact).expect(200);
+    expect((await friend.get(`/pacts/${pact.id}`)).earlierKeptCount).toBe(2);
+  });
+
+  test('counts the kept days of a round that is still in its vote', async () => {
+    const { owner, friend, pact, round } = await startTwoWeekPact();
+    setTime('2027-01-24T20:00:00Z');
+    await openChallenge(owner, (await sendCheckIn(friend, round)).body);
+    await settleAt('2027-01-25T09:00:00Z');
+    await sendRoundStart(owner, pact).expect(200);
+    expect((await friend.get(`/pacts/${pact.id}`)).earlierKeptCount).toBe(1);
   });
 });

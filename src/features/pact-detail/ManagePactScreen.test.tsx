@@ -23,6 +23,12 @@ test('gives a member none of the owner’s rows', async () => {
   expect(screen.queryByText('As the owner')).toBeNull();
 });
 
+test('opens the reminder’s settings', async () => {
+  await renderSettings();
+  pressControl(/^Reminder, /);
+  expect(screen.getByRole('heading', { name: 'Reminder' })).toBeOnTheScreen();
+});
+
 test('returns to Home after leaving', async () => {
   const app = await renderSettings(MEMBER_VIEW);
   apiMock.onPost('/pacts/pact-1/leave').reply(204);

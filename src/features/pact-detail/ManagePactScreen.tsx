@@ -27,16 +27,16 @@ export function ManagePactScreen(): ReactNode {
   const now = useNow();
   const routePact = useRoutePact();
   const [sheet, setSheet] = useState<DetailSheet | null>(null);
-  const { data: detail, refetch } = routePact.query;
+  const { detail, query } = routePact;
   const title = t('managePact.title');
-  if (!detail || routePact.isUnavailable) {
+  if (!detail) {
     return <PactFallbackScreen routePact={routePact} title={title} skeleton={SKELETON} />;
   }
   if (detail.pact.membership === 'requested') return <Redirect href={`/pact/${detail.pact.id}`} />;
 
   return (
     <Screen header={<Header title={title} />}>
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent onRefresh={query.refetch}>
         <ManageContent detail={detail} now={now} onOpenSheet={setSheet} />
       </ScrollContent>
       {sheet && (

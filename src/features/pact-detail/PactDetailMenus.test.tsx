@@ -63,10 +63,16 @@ test('keeps the reason when the challenge fails', async () => {
   expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue('Old photo');
 });
 
-test('goes straight to report and block after the challenge deadline', async () => {
-  await renderItem({ challengeableUntil: `${TODAY}T11:59:00.000Z` });
+test('offers to report a check-in in the same menu as the challenge', async () => {
+  await renderItem();
   await pressControl(MENU_LABEL);
   expect(screen.getByText('Report this check-in')).toBeOnTheScreen();
+});
+
+test('offers no challenge after its deadline', async () => {
+  await renderItem({ challengeableUntil: `${TODAY}T11:59:00.000Z` });
+  await pressControl(MENU_LABEL);
+  expect(screen.queryByText('Challenge this check-in')).toBeNull();
 });
 
 test('offers to report a friend’s cheer', async () => {
@@ -90,7 +96,9 @@ test('sends a message from a friend’s missed day in the grid', async () => {
   await pressControl('Still proud of you');
   await pressControl('Send message');
   await screen.findByText('Your kind word is on its way');
-  expect(getRequestBodies('post', '/cheers')).toMatchObject([
-    { targetUserId: 'user-2', date: TODAY, text: 'Still proud of you' },
-  ]);
+  await waitFor(() =>
+    expect(getRequestBodies('post', '/cheers')).toMatchObject([
+      { targetUserId: 'user-2', date: TODAY, text: 'Still proud of you' },
+    ]),
+  );
 });

@@ -87,6 +87,17 @@ test('opens the recap of a past round', async () => {
   expect(app.getPathname()).toBe('/pact/pact-1/recap/round-0');
 });
 
+test('lists the past rounds ten at a time', async () => {
+  const rounds = Array.from({ length: 12 }, (_, index) =>
+    buildRound({ id: `past-${index}`, index: 12 - index, state: 'closed' }),
+  );
+  await renderDetail({ rounds });
+  pressButton('Past rounds');
+  expect(screen.getAllByLabelText(/^Round \d+, /)).toHaveLength(10);
+  pressButton('Show earlier rounds');
+  expect(screen.getAllByLabelText(/^Round \d+, /)).toHaveLength(12);
+});
+
 test('links to the Requests screen when requests exceed the inline rows', async () => {
   const joinRequests = ['a', 'b', 'c'].map((id) =>
     buildJoinRequest({ person: buildFriend({ id }) }),
@@ -97,6 +108,11 @@ test('links to the Requests screen when requests exceed the inline rows', async 
 });
 
 describe('day grid', () => {
+  test('reads out a member’s totals', async () => {
+    await renderDetail({ grid: [buildGridRow({ keptCount: 2, missCount: 1 })] });
+    expect(screen.getByLabelText('You: 2 kept and 1 missed this round')).toBeOnTheScreen();
+  });
+
   test('collapses the members beyond six', async () => {
     const grid = Array.from({ length: 30 }, (_, index) =>
       buildGridRow({

@@ -20,7 +20,7 @@ function PactDetailSkeleton(): ReactNode {
 
 export function PactDetailScreen(): ReactNode {
   const routePact = useRoutePact();
-  const { pact, query } = routePact;
+  const { pact, detail, query } = routePact;
   if (!pact) return <PactFallbackScreen routePact={routePact} skeleton={<PactDetailSkeleton />} />;
-  return <PactDetailView key={pact.id} pact={pact} detailQuery={query} />;
+  return <PactDetailView key={pact.id} pact={pact} detail={detail} detailQuery={query} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { describeSeats } from '@/features/pacts/ui/MemberList';
 import type { PactDetail } from '@/shared/api/types';
@@ -18,6 +18,8 @@ import { JoinRequestList } from './ui/JoinRequestList';
 import { OwnerOnlyState } from './ui/OwnerOnlyState';
 import { PactFallbackScreen } from './ui/PactFallbackScreen';
 
+const PAGE_SIZE = 20;
+
 function RequestsSkeleton(): ReactNode {
   return (
     <Column gap="md">
@@ -29,6 +31,7 @@ function RequestsSkeleton(): ReactNode {
 
 function RequestsContent({ detail }: { detail: PactDetail }): ReactNode {
   const { pact } = detail;
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   if (!pact.isOwner) return <OwnerOnlyState pact={pact} />;
   if (detail.joinRequests.length === 0) {
     return (
@@ -42,7 +45,14 @@ function RequestsContent({ detail }: { detail: PactDetail }): ReactNode {
   }
   return (
     <Section title={pact.terms.title} caption={describeSeats(pact)}>
-      <JoinRequestList detail={detail} />
+      <JoinRequestList
+        detail={detail}
+        maxCount={shownCount}
+        moreButton={{
+          title: t('pactDetail.requests.showMore'),
+          onPress: () => setShownCount(shownCount + PAGE_SIZE),
+        }}
+      />
       {pact.round?.state === 'active' && (
         <Text tone="neutral">{t('pactDetail.requests.midRound')}</Text>
       )}
@@ -52,9 +62,9 @@ function RequestsContent({ detail }: { detail: PactDetail }): ReactNode {
 
 export function RequestsScreen(): ReactNode {
   const routePact = useRoutePact();
-  const { query, isUnavailable } = routePact;
+  const { detail, query } = routePact;
   const title = t('pactDetail.requests.title');
-  if (!query.data || isUnavailable) {
+  if (!detail) {
     return (
       <PactFallbackScreen routePact={routePact} title={title} skeleton={<RequestsSkeleton />} />
     );
@@ -62,7 +72,7 @@ export function RequestsScreen(): ReactNode {
   return (
     <Screen header={<Header title={title} />}>
       <ScrollContent onRefresh={query.refetch}>
-        <RequestsContent detail={query.data} />
+        <RequestsContent detail={detail} />
       </ScrollContent>
     </Screen>
   );

@@ -84,7 +84,7 @@ function StartRoundView({ pact, requestCount }: { pact: Pact; requestCount: numb
 
 export function StartRoundScreen(): ReactNode {
   const routePact = useRoutePact();
-  const { pact, query } = routePact;
+  const { pact, detail } = routePact;
   if (!pact) return <PactFallbackScreen routePact={routePact} skeleton={<StartRoundSkeleton />} />;
-  return <StartRoundView pact={pact} requestCount={query.data?.joinRequests.length ?? 0} />;
+  return <StartRoundView pact={pact} requestCount={detail?.joinRequests.length ?? 0} />;
 }

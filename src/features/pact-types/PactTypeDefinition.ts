@@ -69,4 +69,6 @@ export type PactTypeDefinition<Type extends PactType = PactType> = {
   DayAccessory?: ComponentType<DayAccessoryProps>;
   /** Drawn under the facts card of Pact Detail. */
   DetailSection?: ComponentType<DetailSectionProps<Type>>;
+  /** Moves `DetailSection` below the day grid, when the grid matters more. */
+  isDetailSectionBelowGrid?: boolean;
 };

@@ -6,9 +6,11 @@ export interface PactActivity {
   /** Whether the viewer has nudged anyone in the pact whose window is still open. */
   hasOpenNudges: boolean;
   hiddenUserIds: string[];
+  /** The viewer's stored score per round id. It is null until the round's recap begins. */
+  keptCounts: Record<string, number | null>;
 }
 
-/** Tells in one statement which of the detail's usually empty lists need to be read. */
+/** The detail's small facts in one statement. The flags spare it the lists that are usually empty. */
 export function getPactActivity(
   database: Database,
   viewerId: string,
@@ -25,7 +27,10 @@ export function getPactActivity(
                JOIN participants ON participants.id = participant_id
                JOIN rounds ON rounds.id = participants.round_id
                WHERE from_user_id = $1 AND closes_at >= $3 AND pact_id = $2) AS "hasOpenNudges",
-       to_json(ARRAY(SELECT user_id FROM hidden_pairs WHERE viewer_id = $1)) AS "hiddenUserIds"`,
+       to_json(ARRAY(SELECT user_id FROM hidden_pairs WHERE viewer_id = $1)) AS "hiddenUserIds",
+       (SELECT coalesce(json_object_agg(round_id, kept_count), '{}')
+        FROM participants JOIN rounds ON rounds.id = round_id
+        WHERE user_id = $1 AND pact_id = $2) AS "keptCounts"`,
     [viewerId, pactId, now],
   );
 }

@@ -69,6 +69,9 @@ export const PactDetailSchema = z
       description:
         "The Monday of the caller's current week, or of the round's nearest one. Null without a grid.",
     }),
+    earlierKeptCount: z.int().meta({
+      description: "The caller's kept days in the rounds before the latest one.",
+    }),
     holidays: z.array(HolidaySchema),
     rounds: z.array(RoundSchema),
     challenges: z.array(ChallengeSchema).meta({

@@ -40,11 +40,7 @@ export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void
     mutationKey: MUTATION_KEY,
     mutationFn: createCheer,
     meta: { showsOwnError: true },
-    onSuccess: (cheer, { checkInId }) => {
-      cacheCheer(cheer);
-      // A message on a miss has no row in the feed to confirm it.
-      if (checkInId === null) showToast(t('feed.miss.sent'));
-    },
+    onSuccess: cacheCheer,
     onError: (error, cheer) => {
       const { id, seal, text } = cheer;
       const draft: CheerDraft = { seal, text, failedCheer: { id, seal, text } };
@@ -59,6 +55,8 @@ export function useSendCheer(): (target: CheerTarget, draft: CheerDraft) => void
     const isResend = failedCheer?.seal === seal && failedCheer.text === text;
     const id = isResend ? failedCheer.id : randomUUID();
     haptics.playEffect('selection');
+    // A message on a miss has no row in the feed to confirm it.
+    if (target.checkInId === null) showToast(t('feed.miss.sent'));
     mutate({ ...target, id, seal, text, from: viewer, createdAt: clock.getNow().toISOString() });
   };
 }

@@ -15,7 +15,7 @@ import { Row } from '@/shared/ui/Stack';
 import { APPLAUSE_SEAL, isApplause, summarizeApplause } from '../model/applause';
 import { toCheerTarget, type CheerTarget } from '../model/cheerTarget';
 import { usePendingCheers, useSendCheer } from '../model/useSendCheer';
-import { CheerButton } from './CheerButton';
+import { PillButton } from '@/features/feed/ui/PillButton';
 import { CheerMessage } from './CheerMessage';
 
 type Props = {
@@ -55,13 +55,13 @@ export function CheckInCheers({
         <Row fill wrap style={styles.buttons}>
           {canCheer && (
             <>
-              <CheerButton
+              <PillButton
                 text={applauseText}
                 label={t(hasApplauded ? 'feed.cheers.applauded' : 'feed.cheers.applaud', { name })}
                 isDone={hasApplauded}
                 onPress={() => sendCheer(toCheerTarget(item), { seal: APPLAUSE_SEAL, text: '' })}
               />
-              <CheerButton
+              <PillButton
                 icon="chatbubble-outline"
                 text={t('feed.cheers.action')}
                 label={t('feed.cheers.title', { name })}
@@ -87,7 +87,7 @@ export function CheckInCheers({
       </Row>
       {visibleMessages.length < messages.length && (
         <Row>
-          <CheerButton
+          <PillButton
             text={showAllTitle}
             label={showAllTitle}
             onPress={() => setIsExpanded(true)}

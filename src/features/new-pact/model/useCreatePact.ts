@@ -34,6 +34,7 @@ export function useCreatePact(): CreatePactMutation {
         joinRequests: [],
         grid: [],
         gridWeekStartDate: null,
+        earlierKeptCount: 0,
         holidays: [],
         rounds: [],
         challenges: [],

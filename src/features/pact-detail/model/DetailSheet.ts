@@ -1,6 +1,5 @@
 import type { CheerTarget } from '@/features/cheers/model/cheerTarget';
-import type { ReportSubject } from '@/features/safety/model/reportSubject';
-import type { FeedItem, Person } from '@/shared/api/types';
+import type { Cheer, FeedItem, Person } from '@/shared/api/types';
 
 import type { ManageAction } from './manageAction';
 
@@ -11,7 +10,7 @@ export type DetailSheet =
   | { kind: 'cheer'; target: CheerTarget }
   | { kind: 'checkInMenu' | 'challenge'; item: FeedItem }
   | { kind: 'memberMenu'; person: Person }
-  | { kind: 'safety'; person: Person; subject: ReportSubject }
+  | { kind: 'cheerMenu'; cheer: Cheer }
   | { kind: 'confirm'; action: ManageAction };
 
 /** Replaces the open sheet. `null` closes it. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SafetySheet } from '@/features/safety/ui/SafetySheet';
 import type { FeedItem } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, formatTimeUntil } from '@/shared/time/format';
@@ -7,29 +8,30 @@ import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getCheckInSafetySheet } from '../model/getMenuSheet';
-import { PersonMenuSheet } from './PersonMenuSheet';
 
 type Props = { item: FeedItem; now: Date; onChange: SetDetailSheet };
 
 export function CheckInMenuSheet({ item, now, onChange }: Props): ReactNode {
+  const { person, checkIn, challengeableUntil } = item;
+  const canChallenge =
+    challengeableUntil !== null && now.getTime() <= Date.parse(challengeableUntil);
   return (
-    <PersonMenuSheet
-      person={item.person}
-      subtitle={formatDate(item.checkIn.date, 'EEEE d MMMM')}
-      onOpenSafety={() => onChange(getCheckInSafetySheet(item))}
+    <SafetySheet
+      person={person}
+      subject={{ kind: 'checkIn', checkInId: checkIn.id }}
+      subtitle={formatDate(checkIn.date, 'EEEE d MMMM')}
       onClose={() => onChange(null)}
     >
-      {item.challengeableUntil !== null && (
+      {canChallenge && (
         <ListRow
           leading={<IconTile icon="people" tone="violet" />}
           title={t('votes.open.action')}
           caption={t('votes.open.caption', {
-            duration: formatTimeUntil(item.challengeableUntil, now),
+            duration: formatTimeUntil(challengeableUntil, now),
           })}
           onPress={() => onChange({ kind: 'challenge', item })}
         />
       )}
-    </PersonMenuSheet>
+    </SafetySheet>
   );
 }

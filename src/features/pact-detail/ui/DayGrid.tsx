@@ -10,6 +10,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
+import type { SetDetailSheet } from '../model/DetailSheet';
 import {
   describeDateRange,
   getNearestWeekStartDate,
@@ -24,10 +25,10 @@ type Props = {
   detail: PactDetail;
   round: Round;
   now: Date;
-  onSelectDay: (participantId: string, date: string) => void;
+  onOpenSheet: SetDetailSheet;
 };
 
-export function DayGrid({ detail, round, now, onSelectDay }: Props): ReactNode {
+export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
   const [selectedStartDate, setSelectedStartDate] = useState<string>();
   const today = toDateString(now);
   const weekStartDate = selectedStartDate ?? getNearestWeekStartDate(round, today);
@@ -81,7 +82,7 @@ export function DayGrid({ detail, round, now, onSelectDay }: Props): ReactNode {
         round={round}
         weekStartDate={weekStartDate}
         now={now}
-        onSelectDay={onSelectDay}
+        onOpenSheet={onOpenSheet}
       />
     </Card>
   );

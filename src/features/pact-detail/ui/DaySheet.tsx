@@ -16,7 +16,6 @@ import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getCheerSafetySheet } from '../model/getMenuSheet';
 import { DayActions } from './DayActions';
 import { DayMark } from './DayMark';
 
@@ -67,7 +66,7 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
             <CheerMessage
               key={cheer.id}
               cheer={cheer}
-              onOpenMenu={() => onChange(getCheerSafetySheet(cheer))}
+              onOpenMenu={() => onChange({ kind: 'cheerMenu', cheer })}
             />
           ))}
         </Column>

@@ -2,19 +2,13 @@ import type { ReactNode } from 'react';
 
 import { ChallengeSheet } from '@/features/challenges/ui/ChallengeSheet';
 import { CheerSheet } from '@/features/cheers/ui/CheerSheet';
-import { getAllFacts } from '@/features/pacts/model/describeTerms';
-import { getRoundProgress } from '@/features/pacts/model/getRoundProgress';
 import { describeSeats, MemberList } from '@/features/pacts/ui/MemberList';
-import { RuleList } from '@/features/pacts/ui/RuleList';
 import { SafetySheet } from '@/features/safety/ui/SafetySheet';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { Card } from '@/shared/ui/Card';
-import { FactList } from '@/shared/ui/FactList';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import type { DetailSheet, SetDetailSheet } from '../model/DetailSheet';
-import { getMemberMenuSheet } from '../model/getMenuSheet';
 import { CheckInMenuSheet } from './CheckInMenuSheet';
 import { GridDaySheet } from './GridDaySheet';
 import { ManageConfirmSheet } from './ManageConfirmSheet';
@@ -22,6 +16,7 @@ import { MemberMenuSheet } from './MemberMenuSheet';
 import { NewOwnerSheet } from './NewOwnerSheet';
 import { OwnerLeaveSheet } from './OwnerLeaveSheet';
 import { PastRoundsSheet } from './PastRoundsSheet';
+import { RulesSheet } from './RulesSheet';
 
 type Props = {
   sheet: DetailSheet;
@@ -35,19 +30,10 @@ export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): 
   const closeSheet = (): void => onChange(null);
 
   switch (sheet.kind) {
-    case 'rules': {
-      const roundDays = pact.round
-        ? getRoundProgress(pact.round, now).dayCount
-        : pact.terms.roundDays;
+    case 'rules':
       return (
-        <Sheet title={t('pactDetail.rules')} subtitle={pact.terms.title} onClose={closeSheet}>
-          <Card>
-            <FactList facts={getAllFacts({ ...pact.terms, roundDays })} />
-          </Card>
-          <RuleList terms={pact.terms} timeZone={pact.timeZone} holidays={detail?.holidays ?? []} />
-        </Sheet>
+        <RulesSheet pact={pact} holidays={detail?.holidays ?? []} now={now} onClose={closeSheet} />
       );
-    }
     case 'members':
       return (
         <Sheet
@@ -58,7 +44,7 @@ export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): 
           <MemberList
             pact={pact}
             grid={detail?.grid}
-            onSelect={(person) => onChange(getMemberMenuSheet(pact, person))}
+            onSelect={(person) => onChange({ kind: 'memberMenu', person })}
           />
         </Sheet>
       );
@@ -74,8 +60,10 @@ export function DetailSheetHost({ sheet, pact, detail, now, onChange }: Props): 
       return <ChallengeSheet item={sheet.item} onClose={closeSheet} />;
     case 'memberMenu':
       return <MemberMenuSheet pact={pact} person={sheet.person} onChange={onChange} />;
-    case 'safety':
-      return <SafetySheet person={sheet.person} subject={sheet.subject} onClose={closeSheet} />;
+    case 'cheerMenu': {
+      const subject = { kind: 'cheer', cheerId: sheet.cheer.id } as const;
+      return <SafetySheet person={sheet.cheer.from} subject={subject} onClose={closeSheet} />;
+    }
     case 'newOwner':
       return <NewOwnerSheet pact={pact} onChange={onChange} />;
     case 'ownerLeave':

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridRow } from '@/features/pacts/model/gridRows';
@@ -12,7 +12,7 @@ import { useGridHeading } from '../model/useGridHeading';
 type Props = { row: GridRow; name: string };
 
 /** A screen reader hears the member's totals here, before the seven days. */
-export function GridRowHeading({ row, name }: Props): ReactNode {
+export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props): ReactNode {
   const { isNameBelowAvatar } = useGridHeading();
   const { person, hasLeft, keptCount, missCount } = row;
   const labelKey = hasLeft ? 'pactDetail.grid.formerRow' : 'pactDetail.grid.row';
@@ -40,7 +40,7 @@ export function GridRowHeading({ row, name }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wide: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.md },

@@ -9,6 +9,7 @@ import { Button } from '@/shared/ui/Button';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Skeleton } from '@/shared/ui/Skeleton';
 
+import type { SetDetailSheet } from '../model/DetailSheet';
 import { getWeekDates, sortGridRows } from '../model/gridLayout';
 import { useGridWeek } from '../model/useGridWeek';
 import { MemberWeek } from './MemberWeek';
@@ -18,12 +19,12 @@ type Props = {
   round: Round;
   weekStartDate: string;
   now: Date;
-  onSelectDay: (participantId: string, date: string) => void;
+  onOpenSheet: SetDetailSheet;
 };
 
 const COLLAPSED_ROW_COUNT = 6;
 
-export function GridRows({ detail, round, weekStartDate, now, onSelectDay }: Props): ReactNode {
+export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Props): ReactNode {
   const userId = useUserId();
   const { rows, query } = useGridWeek(detail, round, weekStartDate);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -50,7 +51,7 @@ export function GridRows({ detail, round, weekStartDate, now, onSelectDay }: Pro
             row={row}
             dates={dates}
             now={now}
-            onSelectDate={(date) => onSelectDay(row.participantId, date)}
+            onOpenSheet={onOpenSheet}
           />
         ))}
       {rowCount > COLLAPSED_ROW_COUNT && (

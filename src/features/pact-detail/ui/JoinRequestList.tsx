@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { Button } from '@/shared/ui/Button';
+import { Button, type ButtonProps } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { RowGroup } from '@/shared/ui/RowGroup';
 
@@ -12,13 +11,15 @@ import { JoinRequestRow } from './JoinRequestRow';
 
 type Props = {
   detail: PactDetail;
-  /** Further requests are behind a link to the Requests screen. */
-  maxCount?: number;
+  maxCount: number;
+  /** Shown below the rows when there are more than `maxCount`. */
+  moreButton: Pick<ButtonProps, 'title' | 'onPress'>;
 };
 
 export function JoinRequestList({
   detail: { pact, joinRequests },
-  maxCount = Infinity,
+  maxCount,
+  moreButton,
 }: Props): ReactNode {
   const isPactFull = isFull(pact);
   return (
@@ -34,14 +35,7 @@ export function JoinRequestList({
         {joinRequests.slice(0, maxCount).map((request) => (
           <JoinRequestRow key={request.person.id} request={request} isPactFull={isPactFull} />
         ))}
-        {joinRequests.length > maxCount && (
-          <Button
-            variant="plain"
-            size="medium"
-            title={t('pactDetail.requests.seeAll', { count: joinRequests.length })}
-            onPress={() => router.push(`/pact/${pact.id}/requests`)}
-          />
-        )}
+        {joinRequests.length > maxCount && <Button variant="plain" size="medium" {...moreButton} />}
       </RowGroup>
     </>
   );

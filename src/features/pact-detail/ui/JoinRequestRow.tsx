@@ -15,8 +15,7 @@ import { useAnswerJoinRequest } from '../model/useAnswerJoinRequest';
 type Props = { request: Schemas['JoinRequest']; isPactFull: boolean };
 
 export function JoinRequestRow({ request, isPactFull }: Props): ReactNode {
-  const { mutate, isPending, variables } = useAnswerJoinRequest(request);
-  const pendingAnswer = isPending ? variables : null;
+  const sendAnswer = useAnswerJoinRequest();
   const { displayName: name, species } = request.person;
 
   return (
@@ -38,17 +37,14 @@ export function JoinRequestRow({ request, isPactFull }: Props): ReactNode {
           variant="outlined"
           title={t('pactDetail.requests.deny')}
           label={t('pactDetail.requests.denyLabel', { name })}
-          isLoading={pendingAnswer === 'deny'}
-          isDisabled={pendingAnswer === 'approve'}
-          onPress={() => mutate('deny')}
+          onPress={() => sendAnswer({ request, answer: 'deny' })}
         />
         <Button
           size="medium"
           title={t('pactDetail.requests.approve')}
           label={t('pactDetail.requests.approveLabel', { name })}
-          isLoading={pendingAnswer === 'approve'}
-          isDisabled={isPactFull || pendingAnswer === 'deny'}
-          onPress={() => mutate('approve')}
+          isDisabled={isPactFull}
+          onPress={() => sendAnswer({ request, answer: 'approve' })}
         />
       </Row>
     </Row>

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useRequestableDates } from '@/features/day-off/model/useRequestableDates';
+import { DayOffRow } from '@/features/day-off/ui/DayOffRow';
 import { canStartRound } from '@/features/pacts/model/canStartRound';
 import { describeSeats, MemberList } from '@/features/pacts/ui/MemberList';
+import { ReminderRow } from '@/features/reminders/ui/ReminderRow';
 import type { PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Notice } from '@/shared/ui/Notice';
@@ -11,7 +14,6 @@ import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getMemberMenuSheet } from '../model/getMenuSheet';
 import { isFinished, isParticipating } from '../model/pactPredicates';
 import { ManageRow } from './ManageRow';
 
@@ -23,6 +25,7 @@ export function ManageContent({
   onOpenSheet,
 }: Props): ReactNode {
   const isOpen = isParticipating(pact);
+  const canAskForDayOff = useRequestableDates(pact.id).length > 0;
   const hasPastRounds = rounds.some(isFinished);
 
   function renderConfirmRow(kind: 'leave' | 'rotateCode' | 'end' | 'archive'): ReactNode {
@@ -33,9 +36,17 @@ export function ManageContent({
 
   return (
     <>
-      <Text variant="display">{pact.terms.title}</Text>
+      <Text variant="display" role="heading">
+        {pact.terms.title}
+      </Text>
       {(pact.state === 'ended' || pact.state === 'archived') && (
         <Notice icon="archive-outline" text={t(`managePact.states.${pact.state}`)} />
+      )}
+      {isOpen && pact.round && (
+        <RowGroup>
+          <ReminderRow pact={pact} />
+          {canAskForDayOff && <DayOffRow pactId={pact.id} />}
+        </RowGroup>
       )}
       {(isOpen || hasPastRounds) && (
         <RowGroup>
@@ -69,7 +80,7 @@ export function ManageContent({
         <MemberList
           pact={pact}
           grid={grid}
-          onSelect={(person) => onOpenSheet(getMemberMenuSheet(pact, person))}
+          onSelect={(person) => onOpenSheet({ kind: 'memberMenu', person })}
         />
       </Section>
     </>

@@ -1,30 +1,32 @@
 import type { ReactNode } from 'react';
 
+import { SafetySheet } from '@/features/safety/ui/SafetySheet';
 import type { Pact, Person } from '@/shared/api/types';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getMemberSafetySheet } from '../model/getMenuSheet';
 import { ManageRow } from './ManageRow';
-import { PersonMenuSheet } from './PersonMenuSheet';
 
 type Props = { pact: Pact; person: Person; onChange: SetDetailSheet };
 
-/** What the owner can do about a member. */
+const OWNER_ACTION_KINDS = ['transfer', 'remove'] as const;
+
+/** Report and block, below the owner's own actions. */
 export function MemberMenuSheet({ pact, person, onChange }: Props): ReactNode {
   return (
-    <PersonMenuSheet
+    <SafetySheet
       person={person}
+      subject={{ kind: 'member' }}
       subtitle={pact.terms.title}
-      onOpenSafety={() => onChange(getMemberSafetySheet(person))}
       onClose={() => onChange(null)}
     >
-      {(['transfer', 'remove'] as const).map((kind) => (
-        <ManageRow
-          key={kind}
-          name={kind}
-          onPress={() => onChange({ kind: 'confirm', action: { kind, person } })}
-        />
-      ))}
-    </PersonMenuSheet>
+      {pact.isOwner &&
+        OWNER_ACTION_KINDS.map((kind) => (
+          <ManageRow
+            key={kind}
+            name={kind}
+            onPress={() => onChange({ kind: 'confirm', action: { kind, person } })}
+          />
+        ))}
+    </SafetySheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { openUndoSheet } from '@/features/pacts/model/checkInSheetStore';
 import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
@@ -11,10 +12,15 @@ import type { ButtonProps } from '@/shared/ui/Button';
 
 type Props = { pact: Pact; now: Date };
 
+/** Below this width the primary title wraps beside a second button. The header also has Invite. */
+const MIN_WIDTH_WITH_INVITE = 360;
+
 export function PactActionBar({ pact, now }: Props): ReactNode {
   const { badge, action, secondaryAction } = getPactPresentation(pact, now);
   const getActionButton = usePactActionButton(pact);
   const undoOffer = getUndoOffer(pact, now);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_INVITE;
+  const hasSecondary = secondaryAction && !(isNarrow && secondaryAction === 'invite');
 
   function getPrimaryButton(): ButtonProps {
     if (undoOffer) {
@@ -36,7 +42,7 @@ export function PactActionBar({ pact, now }: Props): ReactNode {
   return (
     <ActionBar
       primary={getPrimaryButton()}
-      secondary={secondaryAction ? getActionButton(secondaryAction) : undefined}
+      secondary={hasSecondary ? getActionButton(secondaryAction) : undefined}
     />
   );
 }

@@ -27,18 +27,21 @@ import { PactActionBar } from './PactActionBar';
 import { PactFeedEntry } from './PactFeedEntry';
 import { PactOverview } from './PactOverview';
 
-type Props = { pact: Pact; detailQuery: UseQueryResult<PactDetail> };
+type Props = {
+  pact: Pact;
+  detail: PactDetail | undefined;
+  detailQuery: UseQueryResult<PactDetail>;
+};
 
 /** The scroll offset at which the large title has left the screen. */
 const TITLE_SCROLL_OFFSET = 68;
 
-export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
+export function PactDetailView({ pact, detail, detailQuery }: Props): ReactNode {
   const now = useNow();
   const feed = useFeed(pact);
   const refreshControl = useRefreshControl(() => invalidatePact(pact.id));
   const [sheet, setSheet] = useState<DetailSheet | null>(null);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
-  const detail = detailQuery.data;
   // While neither has loaded, the overview's fallback stands for the feed too.
   const isFeedShown = feed.hasFeed && Boolean(detail ?? feed.query.data ?? feed.rows[0]);
 
@@ -77,7 +80,13 @@ export function PactDetailView({ pact, detailQuery }: Props): ReactNode {
         getItemType={(row) => row.kind}
         ListHeaderComponent={
           <Column gap="md">
-            <PactOverview pact={pact} detailQuery={detailQuery} now={now} onOpenSheet={setSheet} />
+            <PactOverview
+              pact={pact}
+              detail={detail}
+              detailQuery={detailQuery}
+              now={now}
+              onOpenSheet={setSheet}
+            />
             {isFeedShown && <Section title={t(`pactTypes.${pact.terms.habit.type}.feedTitle`)} />}
           </Column>
         }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { VoteLabel } from '@/features/challenges/ui/VoteLabel';
 import { CheckInCheers } from '@/features/cheers/ui/CheckInCheers';
-import { CheerButton } from '@/features/cheers/ui/CheerButton';
+import { PillButton } from '@/features/feed/ui/PillButton';
 import type { FeedEntryRow } from '@/features/feed/model/buildFeedRows';
 import { getEntryContext } from '@/features/feed/model/describeFeedEntry';
 import { FeedEntry } from '@/features/feed/ui/FeedEntry';
@@ -14,7 +14,6 @@ import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getCheckInMenuSheet, getCheerSafetySheet } from '../model/getMenuSheet';
 import { canCheerPerson } from '../model/pactPredicates';
 
 type Props = {
@@ -32,13 +31,13 @@ export function PactFeedEntry({ row, pact, detail, now, onOpenSheet }: Props): R
   const menuButton = person.id !== userId && (
     <MoreButton
       label={t('feed.menu.checkIn', { name: person.displayName })}
-      onPress={() => onOpenSheet(getCheckInMenuSheet(item, now))}
+      onPress={() => onOpenSheet({ kind: 'checkInMenu', item })}
     />
   );
   const undoOffer = getUndoOffer(pact, now);
   // A check-in that survived a vote is valid again, but stays final.
   const undoButton = undoOffer?.checkIn.id === checkIn.id && challenge === null && (
-    <CheerButton
+    <PillButton
       icon="arrow-undo-outline"
       text={t(`undo.${undoOffer.kind}.action`)}
       label={t(`undo.${undoOffer.kind}.longAction`)}
@@ -61,7 +60,7 @@ export function PactFeedEntry({ row, pact, detail, now, onOpenSheet }: Props): R
         canCheer={canCheerPerson(pact, person, userId)}
         menuButton={undoButton || menuButton}
         onWriteCheer={(target) => onOpenSheet({ kind: 'cheer', target })}
-        onOpenCheerMenu={(cheer) => onOpenSheet(getCheerSafetySheet(cheer))}
+        onOpenCheerMenu={(cheer) => onOpenSheet({ kind: 'cheerMenu', cheer })}
       />
     </FeedEntry>
   );

@@ -1,39 +1,31 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RefusedCheckIns } from '@/features/check-ins/ui/RefusedCheckIns';
-import { useRequestableDates } from '@/features/day-off/model/useRequestableDates';
 import { DayOffRequestList } from '@/features/day-off/ui/DayOffRequestList';
-import { DayOffRow } from '@/features/day-off/ui/DayOffRow';
-import { listNudgeTargets } from '@/features/nudges/model/listNudgeTargets';
-import { NudgeRow } from '@/features/nudges/ui/NudgeRow';
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
 import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
 import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
-import { ReminderRow } from '@/features/reminders/ui/ReminderRow';
-import { useUserId } from '@/features/session/model/sessionStore';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Notice } from '@/shared/ui/Notice';
 import { Pill } from '@/shared/ui/Pill';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
-import { RowGroup } from '@/shared/ui/RowGroup';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getMemberMenuSheet } from '../model/getMenuSheet';
-import { isParticipating } from '../model/pactPredicates';
-import { DayGrid } from './DayGrid';
 import { JoinRequestList } from './JoinRequestList';
-import { MissPrompts } from './MissPrompts';
 import { RecruitingOverview } from './RecruitingOverview';
+import { RoundActivity } from './RoundActivity';
 import { RoundFactsCard } from './RoundFactsCard';
 
 type Props = {
   pact: Pact;
+  detail: PactDetail | undefined;
   detailQuery: UseQueryResult<PactDetail>;
   now: Date;
   onOpenSheet: SetDetailSheet;
@@ -42,12 +34,9 @@ type Props = {
 const MAX_REQUEST_COUNT = 2;
 
 /** Everything above the feed. */
-export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): ReactNode {
-  const userId = useUserId();
-  const canAskForDayOff = useRequestableDates(pact.id).length > 0;
-  const detail = detailQuery.data;
+export function PactOverview({ pact, detail, detailQuery, now, onOpenSheet }: Props): ReactNode {
   const { habit, title } = pact.terms;
-  const { DetailSection } = getPactType(habit.type);
+  const { DetailSection, isDetailSectionBelowGrid } = getPactType(habit.type);
   const isMember = pact.membership === 'active';
   const round = isMember ? pact.round : null;
 
@@ -55,7 +44,14 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
     <DetailSection detail={detail} habit={habit} />
   );
   const requests = detail && detail.joinRequests.length > 0 && (
-    <JoinRequestList detail={detail} maxCount={MAX_REQUEST_COUNT} />
+    <JoinRequestList
+      detail={detail}
+      maxCount={MAX_REQUEST_COUNT}
+      moreButton={{
+        title: t('pactDetail.requests.seeAll', { count: detail.joinRequests.length }),
+        onPress: () => router.push(`/pact/${pact.id}/requests`),
+      }}
+    />
   );
 
   return (
@@ -90,18 +86,10 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
             now={now}
             onOpenSheet={onOpenSheet}
           />
-          {typeSection}
           {requests}
+          {!isDetailSectionBelowGrid && typeSection}
           {detail ? (
-            <DayGrid
-              key={round.id}
-              detail={detail}
-              round={round}
-              now={now}
-              onSelectDay={(participantId, date) =>
-                onOpenSheet({ kind: 'day', participantId, date })
-              }
-            />
+            <RoundActivity detail={detail} round={round} now={now} onOpenSheet={onOpenSheet} />
           ) : (
             <QueryFallback
               query={{ ...detailQuery, refetch: () => invalidatePact(pact.id) }}
@@ -109,23 +97,16 @@ export function PactOverview({ pact, detailQuery, now, onOpenSheet }: Props): Re
               skeleton={<Skeleton height={220} />}
             />
           )}
-          {detail && <NudgeRow targets={listNudgeTargets(detail, userId, now)} />}
-          {detail && <MissPrompts detail={detail} onOpenSheet={onOpenSheet} />}
-          {isParticipating(pact) && (
-            <RowGroup>
-              <ReminderRow pact={pact} />
-              {canAskForDayOff && <DayOffRow pactId={pact.id} />}
-            </RowGroup>
-          )}
+          {isDetailSectionBelowGrid && typeSection}
         </>
       ) : (
         <RecruitingOverview
           pact={pact}
           holidays={detail?.holidays ?? []}
-          onSelectMember={(person) => onOpenSheet(getMemberMenuSheet(pact, person))}
+          onSelectMember={(person) => onOpenSheet({ kind: 'memberMenu', person })}
         >
-          {typeSection}
           {requests}
+          {typeSection}
         </RecruitingOverview>
       )}
     </Column>

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -13,7 +14,12 @@ import { isFinished } from '../model/pactPredicates';
 
 type Props = { pactId: string; rounds: readonly Round[]; onClose: () => void };
 
+const PAGE_SIZE = 10;
+
 export function PastRoundsSheet({ pactId, rounds, onClose }: Props): ReactNode {
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const pastRounds = rounds.filter(isFinished);
+
   function openRecap(roundId: string): void {
     onClose();
     router.push(`/pact/${pactId}/recap/${roundId}`);
@@ -22,7 +28,7 @@ export function PastRoundsSheet({ pactId, rounds, onClose }: Props): ReactNode {
   return (
     <Sheet title={t('pactDetail.rounds.title')} onClose={onClose}>
       <RowGroup>
-        {rounds.filter(isFinished).map(({ id, index, startDate, endDate }) => (
+        {pastRounds.slice(0, shownCount).map(({ id, index, startDate, endDate }) => (
           <ListRow
             key={id}
             leading={<IconTile icon="trophy" tone="warning" />}
@@ -31,6 +37,14 @@ export function PastRoundsSheet({ pactId, rounds, onClose }: Props): ReactNode {
             onPress={() => openRecap(id)}
           />
         ))}
+        {pastRounds.length > shownCount && (
+          <Button
+            variant="plain"
+            size="medium"
+            title={t('pactDetail.rounds.showEarlier')}
+            onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+          />
+        )}
       </RowGroup>
     </Sheet>
   );

@@ -71,7 +71,7 @@ export function RoundFactsCard({ pact, round, rounds, now, onOpenSheet }: Props)
           </Text>
         </Row>
       </Column>
-      <Row style={[styles.links, { borderColor }]}>
+      <Row wrap style={[styles.links, { borderColor }]}>
         {links.map(({ title, sheet }, index) => (
           <Touchable
             key={sheet.kind}
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   facts: { padding: space.lg, paddingBottom: space.md },
   progressText: { maxWidth: '70%' },
   links: { gap: 0, alignItems: 'stretch', borderTopWidth: 1 },
-  link: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: space.xs },
+  link: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: space.sm },
   dividedLink: { borderLeftWidth: 1 },
 });

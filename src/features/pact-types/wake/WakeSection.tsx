@@ -26,11 +26,13 @@ function Countdown({ day, isOpen, now }: CountdownProps): ReactNode {
   const label = `${title} ${formatTimeUntil(instant, now)}`;
   return (
     <>
-      <Row gap="lg" accessible role="timer" aria-label={label}>
-        <IconTile icon={isOpen ? 'sunny' : 'moon'} tone={isOpen ? 'warning' : 'violet'} size={56} />
+      <Row gap="md" accessible role="timer" aria-label={label}>
+        <IconTile icon={isOpen ? 'sunny' : 'moon'} tone={isOpen ? 'warning' : 'violet'} size={44} />
         <Column fill>
-          <Text tone="neutral">{title}</Text>
-          <Text variant="display" style={styles.digits}>
+          <Text variant="caption" tone="neutral">
+            {title}
+          </Text>
+          <Text variant="heading" style={styles.digits}>
             {formatCountdown(instant, now)}
           </Text>
         </Column>

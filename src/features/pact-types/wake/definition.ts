@@ -21,4 +21,5 @@ export const wakeDefinition: PactTypeDefinition<'wake'> = {
   getRules: ({ time }) => [t('pactTypes.wake.windowRule', { time: formatClockTime(time) })],
   getHealthRule: () => wakeHealthRule,
   DetailSection: WakeSection,
+  isDetailSectionBelowGrid: true,
 };

@@ -11,7 +11,7 @@ import { formatDate } from '@/shared/time/format';
 import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import { COLLAPSED_ROW_COUNT } from '../ui/MemberList';
+import { COLLAPSED_ROW_COUNT } from '../ui/CollapsibleList';
 import { getSeriesColor } from './getSeriesColor';
 import { getChartAxis, getChartPoints, type Trend } from './trends';
 
@@ -67,6 +67,8 @@ export function TrendChart({ trends, dates }: Props): ReactNode {
           endSpacing={0}
           spacing={(plotWidth - 2 * PLOT_PADDING) / dates.length}
           disableScroll
+          // The axis has a fixed width. The legend repeats the values at the user's text size.
+          allowFontScaling={false}
           interpolateMissingValues={false}
           maxValue={stepPercent * sectionCount}
           noOfSections={sectionCount}

@@ -8,14 +8,16 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
 import { Text } from '@/shared/ui/Text';
 
-import { MemberList } from '../ui/MemberList';
+import { CollapsibleList } from '../ui/CollapsibleList';
 import { MemberRow } from '../ui/MemberRow';
 import { getSeriesColor } from './getSeriesColor';
 import type { Trend } from './trends';
 
-/** Gives a screen reader the points of the member's line. */
+const MAX_SPOKEN_POINT_COUNT = 5;
+
+/** Gives a screen reader the latest points of the member's line, newest first. */
 function describeTrend({ row, weighIns }: Trend): string {
-  const points = weighIns.map(({ date, percent }) =>
+  const points = weighIns.slice(-MAX_SPOKEN_POINT_COUNT).map(({ date, percent }) =>
     t('weight.chart.point', {
       percent: formatPercentChange(percent),
       date: formatDate(date, 'd MMMM'),
@@ -27,7 +29,7 @@ function describeTrend({ row, weighIns }: Trend): string {
 export function TrendLegend({ trends }: { trends: Trend[] }): ReactNode {
   const theme = useTheme();
   return (
-    <MemberList>
+    <CollapsibleList>
       {trends.map((trend, index) => (
         <MemberRow
           key={trend.row.participantId}
@@ -49,7 +51,7 @@ export function TrendLegend({ trends }: { trends: Trend[] }): ReactNode {
           )}
         </MemberRow>
       ))}
-    </MemberList>
+    </CollapsibleList>
   );
 }
 

@@ -10,7 +10,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { useNamedRows } from '../model/useNamedRows';
 import type { DetailSectionProps } from '../PactTypeDefinition';
-import { MemberList } from '../ui/MemberList';
+import { CollapsibleList } from '../ui/CollapsibleList';
 import { MemberWeekRow } from './MemberWeekRow';
 import { findNearestWeek, findWeek } from './weeks';
 import { WeekSummary } from './WeekSummary';
@@ -68,7 +68,7 @@ export function WorkoutSection({ detail }: DetailSectionProps<'workout'>): React
         )}
       </Row>
       {week.requiredCount > 0 && <WeekSummary week={week} today={today} />}
-      <MemberList>{memberRows}</MemberList>
+      <CollapsibleList>{memberRows}</CollapsibleList>
     </Card>
   );
 }

@@ -54,3 +54,9 @@ test('a late undo leaves the redo in place', () => {
   const home = buildKeptHome([buildPact()]);
   expect(applyUndoToHome(home, buildCheckIn({ id: 'earlier' }), VIEWER_ID)).toEqual(home);
 });
+
+test('an undone check-in leaves an excused day off', () => {
+  const days = [buildDay({ status: 'kept', offReason: 'excused', checkIn })];
+  const home = buildHome({ pacts: [buildPact({ round: buildPactRound({ days }) })] });
+  expect(applyUndoToHome(home, checkIn, VIEWER_ID).pacts[0].round.days[0].status).toBe('off');
+});

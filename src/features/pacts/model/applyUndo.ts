@@ -21,9 +21,16 @@ function findLastKeptDate(days: readonly Day[]): string | null {
   return keptDates.sort().at(-1) ?? null;
 }
 
+/** An excused day takes no redo. */
+function getStatusAfterUndo(day: Day | undefined): Day['status'] {
+  return day?.offReason ? 'off' : 'pending';
+}
+
 function applyToDays(days: Day[], undone: UndoneCheckIn): Day[] {
   return days.map((day) =>
-    day.checkIn?.id === undone.id ? { ...day, status: 'pending', checkIn: null } : day,
+    day.checkIn?.id === undone.id
+      ? { ...day, status: getStatusAfterUndo(day), checkIn: null }
+      : day,
   );
 }
 
@@ -72,11 +79,11 @@ export function applyUndoToHome(home: Home, undone: UndoneCheckIn, viewerId: str
 /** Outside the row's full days, only the status tells whether the date has a check-in. */
 function applyToRow(row: GridRow, round: Round, undone: UndoneCheckIn): GridRow {
   const dayIndex = getDayIndex(round, undone.date);
-  const hasFullDay = row.days.some(({ date }) => date === undone.date);
-  const isShown = hasFullDay ? hasCheckIn(row, undone) : row.statuses[dayIndex] === 'kept';
+  const day = row.days.find(({ date }) => date === undone.date);
+  const isShown = day ? hasCheckIn(row, undone) : row.statuses[dayIndex] === 'kept';
   if (!isShown) return row;
   return {
-    ...setDayResult(applyToSchedule(row, undone), dayIndex, 'pending', null),
+    ...setDayResult(applyToSchedule(row, undone), dayIndex, getStatusAfterUndo(day), null),
     keptCount: row.keptCount - 1,
   };
 }

@@ -1,24 +1,25 @@
 import type { ReactNode } from 'react';
 
+import { useUserId } from '@/features/session/model/sessionStore';
 import type { PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { IconButton } from '@/shared/ui/IconButton';
 import { IconTile } from '@/shared/ui/IconTile';
-import { Notice } from '@/shared/ui/Notice';
-import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { formatAmount } from '../model/amounts';
 import type { SavingsRate } from '../model/savingsRates';
-import { useKeptDayCount } from '../model/useKeptDayCount';
 
 const MONTH_DAYS = 30;
 
 type Props = { detail: PactDetail; rate: SavingsRate; onEdit: () => void };
 
 export function SavingsTotal({ detail, rate, onEdit }: Props): ReactNode {
-  const { count, status, refetch } = useKeptDayCount(detail);
+  const userId = useUserId();
+  // The grid has the latest round, unsent check-ins included.
+  const viewerRow = detail.grid.find(({ person }) => person?.id === userId);
+  const count = detail.earlierKeptCount + (viewerRow?.keptCount ?? 0);
   const formatDays = (dayCount: number): string =>
     formatAmount(dayCount * rate.amountPerDay, rate.currencyCode);
 
@@ -28,13 +29,9 @@ export function SavingsTotal({ detail, rate, onEdit }: Props): ReactNode {
         <IconTile icon="wallet" tone="success" size={56} />
         <Column fill accessible>
           <Text tone="neutral">{t('quit.savings.title')}</Text>
-          {status === 'loading' ? (
-            <Skeleton height={35} width={112} />
-          ) : (
-            <Text variant="display" tone="success" numberOfLines={1} adjustsFontSizeToFit>
-              {formatDays(count)}
-            </Text>
-          )}
+          <Text variant="display" tone="success" numberOfLines={1} adjustsFontSizeToFit>
+            {formatDays(count)}
+          </Text>
         </Column>
         <IconButton
           icon="create-outline"
@@ -51,13 +48,6 @@ export function SavingsTotal({ detail, rate, onEdit }: Props): ReactNode {
           {t('quit.savings.projection', { amount: formatDays(MONTH_DAYS) })}
         </Text>
       </Column>
-      {status === 'failed' && (
-        <Notice
-          icon="cloud-offline-outline"
-          text={t('quit.savings.incomplete')}
-          action={{ title: t('common.retry'), onPress: refetch }}
-        />
-      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ type Props = {
 };
 
 /** A small pill inside a full-size touch target. */
-export function CheerButton({ text, label, icon, isDone = false, onPress }: Props): ReactNode {
+export function PillButton({ text, label, icon, isDone = false, onPress }: Props): ReactNode {
   const tone = isDone ? 'brand' : 'neutral';
   const colors = useTheme().tones[tone];
   const borderColor = isDone ? colors.graphic : colors.fill;

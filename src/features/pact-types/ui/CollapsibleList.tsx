@@ -7,7 +7,7 @@ import { Column } from '@/shared/ui/Stack';
 export const COLLAPSED_ROW_COUNT = 5;
 
 /** Shows the first rows, and the rest on request. */
-export function MemberList({ children: rows }: { children: ReactNode[] }): ReactNode {
+export function CollapsibleList({ children: rows }: { children: ReactNode[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
