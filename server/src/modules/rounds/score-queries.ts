@@ -7,52 +7,56 @@ export interface LeanDay extends ScorableDay {
   checkIn: { status: CheckInStatus; weightPctChange: number | null } | null;
 }
 
-/** One participant's days as parallel arrays, which cost a fraction of one row per day. */
+/** Keyed by the day's index. It is null when no day has a value. */
+type SparseColumn<Value> = Record<number, Value> | null;
+
+/** One participant's days as columns, which cost a fraction of one row per day. */
 interface DayColumns {
   participantId: string;
-  /** One element per date. `closesAt` is in milliseconds since the epoch. */
-  days: { closesAt: number[]; offReason: (OffReason | null)[] };
-  /** One element per check-in. The arrays are null without any. */
-  checkIns: {
-    dayIndex: number[] | null;
-    status: CheckInStatus[] | null;
-    weightPctChange: (number | null)[] | null;
-  };
+  /** One per date, in milliseconds since the epoch. */
+  closingTimes: number[];
+  offReasons: SparseColumn<OffReason>;
+  checkInIndexes: number[] | null;
+  /** Omits the valid ones. */
+  checkInStatuses: SparseColumn<CheckInStatus>;
+  weightPctChanges: SparseColumn<number>;
 }
 
 const SELECT_DAY_COLUMNS = `
-  SELECT id AS "participantId",
-    (SELECT json_build_object(
-       'closesAt', array_agg((date_part('epoch', closes_at) * 1000)::bigint),
-       'offReason', array_agg(off_reason))
-     FROM (SELECT closes_at, off_reason FROM round_days
-           WHERE participant_id = participants.id AND date >= $2 ORDER BY date) AS ordered_days
-    ) AS days,
-    (SELECT json_build_object(
-       'dayIndex', array_agg(date - $2), 'status', array_agg(status),
-       'weightPctChange', array_agg(weight_pct_change))
-     FROM check_ins WHERE participant_id = participants.id AND date >= $2
-    ) AS "checkIns"
-  FROM participants WHERE round_id = $1`;
+  SELECT participants.id AS "participantId", day_columns.*, check_in_columns.*
+  FROM participants,
+  LATERAL (
+    SELECT to_json(array_agg((date_part('epoch', closes_at) * 1000)::bigint)) AS "closingTimes",
+      json_object_agg(date - $2, off_reason) FILTER (WHERE off_reason IS NOT NULL) AS "offReasons"
+    FROM (SELECT date, closes_at, off_reason FROM round_days
+          WHERE participant_id = participants.id AND date >= $2::date ORDER BY date) AS ordered_days
+  ) AS day_columns,
+  LATERAL (
+    SELECT to_json(array_agg(date - $2)) AS "checkInIndexes",
+      json_object_agg(date - $2, status) FILTER (WHERE status <> 'valid') AS "checkInStatuses",
+      json_object_agg(date - $2, weight_pct_change) FILTER (WHERE weight_pct_change IS NOT NULL)
+        AS "weightPctChanges"
+    FROM check_ins WHERE participant_id = participants.id AND date >= $2
+  ) AS check_in_columns
+  WHERE participants.round_id = $1`;
 
-function toLeanDays({ days, checkIns }: DayColumns, dates: LocalDate[]): LeanDay[] {
-  const leanDays: LeanDay[] = dates.map((date, index) => ({
+function toLeanDays(columns: DayColumns, dates: LocalDate[]): LeanDay[] {
+  const { closingTimes, offReasons, checkInStatuses, weightPctChanges } = columns;
+  const checkInIndexes = new Set(columns.checkInIndexes);
+  return dates.map((date, index) => ({
     date,
-    closesAt: new Date(days.closesAt[index] ?? NaN),
-    offReason: days.offReason[index] ?? null,
-    checkIn: null,
+    closesAt: new Date(closingTimes[index] ?? NaN),
+    offReason: offReasons?.[index] ?? null,
+    checkIn: checkInIndexes.has(index)
+      ? {
+          status: checkInStatuses?.[index] ?? 'valid',
+          weightPctChange: weightPctChanges?.[index] ?? null,
+        }
+      : null,
   }));
-  checkIns.dayIndex?.forEach((dayIndex, index) => {
-    const day = leanDays[dayIndex];
-    const status = checkIns.status?.[index];
-    if (day && status) {
-      day.checkIn = { status, weightPctChange: checkIns.weightPctChange?.[index] ?? null };
-    }
-  });
-  return leanDays;
 }
 
-/** Each participant's days in `range`, which must lie within the round, in date order. */
+/** Each participant's days in `range`, which must end with the round, in date order. */
 export async function listLeanDaysByParticipant(
   database: Database,
   roundId: string,

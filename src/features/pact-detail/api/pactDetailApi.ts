@@ -27,6 +27,6 @@ export function fetchRoundPreview(
   });
 }
 
-export function startRound(pactId: string, roundDays: number): Promise<Round> {
-  return callApi('post', '/pacts/{pactId}/rounds', { path: { pactId }, body: { roundDays } });
+export function startRound(pactId: string, body: Schemas['StartRoundRequest']): Promise<Round> {
+  return callApi('post', '/pacts/{pactId}/rounds', { path: { pactId }, body });
 }

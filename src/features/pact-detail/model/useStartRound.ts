@@ -4,7 +4,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { getPactQueryKey, invalidatePact } from '@/features/pacts/model/pactQueries';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
@@ -31,8 +33,10 @@ export function useRoundPreview(
 
 export function useStartRound(pactId: string): UseMutationResult<Round, Error, number> {
   const { haptics } = useAdapters();
+  // One id for all attempts, so that a retry after a lost response returns the same round.
+  const [id] = useState(() => randomUUID());
   return useMutation({
-    mutationFn: (roundDays: number) => startRound(pactId, roundDays),
+    mutationFn: (roundDays: number) => startRound(pactId, { id, roundDays }),
     onSuccess: async ({ index }) => {
       await invalidatePact(pactId);
       haptics.playEffect('success');
