@@ -4,6 +4,7 @@ import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column } from '@/shared/ui/Stack';
 
 import { useRoutePact } from './model/useRoutePact';
+import { DayGridSkeleton } from './ui/GridSkeleton';
 import { PactDetailView } from './ui/PactDetailView';
 import { PactFallbackScreen } from './ui/PactFallbackScreen';
 
@@ -13,7 +14,7 @@ function PactDetailSkeleton(): ReactNode {
       <Skeleton height={25} width="55%" />
       <Skeleton height={35} width="70%" />
       <Skeleton height={170} />
-      <Skeleton height={230} />
+      <DayGridSkeleton memberCount={4} />
     </Column>
   );
 }

@@ -5,6 +5,8 @@ import type { Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, toDateString } from '@/shared/time/format';
 
+export const COLLAPSED_ROW_COUNT = 6;
+
 const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 
 export function getWeekDates(weekStartDate: string): string[] {

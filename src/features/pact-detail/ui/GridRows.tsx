@@ -1,17 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { PactDetail, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
 import { Button } from '@/shared/ui/Button';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
-import { Skeleton } from '@/shared/ui/Skeleton';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
-import { getWeekDates, sortGridRows } from '../model/gridLayout';
+import { COLLAPSED_ROW_COUNT, getWeekDates, sortGridRows } from '../model/gridLayout';
 import { useGridWeek } from '../model/useGridWeek';
+import { GridRowsSkeleton } from './GridSkeleton';
 import { MemberWeek } from './MemberWeek';
 
 type Props = {
@@ -22,8 +20,6 @@ type Props = {
   onOpenSheet: SetDetailSheet;
 };
 
-const COLLAPSED_ROW_COUNT = 6;
-
 export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Props): ReactNode {
   const userId = useUserId();
   const { rows, query } = useGridWeek(detail, round, weekStartDate);
@@ -33,11 +29,7 @@ export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Pro
   const shownCount = isExpanded ? rowCount : Math.min(rowCount, COLLAPSED_ROW_COUNT);
 
   if (!rows) {
-    const skeleton = Array.from({ length: shownCount }, (_, index) => (
-      <View key={index} style={styles.skeletonRow}>
-        <Skeleton height={28} />
-      </View>
-    ));
+    const skeleton = <GridRowsSkeleton rowCount={shownCount} />;
     return <QueryFallback query={query} size="section" skeleton={skeleton} />;
   }
   return (
@@ -69,7 +61,3 @@ export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Pro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeletonRow: { height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.md },
-});

@@ -31,13 +31,14 @@ export function JoinRequestRow({ request, isPactFull }: Props): ReactNode {
           </Text>
         </Column>
       </Row>
-      <Row>
+      <Row style={styles.grow}>
         <Button
           size="medium"
           variant="outlined"
           title={t('pactDetail.requests.deny')}
           label={t('pactDetail.requests.denyLabel', { name })}
           onPress={() => sendAnswer({ request, answer: 'deny' })}
+          style={styles.grow}
         />
         <Button
           size="medium"
@@ -45,6 +46,7 @@ export function JoinRequestRow({ request, isPactFull }: Props): ReactNode {
           label={t('pactDetail.requests.approveLabel', { name })}
           isDisabled={isPactFull}
           onPress={() => sendAnswer({ request, answer: 'approve' })}
+          style={styles.grow}
         />
       </Row>
     </Row>
@@ -52,6 +54,8 @@ export function JoinRequestRow({ request, isPactFull }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', padding: space.md },
-  person: { flexGrow: 1, flexBasis: 140 },
+  row: { padding: space.md },
+  // On one line the name takes the free width. Once wrapped, the buttons fill their own line.
+  person: { flexGrow: 1000, flexBasis: 140 },
+  grow: { flexGrow: 1 },
 });

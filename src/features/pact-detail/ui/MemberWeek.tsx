@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { findOpenRequest } from '@/features/day-off/model/dayOffDates';
 import { getDayState } from '@/features/pacts/model/dayState';
@@ -6,8 +7,10 @@ import type { GridRow } from '@/features/pacts/model/gridRows';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { PactDetail } from '@/shared/api/types';
 import { getPersonName } from '@/shared/text/getPersonName';
+import { Column } from '@/shared/ui/Stack';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
+import { DayMark } from './DayMark';
 import { GridCell } from './GridCell';
 import { GridLine } from './GridLine';
 import { GridRowHeading } from './GridRowHeading';
@@ -26,7 +29,12 @@ export function MemberWeek({ detail, row, dates, now, onOpenSheet }: Props): Rea
 
   function renderCell(date: string): ReactNode {
     const day = row.days.find((each) => each.date === date);
-    if (!day) return null;
+    if (!day)
+      return (
+        <Column style={styles.outsideRound}>
+          <DayMark state="off" seal={undefined} size={32} />
+        </Column>
+      );
     const dayKey = { roundId: pact.round?.id, userId: row.person?.id, date };
     const hasOpenRequest = findOpenRequest(dayOffRequests, dayKey) !== undefined;
     return (
@@ -45,3 +53,7 @@ export function MemberWeek({ detail, row, dates, now, onOpenSheet }: Props): Rea
   const heading = <GridRowHeading row={row} name={name} />;
   return <GridLine heading={heading} dates={dates} renderCell={renderCell} />;
 }
+
+const styles = StyleSheet.create({
+  outsideRound: { alignItems: 'center' },
+});

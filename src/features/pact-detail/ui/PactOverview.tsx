@@ -13,11 +13,11 @@ import { t } from '@/shared/i18n/i18n';
 import { Notice } from '@/shared/ui/Notice';
 import { Pill } from '@/shared/ui/Pill';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
-import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
+import { DayGridSkeleton } from './GridSkeleton';
 import { JoinRequestList } from './JoinRequestList';
 import { RecruitingOverview } from './RecruitingOverview';
 import { RoundActivity } from './RoundActivity';
@@ -94,7 +94,7 @@ export function PactOverview({ pact, detail, detailQuery, now, onOpenSheet }: Pr
             <QueryFallback
               query={{ ...detailQuery, refetch: () => invalidatePact(pact.id) }}
               size="section"
-              skeleton={<Skeleton height={220} />}
+              skeleton={<DayGridSkeleton memberCount={pact.memberCount} />}
             />
           )}
           {isDetailSectionBelowGrid && typeSection}

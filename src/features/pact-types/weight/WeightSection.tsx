@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { BaselineRow } from '@/features/weight/ui/BaselineRow';
 import { t } from '@/shared/i18n/i18n';
 import { Card } from '@/shared/ui/Card';
-import { EmptyState } from '@/shared/ui/EmptyState';
+import { IconTile } from '@/shared/ui/IconTile';
+import { ListRow } from '@/shared/ui/ListRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
@@ -20,16 +22,7 @@ export function WeightSection({ detail: { pact, grid } }: DetailSectionProps<'we
   const dates = getWeighInDates(trends);
   return (
     <Column gap="md">
-      {dates.length === 0 ? (
-        <Card isFlush>
-          <EmptyState
-            size="section"
-            illustration="calendar"
-            title={t('weight.chart.emptyTitle')}
-            message={t('weight.chart.emptyMessage')}
-          />
-        </Card>
-      ) : (
+      {dates.length > 0 && (
         <Card>
           <Text variant="label" role="heading">
             {t('weight.chart.title')}
@@ -38,9 +31,16 @@ export function WeightSection({ detail: { pact, grid } }: DetailSectionProps<'we
           <TrendLegend trends={trends} />
         </Card>
       )}
-      <Card isFlush>
+      <RowGroup>
+        {dates.length === 0 && (
+          <ListRow
+            leading={<IconTile icon="stats-chart" tone="violet" />}
+            title={t('weight.chart.emptyTitle')}
+            caption={t('weight.chart.emptyMessage')}
+          />
+        )}
         <BaselineRow pactId={pact.id} hasWeighedIn={hasWeighedIn(pact)} />
-      </Card>
+      </RowGroup>
     </Column>
   );
 }

@@ -52,14 +52,12 @@ export function WorkoutSection({ detail }: DetailSectionProps<'workout'>): React
           <>
             <IconButton
               icon="chevron-back"
-              variant="muted"
               label={t('workout.previousWeek')}
               isDisabled={!previousWeek}
               onPress={() => setSelectedDate(previousWeek?.startDate ?? null)}
             />
             <IconButton
               icon="chevron-forward"
-              variant="muted"
               label={t('workout.nextWeek')}
               isDisabled={!nextWeek}
               onPress={() => setSelectedDate(nextWeek?.startDate ?? null)}
