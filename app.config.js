@@ -1,19 +1,12 @@
-const { withEntitlementsPlist } = require('expo/config-plugins');
-
 const APPLICATION_ID = 'com.pawpact.app';
 const BRAND_COLOR = '#FF5722';
-const BRAND_TINT = '#FFF2EC';
+const BUTTON_COLOR = '#D63F0C';
+
+/** A development build has no public server, so it claims no links. */
+const SERVER_URL = process.env.EXPO_PUBLIC_API_URL || 'http://localhost:4000';
 
 /** `name` must equal WIDGET_NAME in src/device/widget. */
 const WIDGET = { name: 'Streak', description: 'Your streak, and whether today is done.' };
-
-/** expo-notifications and expo-widgets add the push entitlement, but every notification is local. */
-function withoutPushEntitlement(config) {
-  return withEntitlementsPlist(config, (modConfig) => {
-    delete modConfig.modResults['aps-environment'];
-    return modConfig;
-  });
-}
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -25,13 +18,22 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  primaryColor: BUTTON_COLOR,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    icon: {
+      light: './assets/images/icon.png',
+      dark: './assets/images/icon-dark.png',
+      tinted: './assets/images/icon-tinted.png',
+    },
     usesAppleSignIn: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    // A backup would hold no user data, only the libraries' records of prompts and alarms.
+    allowBackup: false,
     permissions: [
       // Without exact alarms, Android can deliver a reminder after its deadline.
       'android.permission.SCHEDULE_EXACT_ALARM',
@@ -46,13 +48,18 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
-      backgroundColor: BRAND_TINT,
+      backgroundColor: '#FFD6BA',
     },
   },
   plugins: [
     // Plugins change the native files in reverse order, so the first one runs last.
-    withoutPushEntitlement,
-    'expo-router',
+    './plugins/withoutPushEntitlement',
+    './plugins/withAndroidAccentColor',
+    './plugins/withPrivacyManifest',
+    ['./plugins/withInviteLinks', { serverUrl: SERVER_URL }],
+    ['./plugins/withHealthPrivacyPolicy', { policyUrl: new URL('/privacy', SERVER_URL).href }],
+    // The sitemap is a developer's screen that any link could open.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
     'expo-apple-authentication',
@@ -62,14 +69,13 @@ module.exports = {
       'expo-splash-screen',
       {
         image: './assets/images/splash-icon.png',
-        imageWidth: 180,
+        imageWidth: 240,
         backgroundColor: '#FFFFFF',
         dark: { backgroundColor: '#121212' },
       },
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_COLOR }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY }],
-    'react-native-health-connect',
     // Health Connect's client library requires Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
@@ -95,6 +101,7 @@ module.exports = {
           {
             ...WIDGET,
             label: WIDGET.name,
+            previewImage: './assets/images/widget-preview.png',
             minWidth: '110dp',
             minHeight: '110dp',
             targetCellWidth: 2,

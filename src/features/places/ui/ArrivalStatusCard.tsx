@@ -1,5 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { t } from '@/shared/i18n/i18n';
 import type { Tone } from '@/shared/theme/tones';
@@ -8,6 +7,7 @@ import { Card } from '@/shared/ui/Card';
 import { Icon, type IconName } from '@/shared/ui/Icon';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import { ARRIVAL_RADIUS_METERS } from '../model/checkArrival';
 import { formatDistance } from '../model/distance';
@@ -70,10 +70,7 @@ export function ArrivalStatusCard(props: Props): ReactNode {
   const { tones } = useTheme();
   const { icon, tone, title, message } = getContent(props);
 
-  // VoiceOver has no live regions, and the focus stays on the button below.
-  useEffect(() => {
-    if (tone === 'warning') AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [tone, title, message]);
+  useAnnouncement(tone === 'warning' ? `${title}. ${message}` : undefined);
 
   return (
     <Card tone={tone} accessible>

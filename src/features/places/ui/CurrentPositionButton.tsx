@@ -6,6 +6,7 @@ import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { SettingsNotice } from '@/shared/ui/SettingsNotice';
 import { Column } from '@/shared/ui/Stack';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import { isAccurate } from '../model/checkArrival';
 import { useLocator } from '../model/useLocator';
@@ -15,6 +16,9 @@ type Props = { onLocate: (coordinates: Coordinates) => void };
 export function CurrentPositionButton({ onLocate }: Props): ReactNode {
   const { isDenied, isLocating, hasFailed, requestPosition } = useLocator();
   const [isInaccurate, setIsInaccurate] = useState(false);
+  const inaccuracyWarning = isInaccurate ? t('places.picker.inaccurate') : undefined;
+  const warning = hasFailed ? t('places.noFix') : inaccuracyWarning;
+  useAnnouncement(warning);
 
   async function locateUser(): Promise<void> {
     const position = await requestPosition();
@@ -24,7 +28,7 @@ export function CurrentPositionButton({ onLocate }: Props): ReactNode {
 
   if (isDenied) return <SettingsNotice icon="navigate-outline" text={t('places.picker.denied')} />;
   return (
-    <Column gap="sm" aria-live="polite">
+    <Column gap="sm">
       <Button
         title={t('places.picker.usePosition')}
         icon="navigate"
@@ -33,10 +37,7 @@ export function CurrentPositionButton({ onLocate }: Props): ReactNode {
         isLoading={isLocating}
         onPress={() => void locateUser()}
       />
-      {hasFailed && <Notice icon="cloudy-outline" tone="warning" text={t('places.noFix')} />}
-      {isInaccurate && (
-        <Notice icon="radio-outline" tone="warning" text={t('places.picker.inaccurate')} />
-      )}
+      {warning && <Notice icon="radio-outline" tone="warning" text={warning} />}
     </Column>
   );
 }
