@@ -26,28 +26,30 @@ export interface HistoryEntry {
   missCount: number;
 }
 
-interface DatedOutcome {
+/** One user's result on one date, across all rounds. */
+export interface DateResult {
   date: LocalDate;
   outcome: DateOutcome;
+  keptCount: number;
+  missCount: number;
 }
 
-/** In date order. */
+/** In the order of `rounds`, and within a round by date. */
 export function listHistoryEntries(rounds: ScoredRound[], range: DateRange): HistoryEntry[] {
-  return rounds
-    .flatMap(({ pactId, roundId, scorecard }) => {
-      const missCounts = new Map(
-        describeMisses(scorecard).map((miss) => [miss.date, miss.missCount]),
-      );
-      return scorecard.days.map(({ date, status, offReason }) => {
-        return { pactId, roundId, date, status, offReason, missCount: missCounts.get(date) ?? 0 };
-      });
-    })
-    .filter((entry) => isInRange(entry.date, range))
-    .sort((first, second) => first.date.localeCompare(second.date));
+  const entries: HistoryEntry[] = [];
+  for (const { pactId, roundId, scorecard } of rounds) {
+    const misses = describeMisses(scorecard);
+    for (const { date, status, offReason } of scorecard.days) {
+      if (!isInRange(date, range)) continue;
+      const missCount = misses.find((miss) => miss.date === date)?.missCount ?? 0;
+      entries.push({ pactId, roundId, date, status, offReason, missCount });
+    }
+  }
+  return entries;
 }
 
 function countKeptEntries(entries: HistoryEntry[]): number {
-  return entries.filter((entry) => entry.status === 'kept').length;
+  return sumBy(entries, (entry) => Number(entry.status === 'kept'));
 }
 
 function countMisses(entries: HistoryEntry[]): number {
@@ -62,11 +64,19 @@ export function getDateOutcome(entries: HistoryEntry[]): DateOutcome {
   return entries.some((entry) => entry.status === 'pending') ? 'pending' : 'none';
 }
 
-/** The dates with a check-in or a miss, in the order of `entries`. */
-export function listDecidedDates(entries: HistoryEntry[]): DatedOutcome[] {
-  return [...groupBy(entries, (entry) => entry.date)]
-    .map(([date, dateEntries]) => ({ date, outcome: getDateOutcome(dateEntries) }))
-    .filter(({ outcome }) => outcome !== 'pending' && outcome !== 'none');
+export function hasCheckInOrMiss(entry: HistoryEntry): boolean {
+  return entry.status === 'kept' || entry.missCount > 0;
+}
+
+/** The dates with a check-in or a miss, in order. */
+export function listDateResults(entries: HistoryEntry[]): DateResult[] {
+  const entriesByDate = groupBy(entries.filter(hasCheckInOrMiss), (entry) => entry.date);
+  return Array.from(entriesByDate, ([date, dateEntries]) => ({
+    date,
+    outcome: getDateOutcome(dateEntries),
+    keptCount: countKeptEntries(dateEntries),
+    missCount: countMisses(dateEntries),
+  })).sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 interface Totals {
@@ -77,9 +87,8 @@ interface Totals {
   bestStreak: number;
 }
 
-/** `entries` are in date order. */
-export function computeTotals(entries: HistoryEntry[]): Totals {
-  const dates = listDecidedDates(entries);
+/** `dates` are in order. */
+export function computeTotals(dates: DateResult[]): Totals {
   let streak = 0;
   let bestStreak = 0;
   for (const { outcome } of dates) {
@@ -87,12 +96,12 @@ export function computeTotals(entries: HistoryEntry[]): Totals {
     bestStreak = Math.max(bestStreak, streak);
   }
   const keptDayCount = dates.filter(({ outcome }) => outcome === 'kept').length;
-  const keptCount = countKeptEntries(entries);
+  const keptCount = sumBy(dates, (date) => date.keptCount);
   return {
     keptDayCount,
     missedDayCount: dates.length - keptDayCount,
     keptCount,
-    dueCount: keptCount + countMisses(entries),
+    dueCount: keptCount + sumBy(dates, (date) => date.missCount),
     bestStreak,
   };
 }

@@ -124,3 +124,19 @@ test('a user without a round has an empty year', async () => {
     months: { length: 12 },
   });
 });
+
+test('refuses a past year to a free user', async () => {
+  const user = await createUser();
+  expectError(await user.send('get', '/calendar/years/2026'), 402, 'pro_required_reports');
+});
+
+test('a Pro user gets a past year', async () => {
+  const user = await createUser({ isPro: true });
+  expect(await user.get('/calendar/years/2026')).toMatchObject({ year: 2026 });
+});
+
+test("a year stays free until it ends in the user's zone", async () => {
+  setTime('2028-01-01T05:00:00Z');
+  const user = await createUser({ timeZone: 'America/Los_Angeles' });
+  expect(await user.get('/calendar/years/2027')).toMatchObject({ year: 2027 });
+});

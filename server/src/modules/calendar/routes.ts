@@ -25,7 +25,7 @@ export const calendarRoutes = [
     method: 'get',
     path: '/calendar/years/{year}',
     operationId: 'getYearSummary',
-    summary: 'Get the year so far, which is free',
+    summary: 'Get the year so far, which is free, or a past year (Pro only)',
     access: 'onboarded',
     params: YearParamsSchema,
     response: YearSummarySchema,

@@ -23,12 +23,13 @@ export async function getCalendar(
   viewer: Caller,
   range: DateRange,
 ): Promise<Calendar> {
-  const history = (await listHistory(pool, viewer.id, range, clock.now())).filter(isListed);
-  const [pacts, checkIns, cheers] = await Promise.all([
-    listHistoryPacts(pool, viewer.id, history),
+  const [allEntries, checkIns, cheers] = await Promise.all([
+    listHistory(pool, viewer.id, range, clock.now()),
     listUserCheckIns(pool, viewer.id, range),
     listReceivedCheers(pool, viewer.id, range),
   ]);
+  const history = allEntries.filter(isListed);
+  const pacts = await listHistoryPacts(pool, viewer.id, history);
   const historyByDate = groupBy(history, (entry) => entry.date);
   const checkInsByDay = new Map(checkIns.map((checkIn) => [getDayKey(checkIn), checkIn]));
   const cheersByDay = groupBy(cheers, getDayKey);
@@ -39,7 +40,12 @@ export async function getCalendar(
       dateHistory
         .filter((entry) => entry.pactId === pact.id)
         .map(({ roundId, status, offReason, missCount }) => ({
-          ...{ pact, isMember, roundId, status, offReason, missCount },
+          pact,
+          isMember,
+          roundId,
+          status,
+          offReason,
+          missCount,
           checkIn: checkInsByDay.get(getDayKey({ roundId, date })) ?? null,
           cheers: cheersByDay.get(getDayKey({ roundId, date })) ?? [],
         })),

@@ -8,12 +8,17 @@ import {
   getYearRange,
   type DateRange,
 } from '../../domain/dates.js';
-import { computeTotals, computeWeekdayTotals, listDecidedDates } from '../../domain/history.js';
-import type { HistoryEntry } from '../../domain/history.js';
+import {
+  computeTotals,
+  computeWeekdayTotals,
+  hasCheckInOrMiss,
+  listDateResults,
+  type DateResult,
+} from '../../domain/history.js';
 import { assertPro } from '../../domain/plans.js';
 import { findFirstYear, listHistoryPacts } from '../calendar/queries.js';
 import type { HistoryPact } from '../calendar/schemas.js';
-import { computeMonthlyTotals, summarizeYear } from '../calendar/years.js';
+import { computeMonthlyTotals, summarizeDates } from '../calendar/years.js';
 import { getStreak, listHistory } from '../streaks/service.js';
 import type { Caller } from '../users/caller.js';
 import { listSupporters } from './queries.js';
@@ -21,8 +26,8 @@ import type { Breakdown, MonthReport, YearReport } from './schemas.js';
 
 interface Period extends Breakdown {
   firstYear: number | null;
-  history: HistoryEntry[];
-  pacts: (HistoryPact & { history: HistoryEntry[] })[];
+  dates: DateResult[];
+  pacts: (HistoryPact & { dates: DateResult[] })[];
 }
 
 async function readPeriod(
@@ -36,13 +41,14 @@ async function readPeriod(
     listSupporters(database, userId, range),
     findFirstYear(database, userId),
   ]);
-  const scored = history.filter((entry) => entry.status === 'kept' || entry.missCount > 0);
-  const historyByPact = groupBy(scored, (entry) => entry.pactId);
-  const pacts = (await listHistoryPacts(database, userId, scored)).map((item) => ({
+  const entries = history.filter(hasCheckInOrMiss);
+  const entriesByPact = groupBy(entries, (entry) => entry.pactId);
+  const pacts = (await listHistoryPacts(database, userId, entries)).map((item) => ({
     ...item,
-    history: historyByPact.get(item.pact.id) ?? [],
+    dates: listDateResults(entriesByPact.get(item.pact.id) ?? []),
   }));
-  return { firstYear, history, pacts, supporters, weekdays: computeWeekdayTotals(history) };
+  const weekdays = computeWeekdayTotals(entries);
+  return { firstYear, dates: listDateResults(entries), pacts, supporters, weekdays };
 }
 
 export async function getMonthReport(
@@ -54,7 +60,7 @@ export async function getMonthReport(
   assertPro(viewer.proUntil, now, 'pro_required_reports');
   const range = getMonthRange(month);
   const previousRange = getMonthRange(getMonth(addDays(range.startDate, -1)));
-  const [{ history, pacts, ...period }, previousHistory, streak] = await Promise.all([
+  const [{ dates, pacts, ...period }, previousHistory, streak] = await Promise.all([
     readPeriod(pool, viewer.id, range, now),
     listHistory(pool, viewer.id, previousRange, now),
     getStreak(pool, viewer.id, now),
@@ -62,13 +68,12 @@ export async function getMonthReport(
   return {
     ...period,
     month,
-    days: listDecidedDates(history),
-    totals: computeTotals(history),
-    previousTotals: computeTotals(previousHistory),
+    ...summarizeDates(dates),
+    previousTotals: computeTotals(listDateResults(previousHistory)),
     currentStreak: streak.count,
-    pacts: pacts.map(({ history: entries, ...pact }) => ({
+    pacts: pacts.map(({ dates: pactDates, ...pact }) => ({
       ...pact,
-      totals: computeTotals(entries),
+      totals: computeTotals(pactDates),
     })),
   };
 }
@@ -80,12 +85,16 @@ export async function getYearReport(
 ): Promise<YearReport> {
   const now = clock.now();
   assertPro(viewer.proUntil, now, 'pro_required_reports');
-  const period = await readPeriod(pool, viewer.id, getYearRange(year), now);
-  const { firstYear, history, weekdays, supporters } = period;
-  const pacts = period.pacts.map(({ history: entries, ...pact }) => ({
-    ...pact,
-    totals: computeTotals(entries),
-    months: computeMonthlyTotals(year, entries),
-  }));
-  return { ...summarizeYear(year, firstYear, history), pacts, weekdays, supporters };
+  const { dates, pacts, ...period } = await readPeriod(pool, viewer.id, getYearRange(year), now);
+  return {
+    ...period,
+    year,
+    ...summarizeDates(dates),
+    months: computeMonthlyTotals(year, dates),
+    pacts: pacts.map(({ dates: pactDates, ...pact }) => ({
+      ...pact,
+      totals: computeTotals(pactDates),
+      months: computeMonthlyTotals(year, pactDates),
+    })),
+  };
 }

@@ -47,7 +47,7 @@ export async function getStreak(database: Database, userId: string, now: Date): 
   return { count, lastKeptDate };
 }
 
-/** The user's result in every round on every date of `range`, in date order. */
+/** The user's result in every round on every date of `range`. */
 export async function listHistory(
   database: Database,
   userId: string,

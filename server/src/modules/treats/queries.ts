@@ -1,28 +1,30 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { getCursorValues } from '../../http/cursor.js';
 import { PACT_SUMMARY } from '../pacts/summary.js';
 import { selectVisiblePerson } from '../users/queries.js';
-import type { Treat, TreatPage, TreatQuery } from './schemas.js';
+import type { Treat, TreatQuery } from './schemas.js';
 
-/** The people whom the treaters of `rounds` treat, as the user `$1` sees them. Null for none. */
-const RECIPIENTS = `
-  SELECT json_agg(people.person ORDER BY memberships.joined_at, people.id) AS people
+/** The people whom the treaters of `rounds` treat, as the user `$1` sees them. */
+const FROM_RECIPIENTS = `
   FROM participants
   JOIN memberships ON memberships.pact_id = rounds.pact_id
     AND memberships.user_id = participants.user_id AND memberships.status = 'active'
-  JOIN people ON people.id = participants.user_id
   WHERE participants.round_id = rounds.id AND NOT participants.is_treater
-    AND is_visible($1, people.id)`;
+    AND is_visible($1, participants.user_id)`;
 
-/** The treats of the user `$1`. Leaving a pact gives up a treat that is owed, but cancels no debt. */
+/**
+ * The treats of the user `$1`. Leaving a pact gives up a treat that is owed, but cancels no debt.
+ * PostgreSQL evaluates the subqueries of the select list only for the rows of the page.
+ */
 const SELECT_TREATS = `
   SELECT treater.id, CASE WHEN viewer.is_treater THEN 'owing' ELSE 'owed' END AS direction,
     ${PACT_SUMMARY} AS pact, membership.status = 'active' AS "isMember", pacts.stakes,
     rounds.id AS "roundId", rounds.index AS "roundIndex", rounds.ends_at AS "roundEndsAt",
     rounds.state = 'closed' AS "isFinal",
     (SELECT person FROM people WHERE id = treater.user_id) AS treater,
-    recipients.people AS recipients,
+    (SELECT json_agg((SELECT person FROM people WHERE id = participants.user_id)
+       ORDER BY memberships.joined_at, participants.user_id) ${FROM_RECIPIENTS}) AS recipients,
     (SELECT starts_at FROM meal_slots
      WHERE id = rounds.meal_slot_id AND membership.status = 'active') AS "mealTime",
     treater.treat_done_at AS "doneAt", ${selectVisiblePerson('treater.treat_done_by')} AS "doneBy"
@@ -31,9 +33,10 @@ const SELECT_TREATS = `
   JOIN pacts ON pacts.id = rounds.pact_id AND pacts.stakes IS NOT NULL
   JOIN memberships AS membership ON membership.pact_id = pacts.id AND membership.user_id = $1
   JOIN participants AS treater ON treater.round_id = rounds.id AND treater.is_treater
-  JOIN LATERAL (${RECIPIENTS}) AS recipients ON recipients.people IS NOT NULL
-  WHERE viewer.user_id = $1 AND treater.user_id IS NOT NULL AND is_visible($1, treater.user_id)
-    AND (treater.id = viewer.id OR (NOT viewer.is_treater AND membership.status = 'active'))`;
+  WHERE viewer.user_id = $1 AND treater.user_id IS NOT NULL
+    AND CASE WHEN treater.id = viewer.id THEN EXISTS (SELECT ${FROM_RECIPIENTS})
+      ELSE NOT viewer.is_treater AND membership.status = 'active' AND is_visible($1, treater.user_id)
+    END`;
 
 export function findTreat(
   database: Database,
@@ -56,19 +59,6 @@ export function listTreats(
        AND ($4::text IS NULL OR ($4 = 'done') = (treater.treat_done_at IS NOT NULL))
      ORDER BY rounds.ends_at DESC, treater.id DESC LIMIT $5`,
     [viewerId, ...getCursorValues(cursor), status, limit],
-  );
-}
-
-export function countOpenTreats(
-  database: Database,
-  viewerId: string,
-): Promise<Pick<TreatPage, 'owingCount' | 'owedCount'>> {
-  return queryRow(
-    database,
-    `SELECT count(*) FILTER (WHERE direction = 'owing')::int AS "owingCount",
-       count(*) FILTER (WHERE direction = 'owed')::int AS "owedCount"
-     FROM (${SELECT_TREATS} AND treater.treat_done_at IS NULL) AS treats`,
-    [viewerId],
   );
 }
 

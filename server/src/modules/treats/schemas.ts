@@ -52,8 +52,6 @@ export const TreatPageSchema = z
   .object({
     items: z.array(TreatSchema).meta({ description: 'Latest roundEndsAt first.' }),
     nextCursor: z.string().nullable(),
-    owingCount: z.int().meta({ description: 'Open treats that the caller owes, on all pages.' }),
-    owedCount: z.int().meta({ description: 'Open treats that the caller is owed, on all pages.' }),
   })
   .meta({ id: 'TreatPage' });
 export type TreatPage = z.infer<typeof TreatPageSchema>;

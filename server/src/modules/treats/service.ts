@@ -6,7 +6,7 @@ import { LIMITS } from '../../domain/limits.js';
 import { toPage } from '../../http/cursor.js';
 import { createNotMemberError } from '../pacts/access.js';
 import type { Caller } from '../users/caller.js';
-import { countOpenTreats, findTreat, listTreats, updateTreatMark } from './queries.js';
+import { findTreat, listTreats, updateTreatMark } from './queries.js';
 import type { Treat, TreatPage, TreatQuery } from './schemas.js';
 
 export async function getTreatPage(
@@ -14,11 +14,8 @@ export async function getTreatPage(
   caller: Caller,
   query: TreatQuery,
 ): Promise<TreatPage> {
-  const [rows, counts] = await Promise.all([
-    listTreats(pool, caller.id, query, LIMITS.treatPageSize + 1),
-    countOpenTreats(pool, caller.id),
-  ]);
-  return { ...toPage(rows, LIMITS.treatPageSize, (treat) => treat.roundEndsAt), ...counts };
+  const rows = await listTreats(pool, caller.id, query, LIMITS.treatPageSize + 1);
+  return toPage(rows, LIMITS.treatPageSize, (treat) => treat.roundEndsAt);
 }
 
 async function requireTreat(database: Database, userId: string, treatId: string): Promise<Treat> {
