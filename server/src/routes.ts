@@ -39,15 +39,16 @@ import { userRoutes } from './modules/users/routes.js';
 
 /** Every route of the API. The Express app and openapi.json are both built from this list. */
 export const routes: Route[] = [
+  // Express tries the routes in order, so the busiest come first.
+  ...checkInRoutes,
+  ...homeRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
-  ...homeRoutes,
   ...pactRoutes,
   ...inviteRoutes,
   ...membershipRoutes,
   ...roundRoutes,
-  ...checkInRoutes,
   ...cheerRoutes,
   ...feedRoutes,
   ...recapRoutes,

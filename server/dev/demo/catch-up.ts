@@ -1,6 +1,6 @@
 import { execute } from '../../src/db/query.js';
 import { getInboxPage, markRead } from '../../src/modules/inbox/service.js';
-import { listUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
+import { listOwnUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
 import type { DemoSetting } from './demo.js';
 
 const UNREAD_COUNT = 3;
@@ -22,6 +22,6 @@ export async function catchUp(demo: DemoSetting): Promise<void> {
     const upTo = items[UNREAD_COUNT]?.createdAt;
     if (upTo) await markRead(dependencies, user, { upTo });
     if (user === users.remy) continue;
-    await markMissesSeen(dependencies, user, await listUnseenMisses(dependencies, user));
+    await markMissesSeen(dependencies, user, await listOwnUnseenMisses(dependencies, user));
   }
 }

@@ -4,7 +4,6 @@ import type { LocalTime } from '../../src/domain/dates.js';
 import type { CheckInRequest } from '../../src/modules/check-ins/schemas.js';
 import { createCheckIn } from '../../src/modules/check-ins/service.js';
 import { createCheer } from '../../src/modules/cheers/service.js';
-import type { Day } from '../../src/modules/days/schemas.js';
 import { getPact } from '../../src/modules/pacts/views.js';
 import type { Caller } from '../../src/modules/users/caller.js';
 import { getSeededFraction, pickSeeded, type Demo } from './demo.js';
@@ -37,7 +36,7 @@ interface MemberDay {
   roundId: string;
   member: Caller;
   friends: Caller[];
-  day: Day;
+  day: { date: string; timeZone: string; opensAt: Date; closesAt: Date };
   dueIndex: number;
   seed: string;
 }
@@ -116,7 +115,8 @@ export async function scheduleCheckIns(
     const { displayName } = member.person;
     const friends = pact.members.filter((other) => other !== member);
     const dueDays = round.days.filter((day) => day.offReason === null);
-    dueDays.forEach((day, dueIndex) => {
+    dueDays.forEach(({ date, timeZone, opensAt, closesAt }, dueIndex) => {
+      const day = { date, timeZone, opensAt: new Date(opensAt), closesAt: new Date(closesAt) };
       const seed = `${terms.title} ${round.index} ${displayName} ${dueIndex}`;
       const entry = { roundId: round.id, member, friends, day, dueIndex, seed };
       if (!skips[displayName]?.includes(dueIndex)) scheduleKeptDay(demo, script, entry);

@@ -18,6 +18,8 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Covers a server that no longer answers, and so cannot apply statement_timeout.
     query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    // The default cost assumes a rotating disk, and then scans small tables once per outer row.
+    options: '-c random_page_cost=1.1',
     keepAlive: true,
     types,
   });

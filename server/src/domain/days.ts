@@ -20,6 +20,10 @@ export interface ScorableDay {
   checkIn: { status: CheckInStatus } | null;
 }
 
+export function hasClosed(day: ScorableDay, now: Date): boolean {
+  return now.getTime() > day.closesAt.getTime();
+}
+
 /** `unkeptStatus` is the status of a due day that can no longer be kept. */
 export function getDayStatus(
   day: ScorableDay,
@@ -28,5 +32,5 @@ export function getDayStatus(
 ): DayStatus {
   if (day.checkIn) return day.checkIn.status === 'rejected' ? unkeptStatus : 'kept';
   if (day.offReason) return 'off';
-  return now > day.closesAt ? unkeptStatus : 'pending';
+  return hasClosed(day, now) ? unkeptStatus : 'pending';
 }

@@ -1,4 +1,4 @@
-import { addDays, getUtcDate, type LocalDate } from './dates.js';
+import { addMilliseconds, DAY_MS, getUtcDate, type LocalDate } from './dates.js';
 import type { ScorableDay } from './days.js';
 import type { Scorecard } from './scoring.js';
 
@@ -21,14 +21,19 @@ export const INITIAL_CHECKPOINT: StreakCheckpoint = {
 /** A date's windows open and close within this many days of the same UTC date, in every zone. */
 const MAX_WINDOW_OFFSET_DAYS = 2;
 
-/** Every window of this date has closed. */
-export function getLatestClosedDate(now: Date): LocalDate {
-  return addDays(getUtcDate(now), -MAX_WINDOW_OFFSET_DAYS);
+export interface StreakDates {
+  /** Every window up to this date has closed. */
+  closedDate: LocalDate;
+  /** No window from this date on has opened. */
+  unopenedDate: LocalDate;
 }
 
-/** No window of this date has opened. */
-export function getEarliestUnopenedDate(now: Date): LocalDate {
-  return addDays(getUtcDate(now), MAX_WINDOW_OFFSET_DAYS);
+export function getStreakDates(now: Date): StreakDates {
+  const offset = MAX_WINDOW_OFFSET_DAYS * DAY_MS;
+  return {
+    closedDate: getUtcDate(addMilliseconds(now, -offset)),
+    unopenedDate: getUtcDate(addMilliseconds(now, offset)),
+  };
 }
 
 /**

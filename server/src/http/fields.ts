@@ -59,4 +59,7 @@ export const InstantInputSchema = z.iso
 /** An instant in a response: a Date in handlers, and an ISO 8601 string once serialized. */
 export const InstantSchema = z.date();
 
+/** An instant in a response that the database has already formatted. */
+export const SerializedInstantSchema = z.iso.datetime();
+
 export const TimeZoneSchema = z.string().trim().refine(isTimeZone, 'must be an IANA time zone');

@@ -1,13 +1,20 @@
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 import { routes } from '../../src/routes.js';
 import { createSampleRequest } from '../support/sample-requests.js';
 import { setUpServer } from '../support/server.js';
 
 setUpServer();
 
-function reviveInstant(_key: string, value: unknown) {
-  const isInstant = typeof value === 'string' && /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(value);
-  return isInstant ? new Date(value) : value;
+/** The schema of the serialized response: a Date is a string, and no other field is allowed. */
+function toJsonSchema(schema: z.ZodType) {
+  const jsonSchema = z.toJSONSchema(schema, {
+    unrepresentable: 'any',
+    override({ zodSchema, jsonSchema: field }) {
+      if (zodSchema instanceof z.ZodDate) Object.assign(field, z.toJSONSchema(z.iso.datetime()));
+    },
+  });
+  return z.fromJSONSchema(jsonSchema);
 }
 
 // The server does not validate its responses, and SQL rows are typed only by declaration.
@@ -16,8 +23,7 @@ test.each(routes.filter((route) => route.response && route.contentType === 'appl
   async (route) => {
     const { user, path, body } = await createSampleRequest(route);
     const response = await user.send(route.method, path, body).expect(200);
-    const responseBody = JSON.parse(response.text, reviveInstant);
-    expect(responseBody).toEqual(route.response?.parse(responseBody));
+    expect(toJsonSchema(route.response!).parse(response.body)).toEqual(response.body);
   },
 );
 

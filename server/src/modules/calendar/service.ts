@@ -4,7 +4,7 @@ import { listDates, type DateRange, type LocalDate } from '../../domain/dates.js
 import { getDateOutcome, type HistoryEntry } from '../../domain/history.js';
 import { listUserCheckIns } from '../check-ins/queries.js';
 import { listReceivedCheers } from '../cheers/queries.js';
-import { listHistory } from '../streaks/service.js';
+import { listHistory } from '../history/service.js';
 import type { Caller } from '../users/caller.js';
 import { listHistoryPacts } from './queries.js';
 import type { Calendar } from './schemas.js';

@@ -3,7 +3,7 @@ import { groupBy } from '../../domain/collections.js';
 import { getLocalDate, getMonth, getYearRange, listMonths } from '../../domain/dates.js';
 import { computeTotals, listDateResults, type DateResult } from '../../domain/history.js';
 import { assertPro } from '../../domain/plans.js';
-import { listHistory } from '../streaks/service.js';
+import { listHistory } from '../history/service.js';
 import type { Caller } from '../users/caller.js';
 import { findFirstYear } from './queries.js';
 import type { YearSummary } from './schemas.js';

@@ -18,31 +18,34 @@ export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (
     ({ participantId: string } & Window) | { participantId: null }
   );
 
+const SELECT_TARGET = `
+  SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
+    round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
+    round_days.target_at AS "targetAt",
+    EXISTS (SELECT FROM check_ins WHERE id = $4)
+      OR EXISTS (SELECT FROM undone_check_ins WHERE user_id = $1 AND id = $4) AS "isIdUsed"
+  FROM rounds
+  JOIN memberships ON memberships.pact_id = rounds.pact_id AND memberships.user_id = $1
+  LEFT JOIN participants ON participants.round_id = rounds.id AND participants.user_id = $1
+  LEFT JOIN round_days ON round_days.participant_id = participants.id
+    AND round_days.date = $3 AND (round_days.off_reason IS NULL OR $5 <= round_days.cancelled_at)
+  WHERE rounds.id = $2 AND (memberships.status = 'active' OR participants.id IS NOT NULL)`;
+const SHARE_ACTIVE_TARGET = `${SELECT_TARGET} AND rounds.state = 'active' FOR SHARE OF rounds`;
+const LOCK_TARGET = `${SELECT_TARGET} FOR NO KEY UPDATE OF rounds`;
+
 /**
- * Locks the round. Returns null unless `userId` is an active member of its pact or took part in it,
- * because a check-in can have been queued before a departure.
+ * Locks the round. An active round has no stored scores to revise, so its members share the lock
+ * and check in concurrently. Returns null unless `userId` is an active member of its pact or took
+ * part in it, because a check-in can have been queued before a departure.
  */
-export function lockCheckInTarget(
+export async function lockCheckInTarget(
   transaction: Transaction,
   userId: string,
   request: { id: string; roundId: string; date: LocalDate; checkedInAt: Date },
 ): Promise<CheckInTarget | null> {
-  return queryOptionalRow(
-    transaction,
-    `SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
-       round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
-       round_days.target_at AS "targetAt",
-       EXISTS (SELECT FROM check_ins WHERE id = $4)
-         OR EXISTS (SELECT FROM undone_check_ins WHERE user_id = $1 AND id = $4) AS "isIdUsed"
-     FROM rounds
-     JOIN memberships ON memberships.pact_id = rounds.pact_id AND memberships.user_id = $1
-     LEFT JOIN participants ON participants.round_id = rounds.id AND participants.user_id = $1
-     LEFT JOIN round_days ON round_days.participant_id = participants.id
-       AND round_days.date = $3 AND (round_days.off_reason IS NULL OR $5 <= round_days.cancelled_at)
-     WHERE rounds.id = $2 AND (memberships.status = 'active' OR participants.id IS NOT NULL)
-     FOR NO KEY UPDATE OF rounds`,
-    [userId, request.roundId, request.date, request.id, request.checkedInAt],
-  );
+  const values = [userId, request.roundId, request.date, request.id, request.checkedInAt];
+  const target = await queryOptionalRow<CheckInTarget>(transaction, SHARE_ACTIVE_TARGET, values);
+  return target ?? queryOptionalRow(transaction, LOCK_TARGET, values);
 }
 
 /** Returns null when the id is taken or undone, or the day already has a check-in. */

@@ -1,55 +1,28 @@
 import { execute, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
-import { groupBy } from '../../domain/collections.js';
 import type { DateRange } from '../../domain/dates.js';
+import type { ScorableDay } from '../../domain/days.js';
 import type { Habit } from '../../domain/habits/registry.js';
 import type { DayWindow, ScheduledDay } from '../../domain/schedule.js';
-import type { Day, DayCheckIn } from './schemas.js';
 
-export type StoredDay = Omit<Day, 'status'>;
-
-interface DayRow extends ScheduledDay {
-  participantId: string;
-  /** Its instant is a string, because it arrives inside JSON. */
-  checkIn: (Omit<DayCheckIn, 'checkedInAt'> & { checkedInAt: string }) | null;
-}
-
-function toStoredDay({ participantId, checkIn, ...day }: DayRow): StoredDay {
-  return { ...day, checkIn: checkIn && { ...checkIn, checkedInAt: new Date(checkIn.checkedInAt) } };
-}
+/** A day as the rules read it. Responses use the days of view-queries.ts. */
+type StoredDay = ScorableDay & { opensAt: Date };
 
 export const ALL_DATES: DateRange = { startDate: '-infinity', endDate: 'infinity' };
 
-/** Each participant's days within `range`, with their check-ins, in date order. */
-export async function listDaysByParticipant(
-  database: Database,
-  participantIds: string[],
-  range = ALL_DATES,
-): Promise<Map<string, StoredDay[]>> {
-  const rows = await queryRows<DayRow>(
-    database,
-    `SELECT participant_id AS "participantId", date, opens_at AS "opensAt", closes_at AS "closesAt",
-       target_at AS "targetAt", time_zone AS "timeZone", opens_label AS "opensLabel",
-       closes_label AS "closesLabel", off_reason AS "offReason", holiday_name AS "holidayName",
-       (SELECT json_build_object(
-           'id', id, 'seal', seal, 'checkedInAt', checked_in_at, 'isSyncedLater', is_synced_later,
-           'status', status, 'source', source, 'minutes', minutes,
-           'weightPctChange', weight_pct_change,
-           'wasChallenged', EXISTS (SELECT FROM challenges WHERE check_in_id = check_ins.id))
-        FROM check_ins
-        WHERE participant_id = round_days.participant_id AND date = round_days.date) AS "checkIn"
-     FROM round_days WHERE participant_id = ANY ($1) AND date BETWEEN $2 AND $3 ORDER BY date`,
-    [participantIds, range.startDate, range.endDate],
-  );
-  const groups = [...groupBy(rows, (row) => row.participantId)];
-  return new Map(groups.map(([participantId, days]) => [participantId, days.map(toStoredDay)]));
-}
-
-export async function listParticipantDays(
+/** In date order. */
+export function listParticipantDays(
   database: Database,
   participantId: string,
 ): Promise<StoredDay[]> {
-  return (await listDaysByParticipant(database, [participantId])).get(participantId) ?? [];
+  return queryRows(
+    database,
+    `SELECT date, opens_at AS "opensAt", closes_at AS "closesAt", off_reason AS "offReason",
+       (SELECT json_build_object('status', status) FROM check_ins
+        WHERE participant_id = $1 AND date = round_days.date) AS "checkIn"
+     FROM round_days WHERE participant_id = $1 ORDER BY date`,
+    [participantId],
+  );
 }
 
 const WINDOW_RECORD = `

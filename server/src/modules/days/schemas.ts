@@ -1,29 +1,35 @@
 import { z } from 'zod';
 import { DAY_STATUSES, OFF_REASONS } from '../../domain/days.js';
-import { createNullableSchema, DateSchema, InstantSchema, TimeSchema } from '../../http/fields.js';
+import {
+  createNullableSchema,
+  DateSchema,
+  SerializedInstantSchema,
+  TimeSchema,
+} from '../../http/fields.js';
 import { CheckInSchema } from '../check-ins/schemas.js';
 
 const DayCheckInSchema = CheckInSchema.pick({
   id: true,
   seal: true,
-  checkedInAt: true,
   isSyncedLater: true,
   status: true,
   source: true,
   minutes: true,
   weightPctChange: true,
 })
-  .extend({ wasChallenged: z.boolean().meta({ description: 'Stays true after the vote.' }) })
+  .extend({
+    checkedInAt: SerializedInstantSchema.meta({ description: 'The device time.' }),
+    wasChallenged: z.boolean().meta({ description: 'Stays true after the vote.' }),
+  })
   .meta({ id: 'DayCheckIn' });
-export type DayCheckIn = z.infer<typeof DayCheckInSchema>;
 
 export const DaySchema = z
   .object({
     date: DateSchema,
     status: z.enum(DAY_STATUSES).meta({ id: 'DayStatus' }),
-    opensAt: InstantSchema,
-    closesAt: InstantSchema.meta({ description: 'The last accepted instant.' }),
-    targetAt: InstantSchema.nullable(),
+    opensAt: SerializedInstantSchema,
+    closesAt: SerializedInstantSchema.meta({ description: 'The last accepted instant.' }),
+    targetAt: SerializedInstantSchema.nullable(),
     timeZone: z.string(),
     opensLabel: TimeSchema,
     closesLabel: TimeSchema,
@@ -45,3 +51,4 @@ export const WorkoutWeekSchema = z
     missCount: z.int(),
   })
   .meta({ id: 'WorkoutWeek' });
+export type WorkoutWeek = z.infer<typeof WorkoutWeekSchema>;

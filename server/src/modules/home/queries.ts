@@ -1,41 +1,60 @@
 import { queryRow, type Database } from '../../db/query.js';
 import type { LocalDate } from '../../domain/dates.js';
+import type { StreakDates } from '../../domain/streak.js';
 import { SELECT_UNREAD_COUNT } from '../inbox/queries.js';
+import { CURRENT_OVERVIEWS, type PactOverview } from '../pacts/overview-queries.js';
 import { SELECT_PET, type PetRow } from '../pets/queries.js';
+import { selectStreakHistory, type StreakHistory } from '../streaks/queries.js';
 
-/** A false flag means that the list is empty. A true one means only that it needs to be read. */
-interface HomeSignals extends PetRow {
-  unreadCount: number;
+/** A false flag means that its list is empty. A true one means only that it needs to be read. */
+export interface HomeSignals {
   mayHaveJoinRequests: boolean;
   mayHaveHelpRequests: boolean;
-  mayHavePolls: boolean;
-  mayHaveUnseenMiss: boolean;
+  mayHaveChallenges: boolean;
+  mayHaveDayOffRequests: boolean;
 }
 
-/**
- * Most of Home's lists are usually empty, and this one statement saves reading each of them. It
- * also carries the pet.
- */
-export function getHomeSignals(
+interface HomeRow extends PetRow {
+  pacts: PactOverview[];
+  history: StreakHistory;
+  signals: HomeSignals;
+  unreadCount: number;
+}
+
+const SELECT_SIGNALS = `
+  SELECT
+    EXISTS (SELECT FROM pacts JOIN memberships ON memberships.pact_id = pacts.id
+      WHERE pacts.owner_id = $1 AND memberships.status = 'requested') AS "mayHaveJoinRequests",
+    EXISTS (SELECT FROM help_requests
+      WHERE pact_id = ANY (joined.ids) AND created_at > $3) AS "mayHaveHelpRequests",
+    'challenge' = ANY (open_polls.kinds) AS "mayHaveChallenges",
+    'day_off' = ANY (open_polls.kinds) AS "mayHaveDayOffRequests"
+  FROM (SELECT array_agg(pact_id) AS ids FROM memberships
+        WHERE user_id = $1 AND status = 'active') AS joined,
+  LATERAL (SELECT coalesce(array_agg(kind), '{}') AS kinds FROM polls
+           WHERE pact_id = ANY (joined.ids) AND result IS NULL) AS open_polls`;
+
+const SELECT_HISTORY = selectStreakHistory({
+  closedDate: '$4',
+  unopenedDate: '$5',
+  includedDate: '$6',
+});
+
+const SELECT_HOME = `
+  SELECT pet.*, ${CURRENT_OVERVIEWS} AS pacts,
+    (SELECT row_to_json(history) FROM (${SELECT_HISTORY}) AS history) AS history,
+    (SELECT row_to_json(signals) FROM (${SELECT_SIGNALS}) AS signals) AS signals,
+    (${SELECT_UNREAD_COUNT}) AS "unreadCount"
+  FROM (${SELECT_PET}) AS pet`;
+
+/** All that a usual Home needs, in one statement. Its other lists are empty most of the time. */
+export function getHomeRow(
   database: Database,
   userId: string,
-  times: { now: Date; helpSince: Date; missSince: LocalDate },
-): Promise<HomeSignals> {
-  return queryRow(
-    database,
-    `WITH joined AS (SELECT pact_id FROM memberships WHERE user_id = $1 AND status = 'active')
-     SELECT pet.*, (${SELECT_UNREAD_COUNT}) AS "unreadCount",
-       EXISTS (SELECT FROM pacts JOIN memberships ON memberships.pact_id = pacts.id
-         WHERE pacts.owner_id = $1 AND memberships.status = 'requested') AS "mayHaveJoinRequests",
-       EXISTS (SELECT FROM joined JOIN help_requests USING (pact_id)
-         WHERE created_at > $3) AS "mayHaveHelpRequests",
-       EXISTS (SELECT FROM joined JOIN polls USING (pact_id)
-         WHERE result IS NULL) AS "mayHavePolls",
-       EXISTS (SELECT FROM round_days LEFT JOIN check_ins USING (participant_id, date)
-         WHERE round_days.user_id = $1 AND date >= $4 AND NOT is_miss_seen
-           AND coalesce(status = 'rejected', off_reason IS NULL AND closes_at < $2)
-       ) AS "mayHaveUnseenMiss"
-     FROM (${SELECT_PET}) AS pet`,
-    [userId, times.now, times.helpSince, times.missSince],
-  );
+  times: { now: Date; helpSince: Date; missSince: LocalDate; streakDates: StreakDates },
+): Promise<HomeRow> {
+  const { now, helpSince, missSince, streakDates } = times;
+  const { closedDate, unopenedDate } = streakDates;
+  const values = [userId, now, helpSince, closedDate, unopenedDate, missSince];
+  return queryRow(database, SELECT_HOME, values);
 }

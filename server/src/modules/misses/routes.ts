@@ -1,17 +1,17 @@
 import { defineRoute } from '../../http/route.js';
 import { MissListSchema, SeenMissesRequestSchema } from './schemas.js';
-import { listUnseenMisses, markMissesSeen } from './service.js';
+import { listOwnUnseenMisses, markMissesSeen } from './service.js';
 
 export const missRoutes = [
   defineRoute({
     method: 'get',
     path: '/me/misses',
-    operationId: 'listUnseenMisses',
+    operationId: 'listOwnUnseenMisses',
     summary: "List the caller's unseen misses of the last recentMissDays, newest first",
     access: 'onboarded',
     response: MissListSchema,
     handle: async ({ dependencies, caller }) => ({
-      misses: await listUnseenMisses(dependencies, caller),
+      misses: await listOwnUnseenMisses(dependencies, caller),
     }),
   }),
   defineRoute({

@@ -11,8 +11,9 @@ import {
 import { getHabitRules } from '../../domain/habits/registry.js';
 import { DAYS_PER_WEEK } from '../../domain/scoring.js';
 import { listHiddenUserIds } from '../blocks/queries.js';
-import { listDaysByParticipant } from '../days/queries.js';
 import type { Day } from '../days/schemas.js';
+import { listUnscoredDaysByParticipant } from '../days/view-queries.js';
+import { addStatuses } from '../days/views.js';
 import { requireRoundMember } from '../rounds/access.js';
 import { listParticipants, type Participant } from '../rounds/participant-queries.js';
 import type { RoundRecord } from '../rounds/queries.js';
@@ -42,12 +43,11 @@ async function listGridDays(
   range: DateRange,
 ): Promise<Map<string, Day[]>> {
   const participantIds = participants.map(({ participantId }) => participantId);
-  const storedDays = await listDaysByParticipant(pool, participantIds, range);
-  const { scoreDays } = getHabitRules(round.habit);
+  const unscoredDays = await listUnscoredDaysByParticipant(pool, participantIds, range);
   return new Map(
     participants.map((participant) => {
       const { participantId } = participant;
-      const { days } = scoreDays(storedDays.get(participantId) ?? [], round.startDate, clock.now());
+      const { days } = addStatuses(unscoredDays.get(participantId) ?? [], round, clock.now());
       return [participantId, isHidden(participant, hiddenUserIds) ? days.map(hideDay) : days];
     }),
   );

@@ -1,10 +1,9 @@
 import type { Dependencies } from '../../dependencies.js';
 import { addDays, type LocalDate } from '../../domain/dates.js';
-import { LIMITS } from '../../domain/limits.js';
-import { describeMisses } from '../../domain/misses.js';
+import { describeMisses, getRecentMissStartDate } from '../../domain/misses.js';
 import { DAYS_PER_WEEK } from '../../domain/scoring.js';
-import { listCheersForDays } from '../cheers/queries.js';
 import type { Miss } from '../misses/schemas.js';
+import { addMessages } from '../misses/service.js';
 import type { RoundRecord } from '../rounds/queries.js';
 import { scoreParticipants, type ScoredParticipant } from '../rounds/scores.js';
 import type { GridScope } from './grid.js';
@@ -19,10 +18,11 @@ interface MissScope extends GridScope<ScoredParticipant> {
 
 /** The misses of the visible, present members, newest first. The latest round is already scored. */
 export async function listRecentMisses(
-  { pool, clock }: Dependencies,
+  dependencies: Dependencies,
   { viewerId, today, pact, round, participants, earlierRounds, hiddenUserIds }: MissScope,
 ): Promise<Miss[]> {
-  const since = addDays(today, -LIMITS.recentMissDays);
+  const { pool, clock } = dependencies;
+  const since = getRecentMissStartDate(today);
   const scoredRounds = [{ roundId: round.id, participants }];
   for (const earlierRound of earlierRounds.filter(({ endDate }) => endDate >= since)) {
     // A workout week that ends on `since` began up to a week earlier.
@@ -32,26 +32,21 @@ export async function listRecentMisses(
   }
 
   const shownIds = pact.members.map(({ id }) => id).filter((id) => !hiddenUserIds.includes(id));
-  const misses = scoredRounds
-    .flatMap(({ roundId, participants: scored }) =>
-      scored.flatMap(({ participantId, person, scorecard }) => {
-        if (!person || !shownIds.includes(person.id)) return [];
-        const missedDates = scorecard.missedDates.filter((date) => date >= since);
-        const datedMisses = describeMisses({ ...scorecard, missedDates });
-        return datedMisses.map((miss) => ({ participantId, person, roundId, ...miss }));
-      }),
-    )
-    .sort((first, second) => second.date.localeCompare(first.date));
-  if (misses.length === 0) return [];
-
-  const cheers = await listCheersForDays(pool, viewerId, misses);
   const { title, habit, stakes } = pact.terms;
-  return misses.map(({ participantId, ...miss }) => ({
-    ...miss,
-    pact: { id: pact.id, title, habit, hasMoney: stakes !== null },
-    messages: cheers.filter(
-      ({ roundId, targetUserId, date }) =>
-        roundId === miss.roundId && targetUserId === miss.person.id && date === miss.date,
-    ),
-  }));
+  const summary = { id: pact.id, title, habit, hasMoney: stakes !== null };
+  const misses = scoredRounds.flatMap(({ roundId, participants: scored }) =>
+    scored.flatMap(({ participantId, person, scorecard }) => {
+      if (!person || !shownIds.includes(person.id)) return [];
+      const missedDates = scorecard.missedDates.filter((date) => date >= since);
+      const datedMisses = describeMisses({ ...scorecard, missedDates });
+      return datedMisses.map((miss) => ({
+        participantId,
+        pact: summary,
+        person,
+        roundId,
+        ...miss,
+      }));
+    }),
+  );
+  return addMessages(dependencies, viewerId, misses);
 }

@@ -22,7 +22,7 @@ export const pactRoutes = [
     access: 'onboarded',
     response: PactListSchema,
     handle: async ({ dependencies, caller }) => ({
-      pacts: await listPacts(dependencies, caller, 'all'),
+      pacts: await listPacts(dependencies, caller),
     }),
   }),
   defineRoute({

@@ -33,6 +33,8 @@ export function createTripStatement(placeholder: string): string {
     FROM json_to_record(${placeholder})
         AS trip (destinations text[], "arrivesAt" timestamptz, "adventureDate" date, "friendId" uuid),
       unnest(trip.destinations) WITH ORDINALITY AS candidate (destination, index)
+    WHERE NOT EXISTS
+      (SELECT FROM postcards WHERE user_id = $1 AND adventure_date = trip."adventureDate")
     ORDER BY visit_number, candidate.index LIMIT 1
     ON CONFLICT DO NOTHING`;
 }
