@@ -1,9 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '../theme/useTheme';
+import { ICON_GLYPHS } from './iconGlyphs.gen';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another Ionicons icon, write its full name and run `npm run icons:generate`. */
+export type IconName = keyof typeof ICON_GLYPHS;
+
+const Ionicons = createIconSet(ICON_GLYPHS, 'ionicons', require('./iconFont.gen.ttf'));
+
+export const ICON_FONT = Ionicons.font;
 
 type Props = { name: IconName; size?: number; color?: string };
 

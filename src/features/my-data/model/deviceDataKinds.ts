@@ -1,4 +1,5 @@
-import { z } from 'zod';
+// Metro does not tree-shake, and the root export of zod adds over 500 kB to the bundle.
+import { z } from 'zod/v3';
 
 import { MOODS } from '@/features/mood/model/moodScale';
 import { moodDeletionStore, moodStore, type MoodEntry } from '@/features/mood/model/moodStore';
@@ -12,12 +13,13 @@ import { savingsRateStore } from '@/features/savings/model/savingsRates';
 import { createBaselineStorage, type Baseline } from '@/features/weight/model/baselineStorage';
 import { WEIGHT_UNITS, type WeightUnit } from '@/features/weight/model/weights';
 import { weightUnitStore } from '@/features/weight/model/weightUnit';
+import type { Mood } from '@/shared/art/moodColors';
 import type { PactEntry, PactEntryStore } from '@/shared/storage/createPactEntryStore';
 
 import type { DeviceDataKind, KindEntries, StorageContext } from './DeviceDataKind';
 
-const instantSchema = z.iso.datetime({ offset: true });
-const pactEntrySchema = z.object({ pactId: z.guid(), updatedAt: instantSchema });
+const instantSchema = z.string().datetime({ offset: true });
+const pactEntrySchema = z.object({ pactId: z.string().uuid(), updatedAt: instantSchema });
 
 const PACT_ENTRY_RULES = {
   getKey: ({ pactId }: PactEntry<object>) => pactId,
@@ -38,8 +40,8 @@ const moods: DeviceDataKind<MoodEntry> = {
   icon: 'happy',
   tone: 'warning',
   schema: z.object({
-    date: z.iso.date(),
-    mood: z.literal(MOODS),
+    date: z.string().date(),
+    mood: z.custom<Mood>((value) => MOODS.includes(value)),
     tags: z.array(z.enum(MOOD_TAGS)),
     updatedAt: instantSchema,
   }),
@@ -95,10 +97,10 @@ const reminderSettings: DeviceDataKind<{ pactId: string; setting: ReminderSettin
   icon: 'notifications',
   tone: 'violet',
   schema: z.object({
-    pactId: z.guid(),
+    pactId: z.string().uuid(),
     setting: z.discriminatedUnion('mode', [
       z.object({ mode: z.enum(['suggested', 'off']) }),
-      z.object({ mode: z.literal('custom'), time: z.iso.time({ precision: -1 }) }),
+      z.object({ mode: z.literal('custom'), time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/) }),
     ]),
   }),
   getKey: ({ pactId }) => pactId,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { PickedFile } from '@/shared/adapters/Files';
 
@@ -17,7 +17,7 @@ const formatSchema = z.object({ format: z.literal(FORMAT) });
 const newerVersionSchema = z.object({ version: z.number().gt(VERSION) });
 const fileSchema = z.object({
   version: z.literal(VERSION),
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: z.string().datetime({ offset: true }),
   accountId: z.string(),
   device: z.record(z.string(), z.unknown()),
 });
