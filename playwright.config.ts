@@ -42,5 +42,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts', timeout: 600_000 },
+    { name: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
 });
