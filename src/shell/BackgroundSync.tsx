@@ -14,11 +14,13 @@ import { useTreatEvents } from '@/features/treats/model/useTreatEvents';
 import { useUsageStats } from '@/features/usage-stats/model/useUsageStats';
 import { useWidgetSync } from '@/features/widget/model/useWidgetSync';
 
+import { useContentVersion } from './useContentVersion';
 import { useSocketConnection } from './useSocketConnection';
 
 /** Runs what keeps a signed-in app current. It is a leaf, so its updates render no screen. */
 export function BackgroundSync(): null {
   useSocketConnection();
+  useContentVersion();
   useTimeZoneReport();
   useQueueSender();
   useCheckInEvents();

@@ -8,6 +8,7 @@ import { AdaptersContext } from '@/shared/adapters/AdaptersContext';
 
 import { OverlayContext } from './OverlayContext';
 import { runBackgroundTask } from './runBackgroundTask';
+import { useHasBeenInForeground } from './useHasBeenInForeground';
 
 /** Starts the app on `adapters`. `Overlay` is drawn above every screen, inside the providers. */
 export function registerApp(adapters: Adapters, Overlay?: ComponentType): void {
@@ -15,6 +16,8 @@ export function registerApp(adapters: Adapters, Overlay?: ComponentType): void {
   adapters.backgroundTask.define(() => runBackgroundTask(adapters));
 
   function App(): ReactNode {
+    // Screens that mount unseen would record what the user has not been shown.
+    if (!useHasBeenInForeground()) return null;
     return (
       <AdaptersContext value={adapters}>
         <OverlayContext value={Overlay && <Overlay />}>

@@ -2,23 +2,21 @@ import { useEffect, useRef, useState } from 'react';
 
 import { restoreSession, useSessionStore } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import { persistQueryCache } from '@/shared/api/persistQueryCache';
+import { persistQueryCache, type PersistedCache } from '@/shared/api/persistQueryCache';
 import { showErrorToast } from '@/shared/ui/toast';
 
 import { userStores } from './userStores';
 
 export type SessionStage = 'starting' | 'signedOut' | 'onboarding' | 'ready';
 
-type UnloadUser = () => Promise<void>;
-
-/** Loads the cache and the device data of `userId`. The returned function unloads them. */
-async function loadUserData(userId: string): Promise<UnloadUser> {
+async function loadUserData(userId: string): Promise<PersistedCache> {
   await Promise.all(userStores.map((store) => store.loadUser(userId)));
-  const eraseQueryCache = await persistQueryCache(userId);
-  return async () => {
-    userStores.forEach((store) => store.unloadUser());
-    await eraseQueryCache();
-  };
+  return persistQueryCache(userId);
+}
+
+async function unloadUserData(cache: PersistedCache): Promise<void> {
+  userStores.forEach((store) => store.unloadUser());
+  await cache.erase();
 }
 
 /** Restores the session, and keeps the loaded user data in step with the signed-in account. */
@@ -27,7 +25,7 @@ export function useSessionStage(): SessionStage {
   const { isRestored, session } = useSessionStore();
   const userId = session?.userId ?? null;
   const [loadedUserId, setLoadedUserId] = useState<string | null>();
-  const lastLoadRef = useRef<Promise<UnloadUser | null>>(null);
+  const lastLoadRef = useRef<Promise<PersistedCache | null>>(null);
 
   useEffect(() => {
     void restoreSession(secureStorage);
@@ -37,12 +35,12 @@ export function useSessionStage(): SessionStage {
     if (!isRestored) return;
     // Each switch waits for the previous one, so two accounts' data never overlap.
     const previousLoad = lastLoadRef.current;
-    async function switchUser(): Promise<UnloadUser | null> {
-      const unloadPreviousUser = await previousLoad;
-      await unloadPreviousUser?.();
-      const unloadUser = userId === null ? null : await loadUserData(userId);
+    async function switchUser(): Promise<PersistedCache | null> {
+      const previousCache = await previousLoad;
+      if (previousCache) await unloadUserData(previousCache);
+      const cache = userId === null ? null : await loadUserData(userId);
       setLoadedUserId(userId);
-      return unloadUser;
+      return cache;
     }
     lastLoadRef.current = switchUser().catch((error: unknown) => {
       showErrorToast(error);
@@ -50,6 +48,9 @@ export function useSessionStage(): SessionStage {
       return null;
     });
   }, [isRestored, userId]);
+
+  // Android can recreate the UI in the same runtime, and the next mount starts saving again.
+  useEffect(() => () => void lastLoadRef.current?.then((cache) => cache?.stopSaving()), []);
 
   if (loadedUserId === undefined) return 'starting';
   if (!session || loadedUserId !== userId) return 'signedOut';

@@ -13,10 +13,12 @@ let abortController = new AbortController();
 
 export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
-/** Sets the session of later requests, and aborts those in flight so that none crosses accounts. */
+/** Sets the session of later requests. A new token aborts those in flight, so none crosses accounts. */
 export function setAuthorization(nextAuthorization: Authorization | null): void {
-  abortController.abort();
-  abortController = new AbortController();
+  if (nextAuthorization?.token !== authorization?.token) {
+    abortController.abort();
+    abortController = new AbortController();
+  }
   authorization = nextAuthorization;
 }
 

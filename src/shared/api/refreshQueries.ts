@@ -1,13 +1,25 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { Query, QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from './queryClient';
 
+export const REFRESH_DELAY_MS = 400;
+
+const scheduledQueries = new WeakSet<Query>();
+
+function scheduleRefetch(query: Query): void {
+  if (scheduledQueries.has(query)) return;
+  scheduledQueries.add(query);
+  setTimeout(() => {
+    scheduledQueries.delete(query);
+    void queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
+  }, REFRESH_DELAY_MS);
+}
+
 /**
- * Refetches the queries under `queryKey`, including those that no screen shows. Use it when cached
- * content may have become hidden, since an invalidated query keeps its data in memory and on disk.
+ * `invalidateQueries` for socket events, which come in bursts. Closed screens are marked stale, and
+ * each mounted query is refetched once for all calls within `REFRESH_DELAY_MS`.
  */
-export function refreshQueries(queryKey: QueryKey): Promise<void> {
-  // A query that was restored from disk has no `queryFn` until a screen mounts it.
-  queryClient.removeQueries({ queryKey, predicate: ({ options }) => !options.queryFn });
-  return queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+export function refreshQueries(queryKey: QueryKey): void {
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  queryClient.getQueryCache().findAll({ queryKey, type: 'active' }).forEach(scheduleRefetch);
 }

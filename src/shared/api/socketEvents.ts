@@ -7,9 +7,21 @@ type Listener = (eventName: string, payload: unknown) => void;
 
 const listeners = new Set<Listener>();
 
+let isDispatching = false;
+
 /** Passes an event from the socket to the mounted `useSocketEvent` hooks. */
 export function dispatchSocketEvent(eventName: string, payload: unknown): void {
-  listeners.forEach((listener) => listener(eventName, payload));
+  isDispatching = true;
+  try {
+    listeners.forEach((listener) => listener(eventName, payload));
+  } finally {
+    isDispatching = false;
+  }
+}
+
+/** True while the listeners of a socket event run. */
+export function isDispatchingSocketEvent(): boolean {
+  return isDispatching;
 }
 
 export function useSocketEvent<Name extends keyof SocketEvents>(

@@ -28,3 +28,13 @@ test('backs up an unreadable value', async () => {
   await store.loadUser('user-1');
   expect(await AsyncStorage.getItem('pawpact.user-1.notes.backup')).toBe('{"broken');
 });
+
+test.each(['{}', '{"version":1,"value":null}', '{"version":1,"value":{}}'])(
+  'starts empty when a list was stored as %s',
+  async (text) => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await AsyncStorage.setItem('pawpact.user-1.notes', text);
+    await store.loadUser('user-1');
+    expect(store.getValue()).toEqual([]);
+  },
+);

@@ -20,6 +20,15 @@ type StoredValue<Value> = { version: number; value: Value };
 /** Written with every value, for a later release to migrate from. */
 const FORMAT_VERSION = 1;
 
+/** Throws for a value that screens could not even iterate, which would fail every launch. */
+function parseValue<Value>(text: string, emptyValue: Value): Value {
+  const { value } = JSON.parse(text) as Partial<StoredValue<Value>>;
+  if (value === undefined || Array.isArray(value) !== Array.isArray(emptyValue)) {
+    throw new TypeError('The stored value is missing, or is not of the type of emptyValue.');
+  }
+  return value;
+}
+
 /** Device-only data of the signed-in user. List each store in `shell/userStores.ts`. */
 export function createUserStore<Value>(name: string, emptyValue: Value): UserStore<Value> {
   const useStore = create<{ storageKey: string | null; value: Value }>(() => ({
@@ -31,7 +40,7 @@ export function createUserStore<Value>(name: string, emptyValue: Value): UserSto
     const text = await AsyncStorage.getItem(storageKey);
     if (text === null) return emptyValue;
     try {
-      return (JSON.parse(text) as StoredValue<Value>).value;
+      return parseValue(text, emptyValue);
     } catch (error) {
       console.warn(`Copied the unreadable value of ${name} to a backup key.`, error);
       await AsyncStorage.setItem(`${storageKey}.backup`, text);

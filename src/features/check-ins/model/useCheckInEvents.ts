@@ -1,4 +1,4 @@
-import { cacheCheckIn, cacheUndo, invalidatePact } from '@/features/pacts/model/pactQueries';
+import { cacheCheckIn, cacheUndo, refreshPact } from '@/features/pacts/model/pactQueries';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useSocketEvent } from '@/shared/api/socketEvents';
 
@@ -8,7 +8,7 @@ export function useCheckInEvents(): void {
   useSocketEvent('checkin:new', ({ checkIn }) => {
     if (userId) cacheCheckIn(checkIn, userId);
     // A late check-in can undo a miss, and only the server scores misses.
-    if (checkIn.isSyncedLater) void invalidatePact(checkIn.pactId);
+    if (checkIn.isSyncedLater) refreshPact(checkIn.pactId);
   });
   useSocketEvent('checkin:undone', (undone) => {
     if (userId) cacheUndo(undone, userId);

@@ -6,11 +6,14 @@ import { applyCheckInToDetail, applyCheckInToPacts } from '@/features/pacts/mode
 import { applyUndoToDetail, applyUndoToPacts } from '@/features/pacts/model/applyUndo';
 import { getPactDetailQuery, homeQuery, pactListQuery } from '@/features/pacts/model/pactQueries';
 import { useUserId } from '@/features/session/model/sessionStore';
+import { queryClient } from '@/shared/api/queryClient';
 import type { CheckIn, Home, Pact, PactDetail, UndoneCheckIn } from '@/shared/api/types';
 
 import { checkInQueueStore, listUnsentCheckIns } from './checkInQueue';
 import { applyOverlay, HOME_OVERLAY, type Overlay } from './queueOverlay';
 import { listUnsentUndos, undoQueueStore } from './undoQueue';
+
+type OwnProgress = Pick<Home, 'streak' | 'pacts'>;
 
 const PACTS_OVERLAY = { applyUndo: applyUndoToPacts, applyCheckIn: applyCheckInToPacts };
 const DETAIL_OVERLAY = { applyUndo: applyUndoToDetail, applyCheckIn: applyCheckInToDetail };
@@ -40,15 +43,47 @@ export function useHome(): UseQueryResult<Home> {
   return useQuery({ ...homeQuery, select: useQueueOverlay(HOME_OVERLAY) });
 }
 
+function useHomeSelection<Selection>(select: (home: Home) => Selection): UseQueryResult<Selection> {
+  const applyQueues = useQueueOverlay(HOME_OVERLAY);
+  const selectFromHome = useCallback(
+    (home: Home) => select(applyQueues(home)),
+    [applyQueues, select],
+  );
+  return useQuery({ ...homeQuery, select: selectFromHome });
+}
+
+function selectOwnProgress({ streak, pacts }: Home): OwnProgress {
+  return { streak, pacts: pacts.map((pact) => ({ ...pact, members: [] })) };
+}
+
+/** Home's streak and pacts without `members`, so that a friend's check-in does not change it. */
+export function useOwnProgress(): UseQueryResult<OwnProgress> {
+  return useHomeSelection(selectOwnProgress);
+}
+
+/** A current pact from Home's cache, which is there at once and offline. */
+export function useHomePact(pactId: string | null): Pact | undefined {
+  const findPact = useCallback(
+    (home: Home) => home.pacts.find(({ id }) => id === pactId),
+    [pactId],
+  );
+  return useHomeSelection(findPact).data;
+}
+
+/** Home has the current pacts, which fill the list until its first response. */
+function getCurrentPacts(): Pact[] | undefined {
+  const pacts = queryClient.getQueryData(homeQuery.queryKey)?.pacts;
+  return pacts?.length ? pacts : undefined;
+}
+
 export function usePactList(): UseQueryResult<Pact[]> {
-  return useQuery({ ...pactListQuery, select: useQueueOverlay(PACTS_OVERLAY) });
+  return useQuery({
+    ...pactListQuery,
+    placeholderData: getCurrentPacts(),
+    select: useQueueOverlay(PACTS_OVERLAY),
+  });
 }
 
 export function usePactDetail(pactId: string): UseQueryResult<PactDetail> {
   return useQuery({ ...getPactDetailQuery(pactId), select: useQueueOverlay(DETAIL_OVERLAY) });
-}
-
-/** A current pact from Home's cache, which is there at once and offline. */
-export function useHomePact(pactId: string): Pact | undefined {
-  return useHome().data?.pacts.find((pact) => pact.id === pactId);
 }

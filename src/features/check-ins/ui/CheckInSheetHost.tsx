@@ -2,13 +2,13 @@ import { useEffect, type ReactNode } from 'react';
 
 import { closeCheckInSheet, useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
 
-import { useHome } from '../model/useQueuedViews';
+import { useHomePact } from '../model/useQueuedViews';
 import { CheckInSheet } from './CheckInSheet';
 import { UndoSheet } from './UndoSheet';
 
 export function CheckInSheetHost(): ReactNode {
   const { pactId, isUndoing } = useCheckInSheetStore();
-  const pact = useHome().data?.pacts.find(({ id }) => id === pactId);
+  const pact = useHomePact(pactId);
 
   // A sheet that is open at sign-out must not reopen for the next account.
   useEffect(() => closeCheckInSheet, []);

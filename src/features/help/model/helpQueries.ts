@@ -32,7 +32,7 @@ export function getHelpListQuery(pactId: string): UseQueryOptions<HelpRequest[]>
 }
 
 export function refreshHelpQueries(): void {
-  void refreshQueries([HELP_KEY_PREFIX]);
+  refreshQueries([HELP_KEY_PREFIX]);
 }
 
 /** Keeps a cached copy of `request`, which can have more replies than the argument. */

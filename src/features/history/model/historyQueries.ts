@@ -48,24 +48,8 @@ export function invalidateHistory(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
 }
 
-function listCachedMonthsWithCheers(): string[] {
-  return queryClient
-    .getQueriesData<CalendarDay[]>({ queryKey: MONTHS_KEY })
-    .filter(([, days]) => days?.some((day) => day.entries.some(({ cheers }) => cheers.length > 0)))
-    .map(([queryKey]) => String(queryKey.at(-1)));
-}
-
-/**
- * Also refetches what no screen shows, if it can name a person who has since become hidden.
- * `refreshQueries` would drop the months that were restored from disk, which must work offline.
- */
-export async function refreshHistory(): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: MONTHS_KEY }),
-    queryClient.invalidateQueries({ queryKey: YEARS_KEY }),
-    refreshQueries(REPORTS_KEY),
-    ...listCachedMonthsWithCheers().map((month) => queryClient.prefetchQuery(getMonthQuery(month))),
-  ]);
+export function refreshHistory(): void {
+  refreshQueries(HISTORY_KEY);
 }
 
 /** Writes the viewer's check-in into the cached months, and then refetches the server's scoring. */

@@ -49,5 +49,5 @@ export function useHistorySync(): void {
     if (targetUserId === userId) void invalidateHistory();
   });
   useSocketEvent('vote:update', () => void invalidateHistory());
-  useSocketEvent('pact:update', () => void refreshHistory());
+  useSocketEvent('pact:update', refreshHistory);
 }

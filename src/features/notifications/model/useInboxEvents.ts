@@ -14,5 +14,5 @@ export function useInboxEvents(): void {
     restartActiveFetches(inboxQuery.queryKey);
     restartActiveFetches(homeQuery.queryKey);
   });
-  useSocketEvent('pact:update', () => void refreshQueries(inboxQuery.queryKey));
+  useSocketEvent('pact:update', () => refreshQueries(inboxQuery.queryKey));
 }

@@ -7,6 +7,8 @@ import { getPactPresentation } from './getPactPresentation';
 
 export type UndoOffer = {
   kind: UndoKind;
+  /** True when friends gave this date off, so that it is no miss and takes no new check-in. */
+  isExcused: boolean;
   roundId: string;
   day: Day;
   checkIn: NonNullable<Day['checkIn']>;
@@ -18,5 +20,6 @@ export function getUndoOffer(pact: Pact, now: Date): UndoOffer | null {
   if (!pact.round || day?.checkIn?.status !== 'valid' || day.checkIn.wasChallenged) return null;
   if (!isInsideWindow(day, now)) return null;
   const { undoKind = 'mistake' } = getPactType(pact.terms.habit.type);
-  return { kind: undoKind, roundId: pact.round.id, day, checkIn: day.checkIn };
+  const isExcused = day.offReason === 'excused';
+  return { kind: undoKind, isExcused, roundId: pact.round.id, day, checkIn: day.checkIn };
 }

@@ -1,8 +1,8 @@
 import { queryOptions, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 
+import { patchQuery } from '@/shared/api/patchQuery';
 import { queryClient } from '@/shared/api/queryClient';
 import { refreshQueries } from '@/shared/api/refreshQueries';
-import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
 import type {
   CheckIn,
   Cheer,
@@ -53,47 +53,37 @@ export function getRecapQueryKey(pactId: string, roundId: string): string[] {
   return getPactQueryKey(pactId, 'recap', roundId);
 }
 
+function listAffectedKeys(pactId: string): QueryKey[] {
+  return [homeQuery.queryKey, pactListQuery.queryKey, getPactQueryKey(pactId)];
+}
+
 export async function invalidatePact(pactId: string): Promise<void> {
-  const queryKeys = [homeQuery.queryKey, pactListQuery.queryKey, getPactQueryKey(pactId)];
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(
+    listAffectedKeys(pactId).map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+  );
 }
 
-/** Like `invalidatePact`, but also for closed screens, because the change can be a block. */
-export async function refreshPact(pactId: string): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: homeQuery.queryKey }),
-    queryClient.invalidateQueries({ queryKey: pactListQuery.queryKey }),
-    // `refreshQueries` would drop a restored list, which the Pacts tab needs offline.
-    queryClient.prefetchQuery(pactListQuery),
-    refreshQueries(getPactQueryKey(pactId)),
-  ]);
-}
-
-function updateCachedQuery<Data>(queryKey: QueryKey, update: (data: Data) => Data): void {
-  queryClient.setQueryData<Data>(queryKey, (data) => data && update(data));
-  // The write marks the data as fresh, although a closed screen's copy can be days old.
-  void queryClient.invalidateQueries({ queryKey, type: 'inactive', refetchType: 'none' });
-  restartActiveFetches(queryKey);
+/** `invalidatePact` for socket events: a burst of calls causes one refetch. */
+export function refreshPact(pactId: string): void {
+  listAffectedKeys(pactId).forEach(refreshQueries);
 }
 
 export function cacheMissMessage(cheer: Cheer): void {
-  updateCachedQuery<PactDetail>(getPactDetailQuery(cheer.pactId).queryKey, (detail) =>
+  patchQuery<PactDetail>(getPactDetailQuery(cheer.pactId).queryKey, (detail) =>
     applyMissMessage(detail, cheer),
   );
 }
 
 /** Writes a check-in into the cached rows that show it. */
 export function cacheCheckIn(checkIn: CheckIn, viewerId: string): void {
-  updateCachedQuery<Home>(homeQuery.queryKey, (home) =>
-    applyCheckInToHome(home, checkIn, viewerId),
-  );
-  updateCachedQuery<Pact[]>(pactListQuery.queryKey, (pacts) =>
+  patchQuery<Home>(homeQuery.queryKey, (home) => applyCheckInToHome(home, checkIn, viewerId));
+  patchQuery<Pact[]>(pactListQuery.queryKey, (pacts) =>
     applyCheckInToPacts(pacts, checkIn, viewerId),
   );
-  updateCachedQuery<PactDetail>(getPactDetailQuery(checkIn.pactId).queryKey, (detail) =>
+  patchQuery<PactDetail>(getPactDetailQuery(checkIn.pactId).queryKey, (detail) =>
     applyCheckInToDetail(detail, checkIn, viewerId),
   );
-  updateCachedQuery<Schemas['GridWeek']>(
+  patchQuery<Schemas['GridWeek']>(
     getGridWeekQueryKey(checkIn.pactId, checkIn.roundId, checkIn.date),
     (week) => applyCheckInToGridWeek(week, checkIn),
   );
@@ -101,14 +91,12 @@ export function cacheCheckIn(checkIn: CheckIn, viewerId: string): void {
 
 /** Removes a check-in from the cached rows that show it. */
 export function cacheUndo(undone: UndoneCheckIn, viewerId: string): void {
-  updateCachedQuery<Home>(homeQuery.queryKey, (home) => applyUndoToHome(home, undone, viewerId));
-  updateCachedQuery<Pact[]>(pactListQuery.queryKey, (pacts) =>
-    applyUndoToPacts(pacts, undone, viewerId),
-  );
-  updateCachedQuery<PactDetail>(getPactDetailQuery(undone.pactId).queryKey, (detail) =>
+  patchQuery<Home>(homeQuery.queryKey, (home) => applyUndoToHome(home, undone, viewerId));
+  patchQuery<Pact[]>(pactListQuery.queryKey, (pacts) => applyUndoToPacts(pacts, undone, viewerId));
+  patchQuery<PactDetail>(getPactDetailQuery(undone.pactId).queryKey, (detail) =>
     applyUndoToDetail(detail, undone, viewerId),
   );
-  updateCachedQuery<Schemas['GridWeek']>(
+  patchQuery<Schemas['GridWeek']>(
     getGridWeekQueryKey(undone.pactId, undone.roundId, undone.date),
     (week) => applyUndoToGridWeek(week, undone),
   );

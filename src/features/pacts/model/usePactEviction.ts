@@ -5,7 +5,7 @@ import { HELP_KEY_PREFIX } from '@/features/help/model/helpQueries';
 import { hasErrorCode } from '@/shared/api/ApiError';
 import { queryClient } from '@/shared/api/queryClient';
 
-import { homeQuery, PACT_KEY_PREFIX } from './pactQueries';
+import { homeQuery, PACT_KEY_PREFIX, pactListQuery } from './pactQueries';
 
 const MEMBER_ONLY_KEY_PREFIXES: unknown[] = [PACT_KEY_PREFIX, HELP_KEY_PREFIX];
 
@@ -23,7 +23,7 @@ function clearRefusedQuery(event: QueryCacheNotifyEvent): void {
 /** Matches by key, or by the `pact` in the data of a query that has its own key, such as a challenge. */
 function isAboutPact({ queryKey, state }: Query, pactId: string): boolean {
   const data = state.data as { pact?: { id: string } } | null | undefined;
-  return (queryKey[0] === PACT_KEY_PREFIX && queryKey[1] === pactId) || data?.pact?.id === pactId;
+  return queryKey.includes(pactId) || data?.pact?.id === pactId;
 }
 
 /** Erases what is cached about a pact that the user has left or was removed from. */
@@ -37,6 +37,8 @@ export function usePactEviction(): void {
     for (const { id } of previousPactsRef.current ?? []) {
       if (pacts?.some((pact) => pact.id === id)) continue;
       queryClient.removeQueries({ type: 'inactive', predicate: (query) => isAboutPact(query, id) });
+      // The Pacts tab must not offer the pact when it is next opened offline.
+      void queryClient.prefetchQuery(pactListQuery);
     }
     previousPactsRef.current = pacts;
   }, [pacts]);

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { queryClient } from '@/shared/api/queryClient';
+import { refreshQueries } from '@/shared/api/refreshQueries';
 import { useSocketEvent } from '@/shared/api/socketEvents';
 import type { Pact } from '@/shared/api/types';
 import { toDateString } from '@/shared/time/format';
@@ -21,11 +22,9 @@ function hasCrossedBoundary(pacts: readonly Pact[], from: Date, to: Date): boole
 
 /** Refetches when the server reports a change, and when time alone changes what is due. */
 export function usePactRefresh(): void {
-  useSocketEvent('pact:update', ({ pactId }) => void refreshPact(pactId));
-  useSocketEvent(
-    'meal:update',
-    ({ pactId, roundId }) =>
-      void queryClient.invalidateQueries({ queryKey: getRecapQueryKey(pactId, roundId) }),
+  useSocketEvent('pact:update', ({ pactId }) => refreshPact(pactId));
+  useSocketEvent('meal:update', ({ pactId, roundId }) =>
+    refreshQueries(getRecapQueryKey(pactId, roundId)),
   );
   usePactEviction();
 
@@ -33,6 +32,7 @@ export function usePactRefresh(): void {
   const now = useNow();
   const previousNowRef = useRef(now);
   useEffect(() => {
+    if (previousNowRef.current === now) return;
     if (hasCrossedBoundary(pacts ?? [], previousNowRef.current, now)) {
       void queryClient.invalidateQueries();
     }

@@ -38,5 +38,5 @@ export function updateCachedPetSummary(update: SummaryUpdate): void {
 
 /** The summary from Home's cache, which is there at once and offline. */
 export function usePetSummary(): PetSummary | undefined {
-  return useQuery(homeQuery).data?.pet;
+  return useQuery({ ...homeQuery, select: (home) => home.pet }).data;
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useHome } from '@/features/check-ins/model/useQueuedViews';
+import { useOwnProgress } from '@/features/check-ins/model/useQueuedViews';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { useNow } from '@/shared/time/useNow';
 
@@ -9,7 +9,7 @@ import { reminderSettingsStore } from './reminderSettings';
 
 /** Null until the pacts are known, so that a failed load cancels nothing. */
 export function useReminderPlan(): ReminderPlan | null {
-  const pacts = useHome().data?.pacts;
+  const pacts = useOwnProgress().data?.pacts;
   const settings = reminderSettingsStore.useValue();
   const moodEntries = moodStore.useValue();
   const now = useNow();

@@ -4,7 +4,7 @@ import { useSocketEvent } from '@/shared/api/socketEvents';
 import { treatsQuery } from './treatsQuery';
 
 function refreshTreats(): void {
-  void refreshQueries(treatsQuery.queryKey);
+  refreshQueries(treatsQuery.queryKey);
 }
 
 export function useTreatEvents(): void {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useHome } from '@/features/check-ins/model/useQueuedViews';
+import { useOwnProgress } from '@/features/check-ins/model/useQueuedViews';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 
@@ -10,12 +10,12 @@ import { updateWidget } from './updateWidget';
 export function useWidgetSync(): void {
   const { clock, widget } = useAdapters();
   const userId = useUserId();
-  const { data: home, dataUpdatedAt } = useHome();
+  const { data: progress, dataUpdatedAt } = useOwnProgress();
 
   useEffect(() => {
     if (userId === null) return;
     updateWidget(widget, userId, clock.getNow()).catch((error: unknown) => {
       console.warn('Updating the widget failed. The next update of Home retries it.', error);
     });
-  }, [clock, dataUpdatedAt, home, userId, widget]);
+  }, [clock, dataUpdatedAt, progress, userId, widget]);
 }
