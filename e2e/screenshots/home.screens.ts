@@ -48,19 +48,18 @@ test('home with more banners than fit', async ({ server, openPhone }) => {
   await capture(page, 'home-banners');
 });
 
-test('home on a small phone at night, offline', async ({ server, clock, openPhone }) => {
+test('home at night, offline', async ({ server, clock, openPhone }) => {
   await server.seedDemo();
   await clock.set('2027-01-19T22:40:00-05:00');
   const user = await signInUser(server, 'mina@example.com');
   const phone = await openPhone({
     user,
-    viewport: { width: 320, height: 700 },
     permissions: { health: 'undetermined' },
   });
   await dismissMissedDay(phone.page);
   await expect(phone.page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await phone.goOffline();
-  await capture(phone.page, 'home-320-offline');
+  await capture(phone.page, 'home-offline');
 });
 
 test('empty states and a pending request', async ({ server, openPhone }) => {
@@ -96,6 +95,30 @@ test('loading and error', async ({ server, openPhone }) => {
   await phone.restart();
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await capture(page, 'home-error');
+});
+
+test('the Pacts tab without data', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUser(server, 'Sora') });
+  const { page } = phone;
+  await page.route(
+    '**/pacts',
+    (route) => route.request().isNavigationRequest() && route.continue(),
+  );
+  await page.getByRole('tab', { name: 'Pacts' }).click();
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture(page, 'pacts-loading');
+
+  await phone.goOffline();
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await capture(page, 'pacts-offline-empty');
+});
+
+test('the recovery screen', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUser(server, 'Sora'), path: '/missing' });
+  await phone.page.route('**/home', (route) => route.fulfill({ json: {} }));
+  await phone.restart();
+  await expect(phone.page.getByText('We tripped over something')).toBeVisible();
+  await capture(phone.page, 'recovery');
 });
 
 test('a refused check-in', async ({ server, openPhone }) => {

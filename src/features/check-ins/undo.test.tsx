@@ -1,6 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildCheckIn, buildTerms } from '@test/builders';
+import { apiMock } from '@test/apiMock';
+import {
+  buildCheckIn,
+  buildDay,
+  buildHome,
+  buildPact,
+  buildPactRound,
+  buildTerms,
+} from '@test/builders';
 import { mockCheckInServer } from '@test/fakeCheckInServer';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/renderPactType';
@@ -34,6 +42,16 @@ test('the confirmation names the deadline of a new check-in', async () => {
   expect(screen.getByText('You can check in again until 23:59.')).toBeOnTheScreen();
 });
 
+test('the confirmation offers no new check-in on a date that friends gave off', async () => {
+  const days = [buildDay({ status: 'kept', offReason: 'excused', checkIn: buildCheckIn() })];
+  const pacts = [buildPact({ round: buildPactRound({ days }) })];
+  apiMock.onGet('/home').reply(200, buildHome({ pacts }));
+  await renderApp();
+  await pressControl(SEAL_BUTTON);
+  await pressControl('Undo check-in');
+  expect(screen.getByText(/gave you today off, so it won’t be a miss/)).toBeOnTheScreen();
+});
+
 test('declining leaves the day kept', async () => {
   await openConfirmation();
   await pressControl('Keep it');
@@ -63,6 +81,12 @@ test('the kept sheet explains why a challenged check-in stays', async () => {
   await renderKeptDay({ checkIn: buildCheckIn({ status: 'challenged' }) });
   await pressControl(SEAL_BUTTON);
   expect(screen.getByText(/voting on this one, so it stays/)).toBeOnTheScreen();
+});
+
+test('the kept sheet explains why an upheld check-in stays', async () => {
+  await renderKeptDay({ checkIn: { ...buildCheckIn(), wasChallenged: true } });
+  await pressControl(SEAL_BUTTON);
+  expect(screen.getByText(/let this one stand/)).toBeOnTheScreen();
 });
 
 test('the pet answers a slip', async () => {

@@ -54,6 +54,12 @@ test('shows a friend’s check-in without a request', async () => {
   expect(countHomeRequests()).toBe(requestCount);
 });
 
+test('counts the members instead of check-ins before the window opens', async () => {
+  const days = [buildDay({ opensAt: `${TODAY}T18:00:00.000Z` })];
+  await renderHome(buildHome({ pacts: [buildPact({ round: buildPactRound({ days }) })] }));
+  expect(screen.getByText('2 members')).toBeOnTheScreen();
+});
+
 test('offers the new day’s check-in when midnight passes', async () => {
   const days = [
     buildDay({ status: 'kept', checkIn: buildCheckIn() }),

@@ -14,11 +14,15 @@ import { SealPreview } from './SealPreview';
 
 type Props = { pact: Pact; checkIn: NonNullable<Day['checkIn']>; now: Date; onClose: () => void };
 
+function describeFinalState({ status, wasChallenged }: Props['checkIn']): string {
+  if (status === 'challenged') return t('undo.challenged');
+  return t(wasChallenged ? 'undo.upheld' : 'undo.closed');
+}
+
 /** The check-in sheet of a day that is already kept. */
 export function KeptCheckIn({ pact, checkIn, now, onClose }: Props): ReactNode {
   const offer = getUndoOffer(pact, now);
   const measurement = getPactType(pact.terms.habit.type).describeCheckIn?.(checkIn);
-  const finalReason = t(checkIn.status === 'challenged' ? 'undo.challenged' : 'undo.closed');
 
   return (
     <>
@@ -30,7 +34,9 @@ export function KeptCheckIn({ pact, checkIn, now, onClose }: Props): ReactNode {
           </Text>
         )}
         <Text tone="neutral" align="center">
-          {offer ? t('undo.openUntil', { time: formatTime(offer.day.closesAt) }) : finalReason}
+          {offer
+            ? t('undo.openUntil', { time: formatTime(offer.day.closesAt) })
+            : describeFinalState(checkIn)}
         </Text>
       </Column>
       <Column gap="sm">

@@ -15,6 +15,7 @@ import { space } from '@/shared/theme/metrics';
 import { Seal } from '@/shared/ui/Seal';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 const IMPACT_DELAY_MS = 120;
 const DISPLAY_DURATION_MS = 1500;
@@ -27,6 +28,7 @@ export function SealStamp({ seal, onFinished }: Props): ReactNode {
   const isOffline = useIsOffline();
   const progress = useSharedValue(0);
   const handleFinished = useEffectEvent(onFinished);
+  useAnnouncement(t('checkIns.sealed'));
 
   useEffect(() => {
     progress.set(withSpring(1, { mass: 0.8, stiffness: 320, damping: 17 }));
@@ -51,9 +53,7 @@ export function SealStamp({ seal, onFinished }: Props): ReactNode {
       <Animated.View style={[styles.stamp, stampStyle]}>
         <Seal emoji={seal} size={128} />
       </Animated.View>
-      <Text variant="title" role="alert">
-        {t('checkIns.sealed')}
-      </Text>
+      <Text variant="title">{t('checkIns.sealed')}</Text>
       <Text tone="neutral" align="center">
         {t(isOffline ? 'checkIns.sealedOffline' : 'checkIns.sealedOnline')}
       </Text>

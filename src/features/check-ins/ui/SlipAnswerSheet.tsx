@@ -11,6 +11,7 @@ import { Button } from '@/shared/ui/Button';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 type Props = { pactTitle: string; onClose: () => void };
 
@@ -18,6 +19,8 @@ export function SlipAnswerSheet({ pactTitle, onClose }: Props): ReactNode {
   const { tones } = useTheme();
   const { petName, species, ownerName } = usePetIdentity();
   const personality = usePetSummary()?.personality ?? 'gentle';
+  const answer = t(`undo.petAnswer.${personality}`, { name: ownerName });
+  useAnnouncement(answer);
 
   return (
     <Sheet
@@ -27,8 +30,8 @@ export function SlipAnswerSheet({ pactTitle, onClose }: Props): ReactNode {
     >
       <Column gap="md" style={[styles.panel, { backgroundColor: tones.brand.fill }]}>
         <PetFigure species={species} expression="caring" size={148} />
-        <Text variant="paragraph" align="center" role="alert">
-          {t(`undo.petAnswer.${personality}`, { name: ownerName })}
+        <Text variant="paragraph" align="center">
+          {answer}
         </Text>
       </Column>
       <Button title={t('undo.petAnswer.close', { pet: petName })} onPress={onClose} />

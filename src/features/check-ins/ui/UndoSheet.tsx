@@ -24,14 +24,16 @@ export function UndoSheet({ pact, onClose }: Props): ReactNode {
   const queueUndo = useUndoCheckIn(pact);
   const [hasSlipped, setHasSlipped] = useState(false);
 
-  function confirmUndo({ kind, day }: UndoOffer): void {
+  function confirmUndo({ kind, isExcused, day }: UndoOffer): void {
     if (!queueUndo()) {
       showToast(t('undo.unavailable'), 'error');
       onClose();
     } else if (kind === 'slip') {
       setHasSlipped(true);
     } else {
-      showToast(t('undo.done', { time: formatTime(day.closesAt) }));
+      showToast(
+        t(isExcused ? 'undo.doneExcused' : 'undo.done', { time: formatTime(day.closesAt) }),
+      );
       onClose();
     }
   }
@@ -46,7 +48,7 @@ export function UndoSheet({ pact, onClose }: Props): ReactNode {
     );
   }
 
-  const { kind, day, checkIn } = offer;
+  const { kind, isExcused, day, checkIn } = offer;
   return (
     <Sheet
       title={t(`undo.${kind}.title`)}
@@ -57,10 +59,14 @@ export function UndoSheet({ pact, onClose }: Props): ReactNode {
       <Text variant="paragraph" tone="neutral">
         {t(`undo.${kind}.message`)} {t('undo.consequence')}
       </Text>
-      <Notice
-        icon="time-outline"
-        text={t(`undo.${kind}.deadline`, { time: formatTime(day.closesAt) })}
-      />
+      {isExcused ? (
+        <Notice icon="bed-outline" text={t('undo.excused')} />
+      ) : (
+        <Notice
+          icon="time-outline"
+          text={t(`undo.${kind}.deadline`, { time: formatTime(day.closesAt) })}
+        />
+      )}
       <Column gap="sm">
         <Button title={t(`undo.${kind}.confirm`)} onPress={() => confirmUndo(offer)} />
         <Button variant="outlined" title={t(`undo.${kind}.cancel`)} onPress={onClose} />

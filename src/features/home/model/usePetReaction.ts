@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import { checkInQueueStore, isUnsent } from '@/features/check-ins/model/checkInQueue';
 import { useUnsentCheckIns, useUnsentUndos } from '@/features/check-ins/model/useQueuedViews';
 import { useCheckInSheetStore } from '@/features/pacts/model/checkInSheetStore';
 
@@ -9,19 +10,23 @@ import type { PetReaction } from './getPetGreeting';
 const REACTION_LINE_MS = 3500;
 
 /**
- * The latest check-in made on this device, unless it was undone. Each passes through the queue, and
- * a refetch does not.
+ * The latest check-in made on this device, unless it was undone or refused. Each passes through the
+ * queue, and a refetch does not.
  */
 function useLatestCheckInId(): string | undefined {
   const queuedIds = useUnsentCheckIns().map(({ id }) => id);
-  const undos = useUnsentUndos();
+  const undoneIds = useUnsentUndos().map(({ id }) => id);
+  const refusedIds = checkInQueueStore
+    .useValue()
+    .filter((entry) => !isUnsent(entry))
+    .map(({ request }) => request.id);
   const [knownIds, setKnownIds] = useState(queuedIds);
   const [latestId, setLatestId] = useState<string>();
   const newId = queuedIds.find((id) => !knownIds.includes(id));
   if (newId !== undefined) {
     setKnownIds(queuedIds);
     setLatestId(newId);
-  } else if (undos.some(({ id }) => id === latestId)) {
+  } else if (latestId && [...undoneIds, ...refusedIds].includes(latestId)) {
     setLatestId(undefined);
   }
   return latestId;
@@ -46,5 +51,10 @@ export function usePetReaction(): { reaction: PetReaction; reactToTap: () => voi
     return () => clearTimeout(timer);
   }, [reaction]);
 
-  return { reaction, reactToTap: () => setReaction({ cause: 'tap', count: reaction.count + 1 }) };
+  const reactToTap = useCallback(
+    () => setReaction(({ count }) => ({ cause: 'tap', count: count + 1 })),
+    [],
+  );
+
+  return { reaction, reactToTap };
 }

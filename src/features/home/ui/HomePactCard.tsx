@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { getPactType } from '@/features/pact-types/pactTypes';
 import { PactCard } from '@/features/pacts/ui/PactCard';
@@ -6,8 +6,8 @@ import type { Pact } from '@/shared/api/types';
 
 type Props = { pact: Pact; now: Date };
 
-export function HomePactCard({ pact, now }: Props): ReactNode {
+export const HomePactCard = memo(function HomePactCard({ pact, now }: Props): ReactNode {
   const { CardFrame } = getPactType(pact.terms.habit.type);
   const card = <PactCard pact={pact} now={now} />;
   return CardFrame ? <CardFrame pact={pact}>{card}</CardFrame> : card;
-}
+});

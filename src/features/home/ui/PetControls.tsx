@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import {
@@ -53,7 +53,7 @@ function SceneButton({ icon, label, href, position, title, hasDot }: SceneButton
 type Props = { pet: PetSummary; petName: string; now: Date };
 
 /** The buttons in the corners of Home's scene. */
-export function PetControls({ pet, petName, now }: Props): ReactNode {
+export const PetControls = memo(function PetControls({ pet, petName, now }: Props): ReactNode {
   const hasNewChat = isChatWaiting(pet, now);
   return (
     <>
@@ -90,7 +90,7 @@ export function PetControls({ pet, petName, now }: Props): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The padding extends the 36-point face to a 44-point target.

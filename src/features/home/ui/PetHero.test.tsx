@@ -45,6 +45,16 @@ test('celebrates a check-in once the sheet has closed', async () => {
   expect(isSaying('checkIn')).toBe(true);
 });
 
+test('does not celebrate a refused check-in', async () => {
+  apiMock.onPost('/checkins').reply(422, { code: 'check_in_too_late' });
+  await renderHome();
+  fireEvent.press(screen.getByRole('button', { name: 'Check in: Read 20 pages' }));
+  fireEvent.press(await screen.findByLabelText('Check in'));
+  await screen.findByText(/didn’t count/);
+  await act(async () => closeCheckInSheet());
+  expect(isSaying('checkIn')).toBe(false);
+});
+
 test('does not celebrate a check-in that a refetch brings', async () => {
   await renderHome();
   const days = [buildDay({ status: 'kept', checkIn: buildCheckIn() })];

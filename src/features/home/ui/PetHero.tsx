@@ -4,11 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeAdventure } from '@/features/pet/model/describeAdventure';
 import { getRunningAdventure } from '@/features/pet/model/petSummary';
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
-import { PetBackdrop } from '@/features/pet/ui/PetBackdrop';
-import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Home } from '@/shared/api/types';
-import { RoamingPet } from '@/shared/art/scene/RoamingPet';
-import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Text } from '@/shared/ui/Text';
@@ -16,34 +12,25 @@ import { Text } from '@/shared/ui/Text';
 import { getPetGreeting } from '../model/getPetGreeting';
 import { usePetReaction } from '../model/usePetReaction';
 import { PetControls } from './PetControls';
+import { PetStage } from './PetStage';
 
 type Props = { home: Home; now: Date };
 
 export function PetHero({ home, now }: Props): ReactNode {
   const { colors } = useTheme();
-  const { haptics } = useAdapters();
-  const { petName, species, ownerName } = usePetIdentity();
+  const { petName, ownerName } = usePetIdentity();
   const { reaction, reactToTap } = usePetReaction();
   const greeting = getPetGreeting({ home, name: ownerName, now, reaction });
   const adventure = getRunningAdventure(home.pet, now);
 
-  function handlePetPress(): void {
-    haptics.playEffect('selection');
-    reactToTap();
-  }
-
-  // The pet is a sibling of the scene, so that a change of scene does not interrupt its reaction.
   return (
     <View style={styles.frame}>
-      <PetBackdrop pet={home.pet} now={now} />
-      <RoamingPet
-        species={species}
-        personality={home.pet.personality}
+      <PetStage
+        pet={home.pet}
+        now={now}
         expression={greeting.expression}
-        size={adventure ? 132 : 156}
-        reactionKey={reaction.count}
-        accessibilityLabel={t('pet.controls.pet', { pet: petName })}
-        onPress={handlePetPress}
+        reactionCount={reaction.count}
+        onPress={reactToTap}
       />
       <View style={styles.bubbleArea}>
         <View style={[styles.bubble, { backgroundColor: colors.surface }]}>

@@ -9,7 +9,7 @@ import { Text } from '@/shared/ui/Text';
 
 type Props = {
   pact: Pact;
-  /** The date that is due now. Without one, the row only counts the members. */
+  /** The date whose window has opened. Without one, the row only counts the members. */
   date: string | null;
 };
 

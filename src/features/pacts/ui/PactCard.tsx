@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getPactType } from '@/features/pact-types/pactTypes';
 import type { Pact } from '@/shared/api/types';
@@ -25,6 +25,10 @@ import { MemberProgress } from './MemberProgress';
 
 type Props = { pact: Pact; now: Date };
 
+/** Below this width, divided by the text scale, a button beside the title leaves it too little room. */
+const MIN_INLINE_BUTTON_WIDTH = 360;
+const MIN_PROGRESS_WIDTH = 128;
+
 function getSubtitle({ terms, round }: Pact, now: Date): string {
   const progress = round?.state === 'active' ? getRoundProgress(round, now) : null;
   return t('pacts.card.subtitle', {
@@ -33,8 +37,10 @@ function getSubtitle({ terms, round }: Pact, now: Date): string {
   });
 }
 
-export function PactCard({ pact, now }: Props): ReactNode {
+export const PactCard = memo(function PactCard({ pact, now }: Props): ReactNode {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_BUTTON_WIDTH;
   const { icon, tone, DayAccessory } = getPactType(pact.terms.habit.type);
   const { badge, action, today } = getPactPresentation(pact, now);
   const getActionButton = usePactActionButton(pact);
@@ -50,7 +56,9 @@ export function PactCard({ pact, now }: Props): ReactNode {
       label={t('pacts.card.actionLabel', { action: buttonProps.title, title })}
     />
   );
+  const inlineButton = !isStacked && button;
   const accessory = today && DayAccessory && <DayAccessory pact={pact} day={today.day} />;
+  const startedDay = today?.state === 'upcoming' ? null : today?.day;
   const keptCheckIn = today?.state === 'kept' && today.day.checkIn;
   const keptButton = keptCheckIn && (
     <Touchable label={t('undo.keptLabel', { title })} onPress={() => openCheckInSheet(pact.id)}>
@@ -79,25 +87,30 @@ export function PactCard({ pact, now }: Props): ReactNode {
             </Text>
           </Column>
         </Row>
-        {keptButton || (accessory ? <View style={styles.passive}>{accessory}</View> : button)}
+        {keptButton || (accessory ? <View style={styles.passive}>{accessory}</View> : inlineButton)}
       </Row>
-      <Row style={styles.controls}>
-        <Column fill style={styles.passive}>
-          <MemberProgress pact={pact} date={today?.day.date ?? null} />
-        </Column>
-        {(accessory && button) || (
+      <Row style={[styles.controls, styles.footer]}>
+        <View
+          style={[styles.passive, styles.progress, { flexBasis: MIN_PROGRESS_WIDTH * fontScale }]}
+        >
+          <MemberProgress pact={pact} date={startedDay?.date ?? null} />
+        </View>
+        {(accessory && inlineButton) || (
           <View aria-hidden style={[styles.passive, styles.badge]}>
             <Pill {...badge} />
           </View>
         )}
       </Row>
+      {isStacked && button}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 14, gap: space.md },
   controls: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
-  badge: { maxWidth: '60%' },
+  footer: { flexWrap: 'wrap' },
+  progress: { flexGrow: 1 },
+  badge: { flexShrink: 1 },
 });
