@@ -30,7 +30,7 @@ export function DevMenu(): ReactNode {
     <>
       <Touchable label="Dev menu" onPress={() => setIsOpen(true)} style={styles.touchArea}>
         <View style={[styles.handle, { backgroundColor: colors.text }]}>
-          <Icon name="construct" size={12} color={colors.background} />
+          <Icon name="options" size={12} color={colors.background} />
         </View>
       </Touchable>
       {isOpen && (

@@ -13,7 +13,6 @@ import { savingsRateStore } from '@/features/savings/model/savingsRates';
 import { createBaselineStorage, type Baseline } from '@/features/weight/model/baselineStorage';
 import { WEIGHT_UNITS, type WeightUnit } from '@/features/weight/model/weights';
 import { weightUnitStore } from '@/features/weight/model/weightUnit';
-import type { Mood } from '@/shared/art/moodColors';
 import type { PactEntry, PactEntryStore } from '@/shared/storage/createPactEntryStore';
 
 import type { DeviceDataKind, KindEntries, StorageContext } from './DeviceDataKind';
@@ -25,6 +24,10 @@ const PACT_ENTRY_RULES = {
   getKey: ({ pactId }: PactEntry<object>) => pactId,
   getUpdatedAt: ({ updatedAt }: PactEntry<object>) => updatedAt,
 };
+
+function createOneOfSchema<Value>(values: readonly Value[]): z.ZodType<Value> {
+  return z.custom((value) => values.includes(value));
+}
 
 function describePactEntryStore<Value>(store: PactEntryStore<Value>) {
   return {
@@ -41,8 +44,8 @@ const moods: DeviceDataKind<MoodEntry> = {
   tone: 'warning',
   schema: z.object({
     date: z.string().date(),
-    mood: z.custom<Mood>((value) => MOODS.includes(value)),
-    tags: z.array(z.enum(MOOD_TAGS)),
+    mood: createOneOfSchema(MOODS),
+    tags: z.array(createOneOfSchema(MOOD_TAGS)),
     updatedAt: instantSchema,
   }),
   getKey: ({ date }) => date,
