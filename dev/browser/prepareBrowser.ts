@@ -6,7 +6,9 @@ import { CLOCK_OFFSET_EVENT } from './controls';
 /** Removes the differences from a phone that the app must not need to know of. */
 export function prepareBrowser(): void {
   // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
   // A sheet moves the screen reader's focus with sendAccessibilityEvent, which it lacks too.
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 

@@ -30,14 +30,17 @@ test('import and export', async ({ server, openPhone }) => {
   await phone.restart('/me/import');
   await chooseFile(page, text);
   await captureText('You’re up to date', 'import-up-to-date');
-  await page.setViewportSize({ width: 320, height: 640 });
   await chooseFile(page, (await readFixtureText('other')).replace('"2027-01-16"', '"2027-01-15"'));
-  await captureText(/another Pawpact account/, 'import-320-other-account');
+  await captureText(/another Pawpact account/, 'import-other-account');
 
   await phone.restart('/me/export');
-  await captureText('Starting weights', 'export-320');
-  await page.setViewportSize({ width: 390, height: 844 });
-  await capture(page, 'export');
+  await captureText('Starting weights', 'export');
+  await page.route('**/me/export', (route) =>
+    route.fulfill({ json: { cheers: ['a'.repeat(25_000_000)] } }),
+  );
+  await pressButton(page, 'Save or share the file');
+  await captureText('Moving to a new phone?', 'export-too-large');
+  await pressButton(page, 'Not now');
   await page.route('**/me/export', (route) =>
     route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Failed.' } }),
   );

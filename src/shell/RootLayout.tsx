@@ -6,6 +6,7 @@ import { use, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useDeletionCleanup } from '@/features/me/model/useDeletionCleanup';
 import { queryClient } from '@/shared/api/queryClient';
 import { AccessibilityLayer } from '@/shared/ui/AccessibilityLayer';
 import { ToastHost } from '@/shared/ui/toast';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactNode {
   const stage = useSessionStage();
   const overlay = use(OverlayContext);
   const isReady = areFontsReady && stage !== 'starting';
+  useDeletionCleanup(isReady);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

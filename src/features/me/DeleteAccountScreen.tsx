@@ -6,13 +6,14 @@ import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import type { Pact, User } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Header } from '@/shared/ui/Header';
 import { Notice } from '@/shared/ui/Notice';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Skeleton } from '@/shared/ui/Skeleton';
-import { Column, Row } from '@/shared/ui/Stack';
+import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { DeletionEffects } from './ui/DeletionEffects';
@@ -25,13 +26,12 @@ function isOwnedAndOpen({ isOwner, state }: Pact): boolean {
 
 function Farewell({ pet }: Pick<User, 'pet'>): ReactNode {
   return (
-    <Row gap="lg">
-      <PetAvatar species={pet?.species ?? null} size={64} />
-      <Column fill gap="xs">
+    <AdaptiveRow gap="lg" leading={<PetAvatar species={pet?.species ?? null} size={64} />}>
+      <Column gap="xs">
         <Text variant="heading">{t('account.farewell')}</Text>
         <Text tone="neutral">{t('account.introduction')}</Text>
       </Column>
-    </Row>
+    </AdaptiveRow>
   );
 }
 

@@ -6,14 +6,14 @@ import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 
 import { NameEditor } from './ui/NameEditor';
-import { NameEditorFallback } from './ui/NameEditorFallback';
+import { EditorFallback } from './ui/EditorFallback';
 
 export function DisplayNameScreen(): ReactNode {
   const query = useCurrentUser();
   const mutation = useUpdateDisplayName();
   const title = t('me.editName.displayNameTitle');
   const user = query.data;
-  if (!user) return <NameEditorFallback title={title} query={query} />;
+  if (!user) return <EditorFallback title={title} query={query} />;
 
   return (
     <NameEditor

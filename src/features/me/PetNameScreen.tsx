@@ -8,7 +8,7 @@ import { t } from '@/shared/i18n/i18n';
 
 import { useRenamePet } from './model/useRenamePet';
 import { NameEditor } from './ui/NameEditor';
-import { NameEditorFallback } from './ui/NameEditorFallback';
+import { EditorFallback } from './ui/EditorFallback';
 
 function PetNameEditor({ title, pet }: { title: string; pet: Schemas['Pet'] }): ReactNode {
   const mutation = useRenamePet(pet);
@@ -27,6 +27,6 @@ export function PetNameScreen(): ReactNode {
   const query = useCurrentUser();
   const title = t('me.editName.petNameTitle');
   const pet = query.data?.pet;
-  if (!pet) return <NameEditorFallback title={title} query={query} />;
+  if (!pet) return <EditorFallback title={title} query={query} />;
   return <PetNameEditor title={title} pet={pet} />;
 }

@@ -16,7 +16,7 @@ import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/toast';
 
 import { useChangeSpecies } from './model/useChangeSpecies';
-import { NameEditorFallback } from './ui/NameEditorFallback';
+import { EditorFallback } from './ui/EditorFallback';
 
 const PET_SIZE = 92;
 
@@ -24,9 +24,10 @@ type EditorProps = { pet: Schemas['Pet']; plan: User['plan'] };
 
 function SpeciesEditor({ pet, plan }: EditorProps): ReactNode {
   const [selectedSpecies, setSelectedSpecies] = useState(pet.species);
-  const mutation = useChangeSpecies(pet);
+  const changeSpecies = useChangeSpecies(pet);
 
-  function closeScreen(): void {
+  function saveSpecies(): void {
+    changeSpecies(selectedSpecies);
     showToast(t('me.species.saved', { name: pet.name }));
     navigateBack();
   }
@@ -34,8 +35,7 @@ function SpeciesEditor({ pet, plan }: EditorProps): ReactNode {
   const saveButton = {
     title: t('common.save'),
     isDisabled: selectedSpecies === pet.species,
-    isLoading: mutation.isPending,
-    onPress: () => mutation.mutate(selectedSpecies, { onSuccess: closeScreen }),
+    onPress: saveSpecies,
   };
 
   return (
@@ -75,6 +75,6 @@ function SpeciesEditor({ pet, plan }: EditorProps): ReactNode {
 export function SpeciesScreen(): ReactNode {
   const query = useCurrentUser();
   const user = query.data;
-  if (!user?.pet) return <NameEditorFallback title={t('me.species.title')} query={query} />;
+  if (!user?.pet) return <EditorFallback title={t('me.species.title')} query={query} />;
   return <SpeciesEditor pet={user.pet} plan={user.plan} />;
 }

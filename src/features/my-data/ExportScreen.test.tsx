@@ -31,6 +31,14 @@ test('shares one file with the server data and the device data', async () => {
   });
 });
 
+test('offers a file without the server data after one that is too large to import', async () => {
+  apiMock.onGet('/me/export').reply(200, { cheers: ['a'.repeat(25_000_000)] });
+  const { adapters } = await renderApp('/me/export');
+  await pressButtons('Save or share the file', 'Save the smaller file');
+  const [, text] = adapters.files.shareJsonFile.mock.calls[1];
+  expect(JSON.parse(text)).toMatchObject({ accountId: 'user-1', server: null });
+});
+
 test('deletes the file when the screen closes', async () => {
   const { adapters } = await renderApp('/me');
   await pressButtons('Export my data');

@@ -6,14 +6,30 @@ import { ActionBar } from '@/shared/ui/ActionBar';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
-import { useImport } from './model/useImport';
+import { describeImportError } from './model/ImportError';
+import { useImport, type ImportState } from './model/useImport';
 import { useTemporaryFileCleanup } from './model/useTemporaryFileCleanup';
 import { ImportContent } from './ui/ImportContent';
+
+function getAnnouncement(state: ImportState): string | undefined {
+  switch (state.step) {
+    case 'start':
+      return undefined;
+    case 'preview':
+      return state.preview.fileName;
+    case 'failed':
+      return describeImportError(state.error).title;
+    case 'done':
+      return t('myData.import.done.title');
+  }
+}
 
 export function ImportScreen(): ReactNode {
   const { state, isPending, chooseFile, importFile } = useImport();
   useTemporaryFileCleanup();
+  useAnnouncement(getAnnouncement(state));
 
   function getActions(): ComponentProps<typeof ActionBar> {
     if (state.step === 'done') {
@@ -37,7 +53,7 @@ export function ImportScreen(): ReactNode {
       footer={<ActionBar {...getActions()} />}
       hidesOfflineBanner
     >
-      <ScrollContent aria-live="polite">
+      <ScrollContent>
         <ImportContent state={state} />
       </ScrollContent>
     </Screen>

@@ -11,9 +11,8 @@ export function ReportHistoryScreen(): ReactNode {
       list="reportList"
       query={useQuery(reportsQuery)}
       skeletonRowHeight={112}
-      renderItems={(reports) =>
-        reports.map((report) => <ReportCard key={report.id} report={report} />)
-      }
+      getItemKey={(report) => report.id}
+      renderItem={(report) => <ReportCard report={report} />}
     />
   );
 }

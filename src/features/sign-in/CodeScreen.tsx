@@ -19,10 +19,10 @@ export function CodeScreen(): ReactNode {
       title={t('signIn.code.title')}
       message={t('signIn.code.message', { email })}
       emphasis={email}
-      footer={<CodeActions request={request} />}
     >
       {/* The key discards the previous code's digits and error when a new code is sent. */}
       <CodeForm key={sentAtMs} email={email} />
+      <CodeActions request={request} />
     </SignInStep>
   );
 }

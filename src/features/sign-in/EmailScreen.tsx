@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { hasErrorCode } from '@/shared/api/ApiError';
@@ -33,6 +34,8 @@ export function EmailScreen(): ReactNode {
 
   const submitEmail = handleSubmit((values) => {
     if (sendCode.isPending) return;
+    // Android reports no keyboard that is already open, so the next screen would not avoid it.
+    Keyboard.dismiss();
     const email = normalizeEmail(values.email);
     const hasRecentCode =
       lastRequest?.email === email && getSecondsUntilResend(lastRequest, clock.getNow()) > 0;

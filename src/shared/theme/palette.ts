@@ -13,7 +13,7 @@ export const palette = {
   gray900: '#171717',
   gray950: '#121212',
   orange50: '#FFF2EC',
-  orange100: '#FFE6D6',
+  orange100: '#FFE9DB',
   orange300: '#FF8A65',
   orange500: '#FF5722',
   orange700: '#D63F0C',

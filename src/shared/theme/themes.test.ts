@@ -13,11 +13,30 @@ function getContrastRatio(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-describe.each([lightTheme, darkTheme])('the $mode theme', ({ colors, tones }) => {
+function getMinContrastRatio(color, backgrounds) {
+  return Math.min(...backgrounds.map((background) => getContrastRatio(color, background)));
+}
+
+describe.each([lightTheme, darkTheme])('the $mode theme', ({ colors, tones, gradients }) => {
   test.each(Object.entries(tones))('keeps %s text at 4.5:1', (_name, { text, fill }) => {
-    const grounds = [fill, colors.background, colors.surface];
-    const ratios = grounds.map((ground) => getContrastRatio(text, ground));
-    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
+    const backgrounds = [fill, colors.background, colors.surface];
+    expect(getMinContrastRatio(text, backgrounds)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test.each(['text', 'textMuted'])('keeps %s at 4.5:1 on every background', (name) => {
+    const backgrounds = [
+      colors.background,
+      colors.surface,
+      colors.mutedFill,
+      ...Object.values(tones).map(({ fill }) => fill),
+      ...Object.values(gradients).flat(),
+    ];
+    expect(getMinContrastRatio(colors[name], backgrounds)).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test('keeps brand text at 4.5:1 on the gradients', () => {
+    const backgrounds = Object.values(gradients).flat();
+    expect(getMinContrastRatio(tones.brand.text, backgrounds)).toBeGreaterThanOrEqual(4.5);
   });
 
   test.each(['buttonFill', 'dangerFill'])('keeps text on %s at 4.5:1', (name) => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/metrics';
 import { AdaptiveRow } from './AdaptiveRow';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,8 +13,10 @@ type Props = {
   caption?: string;
   /** An icon tile or an avatar. */
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. */
+  /** A control or a value. With it, a pressable row has no chevron. */
   trailing?: ReactNode;
+  /** Replaces the chevron, for a row that opens no screen of the app. */
+  actionIcon?: IconName;
   onPress?: () => void;
   isDestructive?: boolean;
 };
@@ -24,6 +26,7 @@ export function ListRow({
   caption,
   leading,
   trailing,
+  actionIcon = 'chevron-forward',
   onPress,
   isDestructive,
 }: Props): ReactNode {
@@ -40,7 +43,7 @@ export function ListRow({
             </Text>
           )}
         </Column>
-        {onPress && !trailing && <Icon name="chevron-forward" size={18} />}
+        {onPress && !trailing && <Icon name={actionIcon} size={18} />}
       </Row>
     </AdaptiveRow>
   );

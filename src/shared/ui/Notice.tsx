@@ -8,17 +8,21 @@ import { AdaptiveRow } from './AdaptiveRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   icon: IconName;
   text: string;
   tone?: Tone;
+  /** Has a screen reader speak `text` when it appears, for the outcome of an action. */
+  isAnnounced?: boolean;
   action?: { title: string; onPress: () => void };
 };
 
 /** A compact tinted message with an optional action. */
-export function Notice({ icon, text, tone = 'neutral', action }: Props): ReactNode {
+export function Notice({ icon, text, tone = 'neutral', isAnnounced, action }: Props): ReactNode {
   const { tones } = useTheme();
+  useAnnouncement(isAnnounced ? text : undefined);
   const actionButton = action && (
     <Touchable label={action.title} onPress={action.onPress} style={styles.action}>
       <Text variant="bodyStrong">{action.title}</Text>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, space } from '../theme/metrics';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useRefreshControl } from './useRefreshControl';
 
 type Props = ScrollViewProps & {
@@ -18,6 +19,7 @@ export function ScrollContent({
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const focusedInputScroll = useFocusedInputScroll();
   return (
     <ScrollView
       // A hardware keyboard can scroll content without a control only if the view takes focus.
@@ -30,6 +32,7 @@ export function ScrollContent({
         { paddingBottom: insets.bottom + space.lg },
         contentContainerStyle,
       ]}
+      {...focusedInputScroll}
       {...scrollProps}
     />
   );

@@ -12,6 +12,7 @@ import { IsInsideSheetContext } from './IsInsideSheetContext';
 import { useRegisterOpenSheet } from './openSheets';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type Props = {
   title: string;
@@ -26,6 +27,7 @@ type Props = {
 export function Sheet({ title, subtitle, accessory, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const focusedInputScroll = useFocusedInputScroll();
   const modalRef = useRef<BottomSheetModal>(null);
   const headingRef = useRef<View>(null);
   const isMountedRef = useRef(false);
@@ -74,7 +76,7 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...focusedInputScroll}>
         <AccessibilityLayer
           sheetId={sheetId}
           role="dialog"

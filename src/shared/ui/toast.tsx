@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { getErrorMessage } from '../api/getErrorMessage';
 import { GUTTER, radius, space } from '../theme/metrics';
@@ -13,11 +13,11 @@ import { Text } from './Text';
 
 type BannerProps = ComponentProps<typeof Banner>;
 
-/** Longer than a message's default, to leave time for the tap. */
-const BANNER_VISIBILITY_MS = 8000;
+/** An error takes longer to read, and a banner must leave time for the tap. */
+const VISIBILITY_MS = { success: 4000, error: 6000, banner: 8000 };
 
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
-  Toast.show({ type, text1: message });
+  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -26,7 +26,7 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function showBannerToast(banner: BannerProps): void {
-  Toast.show({ type: 'banner', props: banner, visibilityTime: BANNER_VISIBILITY_MS });
+  Toast.show({ type: 'banner', props: banner, visibilityTime: VISIBILITY_MS.banner });
   AccessibilityInfo.announceForAccessibility(banner.text);
 }
 
@@ -59,11 +59,30 @@ function ToastMessage({ icon, message }: { icon: IconName; message?: string }): 
   );
 }
 
-const toastConfig: ToastConfig = {
-  success: ({ text1 }) => <ToastMessage icon="checkmark-circle" message={text1} />,
-  error: ({ text1 }) => <ToastMessage icon="alert-circle" message={text1} />,
-  banner: ({ props }) => <ToastBanner {...props} />,
-};
+/** The last toast stays mounted off screen, where a screen reader would still reach it. */
+function ToastContent({
+  type,
+  isVisible,
+  text1,
+  props,
+}: ToastConfigParams<BannerProps>): ReactNode {
+  const icon = type === 'error' ? 'alert-circle' : 'checkmark-circle';
+  return (
+    <View aria-hidden={!isVisible} style={styles.content}>
+      {type === 'banner' ? (
+        <ToastBanner {...props} />
+      ) : (
+        <ToastMessage icon={icon} message={text1} />
+      )}
+    </View>
+  );
+}
+
+const renderToast = (params: ToastConfigParams<BannerProps>): ReactNode => (
+  <ToastContent {...params} />
+);
+
+const toastConfig: ToastConfig = { success: renderToast, error: renderToast, banner: renderToast };
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
@@ -71,15 +90,20 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  content: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
     marginHorizontal: GUTTER,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.lg,
   },
   banner: {
     alignSelf: 'stretch',
-    marginHorizontal: GUTTER,
     borderWidth: 1,
     borderRadius: radius.md + 1,
   },

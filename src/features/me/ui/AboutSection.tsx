@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useOpenLegalPage } from '@/features/legal/model/useOpenLegalPage';
 import { t } from '@/shared/i18n/i18n';
-import { Icon } from '@/shared/ui/Icon';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -25,7 +24,7 @@ export function AboutSection(): ReactNode {
             title={t(`me.about.${page}.title`)}
             caption={t(`me.about.${page}.caption`)}
             leading={<IconTile icon={icon} tone={tone} />}
-            trailing={<Icon name="open-outline" size={18} />}
+            actionIcon="open-outline"
             onPress={() => openLegalPage(page)}
           />
         ))}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EffectList } from '@/features/safety/ui/EffectList';
+import { EffectList } from '@/shared/ui/EffectList';
 import { t } from '@/shared/i18n/i18n';
 import { Section } from '@/shared/ui/Section';
 

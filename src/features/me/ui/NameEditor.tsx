@@ -8,12 +8,11 @@ import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
 import { space } from '@/shared/theme/metrics';
 import { ActionBar } from '@/shared/ui/ActionBar';
+import { DiscardGuard } from '@/shared/ui/DiscardGuard';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { showToast } from '@/shared/ui/toast';
-
-import { DiscardGuard } from './DiscardGuard';
 
 type FieldProps = { control: Control<{ name: string }>; onSubmit: () => void };
 
@@ -37,6 +36,7 @@ export function NameEditor({
   const isChanged = useWatch({ control, name: 'name' }).trim() !== savedName;
 
   const submitName = handleSubmit(({ name }) => {
+    if (isPending) return;
     if (isChanged) saveName(name.trim());
     else navigateBack();
   });
@@ -61,7 +61,10 @@ export function NameEditor({
         <View style={styles.illustration}>{illustration}</View>
         {renderField({ control, onSubmit: submitName })}
       </ScrollContent>
-      <DiscardGuard hasUnsavedChanges={isChanged && !isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={isChanged && !isSuccess}
+        {...t('me.editName.discard', { returnObjects: true })}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
@@ -35,13 +36,16 @@ export function PermissionCard({ permission }: Props): ReactNode {
   const actionTitle = t(status === 'undetermined' ? 'permissions.allow' : 'permissions.settings');
   return (
     <Card>
-      <Row gap="md" accessible aria-label={`${title}: ${statusText}`}>
-        <IconTile icon={icon} tone={tone} />
+      <AdaptiveRow
+        accessible
+        aria-label={`${title}: ${statusText}`}
+        leading={<IconTile icon={icon} tone={tone} />}
+      >
         <Row wrap style={styles.heading}>
           <Text variant="label">{title}</Text>
           <Pill text={statusText} {...STATUS_PILLS[status]} />
         </Row>
-      </Row>
+      </AdaptiveRow>
       <Text tone="neutral">{t(`permissions.${name}.${isOff ? 'denied' : 'purpose'}`)}</Text>
       {status === 'undisclosed' && <Text tone="neutral">{t('permissions.undisclosed')}</Text>}
       {status !== 'unavailable' && (
@@ -58,5 +62,5 @@ export function PermissionCard({ permission }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { flex: 1, justifyContent: 'space-between' },
+  heading: { justifyContent: 'space-between' },
 });

@@ -32,7 +32,7 @@ function RestoreRow(): ReactNode {
     <ListRow
       {...t('me.restore', { returnObjects: true })}
       leading={<IconTile icon="refresh" tone="teal" />}
-      trailing={<ActivityIndicator animating={checkout.isPending} aria-hidden />}
+      trailing={checkout.isPending && <ActivityIndicator aria-hidden />}
       onPress={restorePurchases}
     />
   );

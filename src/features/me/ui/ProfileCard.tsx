@@ -8,6 +8,7 @@ import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
@@ -15,6 +16,11 @@ type Props = { user: User };
 
 export function ProfileCard({ user }: Props): ReactNode {
   const { colors, gradients } = useTheme();
+  const avatar = (
+    <View style={[styles.avatarRing, { backgroundColor: colors.surface }]}>
+      <PetAvatar species={user.pet?.species ?? null} size={72} />
+    </View>
+  );
   return (
     <LinearGradient
       colors={gradients.hero}
@@ -22,29 +28,22 @@ export function ProfileCard({ user }: Props): ReactNode {
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <View style={[styles.avatarRing, { backgroundColor: colors.surface }]}>
-        <PetAvatar species={user.pet?.species ?? null} size={72} />
-      </View>
-      <Column fill gap="xs">
-        <Text variant="title">{user.displayName}</Text>
-        <Text numberOfLines={1} ellipsizeMode="middle">
-          {user.email ?? t('me.appleAccount')}
-        </Text>
-        <Text variant="caption" tone="neutral">
-          {t('me.memberSince', { month: formatDate(user.createdAt, 'MMMM yyyy') })}
-        </Text>
-      </Column>
+      <AdaptiveRow accessible gap="lg" leading={avatar}>
+        <Column gap="xs">
+          <Text variant="title">{user.displayName}</Text>
+          <Text numberOfLines={1} ellipsizeMode="middle">
+            {user.email ?? t('me.appleAccount')}
+          </Text>
+          <Text variant="caption" tone="neutral">
+            {t('me.memberSince', { month: formatDate(user.createdAt, 'MMMM yyyy') })}
+          </Text>
+        </Column>
+      </AdaptiveRow>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.lg,
-    padding: space.lg,
-    borderRadius: radius.lg,
-  },
+  card: { padding: space.lg, borderRadius: radius.lg },
   avatarRing: { padding: space.xs, borderRadius: radius.full },
 });

@@ -6,7 +6,10 @@ export type ImportFailure =
   | { reason: 'tooLarge'; maxMegabytes: number }
   | { reason: 'invalidEntry'; kind: DeviceDataKind; position: number; field: string }
   | { reason: 'invalidField'; field: string }
-  | { reason: 'notJson' | 'notPawpact' | 'newerVersion' | 'saveFailed' | 'rollbackFailed' };
+  | {
+      reason:
+        'notJson' | 'notUtf8' | 'notPawpact' | 'newerVersion' | 'saveFailed' | 'rollbackFailed';
+    };
 
 export class ImportError extends Error {
   constructor(

@@ -23,8 +23,9 @@ test.each([
 });
 
 test.each([
-  ['an empty file', '', 'isn’t a complete JSON file'],
-  ['a truncated file', TEXT.slice(0, 500), 'isn’t a complete JSON file'],
+  ['an empty file', '', 'cut short'],
+  ['a truncated file', TEXT.slice(0, 500), 'cut short'],
+  ['a file in UTF-16', Buffer.from(`\uFEFF${TEXT}`, 'utf16le').toString(), 'UTF-16'],
   ['JSON of another app', '{"version":1}', 'wasn’t exported from Pawpact'],
   ['JSON null', 'null', 'wasn’t exported from Pawpact'],
   ['a newer version', '{"format":"pawpact-export","version":2}', 'newer version'],

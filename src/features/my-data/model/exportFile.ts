@@ -22,6 +22,10 @@ const fileSchema = z.object({
   device: z.record(z.string(), z.unknown()),
 });
 
+export function isOverSizeLimit(sizeBytes: number): boolean {
+  return sizeBytes > MAX_FILE_MEGABYTES * 1_000_000;
+}
+
 export function serializeExportFile(
   { exportedAt, accountId, deviceData }: ExportFile,
   serverData: unknown,
@@ -43,7 +47,9 @@ function parseJson(text: string): unknown {
     // JSON.parse refuses the byte-order mark that some editors add.
     return JSON.parse(text.replace(/^\uFEFF/, ''));
   } catch (error) {
-    throw new ImportError({ reason: 'notJson' }, error);
+    // UTF-16 and UTF-32, read as UTF-8, have NUL bytes beside each ASCII character.
+    const isOtherEncoding = text.replaceAll('\0', '').includes(FORMAT) && !text.includes(FORMAT);
+    throw new ImportError({ reason: isOtherEncoding ? 'notUtf8' : 'notJson' }, error);
   }
 }
 
@@ -80,7 +86,7 @@ export function parseExportFile(text: string): ExportFile {
 }
 
 export async function readExportFile({ sizeBytes, readText }: PickedFile): Promise<ExportFile> {
-  if (sizeBytes > MAX_FILE_MEGABYTES * 1_000_000) {
+  if (isOverSizeLimit(sizeBytes)) {
     throw new ImportError({ reason: 'tooLarge', maxMegabytes: MAX_FILE_MEGABYTES });
   }
   return parseExportFile(await readText());

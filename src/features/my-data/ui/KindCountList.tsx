@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { t } from '@/shared/i18n/i18n';
+import { formatCount } from '@/shared/text/formatCount';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -20,7 +21,7 @@ export function KindCountList({ counts }: Props): ReactNode {
           leading={<IconTile icon={kind.icon} tone={kind.tone} size={32} />}
           trailing={
             <Text variant={count > 0 ? 'label' : 'body'} tone={count > 0 ? undefined : 'neutral'}>
-              {count > 0 ? count.toLocaleString('en') : t('myData.none')}
+              {count > 0 ? formatCount(count) : t('myData.none')}
             </Text>
           }
         />

@@ -4,6 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { User } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { DiscardGuard } from '@/shared/ui/DiscardGuard';
 import { Screen } from '@/shared/ui/Screen';
 import { Column } from '@/shared/ui/Stack';
 
@@ -12,7 +14,6 @@ import { describeCreateError } from '../model/describeCreateError';
 import { useCreatePact } from '../model/useCreatePact';
 import { AnswerPanel } from './AnswerPanel';
 import { ChatHeader } from './ChatHeader';
-import { DiscardGuard } from './DiscardGuard';
 import { StepInput } from './StepInput';
 import { Transcript } from './Transcript';
 
@@ -60,7 +61,10 @@ export function PactChat({ user }: Props): ReactNode {
           <StepInput key={chat.currentStep.id} step={chat.currentStep} {...inputProps} />
         </AnswerPanel>
       </Column>
-      <DiscardGuard isActive={state.type !== undefined && !creation.isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={state.type !== undefined && !creation.isSuccess}
+        {...t('newPact.discard', { returnObjects: true })}
+      />
       {creation.isSuccess && <Redirect href={`/pact/${creation.data.id}/invite?isNew=true`} />}
     </Screen>
   );

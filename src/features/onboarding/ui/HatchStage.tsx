@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { StepHeading } from '@/features/session/ui/StepHeading';
 import { artColors } from '@/shared/art/artColors';
-import { radius, space } from '@/shared/theme/metrics';
+import { GUTTER, radius, space } from '@/shared/theme/metrics';
 import { Column } from '@/shared/ui/Stack';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import { CenteredArt } from './CenteredArt';
 
@@ -15,7 +16,9 @@ type Props = { title: string; message: string; renderArt: (size: number) => Reac
 
 /** The layout that the egg and the hatched pet share, so the picture stays in place between them. */
 export function HatchStage({ title, message, renderArt }: Props): ReactNode {
-  const stageSize = Math.min(MAX_STAGE_SIZE, useWindowDimensions().height * 0.38);
+  const { width, height } = useWindowDimensions();
+  const stageSize = Math.min(MAX_STAGE_SIZE, width - 2 * GUTTER, height * 0.38);
+  useAnnouncement(title);
   return (
     <CenteredArt>
       <View style={[styles.stage, { width: stageSize, height: stageSize }]}>
@@ -23,7 +26,7 @@ export function HatchStage({ title, message, renderArt }: Props): ReactNode {
         <View style={[styles.halo, styles.innerHalo]} />
         {renderArt(stageSize * ART_SIZE_RATIO)}
       </View>
-      <Column aria-live="polite" style={styles.heading}>
+      <Column style={styles.heading}>
         <StepHeading title={title} message={message} align="center" />
       </Column>
     </CenteredArt>

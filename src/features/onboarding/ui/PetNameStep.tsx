@@ -31,7 +31,7 @@ export function PetNameStep({ draft: { species, petName } }: Props): ReactNode {
       <PetNameField control={control} onSubmit={submitName} />
       <Column gap="sm">
         <Text tone="neutral">{t('onboarding.petName.suggestionsTitle')}</Text>
-        <Row wrap>
+        <Row wrap role="radiogroup" aria-label={t('onboarding.petName.suggestionsTitle')}>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}

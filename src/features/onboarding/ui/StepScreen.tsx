@@ -65,7 +65,9 @@ export function StepScreen({ step, action, error, isFinal, children }: Props): R
   );
   const footer = (
     <BottomPanel>
-      {error && <Notice icon="alert-circle" tone="warning" text={getErrorMessage(error)} />}
+      {error && (
+        <Notice icon="alert-circle" tone="warning" isAnnounced text={getErrorMessage(error)} />
+      )}
       <Button {...action} />
     </BottomPanel>
   );

@@ -4,11 +4,11 @@ import type { Person } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
+import { EffectList } from '@/shared/ui/EffectList';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Column } from '@/shared/ui/Stack';
 
 import { useBlockPerson } from '../model/useBlocks';
-import { EffectList } from './EffectList';
 
 const EFFECTS = [
   { key: 'hidden', icon: 'eye-off' },

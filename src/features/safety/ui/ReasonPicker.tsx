@@ -6,6 +6,7 @@ import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
+import { FieldError } from '@/shared/ui/FieldError';
 import { Icon } from '@/shared/ui/Icon';
 import { Notice } from '@/shared/ui/Notice';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -69,13 +70,9 @@ export function ReasonPicker({ control }: Props): ReactNode {
           ))}
         </RowGroup>
       </Column>
-      {fieldState.error && (
-        <Text variant="caption" tone="danger" aria-live="polite">
-          {fieldState.error.message}
-        </Text>
-      )}
+      {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
       {field.value === 'self_harm' && (
-        <Notice icon="heart" tone="info" text={t('safety.report.emergency')} />
+        <Notice icon="heart" tone="info" isAnnounced text={t('safety.report.emergency')} />
       )}
     </Column>
   );

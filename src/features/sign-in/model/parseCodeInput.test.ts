@@ -9,6 +9,10 @@ test.each(['123456', '123 456', '123-456', ' 123456\n', '１２３４５６', 'Y
   },
 );
 
+test('finds the code in a pasted sentence with other numbers', () => {
+  expect(parseCodeInput('', 'Your 6-digit code, good for 10 minutes: 123456')).toBe('123456');
+});
+
 test('appends a typed digit', () => {
   expect(parseCodeInput('12', '123')).toBe('123');
 });

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import { useNow } from '@/shared/time/useNow';
-import { BottomPanel } from '@/shared/ui/BottomPanel';
 import { Button } from '@/shared/ui/Button';
 import { Row } from '@/shared/ui/Stack';
 import { showErrorToast, showToast } from '@/shared/ui/toast';
@@ -27,30 +26,27 @@ export function CodeActions({ request }: Props): ReactNode {
   }
 
   return (
-    <BottomPanel>
-      <Row style={styles.row}>
-        <Button
-          title={t('signIn.code.changeEmail')}
-          variant="outlined"
-          size="medium"
-          onPress={() => router.dismissTo('/sign-in/email')}
-          style={styles.button}
-        />
-        <Button
-          title={seconds > 0 ? t('signIn.code.resendIn', { seconds }) : t('signIn.code.resend')}
-          variant="tinted"
-          size="medium"
-          isDisabled={seconds > 0}
-          isLoading={sendCode.isPending}
-          onPress={resendCode}
-          style={styles.button}
-        />
-      </Row>
-    </BottomPanel>
+    <Row wrap>
+      <Button
+        title={t('signIn.code.changeEmail')}
+        variant="outlined"
+        size="medium"
+        onPress={() => router.dismissTo('/sign-in/email')}
+        style={styles.button}
+      />
+      <Button
+        title={seconds > 0 ? t('signIn.code.resendIn', { seconds }) : t('signIn.code.resend')}
+        variant="tinted"
+        size="medium"
+        isDisabled={seconds > 0}
+        isLoading={sendCode.isPending}
+        onPress={resendCode}
+        style={styles.button}
+      />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -26,23 +26,22 @@ export function CodeForm({ email }: Props): ReactNode {
   return (
     <Column gap="md">
       <CodeInput code={code} hasError={isRefused} onChangeText={changeText} />
-      <Column aria-live="polite">
-        {error ? (
-          <Notice
-            icon="alert-circle"
-            tone={isRefused ? 'danger' : 'warning'}
-            text={getErrorMessage(error)}
-            action={isRefused ? undefined : { title: t('common.retry'), onPress: submitCode }}
-          />
-        ) : (
-          <Row>
-            {isVerifying && <ActivityIndicator color={tones.brand.graphic} aria-hidden />}
-            <Column fill>
-              <Text tone="neutral">{statusText}</Text>
-            </Column>
-          </Row>
-        )}
-      </Column>
+      {error ? (
+        <Notice
+          icon="alert-circle"
+          isAnnounced
+          tone={isRefused ? 'danger' : 'warning'}
+          text={getErrorMessage(error)}
+          action={isRefused ? undefined : { title: t('common.retry'), onPress: submitCode }}
+        />
+      ) : (
+        <Row>
+          {isVerifying && <ActivityIndicator color={tones.brand.graphic} aria-hidden />}
+          <Column fill>
+            <Text tone="neutral">{statusText}</Text>
+          </Column>
+        </Row>
+      )}
     </Column>
   );
 }

@@ -10,7 +10,7 @@ import { Skeleton } from '@/shared/ui/Skeleton';
 
 type Props = { title: string; query: UseQueryResult<User> };
 
-export function NameEditorFallback({ title, query }: Props): ReactNode {
+export function EditorFallback({ title, query }: Props): ReactNode {
   return (
     <Screen header={<Header title={title} />}>
       <ScrollContent>

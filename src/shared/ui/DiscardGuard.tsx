@@ -1,21 +1,26 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { t } from '@/shared/i18n/i18n';
-import { ConfirmSheet } from '@/shared/ui/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
-type Props = { isActive: boolean };
+type Props = {
+  hasUnsavedChanges: boolean;
+  title: string;
+  message: string;
+  confirmTitle: string;
+  cancelTitle: string;
+};
 
-/** Asks before the close button, Android's back button or a swipe removes the screen. */
-export function DiscardGuard({ isActive }: Props): ReactNode {
+/** Asks before the back button, the back gesture or Android's back discards an edit. */
+export function DiscardGuard({ hasUnsavedChanges, ...texts }: Props): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
-      {...t('newPact.discard', { returnObjects: true })}
+      {...texts}
       isDestructive
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}

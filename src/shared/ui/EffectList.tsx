@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/shared/theme/tones';
-import type { IconName } from '@/shared/ui/Icon';
-import { IconTile } from '@/shared/ui/IconTile';
-import { Column, Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
+import type { Tone } from '../theme/tones';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 type Props = { effects: readonly { icon: IconName; text: string }[]; tone?: Tone };
 
