@@ -38,6 +38,13 @@ test('shows the empty state after the last unblock', async () => {
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });
 
+test('removes the person before the server answers', async () => {
+  apiMock.onDelete(`/blocks/${friend.id}`).reply(() => new Promise(() => {}));
+  await renderWithBlock();
+  await confirmUnblock();
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
 test('drops the persisted content of screens that are not open', async () => {
   await renderWithBlock();
   queryClient.setQueryData(['pact', 'pact-1', 'example'], 'cached content');
@@ -46,12 +53,12 @@ test('drops the persisted content of screens that are not open', async () => {
   expect(await readPersistedCache()).not.toContain('cached content');
 });
 
-test('keeps the person listed when the unblock fails', async () => {
+test('lists the person again when the unblock fails', async () => {
   apiMock.onDelete(`/blocks/${friend.id}`).reply(500, { code: 'internal_error' });
   await renderWithBlock();
   await confirmUnblock();
   await screen.findByText(/^Something went wrong/);
-  expect(screen.getByText('Theo')).toBeOnTheScreen();
+  expect(await screen.findByText('Theo')).toBeOnTheScreen();
 });
 
 test('shows an error instead of an empty list when loading fails', async () => {

@@ -40,11 +40,12 @@ test('returns the screen to a screen reader when it closes', async () => {
   expect(screen.getByText('Screen')).toBeOnTheScreen();
 });
 
-test('closes on Android’s back button', () => {
+test('closes on Android’s back button', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
   render(<Sheet title="First" onClose={onClose} />);
+  await act(async () => {});
   const [, handleBackPress] = addListener.mock.lastCall;
   handleBackPress();
   expect(onClose).toHaveBeenCalled();

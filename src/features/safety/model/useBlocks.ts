@@ -40,15 +40,23 @@ export function useBlockPerson(person: Person): UseMutationResult<void, Error, v
   });
 }
 
-export function useUnblockPerson(person: Person): UseMutationResult<void, Error, void> {
-  return useMutation({
+/** Returns the function that takes `person` off the block list at once, and back on a failure. */
+export function useUnblockPerson(person: Person): () => void {
+  const { mutate } = useMutation({
     mutationFn: () => unblockUser(person.id),
+    async onMutate() {
+      await queryClient.cancelQueries(blocksQuery);
+      const previousBlocks = queryClient.getQueryData(blocksQuery.queryKey);
+      const remainingBlocks = previousBlocks?.filter((block) => block.person.id !== person.id);
+      queryClient.setQueryData(blocksQuery.queryKey, remainingBlocks);
+      return previousBlocks;
+    },
+    onError: (_error, _variables, previousBlocks) =>
+      queryClient.setQueryData(blocksQuery.queryKey, previousBlocks),
     onSuccess: () => {
-      queryClient.setQueryData(blocksQuery.queryKey, (blocks) =>
-        blocks?.filter((block) => block.person.id !== person.id),
-      );
       resetCachedContent();
       showToast(t('safety.unblock.done', { name: person.displayName }));
     },
   });
+  return () => mutate();
 }

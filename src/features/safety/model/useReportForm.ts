@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
-import { create } from 'zustand';
+import type { Control } from 'react-hook-form';
 
-import { useUserId } from '@/features/session/model/sessionStore';
 import { queryClient } from '@/shared/api/queryClient';
 import type { Schemas } from '@/shared/api/types';
+import { clearDraft } from '@/shared/storage/drafts';
+import { useDraftForm } from '@/shared/storage/useDraftForm';
 
 import { createReport } from '../api/safetyApi';
 import type { SubjectReference } from './reportSubject';
@@ -19,23 +19,20 @@ type ReportForm = {
   isSending: boolean;
   isSent: boolean;
   submitReport: () => void;
-  /** Keeps the unsent values for the next form on the same subject. */
-  saveDraft: () => void;
 };
 
-const draftStore = create<Record<string, ReportValues | undefined>>(() => ({}));
-
 export function useReportForm(reference: SubjectReference): ReportForm {
-  const draftKey = `${useUserId()}/${reference.subjectId}`;
+  const draftKey = `report/${reference.subjectId}`;
   // One id for all attempts, so that a retry after a lost response files no second report.
   const [id] = useState(() => randomUUID());
-  const { control, getValues, handleSubmit } = useForm<ReportValues>({
-    defaultValues: draftStore.getState()[draftKey] ?? { reason: null, details: '' },
+  const { control, handleSubmit } = useDraftForm<ReportValues>(draftKey, {
+    reason: null,
+    details: '',
   });
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: createReport,
     onSuccess: () => {
-      draftStore.setState({ [draftKey]: undefined });
+      clearDraft(draftKey);
       void queryClient.invalidateQueries(reportsQuery);
     },
   });
@@ -47,6 +44,5 @@ export function useReportForm(reference: SubjectReference): ReportForm {
     submitReport: handleSubmit(({ reason, details }) => {
       if (reason) mutate({ id, ...reference, reason, details: details.trim() || undefined });
     }),
-    saveDraft: () => draftStore.setState({ [draftKey]: getValues() }),
   };
 }

@@ -16,20 +16,15 @@ export type ReportSheetProps = { person: Person; subject: ReportSubject; onClose
 
 export function ReportSheet({ person, subject, onClose }: ReportSheetProps): ReactNode {
   const reference = getSubjectReference(person, subject);
-  const { control, isSending, isSent, submitReport, saveDraft } = useReportForm(reference);
+  const { control, isSending, isSent, submitReport } = useReportForm(reference);
   const name = person.displayName;
   if (isSent) return <ReportSentSheet person={person} onClose={onClose} />;
-
-  function closeWithDraft(): void {
-    saveDraft();
-    onClose();
-  }
 
   return (
     <Sheet
       title={t(`safety.report.title.${reference.subjectType}`, { name })}
       subtitle={t('safety.report.subtitle', { name })}
-      onClose={closeWithDraft}
+      onClose={onClose}
     >
       <ReasonPicker control={control} />
       <FormTextField

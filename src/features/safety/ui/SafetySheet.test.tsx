@@ -3,6 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 
 import { AdaptersContext } from '@/shared/adapters/AdaptersContext';
 import { queryClient } from '@/shared/api/queryClient';
+import { draftStore } from '@/shared/storage/drafts';
 import { apiMock, getRequestBodies } from '@test/apiMock';
 import { buildFriend, NOW } from '@test/builders';
 import { createFakeAdapters } from '@test/fakeAdapters';
@@ -14,7 +15,8 @@ const friend = buildFriend();
 const CHEER: ReportSubject = { kind: 'cheer', cheerId: 'cheer-1' };
 const DETAILS_LABEL = 'Anything to add? (optional)';
 
-beforeEach(() => {
+beforeEach(async () => {
+  await draftStore.loadUser('user-1');
   jest.useFakeTimers();
   queryClient.clear();
   apiMock.onGet('/blocks').reply(200, { blocks: [] });
@@ -91,7 +93,6 @@ test('retries a failed report with the same id and text', async () => {
 test('restores the text of a report that was closed unsent', async () => {
   renderSheet();
   await fillReport('Links to a shop');
-  fireEvent(screen.getByLabelText('Report this cheer'), 'accessibilityEscape');
   screen.unmount();
   renderSheet();
   await pressControl(/^Report this cheer/);

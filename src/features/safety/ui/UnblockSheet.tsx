@@ -9,14 +9,19 @@ import { useUnblockPerson } from '../model/useBlocks';
 type Props = { person: Person; onClose: () => void };
 
 export function UnblockSheet({ person, onClose }: Props): ReactNode {
-  const { mutate, isPending } = useUnblockPerson(person);
+  const unblockPerson = useUnblockPerson(person);
+
+  function confirmUnblock(): void {
+    unblockPerson();
+    onClose();
+  }
+
   return (
     <ConfirmSheet
       title={t('safety.unblock.title', { name: person.displayName })}
       message={t('safety.unblock.message')}
       confirmTitle={t('safety.unblock.confirm')}
-      isLoading={isPending}
-      onConfirm={() => mutate(undefined, { onSuccess: onClose })}
+      onConfirm={confirmUnblock}
       onClose={onClose}
     />
   );
