@@ -59,6 +59,16 @@ test('marks all read, up to the newest item, before the server answers', async (
   expect(getRequestBodies('post', '/inbox/read')).toEqual([{ upTo: NOW }]);
 });
 
+test('clears the bell before the server answers', async () => {
+  apiMock.onGet('/home').reply(200, buildHome({ unreadCount: 1 }));
+  apiMock.onPost('/inbox/read').reply(() => new Promise(() => {}));
+  await renderInbox();
+  fireEvent.press(screen.getByLabelText('Mark all read'));
+  fireEvent.press(screen.getByLabelText('Back'));
+  await screen.findByText('Start your first pact');
+  expect(screen.getByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
+});
+
 test('restores the unread marks when marking fails', async () => {
   apiMock.onPost('/inbox/read').networkError();
   await renderInbox();

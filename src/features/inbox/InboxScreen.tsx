@@ -18,8 +18,8 @@ import { InboxSkeleton } from './ui/InboxSkeleton';
 
 export function InboxScreen(): ReactNode {
   const query = useInbox();
-  const markAllRead = useMarkAllRead();
   const unreadCount = useHome().data?.unreadCount ?? 0;
+  const markAllRead = useMarkAllRead(unreadCount);
   const items = query.data ? getInboxItems(query.data) : [];
   const hasUnread = items.some(({ isRead }) => !isRead) || (query.hasNextPage && unreadCount > 0);
 

@@ -44,6 +44,28 @@ test('sends a request with the code', async () => {
   expect(getRequestBodies('post', '/pacts/pact-1/join')).toEqual([{ code: 'K7M2QX' }]);
 });
 
+test('shows a request before the server answers', async () => {
+  apiMock.onPost('/pacts/pact-1/join').reply(() => new Promise(() => {}));
+  await renderJoin();
+  fireEvent.press(await screen.findByRole('button', { name: 'I agree' }));
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+});
+
+test('shows a cancellation before the server answers', async () => {
+  apiMock.onDelete('/pacts/pact-1/join').reply(() => new Promise(() => {}));
+  await renderJoin({ membership: 'requested' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel request' }));
+  expect(await screen.findByRole('button', { name: 'I agree' })).toBeOnTheScreen();
+});
+
+test('keeps the request when cancelling fails', async () => {
+  apiMock.onDelete('/pacts/pact-1/join').reply(500, { code: 'internal_error', message: '' });
+  await renderJoin({ membership: 'requested' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel request' }));
+  await screen.findByText(/Something went wrong/);
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+});
+
 test('does not call a cancelled request denied', async () => {
   await renderJoin({ membership: 'requested' });
   const cancelButton = await screen.findByRole('button', { name: 'Cancel request' });

@@ -53,6 +53,14 @@ test('reverts a pick that failed', async () => {
   await waitFor(() => expect(screen.getByLabelText(SLOT_LABEL)).not.toBeChecked());
 });
 
+test('shows a confirmation before the server answers', async () => {
+  await renderMeal();
+  apiMock.onPost('/meal-slots/slot-1/confirm').reply(() => new Promise(() => {}));
+  fireEvent.press(screen.getByLabelText(/^Options for/));
+  fireEvent.press(screen.getByLabelText('Confirm this time'));
+  expect(await screen.findByText('It’s a date!')).toBeOnTheScreen();
+});
+
 test('removes a slot', async () => {
   await renderMeal();
   apiMock.onDelete('/meal-slots/slot-1').reply(200, { slots: [] });

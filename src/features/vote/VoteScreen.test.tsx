@@ -1,3 +1,4 @@
+import type { Schemas } from '@/shared/api/types';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock, getRequestBodies } from '@test/apiMock';
@@ -20,6 +21,18 @@ function voteInvalid() {
   fireEvent.press(screen.getByLabelText('Vote Invalid'));
 }
 
+function emitTally(tally: Schemas['Tally']) {
+  const poll = { id: 'challenge-1', pactId: 'pact-1', roundId: 'round-1' };
+  return emitSocketEvent('vote:update', { ...poll, tally, isResolved: false });
+}
+
+async function renderPendingVote() {
+  await renderVote();
+  apiMock.onPost(`${URL}/vote`).reply(() => new Promise(() => {}));
+  voteInvalid();
+  await screen.findByText('Your vote is in');
+}
+
 test('shows the reason for the challenge', async () => {
   await renderVote();
   expect(screen.getByText('That photo is from last week')).toBeOnTheScreen();
@@ -36,6 +49,26 @@ test('sends the confirmed choice', async () => {
   voteInvalid();
   await screen.findByText('Your vote is in');
   expect(getRequestBodies('post', `${URL}/vote`)).toEqual([{ choice: 'no' }]);
+});
+
+test('counts the vote before the server answers', async () => {
+  await renderPendingVote();
+  expect(screen.getByLabelText('Invalid: 1')).toBeOnTheScreen();
+});
+
+test('counts the vote once when the live tally precedes the response', async () => {
+  await renderPendingVote();
+  await emitTally({ yesCount: 1, noCount: 1, remainingCount: 1 });
+  await screen.findByLabelText('Valid: 1');
+  expect(screen.getByLabelText('Invalid: 1')).toBeOnTheScreen();
+});
+
+test('offers the choices again after a failed vote', async () => {
+  await renderVote();
+  apiMock.onPost(`${URL}/vote`).reply(500, { code: 'internal_error', message: '' });
+  voteInvalid();
+  await screen.findByText(/Something went wrong/);
+  expect(await screen.findByLabelText('Valid')).toBeOnTheScreen();
 });
 
 test('explains a refused vote', async () => {
@@ -58,14 +91,7 @@ test('removes the buttons when the vote expires', async () => {
 
 test('shows a live tally', async () => {
   await renderVote();
-  const tally = { yesCount: 1, noCount: 0, remainingCount: 2 };
-  await emitSocketEvent('vote:update', {
-    id: 'challenge-1',
-    pactId: 'pact-1',
-    roundId: 'round-1',
-    tally,
-    isResolved: false,
-  });
+  await emitTally({ yesCount: 1, noCount: 0, remainingCount: 2 });
   expect(await screen.findByLabelText('Valid: 1')).toBeOnTheScreen();
 });
 

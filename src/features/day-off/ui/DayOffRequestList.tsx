@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getPollBadge, getPollHref, getPollState } from '@/features/polls/model/poll';
+import { usePollWithPendingVote } from '@/features/polls/model/useCastVote';
 import { VoteButtons } from '@/features/polls/ui/VoteButtons';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Schemas } from '@/shared/api/types';
@@ -20,7 +21,7 @@ type DayOffRequest = Schemas['DayOffRequest'];
 
 function RequestRow({ request, now }: { request: DayOffRequest; now: Date }): ReactNode {
   const userId = useUserId();
-  const state = getPollState(request, userId, now);
+  const state = getPollState(usePollWithPendingVote(request), userId, now);
   const { person, dates, reason } = request;
   const details = [
     describeDates(dates),

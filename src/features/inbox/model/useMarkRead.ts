@@ -15,15 +15,26 @@ import { queryClient } from '@/shared/api/queryClient';
 import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
 import type { Schemas } from '@/shared/api/types';
 
-type ReadRequest = { itemIds: string[]; send: () => Promise<Schemas['UnreadCount']> };
+type ReadRequest = {
+  /** The cached items that become read. */
+  itemIds: string[];
+  /** How far the bell's count drops. It can include items on pages that are not loaded. */
+  readCount: number;
+  send: () => Promise<Schemas['UnreadCount']>;
+};
 
 function useReadMutation(showsOwnError: boolean): (request: ReadRequest) => void {
   return useMutation({
     mutationFn: ({ send }: ReadRequest) => send(),
     meta: { showsOwnError },
-    onMutate: ({ itemIds }) => updateCachedInbox((inbox) => setReadState(inbox, itemIds, true)),
-    onError: (_error, { itemIds }) =>
-      updateCachedInbox((inbox) => setReadState(inbox, itemIds, false)),
+    onMutate: ({ itemIds, readCount }) => {
+      updateCachedInbox((inbox) => setReadState(inbox, itemIds, true));
+      updateUnreadCount((unreadCount) => unreadCount - readCount);
+    },
+    onError: (_error, { itemIds, readCount }) => {
+      updateCachedInbox((inbox) => setReadState(inbox, itemIds, false));
+      updateUnreadCount((unreadCount) => unreadCount + readCount);
+    },
     onSuccess: ({ unreadCount }, { itemIds }) => {
       // A page that loaded during the request has overwritten the optimistic update.
       updateCachedInbox((inbox) => setReadState(inbox, itemIds, true));
@@ -37,11 +48,11 @@ function useReadMutation(showsOwnError: boolean): (request: ReadRequest) => void
 export function useMarkItemRead(): (item: InboxItem) => void {
   const mutate = useReadMutation(true);
   return ({ id, isRead }) => {
-    if (!isRead) mutate({ itemIds: [id], send: () => markItemRead(id) });
+    if (!isRead) mutate({ itemIds: [id], readCount: 1, send: () => markItemRead(id) });
   };
 }
 
-export function useMarkAllRead(): () => void {
+export function useMarkAllRead(unreadCount: number): () => void {
   const mutate = useReadMutation(false);
   return () => {
     const inbox = queryClient.getQueryData(inboxQuery.queryKey);
@@ -50,6 +61,7 @@ export function useMarkAllRead(): () => void {
     if (!newestItem) return;
     mutate({
       itemIds: items.filter(({ isRead }) => !isRead).map(({ id }) => id),
+      readCount: unreadCount,
       send: () => markItemsRead(newestItem.createdAt),
     });
   };

@@ -12,7 +12,8 @@ import { cacheInvite, invalidateInvite } from './inviteQuery';
 
 export type JoinRequestControls = {
   status: JoinStatus;
-  isBusy: boolean;
+  /** True while `status` is ahead of the server. A second change must wait, to keep their order. */
+  isUnsaved: boolean;
   sendRequest: () => void;
   cancelRequest: () => void;
 };
@@ -24,7 +25,6 @@ export function useJoinRequest(invite: Invite, isFresh: boolean): JoinRequestCon
   const request = useMutation({
     mutationFn: () => requestToJoin(invite),
     onSuccess: ({ membership }) => {
-      haptics.playEffect('success');
       cancellation.reset();
       cacheInvite({ ...invite, membership });
       void invalidatePact(invite.pactId);
@@ -41,11 +41,25 @@ export function useJoinRequest(invite: Invite, isFresh: boolean): JoinRequestCon
   if (isFresh && invite.membership === 'requested' && !wasPending) setWasPending(true);
   const isCancelledByUser = cancellation.isPending || cancellation.isSuccess;
 
+  function getMembership(): Invite['membership'] {
+    if (request.isPending) return 'requested';
+    return cancellation.isPending ? 'none' : invite.membership;
+  }
+
   return {
-    status: getJoinStatus(invite, wasPending && !isCancelledByUser),
-    isBusy: request.isPending || cancellation.isPending,
-    sendRequest: () => request.mutate(),
+    status: getJoinStatus(
+      { ...invite, membership: getMembership() },
+      wasPending && !isCancelledByUser,
+    ),
+    isUnsaved: request.isPending || cancellation.isPending,
+    sendRequest() {
+      haptics.playEffect('success');
+      request.mutate();
+    },
     cancelRequest: () =>
-      cancellation.mutate(undefined, { onSettled: () => void invalidateInvite(invite) }),
+      cancellation.mutate(undefined, {
+        onSuccess: () => cacheInvite({ ...invite, membership: 'none' }),
+        onSettled: () => void invalidateInvite(invite),
+      }),
   };
 }

@@ -27,7 +27,7 @@ type Props = { invite: Invite; controls: JoinRequestControls };
 
 /** The viewer's standing with the pact, and the one action that follows from it. */
 export function JoinPanel({ invite, controls }: Props): ReactNode {
-  const { status, isBusy, sendRequest, cancelRequest } = controls;
+  const { status, isUnsaved, sendRequest, cancelRequest } = controls;
   const openPact = {
     title: t('join.openPact'),
     onPress: () => router.replace(`/pact/${invite.pactId}`),
@@ -60,7 +60,7 @@ export function JoinPanel({ invite, controls }: Props): ReactNode {
             </Column>
           </Row>
         )}
-        <Button {...buttons[status]} isLoading={isBusy} />
+        <Button {...buttons[status]} isDisabled={isUnsaved} />
       </Column>
     </BottomPanel>
   );

@@ -1,22 +1,24 @@
 import { callApi } from '@/shared/api/callApi';
 import type { Schemas } from '@/shared/api/types';
 
-type Meal = Schemas['Meal'];
+export type MealChange = { slotId: string } & (
+  { kind: 'propose'; startsAt: string } | { kind: 'pick' | 'unpick' | 'confirm' | 'remove' }
+);
 
-export type SlotPick = { slotId: string; isPicked: boolean };
-
-export function proposeSlot(roundId: string, body: Schemas['MealSlotRequest']): Promise<Meal> {
-  return callApi('post', '/rounds/{roundId}/meal-slots', { path: { roundId }, body });
-}
-
-export function removeSlot(slotId: string): Promise<Meal> {
-  return callApi('delete', '/meal-slots/{slotId}', { path: { slotId } });
-}
-
-export function confirmSlot(slotId: string): Promise<Meal> {
-  return callApi('post', '/meal-slots/{slotId}/confirm', { path: { slotId } });
-}
-
-export function savePick({ slotId, isPicked }: SlotPick): Promise<Meal> {
-  return callApi(isPicked ? 'put' : 'delete', '/meal-slots/{slotId}/pick', { path: { slotId } });
+export function saveMealChange(roundId: string, change: MealChange): Promise<Schemas['Meal']> {
+  const path = { slotId: change.slotId };
+  switch (change.kind) {
+    case 'propose': {
+      const body = { id: change.slotId, startsAt: change.startsAt };
+      return callApi('post', '/rounds/{roundId}/meal-slots', { path: { roundId }, body });
+    }
+    case 'pick':
+      return callApi('put', '/meal-slots/{slotId}/pick', { path });
+    case 'unpick':
+      return callApi('delete', '/meal-slots/{slotId}/pick', { path });
+    case 'confirm':
+      return callApi('post', '/meal-slots/{slotId}/confirm', { path });
+    case 'remove':
+      return callApi('delete', '/meal-slots/{slotId}', { path });
+  }
 }

@@ -1,10 +1,8 @@
 import { addDays, set } from 'date-fns';
 
-import type { Person, Schemas } from '@/shared/api/types';
+import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, formatTime } from '@/shared/time/format';
-
-import type { SlotPick } from '../api/mealsApi';
 
 export type MealSlot = Schemas['MealSlot'];
 
@@ -17,25 +15,6 @@ export function formatSlotTime({ startsAt }: Pick<MealSlot, 'startsAt'>): string
 
 export function isSlotPast({ startsAt }: MealSlot, now: Date): boolean {
   return Date.parse(startsAt) <= now.getTime();
-}
-
-/** Shows a pick before the server has saved it. It is pure and idempotent. */
-export function applyPick(
-  slots: MealSlot[],
-  { slotId, isPicked }: SlotPick,
-  viewer: Person,
-): MealSlot[] {
-  return slots.map((slot) => {
-    if (slot.id !== slotId || slot.isPicked === isPicked) return slot;
-    return {
-      ...slot,
-      isPicked,
-      pickCount: slot.pickCount + (isPicked ? 1 : -1),
-      pickedBy: isPicked
-        ? [...slot.pickedBy, viewer]
-        : slot.pickedBy.filter(({ id }) => id !== viewer.id),
-    };
-  });
 }
 
 /** The future slot with the most picks, and the earliest of those on a tie. */

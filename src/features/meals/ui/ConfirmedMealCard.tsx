@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 
-import type { Schemas } from '@/shared/api/types';
 import { SpotIllustration } from '@/shared/art/SpotIllustration';
 import { t } from '@/shared/i18n/i18n';
 import { Card } from '@/shared/ui/Card';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import { formatSlotTime, isSlotPast } from '../model/mealSlots';
+import { formatSlotTime, isSlotPast, type MealSlot } from '../model/mealSlots';
 
-type Props = { meal: Schemas['Meal']; now: Date };
+type Props = { slots: readonly MealSlot[]; now: Date };
 
-export function ConfirmedMealCard({ meal, now }: Props): ReactNode {
-  const slot = meal.slots.find(({ isConfirmed }) => isConfirmed);
+export function ConfirmedMealCard({ slots, now }: Props): ReactNode {
+  const slot = slots.find(({ isConfirmed }) => isConfirmed);
   if (!slot) return null;
   return (
     <Card tone="success" accessible aria-live="polite">

@@ -7,18 +7,17 @@ import { Section } from '@/shared/ui/Section';
 import { Column } from '@/shared/ui/Stack';
 
 import { findLeadingSlot, formatSlotTime, isSlotPast } from '../model/mealSlots';
-import { useMealPicks } from '../model/useMealPicks';
+import type { Meal } from '../model/useMeal';
 import { MealEmptyState } from './MealEmptyState';
 import { MealSlotRow } from './MealSlotRow';
 import { MealSlotSheet } from './MealSlotSheet';
 import { ProposeSlotButton } from './ProposeSlotButton';
 
-type Props = { recap: Schemas['Recap']; now: Date };
+type Props = { meal: Meal; pact: Schemas['Recap']['pact']; now: Date };
 
-export function MealPicker({ recap, now }: Props): ReactNode {
-  const { slots, togglePick } = useMealPicks(recap);
+export function MealPicker({ meal, pact: { isOwner, terms }, now }: Props): ReactNode {
+  const { slots, changeMeal } = meal;
   const [openSlotId, setOpenSlotId] = useState<string | null>(null);
-  const { isOwner, terms } = recap.pact;
   const openSlot = slots.find(({ id }) => id === openSlotId);
   const isUndecided = !slots.some(({ isConfirmed }) => isConfirmed);
   const leadingSlot = isOwner && isUndecided && findLeadingSlot(slots, now);
@@ -35,7 +34,9 @@ export function MealPicker({ recap, now }: Props): ReactNode {
             key={slot.id}
             slot={slot}
             isPast={isSlotPast(slot, now)}
-            onToggle={() => togglePick(slot)}
+            onToggle={() =>
+              changeMeal({ kind: slot.isPicked ? 'unpick' : 'pick', slotId: slot.id })
+            }
             onOpenOptions={isOwner ? () => setOpenSlotId(slot.id) : undefined}
           />
         ))}
@@ -47,13 +48,13 @@ export function MealPicker({ recap, now }: Props): ReactNode {
             onPress={() => setOpenSlotId(leadingSlot.id)}
           />
         )}
-        {isOwner && <ProposeSlotButton recap={recap} now={now} />}
+        {isOwner && <ProposeSlotButton meal={meal} now={now} />}
       </Column>
       {openSlot && (
         <MealSlotSheet
-          recap={recap}
           slot={openSlot}
           isPast={isSlotPast(openSlot, now)}
+          onChange={changeMeal}
           onClose={() => setOpenSlotId(null)}
         />
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { useUserId } from '@/features/session/model/sessionStore';
-import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatList } from '@/shared/text/formatList';
 import { Button } from '@/shared/ui/Button';
@@ -10,17 +9,19 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-import { confirmSlot, removeSlot } from '../api/mealsApi';
+import type { MealChange } from '../api/mealsApi';
 import { formatSlotTime, type MealSlot } from '../model/mealSlots';
-import { useMealMutation } from '../model/useMealMutation';
 
-type Props = { recap: Schemas['Recap']; slot: MealSlot; isPast: boolean; onClose: () => void };
+type Props = {
+  slot: MealSlot;
+  isPast: boolean;
+  onChange: (change: MealChange) => void;
+  onClose: () => void;
+};
 
 /** Where the owner confirms or removes a slot. */
-export function MealSlotSheet({ recap, slot, isPast, onClose }: Props): ReactNode {
+export function MealSlotSheet({ slot, isPast, onChange, onClose }: Props): ReactNode {
   const userId = useUserId();
-  const confirmation = useMealMutation(recap, confirmSlot);
-  const removal = useMealMutation(recap, removeSlot);
   const canConfirm = !slot.isConfirmed && !isPast;
   const names = slot.pickedBy.map(({ id, displayName }) =>
     id === userId ? t('recap.you') : displayName,
@@ -30,6 +31,11 @@ export function MealSlotSheet({ recap, slot, isPast, onClose }: Props): ReactNod
     canConfirm && t('meals.sheet.confirmMessage'),
     t(slot.isConfirmed ? 'meals.sheet.confirmedMessage' : 'meals.sheet.removeMessage'),
   ];
+
+  function submitChange(kind: 'confirm' | 'remove'): void {
+    onClose();
+    onChange({ kind, slotId: slot.id });
+  }
 
   return (
     <Sheet
@@ -43,20 +49,13 @@ export function MealSlotSheet({ recap, slot, isPast, onClose }: Props): ReactNod
       </Text>
       <Column gap="sm">
         {canConfirm && (
-          <Button
-            title={t('meals.sheet.confirm')}
-            isLoading={confirmation.isPending}
-            isDisabled={removal.isPending}
-            onPress={() => confirmation.mutate(slot.id, { onSuccess: onClose })}
-          />
+          <Button title={t('meals.sheet.confirm')} onPress={() => submitChange('confirm')} />
         )}
         <Button
           title={t('meals.sheet.remove')}
           variant="outlined"
           icon="trash-outline"
-          isLoading={removal.isPending}
-          isDisabled={confirmation.isPending}
-          onPress={() => removal.mutate(slot.id, { onSuccess: onClose })}
+          onPress={() => submitChange('remove')}
         />
       </Column>
     </Sheet>

@@ -4,29 +4,24 @@ import { useState, type ReactNode } from 'react';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { LIMITS } from '@/shared/api/limits.gen';
-import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
 import { Text } from '@/shared/ui/Text';
 
-import { proposeSlot } from '../api/mealsApi';
 import { getSuggestedTime } from '../model/mealSlots';
-import { useMealMutation } from '../model/useMealMutation';
+import type { Meal } from '../model/useMeal';
 
-type Props = { recap: Schemas['Recap']; now: Date };
+type Props = { meal: Meal; now: Date };
 
-export function ProposeSlotButton({ recap, now }: Props): ReactNode {
+export function ProposeSlotButton({ meal: { slots, changeMeal }, now }: Props): ReactNode {
   const { DateTimePicker } = useAdapters();
   // Fixed when the picker opens, because a new value would reset what the user has chosen in it.
   const [initialValue, setInitialValue] = useState<Date | null>(null);
-  const { mutate, isPending } = useMealMutation(recap, (startsAt: Date) =>
-    proposeSlot(recap.round.id, { id: randomUUID(), startsAt: startsAt.toISOString() }),
-  );
-  const { slots } = recap.meal;
 
   function handleConfirm(value: Date): void {
     setInitialValue(null);
-    mutate(startOfMinute(value));
+    const startsAt = startOfMinute(value).toISOString();
+    changeMeal({ kind: 'propose', slotId: randomUUID(), startsAt });
   }
 
   if (slots.length >= LIMITS.maxMealSlots) {
@@ -43,7 +38,6 @@ export function ProposeSlotButton({ recap, now }: Props): ReactNode {
         icon="add"
         size="medium"
         variant={slots.length === 0 ? 'tinted' : 'plain'}
-        isLoading={isPending}
         onPress={() => setInitialValue(getSuggestedTime(slots, now))}
       />
       {initialValue && (

@@ -8,5 +8,5 @@ export function useVoteEvents(): void {
   useSocketEvent('vote:update', ({ id, tally }) =>
     updateCachedPoll(id, (poll) => ({ ...poll, tally: getLatestTally(poll.tally, tally) })),
   );
-  useSocketEvent('pact:update', () => void invalidatePolls());
+  useSocketEvent('pact:update', ({ pactId }) => void invalidatePolls(pactId));
 }

@@ -22,7 +22,7 @@ const CHOICES = [
 
 /** Both buttons have one style, so that the screen favours neither choice. */
 export function VoteButtons({ poll, isCompact = false }: Props): ReactNode {
-  const { sendVote, pendingChoice } = useCastVote(poll);
+  const sendVote = useCastVote(poll);
   const [selectedChoice, setSelectedChoice] = useState<VoteChoice | null>(null);
   const name = poll.person.displayName;
 
@@ -43,8 +43,6 @@ export function VoteButtons({ poll, isCompact = false }: Props): ReactNode {
             icon={icon}
             size={isCompact ? 'medium' : 'large'}
             variant={isCompact ? 'outlined' : 'filled'}
-            isLoading={pendingChoice === choice}
-            isDisabled={pendingChoice !== null && pendingChoice !== choice}
             onPress={() => setSelectedChoice(choice)}
             style={styles.button}
           />

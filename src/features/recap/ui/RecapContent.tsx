@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useMeal } from '@/features/meals/model/useMeal';
 import { ConfirmedMealCard } from '@/features/meals/ui/ConfirmedMealCard';
 import { MealPicker } from '@/features/meals/ui/MealPicker';
 import { getPactType } from '@/features/pact-types/pactTypes';
@@ -23,14 +24,15 @@ import { Standings } from './Standings';
 type Props = { recap: Schemas['Recap']; now: Date };
 
 export function RecapContent({ recap, now }: Props): ReactNode {
-  const { pact, round, outcome, meal, revisedAt } = recap;
+  const { pact, round, outcome, revisedAt } = recap;
+  const meal = useMeal(recap);
   const { icon, tone } = getPactType(pact.terms.habit.type);
   const hasStakes = pact.terms.stakes !== null;
 
   return (
     <>
       <RecapHero recap={recap} />
-      <ConfirmedMealCard meal={meal} now={now} />
+      <ConfirmedMealCard slots={meal.slots} now={now} />
       {isProvisional(round) && (
         <Notice tone="violet" icon="hourglass-outline" text={describeRoundState(round)} />
       )}
@@ -54,7 +56,7 @@ export function RecapContent({ recap, now }: Props): ReactNode {
         </RowGroup>
       )}
       <Standings recap={recap} />
-      {round.state !== 'active' && <MealPicker recap={recap} now={now} />}
+      {round.state !== 'active' && <MealPicker meal={meal} pact={pact} now={now} />}
       {!isProvisional(round) && (
         <Notice
           icon={round.state === 'closed' ? 'lock-closed-outline' : 'time-outline'}

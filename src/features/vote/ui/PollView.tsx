@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getPollState, type Poll } from '@/features/polls/model/poll';
+import { usePollWithPendingVote } from '@/features/polls/model/useCastVote';
 import { VoteButtons } from '@/features/polls/ui/VoteButtons';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { t } from '@/shared/i18n/i18n';
@@ -20,7 +21,8 @@ import { VoteTally } from './VoteTally';
 
 type Props = { poll: Poll; onRefresh: () => Promise<unknown> };
 
-export function PollView({ poll, onRefresh }: Props): ReactNode {
+export function PollView({ poll: cachedPoll, onRefresh }: Props): ReactNode {
+  const poll = usePollWithPendingVote(cachedPoll);
   const now = useNow();
   const state = getPollState(poll, useUserId(), now);
 
