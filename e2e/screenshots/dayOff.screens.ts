@@ -18,10 +18,8 @@ test('asking for a day off', async ({ server, clock, openPhone }) => {
   await pressButton(page, 'Ask for a day off');
   await page.getByRole('checkbox', { name: 'Today' }).click();
   await capture(page, 'day-off-form');
-  await page.setViewportSize({ width: 320, height: 700 });
   await pressButton(page, 'Ask for 2 days off');
-  await capture(page, 'day-off-form-320-invalid');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await capture(page, 'day-off-form-invalid');
   await pressButton(page, 'Feeling ill');
   await pressButton(page, 'Ask for 2 days off');
   await expect(page.getByText('Your friends are voting')).toBeVisible();
@@ -67,7 +65,7 @@ test('voting on a day off', async ({ server, clock, openPhone }) => {
   await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
   await expect(banner).toBeVisible();
   await capture(page, 'day-off-recap');
-  await pressButton(page, 'Why? Joon');
+  await page.getByRole('button', { name: /^Rank \d+, Joon/ }).click();
   await capture(page, 'recap-why-day');
   for (const voter of [theo, ada]) await voteOnDayOff(voter, request.id, 'no');
   await phone.restart(`/day-off/${request.id}`);
@@ -79,4 +77,15 @@ test('voting on a day off', async ({ server, clock, openPhone }) => {
   await phone.restart(`/pact/${pact.id}/day-off`);
   await expect(page.getByText('No day to ask for')).toBeVisible();
   await capture(page, 'day-off-empty');
+});
+
+test('a tied day off', async ({ server, clock, openPhone }) => {
+  const { mina, joon, theo, round } = await createGroupPact(server);
+  const request = await requestDayOff(joon, round.id, [round.startDate]);
+  await voteOnDayOff(mina, request.id, 'yes');
+  await voteOnDayOff(theo, request.id, 'no');
+  await clock.advance({ hours: 25 });
+  const { page } = await openPhone({ user: mina, path: `/day-off/${request.id}` });
+  await expect(page.getByText('It’s a tie, so nothing changes')).toBeVisible();
+  await capture(page, 'day-off-tie');
 });

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
+import { createUser } from '../support/scenarios';
 
 test('asking for help and answering', async ({ server, clock, openPhone }) => {
   const terms = { title: 'No Sugar January', habit: { type: 'quit' } } as const;
@@ -47,7 +50,25 @@ test('asking for help and answering', async ({ server, clock, openPhone }) => {
   await capture(page, 'help-recent');
 
   await recentRequest.click();
-  await page.setViewportSize({ width: 320, height: 700 });
   await expect(page.getByText('Mochi is here')).toBeVisible();
-  await capture(page, 'help-past-320');
+  await capture(page, 'help-past');
+});
+
+test('a request that is loading, failed or gone', async ({ server, openPhone }) => {
+  const path = `/help/${randomUUID()}`;
+  const { page, restart } = await openPhone({ user: await createUser(server, 'Mina'), path });
+  await expect(page.getByText('This one’s gone')).toBeVisible();
+  await capture(page, 'help-unavailable');
+
+  await page.route('**/help-requests/*', () => {});
+  await restart(path);
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture(page, 'help-loading');
+
+  await page.route('**/help-requests/*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await restart(path);
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'help-error');
 });

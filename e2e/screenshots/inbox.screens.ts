@@ -67,9 +67,18 @@ test('the inbox in each state', async ({ server, openPhone }) => {
   await expect(page.getByText('Theo cheered you on')).toBeVisible();
   await capture(page, 'inbox');
 
-  await page.setViewportSize({ width: 320, height: 1100 });
   await page.getByTestId('inbox-list').hover();
-  await page.mouse.wheel(0, 2000);
+  await page.mouse.wheel(0, 5000);
   await expect(page.getByText('The pact has ended')).toBeInViewport();
-  await capture(page, 'inbox-320-end');
+  await capture(page, 'inbox-end');
+});
+
+test('an inbox that does not load', async ({ server, openPhone }) => {
+  const { page } = await openPhone({ user: await createUser(server, 'Mina') });
+  await page.route('**/inbox', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await page.getByRole('button', { name: 'Inbox' }).click();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'inbox-error');
 });

@@ -13,7 +13,7 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
   const { page } = await openPhone({ user: mina, path: recapPath });
   await expect(page.getByText('Get everyone round a table')).toBeVisible();
   await capture(page, 'meal-empty');
-  await pressButton(page, 'Why? Joon');
+  await page.getByRole('button', { name: /^Rank \d+, Joon/ }).click();
   await expect(page.getByText('Thursday 21 January')).toBeVisible();
   await capture(page, 'recap-why');
   await pressButton(page, 'Done');
@@ -36,8 +36,7 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
   const member = await openPhone({
     user: joon,
     path: recapPath,
-    viewport: { width: 320, height: 1100 },
   });
   await expect(member.page.getByText(/This round is closed/)).toBeVisible();
-  await capture(member.page, 'meal-320-confirmed');
+  await capture(member.page, 'meal-confirmed');
 });

@@ -41,18 +41,38 @@ test('a missed day, before and after friends write', async ({ server, clock, ope
   await capture(page, 'missed-day-replied');
 });
 
-test('several misses on a small phone', async ({ server, clock, openPhone }) => {
+test('several misses', async ({ server, clock, openPhone }) => {
   const { mina, joon } = await createRunningPact(server);
   const habit = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 } as const;
   const pact = await createPact(mina, { title: 'Gym Buddies', habit, roundDays: 7 });
   await joinPact(joon, pact, mina);
   await startRound(mina, pact);
   await clock.advance({ days: 7 });
-  const { page } = await openPhone({ user: mina, viewport: { width: 320, height: 700 } });
+  const { page } = await openPhone({ user: mina });
   await expect(page.getByText(/3 workouts short/)).toBeVisible();
-  await capture(page, 'missed-day-320');
+  await capture(page, 'missed-day-several');
 
   await page.getByRole('button', { name: 'Why?' }).first().click();
   await expect(page.getByText('0 of 3 workouts')).toBeVisible();
   await capture(page, 'missed-day-why-workout');
+});
+
+test('loading, failed and empty', async ({ server, openPhone }) => {
+  const { page, restart } = await openPhone({ user: await createUser(server, 'Mina') });
+  await page.route('**/me/misses', () => {});
+  await restart('/missed-day');
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await capture(page, 'missed-day-loading');
+
+  await page.route('**/me/misses', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await restart('/missed-day');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, 'missed-day-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('All caught up')).toBeVisible();
+  await capture(page, 'missed-day-empty');
 });

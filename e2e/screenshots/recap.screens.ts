@@ -69,9 +69,9 @@ function buildCrowdedRecap(): Schemas['Recap'] {
   });
 }
 
-test('loading, and a revised recap on a small phone', async ({ server, openPhone }) => {
+test('loading, revised and unavailable', async ({ server, openPhone }) => {
   const { mina, pact, round } = await createRunningPact(server);
-  const phone = await openPhone({ user: mina, viewport: { width: 320, height: 900 } });
+  const phone = await openPhone({ user: mina });
   const { page } = phone;
   await page.route('**/rounds/*/recap', () => {});
   await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
@@ -81,5 +81,10 @@ test('loading, and a revised recap on a small phone', async ({ server, openPhone
   await page.route('**/rounds/*/recap', (route) => route.fulfill({ json: buildCrowdedRecap() }));
   await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
   await expect(page.getByText(/This result changed/)).toBeVisible();
-  await capture(page, 'recap-320-revised');
+  await capture(page, 'recap-revised');
+
+  await page.unrouteAll();
+  await phone.restart(`/pact/${pact.id}/recap/${pact.id}`);
+  await expect(page.getByText('This recap isn’t here')).toBeVisible();
+  await capture(page, 'recap-unavailable');
 });

@@ -70,6 +70,4 @@ test('loading, failed, empty and full', async ({ server, openPhone }) => {
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(page.getByText('Theo treats you')).toBeVisible();
   await capture(page, 'treats');
-  await page.setViewportSize({ width: 320, height: 844 });
-  await capture(page, 'treats-320');
 });

@@ -9,7 +9,7 @@ import { scrollPactDetail } from '../steps/pactDetail';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createGroupPact, openChallenge, sendVote } from '../support/groupPact';
-import { checkIn, signInUser } from '../support/scenarios';
+import { checkIn, createUser, joinPact, signInUser } from '../support/scenarios';
 
 test('opening a challenge and voting on it', async ({ server, openPhone }) => {
   const { mina, joon, theo, ada, pact } = await createGroupPact(server);
@@ -58,12 +58,10 @@ test('the other states of a vote', async ({ server, clock, openPhone }) => {
   const phone = await openPhone({
     user: mina,
     path: `/vote/${own.id}`,
-    viewport: { width: 320, height: 700 },
   });
   const { page } = phone;
   await expect(page.getByText('Your friends are voting')).toBeVisible();
-  await capture(page, 'vote-320-own');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await capture(page, 'vote-own');
 
   await clock.advance({ hours: 18 });
   const friend = await openChallenge(theo, friendCheckIn.id);
@@ -85,6 +83,21 @@ test('the other states of a vote', async ({ server, clock, openPhone }) => {
   await phone.restart(`/vote/${round.id}`);
   await expect(page.getByLabel('Loading')).toBeVisible();
   await capture(page, 'vote-loading');
+});
+
+test('a late joiner, and a vote without votes', async ({ server, clock, openPhone }) => {
+  const { mina, joon, pact } = await createGroupPact(server);
+  const challenge = await openChallenge(mina, (await checkIn(joon, pact)).id);
+  await clock.advance({ hours: 1 });
+  const lateJoiner = await createUser(server, 'Kai');
+  await joinPact(lateJoiner, pact, mina);
+  const { page } = await openPhone({ user: lateJoiner, path: `/vote/${challenge.id}` });
+  await expect(page.getByText('The others are voting')).toBeVisible();
+  await capture(page, 'vote-late-joiner');
+
+  await clock.advance({ hours: 24 });
+  await expect(page.getByText(/^Nobody voted/)).toBeVisible();
+  await capture(page, 'vote-no-votes');
 });
 
 test('an open vote on a photo', async ({ server, openPhone }) => {

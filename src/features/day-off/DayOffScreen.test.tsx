@@ -29,6 +29,17 @@ test('sends the selected dates and the reason', async () => {
   ]);
 });
 
+test('shows the new request before its own query has loaded', async () => {
+  const request = buildDayOffRequest({ person: buildPerson(), canVote: false });
+  apiMock.onPost(URL).reply(200, request);
+  await renderForm(`?date=${TODAY}`);
+  for (const url of ['/home', `${URL}/day-off-1`])
+    apiMock.onGet(url).reply(() => new Promise(() => {}));
+  fireEvent.press(screen.getByLabelText('Travelling'));
+  fireEvent.press(screen.getByLabelText('Ask for the day off'));
+  expect(await screen.findByText('Your friends are voting')).toBeOnTheScreen();
+});
+
 test('requires a date', async () => {
   await renderForm();
   fireEvent.press(screen.getByLabelText('Ask for the day off'));

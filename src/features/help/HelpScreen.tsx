@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useUserId } from '@/features/session/model/sessionStore';
 import { isRefusal } from '@/shared/api/ApiError';
 import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
+import { radius, space } from '@/shared/theme/metrics';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
@@ -21,10 +23,11 @@ import { HoldOnView } from './ui/HoldOnView';
 
 function HelpSkeleton(): ReactNode {
   return (
-    <Column gap="md">
-      <Skeleton height={240} />
-      <Skeleton height={72} />
-      <Skeleton height={72} />
+    <Column gap="lg" style={styles.skeleton}>
+      <Skeleton height={180} width={180} borderRadius={radius.full} />
+      <Skeleton height={32} width="65%" />
+      <Skeleton height={20} width="80%" />
+      <Skeleton height={72} width="100%" />
     </Column>
   );
 }
@@ -61,3 +64,7 @@ export function HelpScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', paddingTop: space.sm },
+});

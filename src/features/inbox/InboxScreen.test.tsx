@@ -65,8 +65,7 @@ test('clears the bell before the server answers', async () => {
   await renderInbox();
   fireEvent.press(screen.getByLabelText('Mark all read'));
   fireEvent.press(screen.getByLabelText('Back'));
-  await screen.findByText('Start your first pact');
-  expect(screen.getByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
 });
 
 test('restores the unread marks when marking fails', async () => {

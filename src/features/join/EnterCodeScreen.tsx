@@ -13,15 +13,21 @@ import { SpotIllustration } from '@/shared/art/SpotIllustration';
 import { t } from '@/shared/i18n/i18n';
 import { fontFamily } from '@/shared/theme/typography';
 import { ActionBar } from '@/shared/ui/ActionBar';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { FormTextField } from '@/shared/ui/FormTextField';
 import { Header } from '@/shared/ui/Header';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Column, Row } from '@/shared/ui/Stack';
+import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { showErrorToast } from '@/shared/ui/toast';
 
 import { prefetchInvitation } from './model/prefetchInvitation';
+
+const CODE_LENGTHS = {
+  codeLength: LIMITS.inviteCodeLength,
+  referralCodeLength: LIMITS.referralCodeLength,
+};
 
 export function EnterCodeScreen(): ReactNode {
   const { control, handleSubmit, setError, setValue } = useForm({ defaultValues: { text: '' } });
@@ -34,14 +40,8 @@ export function EnterCodeScreen(): ReactNode {
 
   const submitForm = handleSubmit(({ text }) => {
     const code = parseInviteCode(text);
-    if (!code)
-      showFieldError(
-        t('join.code.invalid', {
-          codeLength: LIMITS.inviteCodeLength,
-          referralCodeLength: LIMITS.referralCodeLength,
-        }),
-      );
-    else lookup.mutate(code, { onSuccess: () => router.replace(getInvitationPath(code)) });
+    if (!code) return showFieldError(t('join.code.invalid', CODE_LENGTHS));
+    lookup.mutate(code, { onSuccess: () => router.replace(getInvitationPath(code)) });
   });
 
   async function pasteCode(): Promise<void> {
@@ -70,15 +70,14 @@ export function EnterCodeScreen(): ReactNode {
       }
     >
       <ScrollContent>
-        <Row gap="md">
-          <SpotIllustration name="mail" size={80} />
-          <Column fill gap="xs">
+        <AdaptiveRow leading={<SpotIllustration name="mail" size={80} />}>
+          <Column gap="xs">
             <Text variant="title" role="heading">
               {t('join.code.heading')}
             </Text>
             <Text tone="neutral">{t('join.code.message')}</Text>
           </Column>
-        </Row>
+        </AdaptiveRow>
         <FormTextField
           control={control}
           name="text"

@@ -72,6 +72,12 @@ test('shows a message that arrives live', async () => {
   expect(await screen.findByText('Fresh start today!')).toBeOnTheScreen();
 });
 
+test('offers to block the sender of a message', async () => {
+  await renderMissedDay();
+  fireEvent.press(screen.getByRole('button', { name: /Fresh start today!/ }));
+  expect(await screen.findByLabelText(/^Block Theo/)).toBeOnTheScreen();
+});
+
 test('explains the window and the zone', async () => {
   await renderMissedDay();
   fireEvent.press(screen.getByLabelText('Why?'));
@@ -88,6 +94,16 @@ test('replies on the friend’s latest check-in', async () => {
       { targetUserId: 'user-2', date: YESTERDAY },
     ]),
   );
+});
+
+test('keeps a sent reply on screen without a socket event', async () => {
+  apiMock.onPost('/cheers').reply(200, buildCheer({ checkInId: null }));
+  await renderMissedDay();
+  fireEvent.press(screen.getByLabelText('Reply'));
+  fireEvent.changeText(await screen.findByDisplayValue(''), 'Thank you');
+  fireEvent.press(screen.getByLabelText(/^Send/));
+  await screen.findByText('Your kind word is on its way');
+  expect(screen.getByText(/Thank you$/)).toBeOnTheScreen();
 });
 
 test('offers no reply to a friend without a check-in', async () => {

@@ -32,8 +32,8 @@ function MissedDaySkeleton(): ReactNode {
 }
 
 export function MissedDayScreen(): ReactNode {
-  const query = useShownMisses();
   const pacts = useHome().data?.pacts ?? [];
+  const query = useShownMisses(pacts);
   const [isReplying, setIsReplying] = useState(false);
   const misses = query.data;
   const messages = mergeMessages(misses ?? []);

@@ -136,6 +136,17 @@ test('another holiday region is found by search', async () => {
   expect(screen.getByText('Holidays off in South Korea')).toBeOnTheScreen();
 });
 
+test('a long list of regions is cut to its first 20', async () => {
+  const regions = Array.from({ length: 25 }, (_, index) => ({
+    code: `R${index}`,
+    name: `Region ${index}`,
+  }));
+  apiMock.onGet('/holiday-regions').reply(200, { regions });
+  await goToHolidays();
+  await pressButtons('Use another country’s holidays');
+  expect(await screen.findAllByText(/^Region \d+$/)).toHaveLength(20);
+});
+
 test('round lengths are the plan’s', async () => {
   await goToHolidays();
   await pressButtons('No days off');

@@ -63,7 +63,7 @@ test('marks the result as provisional during voting', async () => {
 
 test('explains a recap that the server refuses', async () => {
   await renderApp(RECAP_PATH);
-  expect(await screen.findByText('That isn’t here any more.')).toBeOnTheScreen();
+  expect(await screen.findByText('This recap isn’t here')).toBeOnTheScreen();
 });
 
 test('lists the votes that hold the result', async () => {
@@ -79,6 +79,6 @@ test('says that a closed round is final', async () => {
 test('lists a member’s missed dates without the pact’s grid', async () => {
   const misses = [{ date: '2027-01-04', kind: 'missed_day', missCount: 1 } as const];
   await renderRecap({ standings: [buildStanding({ missCount: 1, misses })] });
-  fireEvent.press(screen.getByLabelText('Why? You'));
+  fireEvent.press(screen.getByRole('button', { name: /You, .* 1 miss$/ }));
   expect(await screen.findByText('Monday 4 January')).toBeOnTheScreen();
 });

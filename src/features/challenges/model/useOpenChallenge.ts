@@ -3,9 +3,15 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
+import { cacheOpenedPoll } from '@/features/polls/model/pollQuery';
 import type { CheckIn, Schemas } from '@/shared/api/types';
+import { clearDraft } from '@/shared/storage/drafts';
 
 import { createChallenge } from '../api/challengesApi';
+
+export function getChallengeDraftKey(checkIn: CheckIn): string {
+  return `challenge/${checkIn.id}`;
+}
 
 /** Every attempt sends one id, so a retry after a lost response returns the same challenge. */
 export function useOpenChallenge(
@@ -14,6 +20,10 @@ export function useOpenChallenge(
   const [id] = useState(() => randomUUID());
   return useMutation({
     mutationFn: (reason: string) => createChallenge({ id, checkInId: checkIn.id, reason }),
+    onSuccess: (challenge) => {
+      clearDraft(getChallengeDraftKey(checkIn));
+      cacheOpenedPoll(challenge);
+    },
     onSettled: () => void invalidatePact(checkIn.pactId),
   });
 }

@@ -5,12 +5,17 @@ import { useState } from 'react';
 
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
 import { getPollHref } from '@/features/polls/model/poll';
-import { setReasonDraft } from '@/features/polls/model/reasonDrafts';
+import { cacheOpenedPoll } from '@/features/polls/model/pollQuery';
 import type { Schemas } from '@/shared/api/types';
+import { clearDraft } from '@/shared/storage/drafts';
 
 import { createDayOffRequest } from '../api/dayOffApi';
 
 export type DayOffInput = Omit<Schemas['CreateDayOffRequest'], 'id'>;
+
+export function getDayOffDraftKey(roundId: string): string {
+  return `day-off/${roundId}`;
+}
 
 /** Every attempt sends one id, so a retry after a lost response returns the same request. */
 export function useRequestDayOff(
@@ -20,7 +25,8 @@ export function useRequestDayOff(
   return useMutation({
     mutationFn: (input: DayOffInput) => createDayOffRequest({ id, ...input }),
     onSuccess: (request) => {
-      setReasonDraft(request.person.id, request.roundId, '');
+      clearDraft(getDayOffDraftKey(request.roundId));
+      cacheOpenedPoll(request);
       router.replace(getPollHref(request));
     },
     onSettled: () => void invalidatePact(pactId),

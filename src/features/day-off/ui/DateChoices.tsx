@@ -1,12 +1,16 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
-import { formatRelativeDate } from '@/shared/time/format';
+import { space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useNow } from '@/shared/time/useNow';
-import { Chip } from '@/shared/ui/Chip';
+import { Button } from '@/shared/ui/Button';
+import { FieldError } from '@/shared/ui/FieldError';
 import { Section } from '@/shared/ui/Section';
-import { Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
+import { Column } from '@/shared/ui/Stack';
+
+import { DateTile } from './DateTile';
 
 type Props = {
   dates: readonly string[];
@@ -19,6 +23,7 @@ const DATES_PER_PAGE = 8;
 
 export function DateChoices({ dates, selectedDates, error, onChange }: Props): ReactNode {
   const now = useNow();
+  const cellWidth = useIsTextLarge() ? '50%' : '25%';
   const [visibleCount, setVisibleCount] = useState(DATES_PER_PAGE);
   const visibleDates = dates.filter(
     (date, index) => index < visibleCount || selectedDates.includes(date),
@@ -34,29 +39,35 @@ export function DateChoices({ dates, selectedDates, error, onChange }: Props): R
 
   return (
     <Section title={t('dayOff.dates.title')} caption={t('dayOff.dates.caption')}>
-      <Row wrap>
-        {visibleDates.map((date) => (
-          <Chip
-            key={date}
-            role="checkbox"
-            text={formatRelativeDate(date, now)}
-            isSelected={selectedDates.includes(date)}
-            onPress={() => toggleDate(date)}
-          />
-        ))}
+      <Column>
+        <View style={styles.grid}>
+          {visibleDates.map((date) => (
+            <View key={date} style={[styles.cell, { width: cellWidth }]}>
+              <DateTile
+                date={date}
+                now={now}
+                isSelected={selectedDates.includes(date)}
+                onPress={() => toggleDate(date)}
+              />
+            </View>
+          ))}
+        </View>
         {visibleDates.length < dates.length && (
-          <Chip
-            icon="add"
-            text={t('dayOff.dates.more')}
+          <Button
+            variant="plain"
+            size="medium"
+            icon="chevron-down"
+            title={t('dayOff.dates.more')}
             onPress={() => setVisibleCount(visibleCount + DATES_PER_PAGE)}
           />
         )}
-      </Row>
-      {error !== undefined && (
-        <Text variant="caption" tone="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      </Column>
+      {error !== undefined && <FieldError message={error} />}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
+});

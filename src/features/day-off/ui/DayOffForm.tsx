@@ -1,19 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
-import { getReasonDraft, setReasonDraft } from '@/features/polls/model/reasonDrafts';
-import { useUserId } from '@/features/session/model/sessionStore';
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { useDraftForm } from '@/shared/storage/useDraftForm';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Chip } from '@/shared/ui/Chip';
 import { FormTextField } from '@/shared/ui/FormTextField';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Row } from '@/shared/ui/Stack';
 
-import type { DayOffInput } from '../model/useRequestDayOff';
+import { getDayOffDraftKey, type DayOffInput } from '../model/useRequestDayOff';
 import { DateChoices } from './DateChoices';
 import { NextSteps } from './NextSteps';
 
@@ -32,7 +31,6 @@ const REASON_IDEAS = [
   { key: 'family', icon: 'home-outline' },
 ] as const;
 
-/** The reason is kept as a draft, so leaving the screen loses no text. */
 export function DayOffForm({
   pact,
   roundId,
@@ -41,26 +39,19 @@ export function DayOffForm({
   isSending,
   onSubmit,
 }: Props): ReactNode {
-  const userId = useUserId();
-  const { control, handleSubmit, setValue } = useForm({
-    mode: 'onChange',
-    defaultValues: { dates: initialDates, reason: getReasonDraft(userId, roundId) },
-  });
+  const { control, formState, handleSubmit, setValue } = useDraftForm<{ reason: string }>(
+    getDayOffDraftKey(roundId),
+    { reason: '' },
+  );
   const reason = useWatch({ control, name: 'reason' });
-  useEffect(() => setReasonDraft(userId, roundId, reason), [userId, roundId, reason]);
-
+  const [selectedDates, setSelectedDates] = useState(initialDates);
   // A selected date stops being requestable at midnight, or after a check-in.
-  function filterRequestable(dates: readonly string[]): string[] {
-    return requestableDates.filter((date) => dates.includes(date));
+  const dates = requestableDates.filter((date) => selectedDates.includes(date));
+  const isDateMissing = formState.isSubmitted && dates.length === 0 && !isSending;
+
+  function submitRequest(): void {
+    if (dates.length > 0) onSubmit({ roundId, dates, reason: reason.trim() });
   }
-  const { field, fieldState } = useController({
-    control,
-    name: 'dates',
-    rules: {
-      validate: (dates) => filterRequestable(dates).length > 0 || t('dayOff.dates.required'),
-    },
-  });
-  const dates = filterRequestable(field.value);
 
   return (
     <>
@@ -71,8 +62,8 @@ export function DayOffForm({
         <DateChoices
           dates={requestableDates}
           selectedDates={dates}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
+          error={isDateMissing ? t('dayOff.dates.required') : undefined}
+          onChange={setSelectedDates}
         />
         <FormTextField
           control={control}
@@ -103,7 +94,7 @@ export function DayOffForm({
         primary={{
           title: t('dayOff.submit', { count: Math.max(1, dates.length) }),
           isLoading: isSending,
-          onPress: handleSubmit(() => onSubmit({ roundId, dates, reason: reason.trim() })),
+          onPress: handleSubmit(submitRequest),
         }}
       />
     </>

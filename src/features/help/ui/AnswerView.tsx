@@ -49,7 +49,7 @@ export function AnswerView({ request }: Props): ReactNode {
             {formatRequestTime(request, now)}
           </Text>
         </Column>
-        <ReplyComposer recipientName={name} onSend={sendReply} />
+        <ReplyComposer request={request} onSend={sendReply} />
         {failures.map(({ reply, error }) => (
           <Notice
             key={reply.id}

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -8,6 +8,7 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { Button } from '@/shared/ui/Button';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import { BREATH_COUNT, useBreathing } from '../model/useBreathing';
 import { BreathingPet } from './BreathingPet';
@@ -18,10 +19,7 @@ export function BreathingExercise({ pet, startsOnMount }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const { phase, completedCount, start } = useBreathing(startsOnMount);
   const title = t(`help.breathing.${phase}`, { name: pet.name });
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Column gap="xs" style={styles.exercise}>

@@ -10,6 +10,7 @@ import { Header } from '@/shared/ui/Header';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import type { HelpRequest } from '../api/helpApi';
 import type { HelpDelivery } from '../model/helpDelivery';
@@ -32,6 +33,10 @@ export function HoldOnView({ request, delivery }: Props): ReactNode {
   const now = useNow();
   const pet = useCurrentUser().data?.pet;
   const isCurrent = isRecent(request, now);
+  const latestReply = request.replies.at(-1);
+  useAnnouncement(
+    latestReply && t('help.replyPreview', { ...latestReply, name: latestReply.from.displayName }),
+  );
 
   return (
     <Screen

@@ -18,7 +18,7 @@ export function ReplyBubbles({ replies }: Props): ReactNode {
   const [menuReplyId, setMenuReplyId] = useState<string | null>(null);
   const menuReply = replies.find(({ id }) => id === menuReplyId);
   return (
-    <Column gap="md" aria-live="polite">
+    <Column gap="md">
       {[...replies].reverse().map(({ id, from, seal, text, createdAt }) =>
         from.id === userId ? (
           <ChatBubble key={id} side="outgoing" text={`${seal} ${text}`.trim()} />

@@ -1,18 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '@/shared/api/limits.gen';
 import { t } from '@/shared/i18n/i18n';
+import { clearDraft } from '@/shared/storage/drafts';
+import { useDraftForm } from '@/shared/storage/useDraftForm';
 import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
 import { FormTextField } from '@/shared/ui/FormTextField';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Row } from '@/shared/ui/Stack';
 
+import type { HelpRequest } from '../api/helpApi';
 import type { ReplyContent } from '../model/useHelpReplies';
 
-type Props = { recipientName: string; onSend: (content: ReplyContent) => void };
+type Props = { request: HelpRequest; onSend: (content: ReplyContent) => void };
 
 const READY_REPLIES = [
   { key: 'strong', seal: '💪' },
@@ -23,17 +25,16 @@ const READY_REPLIES = [
 
 const WRITTEN_REPLY_SEAL = '🧡';
 
-/** One-tap replies, and a sheet for the friend's own words. Closing the sheet keeps the text. */
-export function ReplyComposer({ recipientName, onSend }: Props): ReactNode {
+/** One-tap replies, and a sheet for the friend's own words. */
+export function ReplyComposer({ request, onSend }: Props): ReactNode {
+  const draftKey = `help-reply/${request.id}`;
   const [isWriting, setIsWriting] = useState(false);
-  const { control, handleSubmit, reset } = useForm({
-    mode: 'onChange',
-    defaultValues: { text: '' },
-  });
+  const { control, handleSubmit, reset } = useDraftForm<{ text: string }>(draftKey, { text: '' });
 
   function submitText({ text }: { text: string }): void {
     onSend({ seal: WRITTEN_REPLY_SEAL, text: text.trim() });
-    reset();
+    reset({ text: '' });
+    clearDraft(draftKey);
     setIsWriting(false);
   }
 
@@ -53,7 +54,7 @@ export function ReplyComposer({ recipientName, onSend }: Props): ReactNode {
       />
       {isWriting && (
         <Sheet
-          title={t('help.writeTitle', { name: recipientName })}
+          title={t('help.writeTitle', { name: request.person.displayName })}
           onClose={() => setIsWriting(false)}
         >
           <FormTextField

@@ -6,6 +6,7 @@ import type { InboxItem } from '@/features/notifications/model/inboxUpdates';
 import { UnreadDot } from '@/features/notifications/ui/UnreadDot';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { formatTime } from '@/shared/time/format';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
@@ -16,6 +17,7 @@ import { InboxSymbol } from './InboxSymbol';
 type Props = { item: InboxItem; onOpen: (item: InboxItem) => void };
 
 export function InboxItemRow({ item, onOpen }: Props): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const description = describeInboxItem(item);
   const { title, body } = description;
   const time = formatTime(item.createdAt);
@@ -26,7 +28,7 @@ export function InboxItemRow({ item, onOpen }: Props): ReactNode {
       onPress={() => onOpen(item)}
       style={styles.row}
     >
-      <InboxSymbol description={description} />
+      {!isTextLarge && <InboxSymbol description={description} />}
       <Column fill style={styles.words}>
         <Text variant={item.isRead ? 'paragraph' : 'label'}>{title}</Text>
         <Text tone={item.isRead ? 'neutral' : undefined} numberOfLines={3}>

@@ -6,6 +6,7 @@ import { PactTypePill } from '@/features/pacts/ui/PactTypePill';
 import { RuleList } from '@/features/pacts/ui/RuleList';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Card } from '@/shared/ui/Card';
 import { FactList } from '@/shared/ui/FactList';
 import { Pill } from '@/shared/ui/Pill';
@@ -18,13 +19,20 @@ import { showToast } from '@/shared/ui/toast';
 import type { Invite } from '../api/joinApi';
 import { useJoinRequest } from '../model/useJoinRequest';
 import { JoinPanel } from './JoinPanel';
+import { JoinStatusMessage } from './JoinStatusMessage';
 
 type Props = { invite: Invite; isFresh: boolean; onRefresh: () => Promise<unknown> };
 
 export function JoinContent({ invite, isFresh, onRefresh }: Props): ReactNode {
   const { terms, state, memberCount } = invite;
   const controls = useJoinRequest(invite, isFresh);
-  const isApproved = controls.status === 'approved';
+  const { status } = controls;
+  const isApproved = status === 'approved';
+  // With large text the message scrolls with the rules, because a fixed one would cover them.
+  const isTextLarge = useIsTextLarge();
+  const statusMessage = status !== 'open' && (
+    <JoinStatusMessage status={status} ownerName={invite.ownerName} />
+  );
 
   useEffect(() => {
     if (isApproved) showToast(t('join.welcome', { title: terms.title }));
@@ -33,6 +41,7 @@ export function JoinContent({ invite, isFresh, onRefresh }: Props): ReactNode {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
+        {isTextLarge && statusMessage}
         <Row wrap>
           <PactTypePill type={terms.habit.type} />
           {(state === 'recruiting' || state === 'active') && (
@@ -58,7 +67,9 @@ export function JoinContent({ invite, isFresh, onRefresh }: Props): ReactNode {
           <RuleList terms={terms} timeZone={invite.timeZone} holidays={invite.holidays} />
         </Section>
       </ScrollContent>
-      <JoinPanel invite={invite} controls={controls} />
+      <JoinPanel invite={invite} controls={controls}>
+        {!isTextLarge && statusMessage}
+      </JoinPanel>
       {isApproved && <Redirect href={`/pact/${invite.pactId}`} />}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
@@ -21,8 +21,13 @@ type Props = {
   onOpenOptions?: () => void;
 };
 
+/** Below this window width, divided by the font scale, the avatars would make the time wrap. */
+const MIN_WIDTH_FOR_AVATARS = 340;
+
 export function MealSlotRow({ slot, isPast, onToggle, onOpenOptions }: Props): ReactNode {
   const { colors, tones } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatars = width / fontScale >= MIN_WIDTH_FOR_AVATARS;
   const { isPicked, isConfirmed, pickCount, pickedBy } = slot;
   const time = formatSlotTime(slot);
   const status = [
@@ -58,7 +63,7 @@ export function MealSlotRow({ slot, isPast, onToggle, onOpenOptions }: Props): R
             {status}
           </Text>
         </Column>
-        <AvatarStack avatars={pickedBy} maxCount={3} />
+        {hasAvatars && <AvatarStack avatars={pickedBy} maxCount={3} />}
       </Touchable>
       {onOpenOptions && (
         <IconButton

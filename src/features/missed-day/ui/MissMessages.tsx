@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SafetySheet } from '@/features/safety/ui/SafetySheet';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import type { Cheer } from '@/shared/api/types';
 import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { ChatBubble } from '@/shared/ui/ChatBubble';
 import { MessageCard } from '@/shared/ui/MessageCard';
 import { Column } from '@/shared/ui/Stack';
@@ -15,7 +17,7 @@ import { useSentReplies } from '../model/useSentReplies';
 
 type Props = { messages: readonly Cheer[]; missCount: number };
 
-const PET_SEAL = '🐾';
+const PET_SEAL = '💛';
 
 function getTitle(messages: readonly Cheer[], petName: string): string {
   const [sender, otherSender] = new Map(messages.map(({ from }) => [from.id, from])).values();
@@ -28,13 +30,16 @@ function getTitle(messages: readonly Cheer[], petName: string): string {
 export function MissMessages({ messages, missCount }: Props): ReactNode {
   const pet = useCurrentUser().data?.pet;
   const replies = useSentReplies();
+  const isTextLarge = useIsTextLarge();
+  const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
+  const menuMessage = messages.find(({ id }) => id === menuMessageId);
   if (!pet) return null;
 
   return (
     <>
       <Column gap="xs" style={styles.hero}>
         <AnimatedPet species={pet.species} size={152} reactionKey={messages.length} />
-        <Text variant="display" align="center" role="heading" style={styles.title}>
+        <Text variant="display" align="center" role="heading" style={!isTextLarge && styles.title}>
           {getTitle(messages, pet.name)}
         </Text>
       </Column>
@@ -53,11 +58,19 @@ export function MissMessages({ messages, missCount }: Props): ReactNode {
           caption={from.displayName}
           text={text || t('missedDay.wordlessMessage')}
           seal={seal}
+          menu={{ hint: t('missedDay.messageMenuHint'), onOpen: () => setMenuMessageId(id) }}
         />
       ))}
       {replies.map(({ id, text, seal }) => (
         <ChatBubble key={id} side="outgoing" text={`${seal} ${text}`.trim()} />
       ))}
+      {menuMessage && (
+        <SafetySheet
+          person={menuMessage.from}
+          subject={{ kind: 'cheer', cheerId: menuMessage.id }}
+          onClose={() => setMenuMessageId(null)}
+        />
+      )}
     </>
   );
 }

@@ -10,8 +10,12 @@ const MAX_SHOWN_KEY_COUNT = 500;
  */
 export const shownMissStore = createUserStore<string[]>('shown-misses', []);
 
-export function getMissKey({ roundId, date }: Miss): string {
+export function getMissKey({ roundId, date }: Pick<Miss, 'roundId' | 'date'>): string {
   return `${roundId}/${date}`;
+}
+
+export function omitMisses(misses: readonly Miss[], keys: readonly string[]): Miss[] {
+  return misses.filter((miss) => !keys.includes(getMissKey(miss)));
 }
 
 export function recordShownMisses(misses: readonly Miss[]): Promise<void> {

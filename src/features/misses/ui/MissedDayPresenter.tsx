@@ -1,21 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { useHome, useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
-import { useHasRecoverableMiss } from '@/features/health/model/useHasRecoverableMiss';
+import { useRecoverableMisses } from '@/features/health/model/useRecoverableMisses';
 import { useIsAnySheetOpen } from '@/shared/ui/openSheets';
 
-import { markMissesSeen } from '../api/missesApi';
+import { markMissesSeen, type Miss } from '../api/missesApi';
 import { unseenMissesQuery } from '../model/missQueries';
-import { getMissKey, shownMissStore } from '../model/shownMisses';
+import { getMissKey, omitMisses, shownMissStore } from '../model/shownMisses';
 
 /**
  * Fetches the unseen misses on mount. It reports those already shown to the server, and opens the
- * screen for the others. A failed request needs no message, because the next mount repeats it.
+ * screen for the others, except those in `deferredKeys`. A failed request needs no message, because
+ * the next mount repeats it.
  */
-function MissCheck(): null {
+function MissCheck({ deferredKeys }: { deferredKeys: string[] }): null {
   const query = useQuery({ ...unseenMissesQuery, refetchOnMount: 'always' });
   const isFresh = query.isSuccess && query.isFetchedAfterMount && query.fetchStatus === 'idle';
   const misses = isFresh ? query.data : undefined;
@@ -24,26 +25,31 @@ function MissCheck(): null {
     meta: { showsOwnError: true },
   });
 
-  useEffect(() => {
-    if (!misses) return;
+  const handleMisses = useEffectEvent((unseenMisses: Miss[]) => {
     const shownKeys = shownMissStore.getValue();
-    const shownMisses = misses.filter((miss) => shownKeys.includes(getMissKey(miss)));
+    const shownMisses = unseenMisses.filter((miss) => shownKeys.includes(getMissKey(miss)));
     if (shownMisses.length > 0) markSeen(shownMisses);
-    if (shownMisses.length < misses.length) router.navigate('/missed-day');
-  }, [markSeen, misses]);
+    const newMisses = omitMisses(unseenMisses, [...shownKeys, ...deferredKeys]);
+    if (newMisses.length > 0) router.navigate('/missed-day');
+  });
+  useEffect(() => {
+    if (misses) handleMisses(misses);
+  }, [misses]);
 
   return null;
 }
 
-/** Opens the missed-day screen over an idle Home, once neither the queue nor health data can undo a miss. */
+/** Opens the missed-day screen over an idle Home, for misses that neither the queue nor health data can undo. */
 export function MissedDayPresenter(): ReactNode {
   const { data: home, dataUpdatedAt } = useHome();
   const isFocused = useIsFocused();
   const isQueueSent = useUnsentCheckIns().length === 0;
   const isSheetOpen = useIsAnySheetOpen();
-  const hasRecoverableMiss = useHasRecoverableMiss(home?.pacts ?? []);
-  const isFinal = isQueueSent && !hasRecoverableMiss;
-  if (!home?.hasUnseenMiss || !isFocused || !isFinal || isSheetOpen) return null;
+  const recoverable = useRecoverableMisses(home?.pacts ?? []);
+  const isSettled = isQueueSent && !recoverable.isReading;
+  if (!home?.hasUnseenMiss || !isFocused || !isSettled || isSheetOpen) return null;
+
+  const deferredKeys = recoverable.misses.map(getMissKey);
   // `hasUnseenMiss` can stay true across a new miss, so each update of Home checks again.
-  return <MissCheck key={dataUpdatedAt} />;
+  return <MissCheck key={[dataUpdatedAt, ...deferredKeys].join()} deferredKeys={deferredKeys} />;
 }

@@ -1,4 +1,4 @@
-import { searchRegions } from './holidayRegions';
+import { getFlagEmoji, searchRegions } from './holidayRegions';
 
 const REGIONS = [
   { code: 'AU', name: 'Australia' },
@@ -14,4 +14,8 @@ test.each([
   ['atlantis', []],
 ])('%j matches %j', (searchText, expectedCodes) => {
   expect(searchRegions(REGIONS, searchText).map(({ code }) => code)).toEqual(expectedCodes);
+});
+
+test('turns a code into its flag', () => {
+  expect(getFlagEmoji('JP')).toBe('🇯🇵');
 });

@@ -1,12 +1,14 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Species } from '@/shared/art/pet/types';
 import { GUTTER, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { ChatBubble } from '@/shared/ui/ChatBubble';
 import { ChatRun } from '@/shared/ui/ChatRun';
 import { Column } from '@/shared/ui/Stack';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import type { Chat } from '../model/buildChat';
 import { AnswerBubble } from './AnswerBubble';
@@ -33,11 +35,8 @@ export function Transcript({
 }: Props): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
-  const latestMessage = errorText ?? currentStep.prompts.join(' ');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(latestMessage);
-  }, [latestMessage]);
+  const isTextLarge = useIsTextLarge();
+  useAnnouncement(errorText ?? currentStep.prompts.join(' '));
 
   // Runs when a message arrives, and when the panel or the keyboard changes the visible height.
   function scrollToLatest(): void {
@@ -47,6 +46,7 @@ export function Transcript({
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       onContentSizeChange={scrollToLatest}
@@ -60,10 +60,10 @@ export function Transcript({
             {step.prompts.map((prompt) => (
               <ChatBubble key={prompt} side="incoming" text={prompt} />
             ))}
-            {step.kind === 'suggestion' && <DraftCard draft={step.draft} />}
-            {step.kind === 'confirm' && <DraftCard draft={step.draft} isFinal />}
-            {step === currentStep && errorText && <ChatBubble side="incoming" text={errorText} />}
+            {step.kind === 'suggestion' && !isTextLarge && <DraftCard draft={step.draft} />}
           </ChatRun>
+          {step.kind === 'suggestion' && isTextLarge && <DraftCard draft={step.draft} />}
+          {step.kind === 'confirm' && <DraftCard draft={step.draft} isFinal />}
           {step.answerText !== undefined && (
             <AnswerBubble
               text={step.answerText}
@@ -75,6 +75,11 @@ export function Transcript({
           )}
         </Column>
       ))}
+      {errorText && (
+        <ChatRun species={species}>
+          <ChatBubble side="incoming" text={errorText} />
+        </ChatRun>
+      )}
     </ScrollView>
   );
 }

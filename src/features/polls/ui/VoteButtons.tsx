@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Button } from '@/shared/ui/Button';
 import { ConfirmSheet } from '@/shared/ui/ConfirmSheet';
 import { Row } from '@/shared/ui/Stack';
@@ -24,6 +25,7 @@ const CHOICES = [
 export function VoteButtons({ poll, isCompact = false }: Props): ReactNode {
   const sendVote = useCastVote(poll);
   const [selectedChoice, setSelectedChoice] = useState<VoteChoice | null>(null);
+  const isTextLarge = useIsTextLarge();
   const name = poll.person.displayName;
 
   function confirmChoice(choice: VoteChoice): void {
@@ -40,7 +42,7 @@ export function VoteButtons({ poll, isCompact = false }: Props): ReactNode {
             key={choice}
             title={title}
             label={isCompact ? t('votes.rowChoice', { choice: title, name }) : title}
-            icon={icon}
+            icon={isTextLarge ? undefined : icon}
             size={isCompact ? 'medium' : 'large'}
             variant={isCompact ? 'outlined' : 'filled'}
             onPress={() => setSelectedChoice(choice)}

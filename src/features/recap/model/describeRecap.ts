@@ -1,11 +1,10 @@
 import type { Person, Round, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { formatList } from '@/shared/text/formatList';
+import { formatShortList } from '@/shared/text/formatShortList';
 
 type Recap = Schemas['Recap'];
 type Standing = Schemas['Standing'];
 
-const MAX_NAME_COUNT = 3;
 const MAX_PET_COUNT = 3;
 
 export function isProvisional({ state }: Round): boolean {
@@ -17,7 +16,10 @@ function getFeaturedStandings(recap: Recap, viewerId: string | null): Standing[]
   const featuresTreaters = recap.outcome === 'treaters' && recap.pact.terms.stakes !== null;
   return recap.standings
     .filter(({ isTreater, rank }) => (featuresTreaters ? isTreater : rank === 1))
-    .sort((a, b) => Number(b.person?.id === viewerId) - Number(a.person?.id === viewerId));
+    .sort(
+      (first, second) =>
+        Number(second.person?.id === viewerId) - Number(first.person?.id === viewerId),
+    );
 }
 
 /** The people whose pets are drawn above the headline. */
@@ -32,12 +34,7 @@ function formatNames(standings: readonly Standing[], viewerId: string | null): s
     if (!person) return t('recap.formerMember');
     return person.id === viewerId ? t('recap.you') : person.displayName;
   });
-  if (names.length <= MAX_NAME_COUNT) return formatList(names);
-  const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
-  return formatList([
-    ...shownNames,
-    t('recap.others', { count: names.length - shownNames.length }),
-  ]);
+  return formatShortList(names);
 }
 
 /** The headline never includes the forfeit, which is free text and fits no fixed sentence. */

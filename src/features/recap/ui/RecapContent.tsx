@@ -5,7 +5,6 @@ import { useMeal } from '@/features/meals/model/useMeal';
 import { ConfirmedMealCard } from '@/features/meals/ui/ConfirmedMealCard';
 import { MealPicker } from '@/features/meals/ui/MealPicker';
 import { getPactType } from '@/features/pact-types/pactTypes';
-import { getStakesFact } from '@/features/pacts/model/describeTerms';
 import { listOpenPolls } from '@/features/polls/model/poll';
 import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
 import type { Schemas } from '@/shared/api/types';
@@ -24,10 +23,9 @@ import { Standings } from './Standings';
 type Props = { recap: Schemas['Recap']; now: Date };
 
 export function RecapContent({ recap, now }: Props): ReactNode {
-  const { pact, round, outcome, revisedAt } = recap;
+  const { pact, round, revisedAt } = recap;
   const meal = useMeal(recap);
   const { icon, tone } = getPactType(pact.terms.habit.type);
-  const hasStakes = pact.terms.stakes !== null;
 
   return (
     <>
@@ -43,17 +41,6 @@ export function RecapContent({ recap, now }: Props): ReactNode {
           icon="refresh-outline"
           text={t('recap.revised', { date: formatDate(revisedAt) })}
         />
-      )}
-      {hasStakes && (
-        <RowGroup>
-          <ListRow
-            leading={
-              <IconTile icon="restaurant" tone={outcome === 'treaters' ? 'brand' : 'neutral'} />
-            }
-            title={getStakesFact(pact.terms).value}
-            caption={t(`recap.forfeit.${outcome}`)}
-          />
-        </RowGroup>
       )}
       <Standings recap={recap} />
       {round.state !== 'active' && <MealPicker meal={meal} pact={pact} now={now} />}

@@ -9,6 +9,7 @@ import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
 import { SpotIllustration } from '@/shared/art/SpotIllustration';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Pill } from '@/shared/ui/Pill';
 import { Text } from '@/shared/ui/Text';
@@ -19,6 +20,7 @@ import {
   getRecapSummary,
   isProvisional,
 } from '../model/describeRecap';
+import { Forfeit } from './Forfeit';
 
 type Props = { recap: Schemas['Recap'] };
 
@@ -28,10 +30,11 @@ const MAX_LARGE_HEADLINE_LENGTH = 40;
 
 export function RecapHero({ recap }: Props): ReactNode {
   const { gradients } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const userId = useUserId();
   const people = getFeaturedPeople(recap, userId);
   const headline = getRecapHeadline(recap, userId);
-  const isHeadlineLong = headline.length > MAX_LARGE_HEADLINE_LENGTH;
+  const isHeadlineLong = isTextLarge || headline.length > MAX_LARGE_HEADLINE_LENGTH;
   const petSize = people.length > 1 ? GROUP_PET_SIZE : PET_AREA_HEIGHT;
 
   return (
@@ -42,7 +45,7 @@ export function RecapHero({ recap }: Props): ReactNode {
       style={styles.hero}
     >
       {isProvisional(recap.round) ? (
-        <View style={styles.badge}>
+        <View style={[styles.badge, !isTextLarge && styles.cornerBadge]}>
           <Pill tone="violet" icon="hourglass" text={t('recap.provisional')} />
         </View>
       ) : (
@@ -64,6 +67,7 @@ export function RecapHero({ recap }: Props): ReactNode {
       <Text tone="neutral" align="center">
         {getRecapSummary(recap)}
       </Text>
+      {recap.pact.terms.stakes && <Forfeit recap={recap} />}
     </LinearGradient>
   );
 }
@@ -72,7 +76,8 @@ const styles = StyleSheet.create({
   hero: { gap: 2, padding: space.lg, borderRadius: radius.xl, overflow: 'hidden' },
   // A fixed height keeps the pieces clear of a headline of several lines.
   confetti: { position: 'absolute', top: 0, left: 0, right: 0, height: 210 },
-  badge: { position: 'absolute', top: space.md, left: space.md },
+  badge: { alignSelf: 'flex-start' },
+  cornerBadge: { position: 'absolute', top: space.md, left: space.md },
   pets: {
     height: PET_AREA_HEIGHT,
     flexDirection: 'row',

@@ -1,13 +1,10 @@
 import { formatSlotTime } from '@/features/meals/model/mealSlots';
-import type { Person } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
-import { formatList } from '@/shared/text/formatList';
+import { formatShortList } from '@/shared/text/formatShortList';
 import { getPersonName } from '@/shared/text/getPersonName';
 import { formatDate } from '@/shared/time/format';
 
 import type { Treat } from '../api/treatsApi';
-
-const MAX_NAME_COUNT = 3;
 
 type TreatDescription = {
   headline: string;
@@ -17,14 +14,6 @@ type TreatDescription = {
   /** Who marked the treat as done, or why an open one may be out of reach or change. */
   status: string | null;
 };
-
-function formatNames(people: readonly Person[]): string {
-  const names = people.map(({ displayName }) => displayName);
-  if (names.length <= MAX_NAME_COUNT) return formatList(names);
-  const shownNames = names.slice(0, MAX_NAME_COUNT - 1);
-  const count = names.length - shownNames.length;
-  return formatList([...shownNames, t('treats.others', { count })]);
-}
 
 function describeStatus(treat: Treat, viewerId: string | null): string | null {
   const { doneAt, doneBy, isMember, isFinal } = treat;
@@ -39,7 +28,8 @@ function describeStatus(treat: Treat, viewerId: string | null): string | null {
 
 export function describeTreat(treat: Treat, viewerId: string | null): TreatDescription {
   const { direction, doneAt, stakes, mealTime } = treat;
-  const names = formatNames(direction === 'owed' ? [treat.treater] : treat.recipients);
+  const people = direction === 'owed' ? [treat.treater] : treat.recipients;
+  const names = formatShortList(people.map(({ displayName }) => displayName));
   const missingMealTime = treat.isMember && !doneAt ? t('treats.noMealTime') : null;
   return {
     headline: t(`treats.headline.${direction}${doneAt ? 'Done' : ''}`, { names }),

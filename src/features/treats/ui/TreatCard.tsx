@@ -6,6 +6,7 @@ import { getPactType } from '@/features/pact-types/pactTypes';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Icon, type IconName } from '@/shared/ui/Icon';
@@ -41,6 +42,7 @@ type Props = { treat: Treat; onToggleDone: (treat: Treat) => void };
 export function TreatCard({ treat, onToggleDone }: Props): ReactNode {
   const { headline, forfeit, round, mealTime, status } = describeTreat(treat, useUserId());
   const { pact, roundId, isMember, doneAt } = treat;
+  const isTextLarge = useIsTextLarge();
   const action = doneAt ? 'reopen' : 'markDone';
 
   return (
@@ -52,7 +54,7 @@ export function TreatCard({ treat, onToggleDone }: Props): ReactNode {
       >
         <Column gap="md">
           <Row gap="md">
-            <TreatAvatar treat={treat} />
+            {!isTextLarge && <TreatAvatar treat={treat} />}
             <Column fill>
               <Text variant="label">{headline}</Text>
               <Text variant="bodyStrong" tone={doneAt ? 'neutral' : 'brand'}>

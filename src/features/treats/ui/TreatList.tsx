@@ -64,12 +64,20 @@ export function TreatList({ treats, query }: Props): ReactNode {
         </View>
       )}
       ListHeaderComponent={
-        <Column gap="sm" style={styles.row}>
-          <Notice icon="heart-outline" text={t('treats.noMoney')} />
-          {isSettled && <Notice icon="sparkles" tone="success" text={t('treats.allSettled')} />}
+        isSettled ? (
+          <View style={styles.row}>
+            <Notice icon="sparkles" tone="success" text={t('treats.allSettled')} />
+          </View>
+        ) : null
+      }
+      ListFooterComponent={
+        <Column gap="md" style={styles.row}>
+          <LoadMoreFooter query={query} />
+          <Text variant="caption" tone="neutral" align="center">
+            {t('treats.noMoney')}
+          </Text>
         </Column>
       }
-      ListFooterComponent={<LoadMoreFooter query={query} />}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}

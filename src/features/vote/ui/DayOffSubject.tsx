@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate } from '@/shared/time/format';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { Pill } from '@/shared/ui/Pill';
@@ -15,9 +16,8 @@ export function DayOffSubject({ request: { dates, outcome } }: Props): ReactNode
   const tone = outcome === 'declined' ? 'neutral' : 'teal';
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon="bed" tone={tone} size={48} />
-        <Column fill gap="sm">
+      <AdaptiveRow leading={<IconTile icon="bed" tone={tone} size={48} />}>
+        <Column gap="sm">
           <Text variant="label">{t(`dayOff.subject.${outcome}`, { count: dates.length })}</Text>
           <Row wrap gap="xs">
             {dates.map((date) => (
@@ -25,7 +25,7 @@ export function DayOffSubject({ request: { dates, outcome } }: Props): ReactNode
             ))}
           </Row>
         </Column>
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }

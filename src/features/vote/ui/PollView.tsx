@@ -10,7 +10,6 @@ import { useNow } from '@/shared/time/useNow';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { BottomPanel } from '@/shared/ui/BottomPanel';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Text } from '@/shared/ui/Text';
 
 import { describePoll } from '../model/describePoll';
 import { ChallengeSubject } from './ChallengeSubject';
@@ -40,9 +39,6 @@ export function PollView({ poll: cachedPoll, onRefresh }: Props): ReactNode {
       </ScrollContent>
       {state === 'canVote' ? (
         <BottomPanel>
-          <Text variant="caption" tone="neutral" align="center">
-            {t('votes.final')}
-          </Text>
           <VoteButtons poll={poll} />
         </BottomPanel>
       ) : (

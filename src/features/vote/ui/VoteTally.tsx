@@ -26,11 +26,11 @@ export function VoteTally({ poll }: Props): ReactNode {
       title={t('votes.tally.title')}
       caption={resolvedAt ? undefined : t('votes.tally.remaining', { count: tally.remainingCount })}
     >
-      <Card aria-live="polite">
+      <Card>
         <Row gap="lg" style={styles.choices}>
           {rows.map(({ choice, voteCount, tone }) => (
             <Column key={choice} fill gap="sm">
-              <Row aria-hidden>
+              <Row wrap aria-hidden>
                 <Text variant="title">{voteCount}</Text>
                 <Text variant="label" style={styles.name}>
                   {getChoiceName(poll, choice)}
@@ -61,5 +61,5 @@ export function VoteTally({ poll }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   choices: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

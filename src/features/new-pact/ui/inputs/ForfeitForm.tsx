@@ -48,7 +48,7 @@ export function ForfeitForm({ initialStakes, onSubmit, onBack }: Props): ReactNo
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <Row gap="md">
+      <Row wrap gap="md">
         <Button title={t('common.back')} variant="outlined" onPress={onBack} style={styles.back} />
         <Button
           title={t('common.continue')}
@@ -61,6 +61,6 @@ export function ForfeitForm({ initialStakes, onSubmit, onBack }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  back: { flex: 1 },
-  submit: { flex: 2 },
+  back: { flexGrow: 1 },
+  submit: { flexGrow: 3 },
 });

@@ -14,7 +14,7 @@ export function MemberLimitInput({ draft, plan, onAnswer }: AnswerInputProps): R
     <Column gap="sm">
       <Stepper
         label={t('newPact.members.label')}
-        caption={t('newPact.members.caption', { maxMembers: plan.maxMembers })}
+        caption={t('newPact.members.caption')}
         value={maxMembers}
         minValue={LIMITS.minMembers}
         maxValue={plan.maxMembers}

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -9,11 +9,21 @@ import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Skeleton } from '@/shared/ui/Skeleton';
+import { Column } from '@/shared/ui/Stack';
+import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 
-import { holidayRegionsQuery, searchRegions, type HolidayRegion } from '../../model/holidayRegions';
+import {
+  getFlagEmoji,
+  holidayRegionsQuery,
+  searchRegions,
+  type HolidayRegion,
+} from '../../model/holidayRegions';
 
 type Props = { onSelect: (region: HolidayRegion) => void; onClose: () => void };
+
+/** There are about 200 regions, and a sheet mounts all of its rows. */
+const MAX_ROW_COUNT = 20;
 
 export function RegionSheet({ onSelect, onClose }: Props): ReactNode {
   const query = useQuery(holidayRegionsQuery);
@@ -35,7 +45,7 @@ export function RegionSheet({ onSelect, onClose }: Props): ReactNode {
         autoCorrect={false}
         returnKeyType="search"
       />
-      <View style={{ minHeight }}>
+      <Column gap="md" style={{ minHeight }}>
         {!regions && (
           <QueryFallback query={query} size="section" skeleton={<Skeleton height={320} />} />
         )}
@@ -49,12 +59,22 @@ export function RegionSheet({ onSelect, onClose }: Props): ReactNode {
         )}
         {regions && regions.length > 0 && (
           <RowGroup>
-            {regions.map((region) => (
-              <ListRow key={region.code} title={region.name} onPress={() => onSelect(region)} />
+            {regions.slice(0, MAX_ROW_COUNT).map((region) => (
+              <ListRow
+                key={region.code}
+                leading={<Text variant="title">{getFlagEmoji(region.code)}</Text>}
+                title={region.name}
+                onPress={() => onSelect(region)}
+              />
             ))}
           </RowGroup>
         )}
-      </View>
+        {regions && regions.length > MAX_ROW_COUNT && (
+          <Text tone="neutral" align="center">
+            {t('newPact.holidays.moreRegions', { count: regions.length - MAX_ROW_COUNT })}
+          </Text>
+        )}
+      </Column>
     </Sheet>
   );
 }

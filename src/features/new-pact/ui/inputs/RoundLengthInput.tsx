@@ -5,6 +5,7 @@ import { getLockedRoundLengths } from '@/features/billing/model/getLockedRoundLe
 import { openPaywall } from '@/features/billing/model/openPaywall';
 import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
 import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
 import { Button } from '@/shared/ui/Button';
 import { Row } from '@/shared/ui/Stack';
 
@@ -25,6 +26,7 @@ export function RoundLengthInput({ draft, plan, onAnswer }: AnswerInputProps): R
           key={count}
           title={t('paywall.lockedOption', { option: t('pacts.facts.roundDays', { count }) })}
           icon="lock-closed"
+          size="medium"
           variant="outlined"
           onPress={() => openPaywall('roundLength')}
           style={styles.lockedOption}
@@ -36,5 +38,5 @@ export function RoundLengthInput({ draft, plan, onAnswer }: AnswerInputProps): R
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1, minWidth: '30%' },
-  lockedOption: { flexGrow: 1, minWidth: '45%' },
+  lockedOption: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -9,8 +9,8 @@ import { TimeField } from '@/features/pact-types/setup/TimeField';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
+import { FieldError } from '@/shared/ui/FieldError';
 import { Column, Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
 
 import { WeekdayToggles } from './WeekdayToggles';
 
@@ -48,11 +48,7 @@ export function ScheduleInput({ question, draft, onAnswer }: Props): ReactNode {
         />
       </Row>
       {!preset && <WeekdayToggles days={days} onChange={setDays} />}
-      {days.length === 0 && (
-        <Text variant="caption" tone="danger" aria-live="polite">
-          {t('newPact.days.required')}
-        </Text>
-      )}
+      {days.length === 0 && <FieldError message={t('newPact.days.required')} />}
       <Button
         title={t('common.continue')}
         isDisabled={days.length === 0}
