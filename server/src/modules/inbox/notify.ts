@@ -6,7 +6,7 @@ import {
   type NewItem,
   type Recipients,
   type StoredItem,
-} from './queries.js';
+} from './insert-queries.js';
 
 type AccountItem = Extract<InboxItem, { pact: null }>;
 

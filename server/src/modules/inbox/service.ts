@@ -10,9 +10,11 @@ export async function getInboxPage(
   caller: Caller,
   cursor: Cursor | undefined,
 ): Promise<InboxPage> {
-  const rows = await listItems(pool, caller.id, cursor, LIMITS.inboxPageSize + 1);
-  const page = toPage(rows, LIMITS.inboxPageSize, (item) => item.createdAt);
-  return { ...page, ...(await getUnreadCount(pool, caller.id)) };
+  const [rows, { unreadCount }] = await Promise.all([
+    listItems(pool, caller.id, cursor, LIMITS.inboxPageSize + 1),
+    getUnreadCount(pool, caller.id),
+  ]);
+  return { unreadCount, ...toPage(rows, LIMITS.inboxPageSize, (item) => item.createdAt) };
 }
 
 /** An unknown `itemId` changes nothing, because an item can expire while it is on screen. */

@@ -16,7 +16,7 @@ import type { Recap } from './schemas.js';
 
 type ParticipantResult = Participant & { score: Score; misses: DatedMiss[] | null };
 
-/** Scores the days only until the results are stored. */
+/** From the recap on, every participant has a stored result, so no day needs to be scored. */
 async function listResults(
   database: Database,
   round: RoundRecord,
