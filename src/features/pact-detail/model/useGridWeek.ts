@@ -10,6 +10,7 @@ import { queryClient } from '@/shared/api/queryClient';
 import type { PactDetail, Round, Schemas } from '@/shared/api/types';
 
 import { fetchGridWeek } from '../api/pactDetailApi';
+import { isGridWeekCurrent, mergeGridWeek } from './mergeGridWeek';
 
 type GridWeek = Schemas['GridWeek'];
 
@@ -43,25 +44,19 @@ export function useGridWeek(
     enabled: !isInDetail,
   });
   if (isInDetail) return { rows: grid, query };
-  const weekRows = query.data?.rows;
-  const rows =
-    weekRows &&
-    grid.map((row) => ({
-      ...row,
-      days: weekRows.find(({ participantId }) => participantId === row.participantId)?.days ?? [],
-    }));
-  return { rows, query };
+  return { rows: query.data && mergeGridWeek(round, grid, query.data), query };
 }
 
-/** Fetches the week unless it is cached. An outdated copy is refetched once the grid shows it. */
+/** Fetches the week unless a cached copy agrees with the detail. */
 export function usePrefetchedGridWeek(
-  { pact, gridWeekStartDate }: PactDetail,
+  { pact, grid, gridWeekStartDate }: PactDetail,
   round: Round,
   startDate: string | undefined,
 ): void {
   useEffect(() => {
     if (startDate === undefined || startDate === gridWeekStartDate) return;
     const query = getGridWeekQuery(pact.id, round.id, startDate);
-    if (!queryClient.getQueryData(query.queryKey)) void queryClient.prefetchQuery(query);
-  }, [gridWeekStartDate, pact.id, round.id, startDate]);
+    const week = queryClient.getQueryData<GridWeek>(query.queryKey);
+    if (!week || !isGridWeekCurrent(round, grid, week)) void queryClient.prefetchQuery(query);
+  }, [grid, gridWeekStartDate, pact.id, round, startDate]);
 }

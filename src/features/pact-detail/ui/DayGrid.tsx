@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import type { PactDetail, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -40,6 +40,11 @@ export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
   usePrefetchedGridWeek(detail, round, previousStartDate);
   usePrefetchedGridWeek(detail, round, nextStartDate);
 
+  function showWeek(startDate: string = weekStartDate): void {
+    setSelectedStartDate(startDate);
+    AccessibilityInfo.announceForAccessibility(describeDateRange(getWeekDates(startDate)));
+  }
+
   // Each cell's label names its date, so screen readers skip these headings.
   function renderWeekday(date: string): ReactNode {
     const tone = date === today ? 'brand' : 'neutral';
@@ -55,7 +60,7 @@ export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
     <Card isFlush style={styles.card}>
       <Row gap="xs" style={styles.titleRow}>
         <Column fill>
-          <Text variant="label" role="heading" aria-live="polite">
+          <Text variant="label" role="heading">
             {dates.includes(today) ? t('pactDetail.grid.thisWeek') : describeDateRange(dates)}
           </Text>
         </Column>
@@ -65,13 +70,13 @@ export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
               icon="chevron-back"
               label={t('pactDetail.grid.previousWeek')}
               isDisabled={previousStartDate === undefined}
-              onPress={() => setSelectedStartDate(previousStartDate)}
+              onPress={() => showWeek(previousStartDate)}
             />
             <IconButton
               icon="chevron-forward"
               label={t('pactDetail.grid.nextWeek')}
               isDisabled={nextStartDate === undefined}
-              onPress={() => setSelectedStartDate(nextStartDate)}
+              onPress={() => showWeek(nextStartDate)}
             />
           </>
         )}

@@ -9,10 +9,11 @@ import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
 import { formatDate } from '@/shared/time/format';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Card } from '@/shared/ui/Card';
 import { FactList } from '@/shared/ui/FactList';
 import { Sheet } from '@/shared/ui/Sheet';
-import { Column, Row } from '@/shared/ui/Stack';
+import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
@@ -47,13 +48,12 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
       onClose={() => onChange(null)}
     >
       <Card>
-        <Row gap="md">
-          <DayMark state={state} seal={day.checkIn?.seal} size={48} />
-          <Column fill>
+        <AdaptiveRow leading={<DayMark state={state} seal={day.checkIn?.seal} size={48} />}>
+          <Column accessible>
             <Text variant="label">{t(`pactDetail.dayState.${state}`)}</Text>
             <Text tone="neutral">{reasons.join(' ')}</Text>
           </Column>
-        </Row>
+        </AdaptiveRow>
       </Card>
       {facts.length > 0 && (
         <Card>

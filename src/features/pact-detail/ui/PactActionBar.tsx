@@ -12,14 +12,15 @@ import type { ButtonProps } from '@/shared/ui/Button';
 
 type Props = { pact: Pact; now: Date };
 
-/** Below this width the primary title wraps beside a second button. The header also has Invite. */
+/** Below this width, at the default text size, the primary title wraps. The header also has Invite. */
 const MIN_WIDTH_WITH_INVITE = 360;
 
 export function PactActionBar({ pact, now }: Props): ReactNode {
   const { badge, action, secondaryAction } = getPactPresentation(pact, now);
   const getActionButton = usePactActionButton(pact);
   const undoOffer = getUndoOffer(pact, now);
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_INVITE;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_WITH_INVITE;
   const hasSecondary = secondaryAction && !(isNarrow && secondaryAction === 'invite');
 
   function getPrimaryButton(): ButtonProps {

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { t } from '@/shared/i18n/i18n';
 import { formatWeekday } from '@/shared/time/format';
-import { Column, Row } from '@/shared/ui/Stack';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
+import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { WeekRing } from './WeekRing';
@@ -34,12 +35,11 @@ function describeWeek({ week, today }: Props): { title: string; message: string 
 export function WeekSummary({ week, today }: Props): ReactNode {
   const { title, message } = describeWeek({ week, today });
   return (
-    <Row gap="lg">
-      <WeekRing week={week} size="large" />
-      <Column fill gap="xs">
+    <AdaptiveRow gap="lg" leading={<WeekRing week={week} size="large" />}>
+      <Column gap="xs">
         <Text variant="heading">{title}</Text>
         <Text tone="neutral">{message}</Text>
       </Column>
-    </Row>
+    </AdaptiveRow>
   );
 }

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import type { PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
-import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { savingsRateStore } from '../model/savingsRates';
@@ -23,13 +23,10 @@ export function SavingsCard({ detail }: { detail: PactDetail }): ReactNode {
         <SavingsTotal detail={detail} rate={rate} onEdit={openSheet} />
       ) : (
         <>
-          <Row gap="lg">
-            <IconTile icon="wallet" tone="success" size={56} />
-            <Column fill>
-              <Text variant="label">{t('quit.savings.emptyTitle')}</Text>
-              <Text tone="neutral">{t('quit.savings.emptyMessage')}</Text>
-            </Column>
-          </Row>
+          <AdaptiveRow gap="lg" leading={<IconTile icon="wallet" tone="success" size={56} />}>
+            <Text variant="label">{t('quit.savings.emptyTitle')}</Text>
+            <Text tone="neutral">{t('quit.savings.emptyMessage')}</Text>
+          </AdaptiveRow>
           <Button
             title={t('quit.savings.start')}
             variant="tinted"

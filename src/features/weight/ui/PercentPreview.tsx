@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { Column, Row } from '@/shared/ui/Stack';
+import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 
 import { formatPercentChange } from '../model/percentChange';
 import { convertWeight } from '../model/weights';
@@ -17,32 +19,36 @@ type Props = { percent: number | null; baselineKg: number; onEditBaseline: () =>
 export function PercentPreview({ percent, baselineKg, onEditBaseline }: Props): ReactNode {
   const unit = useWeightUnit();
   const weight = Number(convertWeight(baselineKg, unit).toFixed(1));
+  const percentText = percent === null ? undefined : formatPercentChange(percent);
+  useAnnouncement(percentText);
   return (
     <Card tone="violet" style={styles.card}>
-      <Row>
-        <Column fill accessible aria-live="polite">
+      <AdaptiveRow
+        gap="sm"
+        trailing={
+          <Button
+            title={t('weight.preview.baseline', { weight, unit })}
+            label={t('weight.preview.editBaseline', { weight, unit })}
+            icon="create-outline"
+            variant="outlined"
+            size="medium"
+            onPress={onEditBaseline}
+          />
+        }
+      >
+        <Column accessible>
           <Text variant="caption" tone="violet">
             {t('weight.preview.title')}
           </Text>
           <Text variant="display" tone="violet">
-            {percent === null ? t('weight.preview.empty') : formatPercentChange(percent)}
+            {percentText ?? t('weight.preview.empty')}
           </Text>
         </Column>
-        <Button
-          title={t('weight.preview.baseline', { weight, unit })}
-          label={t('weight.preview.editBaseline', { weight, unit })}
-          icon="create-outline"
-          variant="outlined"
-          size="medium"
-          onPress={onEditBaseline}
-          style={styles.button}
-        />
-      </Row>
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
-  button: { maxWidth: '60%' },
 });

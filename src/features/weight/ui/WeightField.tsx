@@ -6,8 +6,8 @@ import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { typography } from '@/shared/theme/typography';
 import { Chip } from '@/shared/ui/Chip';
+import { FieldError } from '@/shared/ui/FieldError';
 import { Column, Row } from '@/shared/ui/Stack';
-import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 import { showErrorToast } from '@/shared/ui/toast';
 
@@ -34,8 +34,8 @@ export function WeightField({ control, label, findError }: Props): ReactNode {
 
   return (
     <Column gap="sm">
-      <Row style={styles.row}>
-        <Column fill>
+      <Row wrap style={styles.row}>
+        <Column style={styles.field}>
           <TextField
             label={label}
             value={field.value}
@@ -56,17 +56,14 @@ export function WeightField({ control, label, findError }: Props): ReactNode {
           ))}
         </Row>
       </Row>
-      {error !== undefined && (
-        <Text variant="caption" tone="danger" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
+  field: { flexGrow: 1, flexBasis: 160 },
   input: { fontFamily: typography.title.fontFamily, fontSize: typography.title.fontSize },
   units: { paddingBottom: space.xs },
 });
