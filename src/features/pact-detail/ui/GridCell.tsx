@@ -37,7 +37,7 @@ export const GridCell = memo(function GridCell(props: Props): ReactNode {
       onPress={() => onOpenSheet({ kind: 'day', participantId, date })}
       style={styles.cell}
     >
-      <DayMark state={state} seal={seal} size={32} />
+      <DayMark state={state} seal={seal} size={30} />
       {hasOpenVote && <View style={[styles.voteDot, dotColors]} />}
     </Touchable>
   );
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   voteDot: {
     position: 'absolute',
-    top: 2,
+    top: 3,
     left: '56%',
     width: 13,
     height: 13,

@@ -13,7 +13,7 @@ type Props = { row: GridRow; name: string };
 
 /** A screen reader hears the member's totals here, before the seven days. */
 export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props): ReactNode {
-  const { isNameBelowAvatar } = useGridHeading();
+  const { width, isNameBelowAvatar } = useGridHeading();
   const { person, hasLeft, keptCount, missCount } = row;
   const labelKey = hasLeft ? 'pactDetail.grid.formerRow' : 'pactDetail.grid.row';
   return (
@@ -26,7 +26,7 @@ export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props)
       <PetAvatar species={person?.species ?? null} size={24} isMuted={hasLeft} />
       <View style={styles.name}>
         <Text
-          variant={isNameBelowAvatar ? 'captionStrong' : 'bodyStrong'}
+          variant={width === null ? 'bodyStrong' : 'captionStrong'}
           tone={hasLeft ? 'neutral' : undefined}
           numberOfLines={1}
         >
@@ -43,7 +43,7 @@ export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props)
 });
 
 const styles = StyleSheet.create({
-  wide: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.md },
+  wide: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: 10 },
   narrow: { alignItems: 'center', paddingLeft: space.xs, paddingVertical: space.xs },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -42,14 +42,10 @@ export function ManageContent({
       {(pact.state === 'ended' || pact.state === 'archived') && (
         <Notice icon="archive-outline" text={t(`managePact.states.${pact.state}`)} />
       )}
-      {isOpen && pact.round && (
-        <RowGroup>
-          <ReminderRow pact={pact} />
-          {canAskForDayOff && <DayOffRow pactId={pact.id} />}
-        </RowGroup>
-      )}
       {(isOpen || hasPastRounds) && (
         <RowGroup>
+          {isOpen && pact.round && <ReminderRow pact={pact} />}
+          {isOpen && canAskForDayOff && <DayOffRow pactId={pact.id} />}
           {hasPastRounds && canStartRound(pact, now) && (
             <ManageRow name="startRound" onPress={() => router.push(`/pact/${pact.id}/start`)} />
           )}

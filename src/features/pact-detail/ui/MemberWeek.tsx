@@ -32,7 +32,7 @@ export function MemberWeek({ detail, row, dates, now, onOpenSheet }: Props): Rea
     if (!day)
       return (
         <Column style={styles.outsideRound}>
-          <DayMark state="off" seal={undefined} size={32} />
+          <DayMark state="off" seal={undefined} size={30} />
         </Column>
       );
     const dayKey = { roundId: pact.round?.id, userId: row.person?.id, date };
