@@ -73,8 +73,8 @@ async function main(): Promise<void> {
   const server = await startServer(dependencies, app, { cors: { origin: true } });
   const worker = await startWorker(dependencies);
   stopOnSignal(async () => {
-    await worker.stop();
-    await Promise.all([server.stop(), inbox.stop()]);
+    await server.stop(worker.stop());
+    await inbox.stop();
   });
   console.log(`Pawpact dev server listening on http://localhost:${server.port}`);
 }

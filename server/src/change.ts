@@ -13,7 +13,7 @@ export interface Change {
 }
 
 async function attemptChange<Result>(
-  { pool, clock, publisher }: Dependencies,
+  { pool, clock, publisher, logger }: Dependencies,
   callback: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   const publications: Publication[] = [];
@@ -21,7 +21,14 @@ async function attemptChange<Result>(
   const result = await runTransaction(pool, (transaction) =>
     callback({ transaction, now: clock.now(), afterCommit }),
   );
-  for (const publication of publications) await publication(publisher);
+  for (const publication of publications) {
+    try {
+      await publication(publisher);
+    } catch (error) {
+      // The change is committed, so its request succeeds and its other events are still sent.
+      logger.error({ error }, 'Publishing an event failed');
+    }
+  }
   return result;
 }
 

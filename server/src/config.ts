@@ -48,6 +48,7 @@ const EnvironmentSchema = z.object({
     .pipe(z.array(FingerprintSchema))
     .optional(),
   DATABASE_POOL_SIZE: z.coerce.number('must be a connection count').int().min(2).default(10),
+  DATABASE_TIMEOUT_MS: z.coerce.number('must be milliseconds').int().min(100).default(5000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

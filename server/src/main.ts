@@ -17,10 +17,7 @@ async function main(): Promise<void> {
   });
   const worker = await startWorker(dependencies);
   const server = await startServer(dependencies, createApp(dependencies));
-  stopOnSignal(async () => {
-    await worker.stop();
-    await server.stop();
-  });
+  stopOnSignal(() => server.stop(worker.stop()));
   dependencies.logger.info({ port: server.port }, 'Pawpact server listening');
 }
 

@@ -1,11 +1,10 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config.js';
+import { onListenerClient, startHeartbeat } from './listeners.js';
 
-const CONNECTION_TIMEOUT_MS = 5000;
-const STATEMENT_TIMEOUT_MS = 10_000;
-
-export function createPool(config: Config, logger: Logger): pg.Pool {
+export function createPool(config: Config, logger: Logger, overrides: pg.PoolConfig = {}): pg.Pool {
+  const timeoutMs = config.DATABASE_TIMEOUT_MS;
   const types = new pg.TypeOverrides();
   // The default parser turns a date into midnight of the host's zone, and a numeric into a string.
   types.setTypeParser(pg.types.builtins.DATE, String);
@@ -14,15 +13,19 @@ export function createPool(config: Config, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    connectionTimeoutMillis: timeoutMs,
+    statement_timeout: timeoutMs,
     // Covers a server that no longer answers, and so cannot apply statement_timeout.
-    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    query_timeout: timeoutMs,
+    // Releases the locks of a transaction whose client can no longer reach the server.
+    idle_in_transaction_session_timeout: 2 * timeoutMs,
     // The default cost assumes a rotating disk, and then scans small tables once per outer row.
     options: '-c random_page_cost=1.1',
     keepAlive: true,
     types,
+    ...overrides,
   });
+  onListenerClient(pool, (client) => startHeartbeat(client, timeoutMs));
 
   // An error event without a listener ends the process. The pool listens only to idle clients.
   const logError = (error: Error): void => logger.warn({ error }, 'Database connection failed');

@@ -1,5 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
-import { rethrowDatabaseError } from './errors.js';
+import { isUnavailableError, rethrowDatabaseError } from './errors.js';
 import { execute } from './query.js';
 
 /**
@@ -8,6 +8,14 @@ import { execute } from './query.js';
  * which does not block the foreign key checks of other transactions.
  */
 export type Transaction = PoolClient;
+
+/** Releasing a client with an error destroys it, which also aborts its transaction. */
+function rollBack(client: PoolClient): Promise<void> {
+  return client.query('ROLLBACK').then(
+    () => client.release(),
+    (error: Error) => client.release(error),
+  );
+}
 
 export async function runTransaction<Result>(
   pool: Pool,
@@ -21,11 +29,9 @@ export async function runTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Releasing a client with an error destroys it, which also aborts its transaction.
-    await client.query('ROLLBACK').then(
-      () => client.release(),
-      (rollbackError: Error) => client.release(rollbackError),
-    );
+    // On a lost connection, ROLLBACK would only wait for a second timeout.
+    if (isUnavailableError(error)) client.release(true);
+    else await rollBack(client);
     throw error;
   }
 }

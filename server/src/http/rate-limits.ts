@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rethrowDatabaseError } from '../db/errors.js';
@@ -5,6 +6,7 @@ import { SECOND_MS } from '../domain/dates.js';
 import { ApiError } from '../domain/errors.js';
 import { LIMITS } from '../domain/limits.js';
 import { hashText } from '../hash.js';
+import { getClientNetwork } from './networks.js';
 
 /** `points` requests per `duration` seconds. Limits by IP fit 30 people on one Wi-Fi network. */
 export const RATE_LIMITS = {
@@ -14,6 +16,9 @@ export const RATE_LIMITS = {
   invitePageByIp: { points: 200, duration: 600 },
   inviteLookup: { points: 60, duration: 600 },
   pactCreation: { points: 60, duration: 3600 },
+  profileUpdate: { points: 120, duration: 600 },
+  pactManagement: { points: 120, duration: 600 },
+  meal: { points: 120, duration: 600 },
   cheer: { points: 120, duration: 600 },
   photoUpload: { points: LIMITS.photoUploadsPerHour, duration: 3600 },
   helpRequest: { points: LIMITS.helpRequestsPerHour, duration: 3600 },
@@ -33,6 +38,13 @@ export type RateLimitName = keyof typeof RATE_LIMITS;
 export interface RateLimiter {
   /** Counts one request for `key`, and throws `rate_limited` above the limit. */
   consume: (name: RateLimitName, key: string) => Promise<void>;
+  /** Takes back one counted request. */
+  refund: (name: RateLimitName, key: string) => Promise<void>;
+}
+
+/** Hashed, so that the table holds no e-mail address, IP address or user id. */
+function getStoredKey(key: string): string {
+  return hashText(isIP(key) ? getClientNetwork(key) : key);
 }
 
 export function createRateLimiter(pool: Pool): RateLimiter {
@@ -53,8 +65,7 @@ export function createRateLimiter(pool: Pool): RateLimiter {
   return {
     async consume(name, key) {
       try {
-        // Hashed, so that the table holds no e-mail address, IP address or user id.
-        await limiters[name].consume(hashText(key));
+        await limiters[name].consume(getStoredKey(key));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) rethrowDatabaseError(rejection);
         const { points, duration } = RATE_LIMITS[name];
@@ -62,6 +73,9 @@ export function createRateLimiter(pool: Pool): RateLimiter {
           retryAfterSeconds: Math.ceil(rejection.msBeforeNext / SECOND_MS),
         });
       }
+    },
+    async refund(name, key) {
+      await limiters[name].reward(getStoredKey(key)).catch(rethrowDatabaseError);
     },
   };
 }

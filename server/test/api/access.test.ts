@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { routes } from '../../src/routes.js';
+import { findTraces } from '../support/activity.js';
 import { anonymous, createClient, expectError } from '../support/client.js';
+import { operations } from '../support/operations.js';
 import { createSampleRequest } from '../support/sample-requests.js';
 import { setUpServer } from '../support/server.js';
 import { createUser, signIn } from '../support/users.js';
@@ -8,10 +9,10 @@ import { createUser, signIn } from '../support/users.js';
 setUpServer();
 
 const selectRoutes = (operationIds: string[]) =>
-  routes.filter((route) => operationIds.includes(route.operationId));
+  operations.filter((route) => operationIds.includes(route.operationId));
 
 test('only sign-in, health, the HTML pages and the app links are public', () => {
-  const publicPaths = routes.filter((route) => route.access === 'public').map(({ path }) => path);
+  const publicPaths = operations.filter((route) => route.isPublic).map(({ path }) => path);
   expect(publicPaths).toEqual([
     '/health',
     '/auth/email/request',
@@ -27,7 +28,7 @@ test('only sign-in, health, the HTML pages and the app links are public', () => 
   ]);
 });
 
-describe.each(routes.filter((route) => route.access !== 'public'))('$operationId', (route) => {
+describe.each(operations.filter((route) => !route.isPublic))('$operationId', (route) => {
   test('refuses a request without a token', async () => {
     expectError(await anonymous.send(route.method, route.path), 401, 'unauthorized');
   });
@@ -37,7 +38,7 @@ describe.each(routes.filter((route) => route.access !== 'public'))('$operationId
   });
 });
 
-test.each(routes.filter((route) => route.access === 'onboarded'))(
+test.each(operations.filter((route) => route.access === 'onboarded'))(
   '$operationId refuses an account without a name and a pet',
   async (route) => {
     const user = await signIn('new@example.com');
@@ -45,7 +46,19 @@ test.each(routes.filter((route) => route.access === 'onboarded'))(
   },
 );
 
-const memberRoutes = routes.filter(
+// A personal code is meant to show its owner.
+const REFERRAL_CODE_IDS = ['getReferralInvite', 'redeemReferralCode'];
+
+test.each(
+  operations.filter((route) => !route.isPublic && !REFERRAL_CODE_IDS.includes(route.operationId)),
+)("$operationId shows a non-member nothing of a pact's members or content", async (route) => {
+  const { path, body, secrets } = await createSampleRequest(route);
+  const response = await (await createUser()).send(route.method, path, body);
+  expect(response.status).toBeLessThan(500);
+  expect(findTraces(response.text ?? '', secrets)).toEqual([]);
+});
+
+const memberRoutes = operations.filter(
   (route) =>
     (/\{(pactId|roundId|challengeId|dayOffRequestId|helpRequestId|slotId|treatId)\}/.test(
       route.path,

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { routes } from '../../src/routes.js';
+import { operations } from '../support/operations.js';
 import { createSampleRequest } from '../support/sample-requests.js';
 import { setUpServer } from '../support/server.js';
 
@@ -17,8 +18,12 @@ function toJsonSchema(schema: z.ZodType) {
   return z.fromJSONSchema(jsonSchema);
 }
 
+test('openapi.json lists every route', () => {
+  expect(operations).toHaveLength(routes.length);
+});
+
 // The server does not validate its responses, and SQL rows are typed only by declaration.
-test.each(routes.filter((route) => route.response && route.contentType === 'application/json'))(
+test.each(operations.filter((route) => route.response && route.contentType === 'application/json'))(
   '$operationId responds with exactly the fields of its schema',
   async (route) => {
     const { user, path, body } = await createSampleRequest(route);
@@ -27,7 +32,7 @@ test.each(routes.filter((route) => route.response && route.contentType === 'appl
   },
 );
 
-test.each(routes.filter((route) => !route.response && !route.form))(
+test.each(operations.filter((route) => !route.response && !route.form))(
   '$operationId responds with 204',
   async (route) => {
     const { user, path, body } = await createSampleRequest(route);
@@ -35,7 +40,7 @@ test.each(routes.filter((route) => !route.response && !route.form))(
   },
 );
 
-test.each(routes.filter((route) => route.contentType === 'text/html'))(
+test.each(operations.filter((route) => route.contentType === 'text/html'))(
   '$operationId responds with an HTML page',
   async (route) => {
     const { user, path } = await createSampleRequest(route);

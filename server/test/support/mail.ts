@@ -5,11 +5,14 @@ import { onTestFinished } from 'vitest';
 import { createClient } from './client.js';
 import { addInstance } from './server.js';
 
-/** A client of an instance whose SMTP server refuses every connection. */
-export async function addInstanceWithoutMail(token = '') {
+/** A client of an instance whose SMTP server refuses every connection, or never greets. */
+export async function addInstanceWithoutMail(token = '', outage: 'refuse' | 'stall' = 'refuse') {
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS'],
-    onConnect: (_session, callback) => callback(new Error('Service unavailable')),
+    disableReverseLookup: true,
+    onConnect(_session, callback) {
+      if (outage === 'refuse') callback(new Error('Service unavailable'));
+    },
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');

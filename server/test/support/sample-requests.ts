@@ -199,5 +199,7 @@ export async function createSampleRequest(route: Route) {
   const buildPath = (overrides = {}) =>
     route.path.replaceAll(/\{(\w+)\}/g, (_, name) => ({ ...params, ...overrides })[name] ?? '') +
     query;
-  return { user, friend, requester, body, buildPath, path: buildPath() };
+  // What no outsider may learn, even with the pact's invite code.
+  const secrets = [owner.email, friend.email, friend.id, requester.id, round.id, challenge.reason];
+  return { user, friend, requester, secrets, body, buildPath, path: buildPath() };
 }

@@ -35,6 +35,7 @@ export function getSettings() {
     APPLE_TEAM_ID: 'TEAM123456',
     ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
     DATABASE_POOL_SIZE: '6',
+    DATABASE_TIMEOUT_MS: '30000',
     LOG_LEVEL: 'error',
   };
 }
@@ -53,7 +54,7 @@ async function startInstance(settings = {}, appleKeys = server.appleSigner.keys,
 /** Starts another instance on the same database, for the current test. */
 export async function startTestInstance(...options: Parameters<typeof startInstance>) {
   const instance = await startInstance(...options);
-  onTestFinished(instance.stop);
+  onTestFinished(() => instance.stop());
   return instance;
 }
 

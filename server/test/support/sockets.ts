@@ -11,6 +11,8 @@ export async function connectSocket(user: { token?: unknown }, url = server.url)
   socket.onAny((name, payload) => events.push({ name, payload }));
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
+    // A handshake that breaks the transport gets no connect_error.
+    socket.io.on('close', (reason) => reason.startsWith('transport') && reject(new Error(reason)));
   });
 
   const listPayloads = (name: string) =>

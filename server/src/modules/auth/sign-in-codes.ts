@@ -26,8 +26,9 @@ export async function sendSignInCode(
   try {
     await mailer.send(createSignInMail(email, code));
   } catch (error) {
-    // An unsent code must not suppress the retry.
+    // An unsent code must neither suppress the retry nor use up the address's limit.
     await deleteCode(pool, email, codeHash);
+    await rateLimiter.refund('signInCodeByEmail', email);
     throw error;
   }
 }

@@ -4,7 +4,12 @@ import { PactParamsSchema, PactSchema } from '../pacts/schemas.js';
 import { leavePact, removeMember } from './departures.js';
 import { archivePact, endPact, rotateInviteCode, transferPact } from './service.js';
 
-const PACT_ACTION = { method: 'post', access: 'onboarded', params: PactParamsSchema } as const;
+const PACT_ACTION = {
+  method: 'post',
+  access: 'onboarded',
+  rateLimit: 'pactManagement',
+  params: PactParamsSchema,
+} as const;
 
 export const managementRoutes = [
   defineRoute({

@@ -5,6 +5,7 @@ import { confirmSlot, pickSlot, proposeSlot, removeSlot, unpickSlot } from './se
 
 const SLOT_ROUTE = {
   access: 'onboarded',
+  rateLimit: 'meal',
   params: MealSlotParamsSchema,
   response: MealSchema,
 } as const;
@@ -16,6 +17,7 @@ export const mealRoutes = [
     operationId: 'proposeMealSlot',
     summary: 'Propose a meal time within the next maxMealSlotDays, up to maxMealSlots (owner only)',
     access: 'onboarded',
+    rateLimit: 'meal',
     params: RoundParamsSchema,
     body: MealSlotRequestSchema,
     response: MealSchema,

@@ -1,0 +1,21 @@
+import type { Pool, PoolClient } from 'pg';
+
+/** Calls `callback` with each client that a library takes from `pool` to LISTEN on. */
+export function onListenerClient(pool: Pool, callback: (client: PoolClient) => void): void {
+  pool.on('connect', (client) => {
+    client.on('newListener', (eventName) => {
+      if (eventName === 'notification') callback(client);
+    });
+  });
+}
+
+/**
+ * A client that only listens sends nothing, so it would never notice that the server has stopped
+ * answering. Destroying its socket makes its library reconnect.
+ */
+export function startHeartbeat(client: PoolClient, intervalMs: number): void {
+  const timer = setInterval(() => {
+    client.query('SELECT 1').catch(() => client.connection.stream.destroy());
+  }, intervalMs);
+  client.connection.stream.once('close', () => clearInterval(timer));
+}
