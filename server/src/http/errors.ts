@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { ApiError, createFieldError, ERROR_STATUSES, type ErrorCode } from '../domain/errors.js';
 import { LIMITS } from '../domain/limits.js';
+import { sendErrorPage } from './error-page.js';
 
 export const ErrorSchema = z
   .object({
@@ -31,11 +32,15 @@ export function toApiError(error: unknown): ApiError {
     : createFieldError('body', 'must be a JSON object in UTF-8');
 }
 
-function sendErrorJson(response: Response, { code, message, field }: ApiError): void {
-  response.json({ code, message, field } satisfies z.infer<typeof ErrorSchema>);
+/** JSON, except to a browser that has followed a broken link. */
+function sendApiError(response: Response, error: ApiError): void {
+  const { code, message, field } = error;
+  const isBrowser = response.req.accepts('json', 'html') === 'html';
+  if (isBrowser && code === 'not_found') sendErrorPage(response, error);
+  else response.json({ code, message, field } satisfies z.infer<typeof ErrorSchema>);
 }
 
-export function createErrorHandler(logger: Logger, sendError = sendErrorJson): ErrorRequestHandler {
+export function createErrorHandler(logger: Logger, sendError = sendApiError): ErrorRequestHandler {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
 

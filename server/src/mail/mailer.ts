@@ -9,7 +9,8 @@ export interface Mail {
   subject: string;
   text: string;
   html?: string;
-  attachments?: { filename: string; content: Buffer }[];
+  /** One with a `cid` is shown inside the HTML, as `cid:<value>`. */
+  attachments?: { filename: string; content: Buffer; cid?: string }[];
 }
 
 export interface Mailer {

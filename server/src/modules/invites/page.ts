@@ -1,35 +1,64 @@
 import escapeHtml from 'escape-html';
+import type { Habit } from '../../domain/habits/registry.js';
 import { renderCard } from '../../http/page-layout.js';
 import type { Page } from '../../http/route.js';
 import { hasPactEnded } from '../pacts/access.js';
 import type { PactRecord } from '../pacts/queries.js';
 
-function renderFact(label: string, value: string): string {
-  return `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>`;
+/** A punctuality pact's place is left out, because anyone with the link can read the page. */
+function describeHabit(habit: Habit): string {
+  switch (habit.type) {
+    case 'wake':
+      return `Up by ${habit.time}`;
+    case 'ontime':
+      return 'Arriving on time';
+    case 'workout':
+      return habit.weeklyTarget === 1
+        ? '1 workout a week'
+        : `${habit.weeklyTarget} workouts a week`;
+    case 'quit':
+      return 'Giving something up';
+    case 'weight':
+      return 'Regular weigh-ins';
+    case 'custom':
+      return 'Keeping a habit';
+  }
+}
+
+function renderFacts({ terms, memberCount }: PactRecord): string {
+  const facts = {
+    Goal: describeHabit(terms.habit),
+    Round: terms.roundDays === 1 ? '1 day' : `${terms.roundDays} days`,
+    Friends: `${memberCount} of ${terms.maxMembers}`,
+    ...(terms.stakes ? { Forfeit: terms.stakes.text } : { 'Playing for': 'Bragging rights' }),
+  };
+  const rows = Object.entries(facts).map(
+    ([label, value]) => `<div><dt>${label}</dt><dd>${escapeHtml(value)}</dd></div>`,
+  );
+  return `<dl>${rows.join('')}</dl>`;
 }
 
 export function renderAppLink(route: 'join' | 'invite', code: string): string {
   return `<a class="button" href="pawpact://${route}/${code}">Open in Pawpact</a>
-    <p>New here? Get the Pawpact app, then enter this code.</p>
+    <p class="hint">New here? Get the Pawpact app, then enter this code.</p>
     <p class="code">${code}</p>`;
 }
 
 export function renderInactiveInvitePage(): Page {
-  const description = 'It may have been replaced or mistyped. Ask your friend for a fresh link.';
-  return { status: 404, html: renderCard('This invite isn’t active', description, '') };
+  const html = renderCard({
+    title: 'This invite isn’t active',
+    description: 'It may have been replaced or mistyped. Ask your friend for a fresh link.',
+  });
+  return { status: 404, html };
 }
 
 export function renderInvitePage(pact: PactRecord | null): Page {
   if (!pact || hasPactEnded(pact)) return renderInactiveInvitePage();
-
-  const { terms, inviteCode } = pact;
-  const content = `
-<dl>
-${renderFact('Round', terms.roundDays === 1 ? '1 day' : `${terms.roundDays} days`)}
-${renderFact('Friends', `${pact.memberCount} of ${terms.maxMembers}`)}
-${terms.stakes ? renderFact('Forfeit', terms.stakes.text) : renderFact('Playing for', 'Bragging rights')}
-</dl>
-${renderAppLink('join', inviteCode)}`;
-  const description = `${pact.owner.displayName} invited you to keep this habit together.`;
-  return { status: 200, html: renderCard(terms.title, description, content) };
+  const html = renderCard({
+    title: pact.terms.title,
+    description: `${pact.owner.displayName} invited you to keep this habit together.`,
+    species: pact.owner.species,
+    content: renderFacts(pact) + renderAppLink('join', pact.inviteCode),
+  });
+  return { status: 200, html };
 }

@@ -5,7 +5,11 @@ import type { CodeOwner } from './queries.js';
 
 export function renderReferralPage(owner: CodeOwner | null): Page {
   if (!owner) return renderInactiveInvitePage();
-  const title = `${owner.inviter.displayName} invited you to Pawpact`;
-  const description = 'Hatch a pet and keep habits together. You both get a friendship postcard.';
-  return { status: 200, html: renderCard(title, description, renderAppLink('invite', owner.code)) };
+  const html = renderCard({
+    title: `${owner.inviter.displayName} invited you to Pawpact`,
+    description: 'Hatch a pet and keep habits together. You both get a friendship postcard.',
+    species: owner.inviter.species,
+    content: renderAppLink('invite', owner.code),
+  });
+  return { status: 200, html };
 }
