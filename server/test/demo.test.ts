@@ -30,6 +30,10 @@ test.each([
     challenges: [{ canVote: true, checkIn: { photoId: expect.any(String) } }],
     dayOffRequests: [],
     hasUnseenMiss: false,
-    pet: { seals: { length: 9 }, lastChatDate: null, adventure: null, unseenPostcardAt: null },
+    pet: { seals: { length: 9 }, adventure: null, unseenPostcardAt: null },
+  });
+  expect(await mina.get('/me/pet/chat')).toMatchObject({
+    chat: null,
+    recentScriptIds: { length: 4 },
   });
 });

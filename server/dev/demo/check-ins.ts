@@ -41,7 +41,7 @@ interface MemberDay {
   seed: string;
 }
 
-function interpolate(start: Date, end: Date, fraction: number): Date {
+function interpolateInstant(start: Date, end: Date, fraction: number): Date {
   return addMilliseconds(start, Math.floor((end.getTime() - start.getTime()) * fraction));
 }
 
@@ -52,12 +52,14 @@ function getCheckInTime(demo: Demo, script: CheckInScript, entry: MemberDay): Da
   if (isStillOpen && (member === demo.users.mina || day.opensAt > demo.now)) return null;
   const fraction = getSeededFraction(seed);
   const [earliest, latest] = script.between;
-  const usualTime = interpolate(
+  const usualTime = interpolateInstant(
     getInstant(day.date, earliest, day.timeZone),
     getInstant(day.date, latest, day.timeZone),
     fraction,
   );
-  return usualTime <= demo.now ? usualTime : interpolate(day.opensAt, demo.now, 0.7 + fraction / 4);
+  return usualTime <= demo.now
+    ? usualTime
+    : interpolateInstant(day.opensAt, demo.now, 0.7 + fraction / 4);
 }
 
 function scheduleCheer(demo: Demo, entry: MemberDay, from: Caller, text: string, at: Date): void {

@@ -3,8 +3,8 @@ import { addDays, getInstant, getLocalDate } from '../../src/domain/dates.js';
 import { settleDueRounds } from '../../src/modules/rounds/lifecycle.js';
 import { createManualClock } from '../clock.js';
 import { createAccount, DEMO_ACCOUNTS, listDemoAccounts } from './accounts.js';
-import { catchUp } from './catch-up.js';
 import type { Demo, DemoSetting, Story } from './demo.js';
+import { markHistorySeen } from './seen-history.js';
 import { addEarlyBirds } from './stories/early-birds.js';
 import { addGymBuddies } from './stories/gym-buddies.js';
 import { addInvitations } from './stories/invitations.js';
@@ -13,6 +13,7 @@ import { addLighterTogether } from './stories/lighter-together.js';
 import { addMochi, trimAlbum } from './stories/mochi.js';
 import { addMorningPages } from './stories/morning-pages.js';
 import { addNoSugarClub } from './stories/no-sugar-club.js';
+import { addPetChats } from './stories/pet-chats.js';
 import { addRecentRecap } from './stories/recent-recap.js';
 import { addRecruitingPact } from './stories/recruiting-pact.js';
 import { addStudyHall } from './stories/study-hall.js';
@@ -29,6 +30,7 @@ const STORIES: Story[] = [
   addRecentRecap,
   addRecruitingPact,
   addMorningPages,
+  addPetChats,
 ];
 
 /** These share no pact with STORIES, so they are replayed at the same time, on a second clock. */
@@ -69,5 +71,5 @@ export async function seedDemo(liveDependencies: Dependencies, timeZone: string)
   await Promise.all([STORIES, INDEPENDENT_STORIES].map((stories) => replayStories(demo, stories)));
   await settleDueRounds(liveDependencies);
   await trimAlbum(demo);
-  await catchUp({ ...demo, dependencies: liveDependencies });
+  await markHistorySeen({ ...demo, dependencies: liveDependencies });
 }

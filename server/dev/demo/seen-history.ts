@@ -9,7 +9,7 @@ const UNREAD_COUNT = 3;
  * Everyone has seen their postcards and read all but their newest inbox items. Only Remy has a miss
  * left to see.
  */
-export async function catchUp(demo: DemoSetting): Promise<void> {
+export async function markHistorySeen(demo: DemoSetting): Promise<void> {
   const { dependencies, users } = demo;
   const userIds = Object.values(users).map((user) => user.id);
   await execute(
