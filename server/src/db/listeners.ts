@@ -14,8 +14,12 @@ export function onListenerClient(pool: Pool, callback: (client: PoolClient) => v
  * answering. Destroying its socket makes its library reconnect.
  */
 export function startHeartbeat(client: PoolClient, intervalMs: number): void {
-  const timer = setInterval(() => {
-    client.query('SELECT 1').catch(() => client.connection.stream.destroy());
+  const { stream } = client.connection;
+  const timer = setTimeout(() => {
+    client.query('SELECT 1').then(
+      () => timer.refresh(),
+      () => stream.destroy(),
+    );
   }, intervalMs);
-  client.connection.stream.once('close', () => clearInterval(timer));
+  stream.once('close', () => clearTimeout(timer));
 }

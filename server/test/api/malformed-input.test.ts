@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '../../src/domain/limits.js';
 import { expectError } from '../support/client.js';
@@ -74,7 +75,11 @@ describe.each(operations.filter((route) => route.body))('the body of $operationI
   test('causes no server error with any extreme value', async () => {
     const sample = await createSampleRequest(route);
     const variants = listVariants(sample.body, () => EXTREME_VALUES);
-    const requests = variants.map(({ body }) => ({ path: sample.path, body }));
+    // With the sample's id, every request after the first success would be a resend.
+    const requests = variants.map(({ field, body }) => ({
+      path: sample.path,
+      body: field !== 'id' && Object.hasOwn(body, 'id') ? { ...body, id: randomUUID() } : body,
+    }));
     expect(await listFaults(sample, route.method, requests)).toEqual([]);
   });
 });

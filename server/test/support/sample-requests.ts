@@ -2,29 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { issueReceipt } from '../../dev/receipts.js';
 import { hashText } from '../../src/hash.js';
 import type { Route } from '../../src/http/route.js';
+import { buildCheckIn, buildCheer, buildPactRequest, sendCheckIn } from './pacts.js';
 import {
-  buildCheckIn,
-  buildCheer,
-  buildPactRequest,
-  requestToJoin,
-  sendCheckIn,
-  STAKES,
-  startPact,
-} from './pacts.js';
-import {
-  askForHelp,
   buildChallenge,
   buildDayOffRequest,
   buildNudge,
   buildReply,
   buildReport,
   buildSlot,
-  openChallenge,
-  requestDayOff,
-  sendNudge,
 } from './requests.js';
+import { createSampleScenario } from './sample-scenario.js';
 import { getTime, server, setTime, settleAt } from './server.js';
-import { createUser, grantPro, requestCode, type TestUser } from './users.js';
+import { grantPro, requestCode, type TestUser } from './users.js';
 
 interface Sample {
   /** The owner, unless stated. */
@@ -34,31 +23,10 @@ interface Sample {
   params?: Record<string, string>;
 }
 
-/** On the last evening of a round: both missed yesterday, and the friend has two open votes. */
-async function createScenario() {
-  setTime('2027-01-11T05:00:00Z');
-  const { owner, friend, pact, round } = await startPact({
-    habit: { type: 'quit' },
-    roundDays: 2,
-    stakes: STAKES,
-  });
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
-  setTime('2027-01-12T19:00:00Z');
-  await sendNudge(owner, friend, round).expect(200);
-  const { body: checkIn } = await sendCheckIn(friend, round).expect(200);
-  await owner.post('/cheers', buildCheer(friend, round));
-  await friend.post('/cheers', buildCheer(owner, round, { date: '2027-01-11' }));
-  const challenge = await openChallenge(owner, checkIn);
-  const helpRequest = await askForHelp(friend, pact);
-  const dayOff = await requestDayOff(friend, round, ['2027-01-11']);
-  return { owner, friend, requester, pact, round, challenge, helpRequest, dayOff };
-}
-
 /** A request that succeeds for `route`. A route with a body or a query needs an entry here. */
 export async function createSampleRequest(route: Route) {
   const { owner, friend, requester, pact, round, challenge, helpRequest, dayOff } =
-    await createScenario();
+    await createSampleScenario();
   const report = buildReport('member', friend);
   const slot = buildSlot();
   const withSlot = async () => {

@@ -1,4 +1,4 @@
-import { runTransaction, type Transaction } from '../../db/transaction.js';
+import { queuePactUpdate, runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
@@ -14,16 +14,15 @@ import { countMoneyPacts, findPactWithMembership, insertPact } from './queries.j
 import type { CreatePactRequest, Pact } from './schemas.js';
 import { getPact } from './views.js';
 
-/** Returns false for a resend. */
 async function insertPactOnce(
-  transaction: Transaction,
+  change: Change,
   owner: Account,
   request: CreatePactRequest,
-  now: Date,
-): Promise<boolean> {
+): Promise<void> {
+  const { transaction, now } = change;
   const { id, terms } = request;
   const existingPact = await findPactWithMembership(transaction, id, owner.id);
-  if (existingPact?.owner.id === owner.id) return false;
+  if (existingPact?.owner.id === owner.id) return;
   if (existingPact) throw createIdConflictError();
 
   assertPactWithinPlan(getPlan(owner.proUntil, now), {
@@ -36,11 +35,12 @@ async function insertPactOnce(
   const pact = { id, terms, timeZone, ownerId: owner.id, inviteCode };
   // A conflict is a collision of the random invite code, or of the id with a concurrent request.
   if (!(await insertPact(transaction, pact, now))) {
-    return insertPactOnce(transaction, owner, request, now);
+    return insertPactOnce(change, owner, request);
   }
   await upsertMembership(transaction, { pactId: id, userId: owner.id }, 'active', now);
-  await recordTraitEvent({ transaction, now }, owner.id, createPactTypeEvent(pact));
-  return true;
+  await recordTraitEvent(change, owner.id, createPactTypeEvent(pact));
+  change.afterCommit((publisher) => publisher.subscribeToPact(owner.id, id));
+  queuePactUpdate(change, id, [owner.id]);
 }
 
 export async function createPact(
@@ -48,15 +48,9 @@ export async function createPact(
   caller: Caller,
   request: CreatePactRequest,
 ): Promise<Pact> {
-  const { pool, clock, publisher } = dependencies;
-  const isCreated = await runTransaction(pool, async (transaction) => {
+  await runChange(dependencies, async (change) => {
     // The lock makes concurrent creations count each other against the plan.
-    const owner = await lockAccount(transaction, caller.id);
-    return insertPactOnce(transaction, owner, request, clock.now());
+    await insertPactOnce(change, await lockAccount(change.transaction, caller.id), request);
   });
-  if (isCreated) {
-    publisher.subscribeToPact(caller.id, request.id);
-    publisher.publishPactUpdate(request.id, [caller.id]);
-  }
   return getPact(dependencies, caller, request.id);
 }

@@ -1,4 +1,4 @@
-import { runTransaction } from '../../db/transaction.js';
+import { queuePactUpdate, runChange } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getProSource } from '../../domain/entitlements.js';
 import { ApiError } from '../../domain/errors.js';
@@ -38,16 +38,16 @@ export async function updateUser(
   userId: string,
   changes: UpdateUserRequest,
 ): Promise<User> {
-  const { pool, clock, publisher } = dependencies;
-  const changedPactIds = await runTransaction(pool, async (transaction) => {
+  await runChange(dependencies, async (change) => {
+    const { transaction, now } = change;
     const account = await lockAccount(transaction, userId);
     const { displayName = account.displayName, timeZone = account.timeZone } = changes;
     const usageStats = changes.usageStats ?? account.usageStats;
     await updateProfile(transaction, { id: userId, displayName, timeZone, usageStats });
-    if (timeZone === account.timeZone) return [];
-    return moveUnopenedWindows(transaction, userId, timeZone, clock.now());
+    if (timeZone === account.timeZone) return;
+    const pactIds = await moveUnopenedWindows(transaction, userId, timeZone, now);
+    for (const pactId of pactIds) queuePactUpdate(change, pactId);
   });
-  for (const pactId of changedPactIds) publisher.publishPactUpdate(pactId);
   return getUser(dependencies, userId);
 }
 
