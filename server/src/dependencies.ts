@@ -9,7 +9,7 @@ import { createMailer, type Mailer } from './mail/mailer.js';
 import { createAppleClient, type AppleClient } from './modules/auth/apple-client.js';
 import type { ReceiptVerifier } from './modules/purchases/verifier.js';
 import { createPublisher, type Publisher } from './realtime/publisher.js';
-import { createSocketServer, type SocketServer } from './realtime/socket-server.js';
+import { SocketServer } from './realtime/socket-server.js';
 
 export interface Clock {
   now: () => Date;
@@ -38,7 +38,7 @@ export interface Dependencies extends Adapters {
 export function createDependencies(config: Config, adapters: Adapters): Dependencies {
   const logger = createLogger(config.LOG_LEVEL);
   const pool = createPool(config, logger);
-  const socketServer = createSocketServer(pool, logger);
+  const socketServer = new SocketServer(pool, logger);
   return {
     ...adapters,
     config,

@@ -4,7 +4,7 @@ import { createClient } from '../support/client.js';
 import { lockTable } from '../support/locks.js';
 import { buildCheckIn, startGroupPact, startPact } from '../support/pacts.js';
 import { setTimeDaysAgo, startServerProcess } from '../support/processes.js';
-import { querySql, setTime, setUpServer } from '../support/server.js';
+import { querySql, setTime, setUpServer, startInstance } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 import { createUser } from '../support/users.js';
 
@@ -79,4 +79,10 @@ test('SIGTERM closes sockets in the way that makes an app reconnect', async () =
   const { socket } = await connectSocket(await createUser(), url);
   const reason = new Promise((resolve) => socket.once('disconnect', resolve));
   expect([await stop('SIGTERM'), await reason]).toEqual([0, 'transport close']);
+});
+
+test('an instance stops even before it has started to listen for events', async () => {
+  const { dependencies, stop } = await startInstance();
+  await stop();
+  expect(dependencies.pool.totalCount).toBe(0);
 });

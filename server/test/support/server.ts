@@ -41,13 +41,11 @@ export function getSettings() {
 }
 
 /** `appleUrl` is requested only with the APPLE_ key settings, and then must be a stand-in's. */
-async function startInstance(settings = {}, appleKeys = server.appleSigner.keys, appleUrl = '') {
+export async function startInstance(settings = {}, appleKeys = server.appleSigner.keys, appleUrl = '') {
   const config = readConfig({ ...getSettings(), ...settings });
   const adapters = { clock, appleKeys, appleUrl, receiptVerifier: fakeReceiptVerifier };
   const dependencies = createDependencies(config, adapters);
   const { port, stop } = await startServer(dependencies, createApp(dependencies));
-  // By the time a query has completed, the Socket.IO adapter holds its own connection.
-  await dependencies.pool.query('SELECT 1');
   return { url: `http://127.0.0.1:${port}`, dependencies, stop };
 }
 
