@@ -45,14 +45,14 @@ describe.each(OUTAGES)('when database connections %s', (outage) => {
   });
 
   test('an interrupted check-in leaves no lock on its round', async () => {
-    const { proxy, client, owner, round } = await startProxiedPact();
+    const { proxy, client, owner, pact, round } = await startProxiedPact();
     const lock = await lockTable('postcards');
     const interrupted = client.send('post', '/checkins', buildCheckIn(round)).then();
     await lock.waitForWaiters();
     proxy.startOutage(outage);
     await lock.release();
     await interrupted;
-    expect((await sendCheckIn(owner, round)).status).toBe(200);
+    expect((await owner.send('post', `/pacts/${pact.id}/end`)).status).toBe(200);
   });
 
   test('a socket that missed its removal from a pact is closed', async () => {
