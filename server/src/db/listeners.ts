@@ -1,9 +1,11 @@
+import type { EventEmitter } from 'node:events';
 import type { Pool, PoolClient } from 'pg';
 
 /** Calls `callback` with each client that a library takes from `pool` to LISTEN on. */
 export function onListenerClient(pool: Pool, callback: (client: PoolClient) => void): void {
   pool.on('connect', (client) => {
-    client.on('newListener', (eventName) => {
+    // pg's types list only its own events.
+    (client as EventEmitter).on('newListener', (eventName: string) => {
       if (eventName === 'notification') callback(client);
     });
   });
