@@ -4,3 +4,8 @@ const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 export function splitGraphemes(text: string): string[] {
   return Array.from(segmenter.segment(text), ({ segment }) => segment);
 }
+
+/** Segmenting is slow, and text with few enough code points needs none. */
+export function hasAtMostGraphemes(text: string, maxCount: number): boolean {
+  return [...text].length <= maxCount || splitGraphemes(text).length <= maxCount;
+}

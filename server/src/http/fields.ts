@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isTimeZone } from '../domain/dates.js';
-import { splitGraphemes } from '../domain/text.js';
+import { hasAtMostGraphemes } from '../domain/text.js';
 
 /** The longest emoji sequences take 15 UTF-16 code units. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
@@ -17,7 +17,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
       message: tooLongMessage,
       abort: true,
     })
-    .refine((text) => splitGraphemes(text).length <= maxLength, tooLongMessage);
+    .refine((text) => hasAtMostGraphemes(text, maxLength), tooLongMessage);
 }
 
 const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;

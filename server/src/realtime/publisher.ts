@@ -13,6 +13,8 @@ interface Audience {
 /** These hold nothing of a member's, or have one recipient, to whom blocks were already applied. */
 type NeutralEvent = 'pact:update' | 'meal:update' | 'treat:update' | 'inbox:new' | 'nudge:new';
 
+type ContentEvent = Exclude<keyof SocketEvents, NeutralEvent>;
+
 /** The only way from a service to the sockets. Call it after the transaction has committed. */
 export interface Publisher {
   publish: <Name extends NeutralEvent>(
@@ -21,11 +23,17 @@ export interface Publisher {
     payload: SocketEvents[Name],
   ) => void;
   /** Sends to the pact's members, except those who are hidden from any of `authorIds`. */
-  publishContent: <Name extends Exclude<keyof SocketEvents, NeutralEvent>>(
+  publishContent: <Name extends ContentEvent>(
     source: { pactId: string; authorIds: string[] },
     name: Name,
     payload: SocketEvents[Name],
   ) => Promise<void>;
+  /** `publishContent` for a caller that has already read who is hidden from the authors. */
+  publishContentExcept: <Name extends ContentEvent>(
+    audience: { pactId: string; hiddenUserIds: string[] },
+    name: Name,
+    payload: SocketEvents[Name],
+  ) => void;
   /** Sends `pact:update` to the pact's members and to `userIds`, who need not be members. */
   publishPactUpdate: (pactId: string, userIds?: string[]) => void;
   subscribeToPact: (userId: string, pactId: string) => void;
@@ -40,11 +48,16 @@ export function createPublisher(socketServer: SocketServer, pool: Pool): Publish
     // Socket.IO treats an empty room list as every socket.
     if (rooms.length > 0) socketServer.to(rooms).emit<string>(name, payload);
   };
+  const publishContentExcept: Publisher['publishContentExcept'] = (audience, name, payload) => {
+    const hiddenRooms = audience.hiddenUserIds.map(getUserRoom);
+    socketServer.to(getPactRoom(audience.pactId)).except(hiddenRooms).emit<string>(name, payload);
+  };
   return {
     publish,
+    publishContentExcept,
     async publishContent({ pactId, authorIds }, name, payload) {
-      const hiddenRooms = (await listHiddenUserIds(pool, authorIds)).map(getUserRoom);
-      socketServer.to(getPactRoom(pactId)).except(hiddenRooms).emit<string>(name, payload);
+      const hiddenUserIds = await listHiddenUserIds(pool, authorIds);
+      publishContentExcept({ pactId, hiddenUserIds }, name, payload);
     },
     publishPactUpdate(pactId, userIds) {
       publish({ pactId, userIds }, 'pact:update', { pactId });

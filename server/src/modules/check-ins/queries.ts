@@ -2,7 +2,7 @@ import { queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import type { Window } from '../../domain/windows.js';
-import { ROUND_COLUMNS, type RoundRecord } from '../rounds/queries.js';
+import type { RoundRecord } from '../rounds/queries.js';
 import type { CheckIn } from './schemas.js';
 
 export const CHECK_IN_COLUMNS = `
@@ -14,12 +14,13 @@ export const CHECK_IN_COLUMNS = `
   (SELECT id FROM photos WHERE check_in_id = check_ins.id) AS "photoId"`;
 
 /** A round with one member's window on one date. The window is null when nothing is due. */
-export type CheckInTarget = RoundRecord & { isIdUsed: boolean } & (
-    ({ participantId: string } & Window) | { participantId: null }
-  );
+export type CheckInTarget = Pick<RoundRecord, 'pactId' | 'state' | 'habit' | 'ownerHadPro'> & {
+  isIdUsed: boolean;
+} & (({ participantId: string } & Window) | { participantId: null });
 
 const SELECT_TARGET = `
-  SELECT ${ROUND_COLUMNS}, round_days.participant_id AS "participantId",
+  SELECT rounds.pact_id AS "pactId", rounds.state, rounds.owner_had_pro AS "ownerHadPro",
+    (SELECT habit FROM pacts WHERE id = rounds.pact_id), round_days.participant_id AS "participantId",
     round_days.opens_at AS "opensAt", round_days.closes_at AS "closesAt",
     round_days.target_at AS "targetAt",
     EXISTS (SELECT FROM check_ins WHERE id = $4)
@@ -48,12 +49,19 @@ export async function lockCheckInTarget(
   return target ?? queryOptionalRow(transaction, LOCK_TARGET, values);
 }
 
+interface InsertResult {
+  /** As rounded by its column. */
+  weightPctChange: number | null;
+  /** Who must not receive the check-in's event. Reading them here saves a statement. */
+  hiddenUserIds: string[];
+}
+
 /** Returns null when the id is taken or undone, or the day already has a check-in. */
 export function insertCheckIn(
   transaction: Transaction,
   participantId: string,
-  checkIn: Omit<CheckIn, 'status' | 'photoId'>,
-): Promise<CheckIn | null> {
+  checkIn: CheckIn,
+): Promise<InsertResult | null> {
   const { id, pactId, roundId, userId, date, seal, source, minutes, weightPctChange } = checkIn;
   const { checkedInAt, receivedAt, isSyncedLater } = checkIn;
   return queryOptionalRow(
@@ -63,7 +71,8 @@ export function insertCheckIn(
      SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13
      WHERE NOT EXISTS (SELECT FROM undone_check_ins WHERE user_id = $5 AND id = $2)
      ON CONFLICT DO NOTHING
-     RETURNING ${CHECK_IN_COLUMNS}`,
+     RETURNING weight_pct_change AS "weightPctChange",
+       to_json(ARRAY(SELECT user_id FROM hidden_pairs WHERE viewer_id = $5)) AS "hiddenUserIds"`,
     [
       ...[participantId, id, pactId, roundId, userId, date, seal],
       ...[source, minutes, weightPctChange, checkedInAt, receivedAt, isSyncedLater],

@@ -1,8 +1,8 @@
 import { queuePactUpdate, runChange, type Change } from '../../change.js';
-import type { Transaction } from '../../db/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertEligibleInput, assertInWindow } from '../../domain/check-ins.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
+import type { RoundState } from '../../domain/round-states.js';
 import { listCheersForCheckIns } from '../cheers/queries.js';
 import { toFeedItem } from '../feed/service.js';
 import { createNotMemberError } from '../pacts/access.js';
@@ -10,11 +10,17 @@ import { rewardCheckIn } from '../pets/service.js';
 import { attachPhoto } from '../photos/queries.js';
 import { creditFirstCheckIn } from '../referrals/credits.js';
 import { lockReferralUsers } from '../referrals/queries.js';
+import { findRound } from '../rounds/queries.js';
 import { reviseScores } from '../rounds/scores.js';
 import type { Caller } from '../users/caller.js';
 import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } from './queries.js';
 import type { CheckIn, CheckInRequest } from './schemas.js';
 import { isCheckInUndone } from './undo-queries.js';
+
+interface AcceptedCheckIn {
+  checkIn: CheckIn;
+  hiddenUserIds: string[];
+}
 
 /** Returns null when the id is taken or undone, or the day already has a check-in. */
 async function acceptCheckIn(
@@ -22,26 +28,41 @@ async function acceptCheckIn(
   userId: string,
   target: CheckInTarget,
   request: CheckInRequest,
-): Promise<CheckIn | null> {
+): Promise<AcceptedCheckIn | null> {
   const { transaction, now } = change;
   if (target.participantId === null) {
     const message = `date: no check-in is due on ${request.date}`;
     throw new ApiError('check_in_not_due', message, { field: 'date' });
   }
-  const input = { ...request, source: request.source ?? 'manual' };
-  assertInWindow(target, request.checkedInAt, now);
-  assertEligibleInput(target, input);
-  const checkIn = await insertCheckIn(transaction, target.participantId, {
-    ...input,
-    userId,
+  const { id, roundId, date, seal, checkedInAt, source = 'manual', photoId } = request;
+  const { minutes, weightPctChange } = request;
+  assertInWindow(target, checkedInAt, now);
+  assertEligibleInput(target, { source, minutes, weightPctChange, photoId });
+  const checkIn: CheckIn = {
+    id,
     pactId: target.pactId,
-    minutes: request.minutes ?? null,
-    weightPctChange: request.weightPctChange ?? null,
+    roundId,
+    userId,
+    date,
+    seal,
+    checkedInAt,
     receivedAt: now,
     isSyncedLater: now > target.closesAt,
-  });
-  if (checkIn) await rewardCheckIn(change, target, checkIn);
-  return checkIn;
+    status: 'valid',
+    source,
+    minutes: minutes ?? null,
+    weightPctChange: weightPctChange ?? null,
+    photoId: photoId ?? null,
+  };
+  const inserted = await insertCheckIn(transaction, target.participantId, checkIn);
+  if (!inserted) return null;
+  checkIn.weightPctChange = inserted.weightPctChange;
+  await rewardCheckIn(change, target, checkIn);
+  if (photoId && !(await attachPhoto(transaction, photoId, checkIn))) {
+    const message = 'photoId: must be an unused photo that the caller has uploaded';
+    throw new ApiError('photo_not_uploaded', message, { field: 'photoId' });
+  }
+  return { checkIn, hiddenUserIds: inserted.hiddenUserIds };
 }
 
 async function getResentCheckIn(
@@ -61,34 +82,29 @@ async function getResentCheckIn(
   return checkIn;
 }
 
-async function addPhoto(
-  transaction: Transaction,
-  checkIn: CheckIn,
-  photoId: string,
-): Promise<CheckIn> {
-  if (await attachPhoto(transaction, photoId, checkIn)) return { ...checkIn, photoId };
-  const message = 'photoId: must be an unused photo that the caller has uploaded';
-  throw new ApiError('photo_not_uploaded', message, { field: 'photoId' });
-}
-
 async function queueCheckInEvent(
   change: Change,
-  caller: Caller,
-  checkIn: CheckIn,
-  { state: roundState }: CheckInTarget,
+  { id: userId, person }: Caller,
+  { checkIn, hiddenUserIds }: AcceptedCheckIn,
+  roundState: RoundState,
 ): Promise<void> {
   const { pactId } = checkIn;
+  const row = { person, roundState, poll: null, ...checkIn };
+  if (!checkIn.isSyncedLater) {
+    change.afterCommit((publisher) =>
+      publisher.publishContentExcept({ pactId, hiddenUserIds }, 'checkin:new', toFeedItem(row, [])),
+    );
+    return;
+  }
+
   // Friends may have left messages while the day looked missed.
-  const cheers = checkIn.isSyncedLater
-    ? await listCheersForCheckIns(change.transaction, caller.id, [checkIn.id])
-    : [];
-  const row = { ...checkIn, person: caller.person, roundState, poll: null };
-  const authorIds = [caller.id, ...cheers.map((cheer) => cheer.from.id)];
+  const cheers = await listCheersForCheckIns(change.transaction, userId, [checkIn.id]);
+  const authorIds = [userId, ...cheers.map((cheer) => cheer.from.id)];
   change.afterCommit((publisher) =>
     publisher.publishContent({ pactId, authorIds }, 'checkin:new', toFeedItem(row, cheers)),
   );
   // A late sync removes a miss. This also reaches a member from whom one of the cheers is hidden.
-  if (checkIn.isSyncedLater) queuePactUpdate(change, pactId);
+  queuePactUpdate(change, pactId);
 }
 
 export async function createCheckIn(
@@ -103,14 +119,13 @@ export async function createCheckIn(
     if (!target) throw createNotMemberError();
     if (target.isIdUsed) return null;
 
-    const inserted = await acceptCheckIn(change, caller.id, target, request);
-    if (!inserted) return null;
-    const { photoId } = request;
-    const checkIn = photoId ? await addPhoto(transaction, inserted, photoId) : inserted;
+    const accepted = await acceptCheckIn(change, caller.id, target, request);
+    if (!accepted) return null;
     if (!caller.hasCheckedIn) await creditFirstCheckIn(change, caller.id);
-    await reviseScores(change, target);
-    await queueCheckInEvent(change, caller, checkIn, target);
-    return checkIn;
+    const round = target.state === 'active' ? null : await findRound(transaction, request.roundId);
+    if (round) await reviseScores(change, round);
+    await queueCheckInEvent(change, caller, accepted, target.state);
+    return accepted.checkIn;
   });
   return created ?? getResentCheckIn(dependencies, caller.id, request);
 }
