@@ -11,6 +11,7 @@ import {
   buildFriend,
   buildPact,
   buildPactRound,
+  buildUser,
 } from '@test/builders';
 import { pressControl, renderPactDetail } from '@test/renderPactType';
 import { emitSocketEvent } from '@test/socketMock';
@@ -100,6 +101,7 @@ test('a block removes the member’s check-in from a week that is not shown', as
   mockWeek({ status: 'kept', checkIn: { ...friendCheckIn, wasChallenged: false } });
   await renderGrid();
   mockWeek({ status: 'hidden' });
+  apiMock.onGet('/me').reply(200, buildUser({ contentVersion: 1 }));
   await emitSocketEvent('pact:update', { pactId: 'pact-1' });
   await waitFor(() =>
     expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain(friendCheckIn.id),

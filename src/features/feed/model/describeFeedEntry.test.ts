@@ -1,6 +1,11 @@
-import { buildCheckIn } from '@test/builders';
+import { buildCheckIn, buildPactDetail } from '@test/builders';
 
-import { countDaysRunning, getEntryCaption, isManualArrival } from './describeFeedEntry';
+import {
+  countDaysRunning,
+  getEntryCaption,
+  getEntryContext,
+  isManualArrival,
+} from './describeFeedEntry';
 
 test('counts a run across days off', () => {
   expect(countDaysRunning(['kept', 'off', 'off', 'kept', 'kept'], 4)).toBe(3);
@@ -15,8 +20,8 @@ test('counts no run for a date of an earlier round', () => {
 });
 
 test('marks the time of a member in another zone as the viewer’s', () => {
-  const context = { runningDayCount: 1, timeZone: 'Asia/Seoul' };
-  const caption = getEntryCaption({ type: 'custom' }, buildCheckIn(), context, 'UTC');
+  const context = getEntryContext(buildPactDetail(), buildCheckIn(), 'Asia/Seoul');
+  const caption = getEntryCaption({ type: 'custom' }, buildCheckIn(), context);
   expect(caption).toBe('12:00 your time');
 });
 

@@ -18,7 +18,7 @@ export function formatCheckInTime(checkIn: CheckInSummary, isOtherTimeZone: bool
 }
 
 /** What the latest round's grid knows about a check-in's day. */
-export type EntryContext = { runningDayCount: number; timeZone: string | undefined };
+export type EntryContext = { runningDayCount?: number; isOtherTimeZone?: boolean };
 
 /** Counts the consecutive kept days that end at `dayIndex`. A day off neither adds nor breaks. */
 export function countDaysRunning(statuses: readonly Day['status'][], dayIndex: number): number {
@@ -32,12 +32,14 @@ export function countDaysRunning(statuses: readonly Day['status'][], dayIndex: n
 export function getEntryContext(
   { pact: { round }, grid }: PactDetail,
   { userId, date }: CheckIn,
-): EntryContext | undefined {
+  deviceTimeZone: string,
+): EntryContext {
   const row = grid.find(({ person }) => person?.id === userId);
-  if (!round || !row) return undefined;
+  if (!round || !row) return {};
+  const memberDay = row.days.find((day) => day.date === date) ?? row.days[0];
   return {
     runningDayCount: countDaysRunning(row.statuses, getDayIndex(round, date)),
-    timeZone: (row.days.find((day) => day.date === date) ?? row.days[0])?.timeZone,
+    isOtherTimeZone: memberDay !== undefined && memberDay.timeZone !== deviceTimeZone,
   };
 }
 
@@ -45,13 +47,10 @@ export function getEntryContext(
 export function getEntryCaption(
   habit: Habit,
   checkIn: CheckIn,
-  context: EntryContext | undefined,
-  deviceTimeZone: string,
+  { runningDayCount: dayCount = 0, isOtherTimeZone = false }: EntryContext,
 ): string {
-  const dayCount = context?.runningDayCount ?? 0;
-  const timeZone = context?.timeZone ?? deviceTimeZone;
   return [
-    formatCheckInTime(checkIn, timeZone !== deviceTimeZone),
+    formatCheckInTime(checkIn, isOtherTimeZone),
     getPactType(habit.type).describeCheckIn?.(checkIn),
     dayCount >= MIN_SHOWN_RUN_LENGTH && t('feed.daysRunning', { dayCount }),
   ]

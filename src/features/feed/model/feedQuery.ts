@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryOptions } from '@tanstack/react-query';
 
 import { cacheMissMessage, getPactQueryKey } from '@/features/pacts/model/pactQueries';
+import { patchQuery } from '@/shared/api/patchQuery';
 import { queryClient } from '@/shared/api/queryClient';
 import type { Cheer, FeedItem, Schemas, UndoneCheckIn } from '@/shared/api/types';
 
@@ -15,7 +16,7 @@ export function getFeedQuery(pactId: string): FeedQuery & { staleTime: number } 
     queryFn: ({ pageParam }) => fetchFeedPage(pactId, pageParam),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    // A live update resets the age of the data, so the age does not show that it is complete.
+    // Trimming resets the age of the data, so the age does not show that it is complete.
     staleTime: 0,
   };
 }
@@ -29,18 +30,8 @@ export function trimCachedFeed(pactId: string): void {
 }
 
 function updateCachedFeed(pactId: string, update: (feed: Feed) => Feed): void {
-  const query = getFeedQuery(pactId);
-
-  function applyUpdate(): void {
-    queryClient.setQueryData<Feed>(query.queryKey, (feed) => feed && update(feed));
-    trimCachedFeed(pactId);
-  }
-
-  applyUpdate();
-  // A response in flight can predate the update. The prefetch joins that request and sends none.
-  if (queryClient.isFetching({ queryKey: query.queryKey }) > 0) {
-    void queryClient.prefetchInfiniteQuery(query).then(applyUpdate);
-  }
+  patchQuery(getFeedQuery(pactId).queryKey, update);
+  trimCachedFeed(pactId);
 }
 
 export function cacheFeedItem(item: FeedItem): void {

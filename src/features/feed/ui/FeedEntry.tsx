@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { CheckInPhoto } from '@/features/photos/ui/CheckInPhoto';
 import { useUserId } from '@/features/session/model/sessionStore';
-import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { CheckIn, Habit, Person } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
@@ -17,11 +16,10 @@ import { Text } from '@/shared/ui/Text';
 
 import { getEntryCaption, isManualArrival, type EntryContext } from '../model/describeFeedEntry';
 
-type Props = {
+type Props = EntryContext & {
   checkIn: CheckIn;
   person: Person;
   habit: Habit;
-  context?: EntryContext;
   isFirst?: boolean;
   isUnsent?: boolean;
   /** Drawn under the check-in, aligned with its text. */
@@ -48,12 +46,11 @@ export function FeedEntry({
   checkIn,
   person,
   habit,
-  context,
   isFirst = false,
   isUnsent = false,
   children,
+  ...context
 }: Props): ReactNode {
-  const { locale } = useAdapters();
   const name = getPersonName(person, useUserId());
   const line = t(`pactTypes.${habit.type}.feedLine`, { name });
   const labels = getLabels(checkIn, habit, isUnsent);
@@ -69,7 +66,7 @@ export function FeedEntry({
             style={styles.line}
           />
           <Text variant="caption" tone="neutral">
-            {getEntryCaption(habit, checkIn, context, locale.getTimeZone())}
+            {getEntryCaption(habit, checkIn, context)}
           </Text>
         </Column>
         <Seal emoji={checkIn.seal} size={44} isMuted={checkIn.status === 'rejected'} />

@@ -2,8 +2,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { getPactDetailQuery, invalidatePact } from '@/features/pacts/model/pactQueries';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
-import { queryClient } from '@/shared/api/queryClient';
-import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+import { patchQuery } from '@/shared/api/patchQuery';
 import type { PactDetail, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 
@@ -11,12 +10,12 @@ import { createNudge } from '../api/nudgesApi';
 import type { NudgeTarget } from './listNudgeTargets';
 
 function cacheNudge(nudge: Schemas['Nudge']): void {
-  const { queryKey } = getPactDetailQuery(nudge.pact.id);
-  queryClient.setQueryData<PactDetail>(
-    queryKey,
-    (detail) => detail && { ...detail, sentNudges: [...detail.sentNudges, nudge] },
-  );
-  restartActiveFetches(queryKey);
+  patchQuery<PactDetail>(getPactDetailQuery(nudge.pact.id).queryKey, (detail) => {
+    const otherNudges = detail.sentNudges.filter(
+      ({ targetUserId, date }) => targetUserId !== nudge.targetUserId || date !== nudge.date,
+    );
+    return { ...detail, sentNudges: [...otherNudges, nudge] };
+  });
 }
 
 /** `isNudged` is true from the tap on, in every control of `target`, and reverts on a failure. */

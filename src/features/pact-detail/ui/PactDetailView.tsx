@@ -9,6 +9,8 @@ import { useFeed } from '@/features/feed/model/useFeed';
 import { FeedDateHeading } from '@/features/feed/ui/FeedDateHeading';
 import { FeedFooter } from '@/features/feed/ui/FeedFooter';
 import { invalidatePact } from '@/features/pacts/model/pactQueries';
+import { useUserId } from '@/features/session/model/sessionStore';
+import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Pact, PactDetail } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { GUTTER, space } from '@/shared/theme/metrics';
@@ -21,6 +23,7 @@ import { Column } from '@/shared/ui/Stack';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
 import type { DetailSheet } from '../model/DetailSheet';
+import { getFeedEntryState } from '../model/getFeedEntryState';
 import { isParticipating } from '../model/pactPredicates';
 import { DetailSheetHost } from './DetailSheetHost';
 import { PactActionBar } from './PactActionBar';
@@ -38,6 +41,8 @@ const TITLE_SCROLL_OFFSET = 68;
 
 export function PactDetailView({ pact, detail, detailQuery }: Props): ReactNode {
   const now = useNow();
+  const viewerId = useUserId();
+  const deviceTimeZone = useAdapters().locale.getTimeZone();
   const feed = useFeed(pact);
   const refreshControl = useRefreshControl(() => invalidatePact(pact.id));
   const [sheet, setSheet] = useState<DetailSheet | null>(null);
@@ -47,7 +52,8 @@ export function PactDetailView({ pact, detail, detailQuery }: Props): ReactNode 
 
   function renderRow({ item: row }: { item: FeedRow }): ReactElement {
     if (row.kind === 'date') return <FeedDateHeading date={row.date} now={now} />;
-    return <PactFeedEntry row={row} pact={pact} detail={detail} now={now} onOpenSheet={setSheet} />;
+    const state = getFeedEntryState(row, { pact, detail, viewerId, now, deviceTimeZone });
+    return <PactFeedEntry {...state} onOpenSheet={setSheet} />;
   }
 
   return (

@@ -5,6 +5,7 @@ import { getRoundProgress } from '@/features/pacts/model/getRoundProgress';
 import { RuleList } from '@/features/pacts/ui/RuleList';
 import type { Pact, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { FactList } from '@/shared/ui/FactList';
 import { Sheet } from '@/shared/ui/Sheet';
@@ -25,6 +26,7 @@ export function RulesSheet({ pact, holidays, now, onClose }: Props): ReactNode {
         <FactList facts={getAllFacts({ ...terms, roundDays })} />
       </Card>
       <RuleList terms={terms} timeZone={timeZone} holidays={holidays} />
+      <Button variant="outlined" title={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }
