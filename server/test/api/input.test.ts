@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { anonymous, expectError } from '../support/client.js';
 import { buildPactRequest, createPact, sendCheckIn, startPact } from '../support/pacts.js';
 import { setUpServer } from '../support/server.js';
