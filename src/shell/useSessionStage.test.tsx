@@ -93,6 +93,15 @@ test('clears the query cache in memory and on disk at sign-out', async () => {
   expect((await AsyncStorage.getItem(CACHE_KEY)) ?? '').not.toContain('Mina');
 });
 
+test('stops saving the query cache when the UI unmounts', async () => {
+  const app = await renderApp('/me');
+  app.unmount();
+  await jest.advanceTimersByTimeAsync(1000);
+  queryClient.setQueryData(['example'], 'data of the next account');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect((await AsyncStorage.getItem(CACHE_KEY)) ?? '').not.toContain('data of the next account');
+});
+
 test('keeps device data for the next sign-in of the same account', async () => {
   await signInWithApple(await signOutWithQueuedCheckIn());
   expect(checkInQueueStore.getValue()).toMatchObject([QUEUED_CHECK_IN]);
