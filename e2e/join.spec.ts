@@ -63,7 +63,7 @@ test('acceptance 4: a cancelled request disappears from the owner’s Home', asy
 
   await page.getByRole('button', { name: 'Cancel request' }).click();
 
-  await expect(page.getByRole('button', { name: 'I agree' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'I agree' })).toBeEnabled();
   await expect(requestBanner).toBeHidden();
   const { rows } = await database.client.query(
     'SELECT status FROM memberships WHERE user_id = $1',

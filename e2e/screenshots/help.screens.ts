@@ -62,7 +62,7 @@ test('a request that is loading, failed or gone', async ({ server, openPhone }) 
 
   await page.route('**/help-requests/*', () => {});
   await restart(path);
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await capture(page, 'help-loading');
 
   await page.route('**/help-requests/*', (route) =>

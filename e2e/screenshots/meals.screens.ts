@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { Schemas } from '@/shared/api/types';
 
 import { pressButton } from '../steps/checkIn';
-import { proposeMealTime } from '../steps/recap';
+import { confirmMealTime, proposeMealTime } from '../steps/recap';
 import { capture } from '../support/capture';
 import { createFinishedRound } from '../support/finishedRound';
 import { test } from '../support/fixtures';
@@ -29,7 +29,7 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
   await capture(page, 'meal-slots');
   await pressButton(page, 'Go with Sat 30 Jan, 11:00');
   await capture(page, 'meal-slot-options');
-  await pressButton(page, 'Confirm this time');
+  await confirmMealTime(page);
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await clock.advance({ days: 4 });

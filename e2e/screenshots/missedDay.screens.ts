@@ -61,7 +61,7 @@ test('loading, failed and empty', async ({ server, openPhone }) => {
   const { page, restart } = await openPhone({ user: await createUser(server, 'Mina') });
   await page.route('**/me/misses', () => {});
   await restart('/missed-day');
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await capture(page, 'missed-day-loading');
 
   await page.route('**/me/misses', (route) =>

@@ -81,7 +81,7 @@ test('the other states of a vote', async ({ server, clock, openPhone }) => {
   await capture(page, 'vote-unavailable');
   await page.route('**/challenges/*', () => {});
   await phone.restart(`/vote/${round.id}`);
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await capture(page, 'vote-loading');
 });
 

@@ -10,7 +10,8 @@ export async function enterInviteCode(page: Page, text: string): Promise<void> {
 /** Sends the request from Join. The screen turns into Pact Detail when the owner approves. */
 export async function agreeToRules(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'I agree' }).click();
-  await expect(page.getByText('Request sent')).toBeVisible();
+  // The status shows at once, and the button is enabled when the server has the request.
+  await expect(page.getByRole('button', { name: 'Cancel request' })).toBeEnabled();
 }
 
 export async function requestToJoinByCode(page: Page, code: string): Promise<void> {
