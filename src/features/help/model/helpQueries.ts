@@ -1,9 +1,9 @@
 // The quit pact type imports this module, so an import from features/pacts would form a cycle.
 import type { UseQueryOptions } from '@tanstack/react-query';
 
+import { patchQuery } from '@/shared/api/patchQuery';
 import { queryClient } from '@/shared/api/queryClient';
 import { refreshQueries } from '@/shared/api/refreshQueries';
-import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
 
 import {
   fetchHelpRequest,
@@ -41,20 +41,16 @@ export function cacheHelpRequest(request: HelpRequest): void {
     getHelpRequestQuery(request.id).queryKey,
     (cachedRequest) => cachedRequest ?? request,
   );
-  queryClient.setQueryData<HelpRequest[]>(
-    getHelpListQuery(request.pact.id).queryKey,
-    (requests) => requests && addRequest(requests, request),
+  patchQuery<HelpRequest[]>(getHelpListQuery(request.pact.id).queryKey, (requests) =>
+    addRequest(requests, request),
   );
-  restartActiveFetches([HELP_KEY_PREFIX]);
 }
 
 export function cacheHelpReply(reply: HelpReply): void {
-  queryClient.setQueryData<HelpRequest>(
-    getHelpRequestQuery(reply.helpRequestId).queryKey,
-    (request) => request && addReply(request, reply),
+  patchQuery<HelpRequest>(getHelpRequestQuery(reply.helpRequestId).queryKey, (request) =>
+    addReply(request, reply),
   );
-  queryClient.setQueryData<HelpRequest[]>(getHelpListQuery(reply.pactId).queryKey, (requests) =>
-    requests?.map((request) => addReply(request, reply)),
+  patchQuery<HelpRequest[]>(getHelpListQuery(reply.pactId).queryKey, (requests) =>
+    requests.map((request) => addReply(request, reply)),
   );
-  restartActiveFetches([HELP_KEY_PREFIX]);
 }

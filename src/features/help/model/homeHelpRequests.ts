@@ -1,13 +1,12 @@
 import { homeQuery } from '@/features/pacts/model/pactQueries';
-import { queryClient } from '@/shared/api/queryClient';
-import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+import { patchQuery } from '@/shared/api/patchQuery';
+import type { Home } from '@/shared/api/types';
 
 import type { HelpRequest } from '../api/helpApi';
 
 export function updateHomeHelpRequests(update: (requests: HelpRequest[]) => HelpRequest[]): void {
-  queryClient.setQueryData(
-    homeQuery.queryKey,
-    (home) => home && { ...home, helpRequests: update(home.helpRequests) },
-  );
-  restartActiveFetches(homeQuery.queryKey);
+  patchQuery<Home>(homeQuery.queryKey, (home) => ({
+    ...home,
+    helpRequests: update(home.helpRequests),
+  }));
 }

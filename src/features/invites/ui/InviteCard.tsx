@@ -34,7 +34,7 @@ export function InviteCard({ invite }: Props): ReactNode {
           {invite.code}
         </Text>
         <InviteQrCode url={invite.url} size={124} />
-        <Text variant="caption" tone="neutral" align="center" selectable>
+        <Text variant="caption" tone="neutral" align="center" selectable style={styles.url}>
           {invite.url}
         </Text>
       </Column>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
   // Letter spacing also follows the last character, and the padding centres the code again.
   code: { fontSize: 36, lineHeight: 42, letterSpacing: 6, paddingLeft: 6 },
   longCode: { fontSize: 30, letterSpacing: 3, paddingLeft: 3 },
+  url: { maxWidth: '100%' },
   button: { flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { homeQuery } from '@/features/pacts/model/pactQueries';
+import { patchQuery } from '@/shared/api/patchQuery';
 import { queryClient } from '@/shared/api/queryClient';
-import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+import type { Home } from '@/shared/api/types';
 
 import { fetchPoll } from '../api/pollsApi';
 import type { Poll, PollKind } from './poll';
@@ -15,9 +16,7 @@ export function getPollQuery(kind: PollKind, pollId: string): UseQueryOptions<Po
 }
 
 export function updateCachedPoll(pollId: string, update: (poll: Poll) => Poll): void {
-  const queryKey = [KEY_PREFIX, pollId];
-  queryClient.setQueryData<Poll>(queryKey, (poll) => poll && update(poll));
-  restartActiveFetches(queryKey);
+  patchQuery([KEY_PREFIX, pollId], update);
 }
 
 /** Includes a poll that is still loading, because its pact is unknown. */
@@ -28,16 +27,15 @@ export function invalidatePolls(pactId: string): Promise<void> {
   });
 }
 
-function putPoll<Item extends Poll>(polls: Item[], poll: Item): Item[] {
-  return [...polls.filter(({ id }) => id !== poll.id), poll];
+function addPoll<Item extends Poll>(polls: Item[], poll: Item): Item[] {
+  return polls.some(({ id }) => id === poll.id) ? polls : [...polls, poll];
 }
 
 /** Adds a new poll to Home's cache, which the Vote screen shows until its own query has loaded. */
 export function cacheOpenedPoll(poll: Poll): void {
-  queryClient.setQueryData(homeQuery.queryKey, (home) => {
-    if (!home) return home;
-    return 'checkIn' in poll
-      ? { ...home, challenges: putPoll(home.challenges, poll) }
-      : { ...home, dayOffRequests: putPoll(home.dayOffRequests, poll) };
-  });
+  patchQuery<Home>(homeQuery.queryKey, (home) =>
+    'checkIn' in poll
+      ? { ...home, challenges: addPoll(home.challenges, poll) }
+      : { ...home, dayOffRequests: addPoll(home.dayOffRequests, poll) },
+  );
 }

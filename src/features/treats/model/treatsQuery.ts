@@ -1,7 +1,6 @@
-import { infiniteQueryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
 
-import { queryClient } from '@/shared/api/queryClient';
-import { restartActiveFetches } from '@/shared/api/restartActiveFetches';
+import { patchQuery } from '@/shared/api/patchQuery';
 
 import { fetchTreatPage, type Treat, type TreatPage } from '../api/treatsApi';
 
@@ -32,9 +31,8 @@ export function cacheTreat(treat: Treat): void {
     ...page,
     items: page.items.map((item) => (item.id === treat.id ? treat : item)),
   });
-  queryClient.setQueryData(
-    treatsQuery.queryKey,
-    (data) => data && { ...data, pages: data.pages.map(replaceTreat) },
-  );
-  restartActiveFetches(treatsQuery.queryKey);
+  patchQuery<InfiniteData<TreatPage>>(treatsQuery.queryKey, (data) => ({
+    ...data,
+    pages: data.pages.map(replaceTreat),
+  }));
 }
