@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { DECORATION_IDS } from '@/shared/art/decorations/decorationIds';
-import { DESTINATION_IDS } from '@/shared/art/postcards/destinationIds';
+import gifts from '@/shared/i18n/en/gifts.json';
+import postcards from '@/shared/i18n/en/postcards.json';
 
 import { pressButton } from '../steps/checkIn';
 import { markPostcardsSeen, unwrapGift } from '../steps/pet';
@@ -10,9 +10,8 @@ import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createUser } from '../support/scenarios';
 
-test.describe.configure({ timeout: 600_000 });
-
 const GIFT_COUNT = 20;
+const DESTINATIONS = Object.keys(postcards.destinations);
 
 for (const species of ['shiba', 'cat', 'rabbit', 'panda']) {
   test(`each expression of the ${species}`, async ({ server, clock, openPhone }) => {
@@ -21,7 +20,7 @@ for (const species of ['shiba', 'cat', 'rabbit', 'panda']) {
     await server.queryDatabase('UPDATE pets SET species = $2, gift_ids = $3 WHERE user_id = $1', [
       mina.id,
       species,
-      DECORATION_IDS,
+      Object.keys(gifts.decorations),
     ]);
     const { page } = await openPhone({ user: mina });
     await expect(page.getByRole('button', { name: /^Check in:/ })).toBeVisible();
@@ -55,10 +54,10 @@ test('every postcard', async ({ server, openPhone }) => {
      SELECT $1, destination, 1, CASE WHEN destination = 'friendship' THEN $2::uuid END,
        timestamptz '2027-01-05T12:00:00-05:00' + index * interval '1 day'
      FROM unnest($3::text[]) WITH ORDINALITY AS trips (destination, index)`,
-    [mina.id, joon.id, DESTINATION_IDS],
+    [mina.id, joon.id, DESTINATIONS],
   );
   const { page } = await openPhone({ user: mina, path: '/pet/postcard' });
-  for (const [index, destination] of DESTINATION_IDS.entries()) {
+  for (const [index, destination] of DESTINATIONS.entries()) {
     if (index > 0) await pressButton(page, 'Next postcard');
     await expect(page.getByText(`${index + 6} Jan 2027`)).toBeVisible();
     await capture(page, `gallery-postcard-${destination}`);

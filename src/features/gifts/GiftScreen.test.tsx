@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiMock } from '@test/apiMock';
@@ -21,6 +23,13 @@ test.each([
   await renderApp('/pet/gift');
   await unwrapGift();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('announces the revealed gift to a screen reader', async () => {
+  apiMock.onPost('/me/pet/gift').reply(200, buildDailyGift());
+  await renderApp('/pet/gift');
+  await unwrapGift();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Bouncy ball');
 });
 
 test('starts unwrapping before the server answers', async () => {

@@ -41,6 +41,11 @@ test('resumes at the unanswered turn', async () => {
   expect(screen.getByRole('button', { name: 'A cheerleader' })).toBeOnTheScreen();
 });
 
+test('tells a screen reader which messages are the user’s', async () => {
+  await renderChat({ replyIndexes: [0] });
+  expect(screen.getByLabelText('You: Welcome to the world')).toBeOnTheScreen();
+});
+
 test('goes on when a reply cannot be sent', async () => {
   await renderChat();
   apiMock.onPut(REPLIES_URL).networkError();

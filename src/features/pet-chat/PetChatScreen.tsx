@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/typography';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
@@ -12,7 +13,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { useThread } from './model/useThread';
 import { ChatThread } from './ui/ChatThread';
-import { ThreadSkeleton } from './ui/ThreadStart';
+import { ThreadSkeleton } from './ui/ThreadSkeleton';
 
 export function PetChatScreen(): ReactNode {
   const { petName, species } = usePetIdentity();
@@ -20,7 +21,13 @@ export function PetChatScreen(): ReactNode {
   const title = (
     <Row>
       <PetAvatar species={species} size={32} />
-      <Text variant="heading" role="heading" numberOfLines={1} style={styles.name}>
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.name}
+      >
         {petName}
       </Text>
     </Row>
@@ -30,7 +37,7 @@ export function PetChatScreen(): ReactNode {
       {latestChat ? (
         <ChatThread key={latestChat.id} query={query} rows={rows} latestChat={latestChat} />
       ) : (
-        <ScrollContent>
+        <ScrollContent contentContainerStyle={styles.fallback}>
           <QueryFallback query={query} skeleton={<ThreadSkeleton />} />
         </ScrollContent>
       )}
@@ -40,4 +47,6 @@ export function PetChatScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
+  // The thread grows upwards from the bottom, so its skeleton starts there too.
+  fallback: { justifyContent: 'flex-end' },
 });

@@ -18,6 +18,12 @@ test('explains the personality', async () => {
   expect(screen.getByText(/^Mochi bounds across the meadow/)).toBeOnTheScreen();
 });
 
+test('the pet sleeps at night', async () => {
+  const app = await renderPetPage();
+  await app.setNow('2027-01-19T23:00:00Z');
+  expect(screen.getByRole('button', { name: 'Pet Mochi, who is asleep' })).toBeOnTheScreen();
+});
+
 test('shows a trait’s score on its meter', async () => {
   await renderPetPage({ scores: { energetic: 0, gentle: 0, curious: 15, disciplined: 0 } });
   expect(screen.getByRole('progressbar', { name: 'Curious' })).toHaveAccessibilityValue({

@@ -8,6 +8,7 @@ import { TileGrid } from '@/features/pet/ui/TileGrid';
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Banner } from '@/shared/ui/Banner';
 import { Header } from '@/shared/ui/Header';
 import { IconTile } from '@/shared/ui/IconTile';
@@ -35,6 +36,7 @@ function AlbumSkeleton(): ReactNode {
 
 function AlbumContent({ entries, unseenPostcards }: Schemas['Album']): ReactNode {
   const { petName } = usePetIdentity();
+  const columnCount = useIsTextLarge() ? 1 : 2;
   const foundCount = entries.filter(({ visitCount }) => visitCount > 0).length;
   return (
     <>
@@ -52,7 +54,7 @@ function AlbumContent({ entries, unseenPostcards }: Schemas['Album']): ReactNode
           onPress={() => router.push('/pet/postcard')}
         />
       )}
-      <TileGrid columnCount={2}>
+      <TileGrid columnCount={columnCount}>
         {entries.map((entry) => (
           <AlbumTile key={entry.destination} entry={entry} />
         ))}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LIMITS } from '@/shared/api/limits.gen';
-import { DESTINATION_IDS } from '@/shared/art/postcards/destinationIds';
+import { DESTINATION_ART } from '@/shared/art/postcards/destinationArt';
 import { apiMock } from '@test/apiMock';
 import { buildFriend, buildPetSummary } from '@test/builders';
 import { buildAlbum, buildPostcard } from '@test/petBuilders';
@@ -16,7 +16,7 @@ function renderWithAlbum(url, unseenPostcards = []) {
 }
 
 test('every destination has a message of its own for each index', () => {
-  const messages = DESTINATION_IDS.flatMap((destination) =>
+  const messages = Object.keys(DESTINATION_ART).flatMap((destination) =>
     Array.from({ length: LIMITS.postcardMessageCount }, (_, messageIndex) =>
       getPostcardMessage(buildPostcard({ destination, messageIndex }), 'Mina'),
     ),

@@ -7,6 +7,7 @@ import { PetPortrait } from '@/features/pet/ui/PetPortrait';
 import { TileGrid } from '@/features/pet/ui/TileGrid';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useNow } from '@/shared/time/useNow';
 import { Banner } from '@/shared/ui/Banner';
 import { IconTile } from '@/shared/ui/IconTile';
@@ -19,6 +20,7 @@ type Props = { detail: Schemas['PetDetail'] };
 
 export function CollectionContent({ detail: { summary, collection } }: Props): ReactNode {
   const now = useNow();
+  const columnCount = useIsTextLarge() ? 2 : 4;
   const switchDecoration = useSwitchDecoration();
   const ownedCount = collection.filter(({ isOwned }) => isOwned).length;
   const totalCount = collection.length;
@@ -58,10 +60,10 @@ export function CollectionContent({ detail: { summary, collection } }: Props): R
         title={t('gifts.collection.decorations')}
         caption={t('gifts.collection.decorationsHint')}
       >
-        <TileGrid columnCount={4}>{decorationTiles}</TileGrid>
+        <TileGrid columnCount={columnCount}>{decorationTiles}</TileGrid>
       </Section>
       <Section title={t('gifts.collection.seals')} caption={t('gifts.collection.sealsHint')}>
-        <TileGrid columnCount={4}>{sealTiles}</TileGrid>
+        <TileGrid columnCount={columnCount}>{sealTiles}</TileGrid>
       </Section>
       <CollectionProgress
         title={t('gifts.progress', { ownedCount, totalCount })}

@@ -16,7 +16,7 @@ const ART_SIZE = 52;
 
 function TileName({ name }: { name: string }): ReactNode {
   return (
-    <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+    <Text variant="caption" align="center">
       {name}
     </Text>
   );
@@ -39,7 +39,6 @@ export function LockedTile({ decoration }: { decoration?: Schemas['Decoration'] 
           <PawMark size={26} color={colors.borderStrong} />
         )}
       </View>
-      <TileName name="?" />
     </View>
   );
 }

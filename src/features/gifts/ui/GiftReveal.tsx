@@ -14,6 +14,9 @@ import { radius } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Pill } from '@/shared/ui/Pill';
 import { Seal } from '@/shared/ui/Seal';
+import { useAnnouncement } from '@/shared/ui/useAnnouncement';
+
+import { getGiftName } from '../model/getGiftName';
 
 const DISC_SIZE = 196;
 
@@ -22,13 +25,15 @@ type Props = { dailyGift: Schemas['DailyGift'] };
 export function GiftReveal({ dailyGift: { gift, ownedCount, totalCount, pet } }: Props): ReactNode {
   const { tones } = useTheme();
   const { petName, species } = usePetIdentity();
+  const name = getGiftName(gift);
+  useAnnouncement(name);
 
   if (gift.type === 'ticket') {
     return (
       <>
         <StepHeading
           align="center"
-          title={t('gifts.ticketTitle')}
+          title={name}
           message={t('gifts.ticketMessage', { pet: petName })}
         />
         <ArrivingPostcard postcard={gift.postcard} />
@@ -61,11 +66,7 @@ export function GiftReveal({ dailyGift: { gift, ownedCount, totalCount, pet } }:
       </View>
       <StepHeading
         align="center"
-        title={
-          isSeal
-            ? t('gifts.sealTitle', { name: t(`gifts.seals.${gift.seal}`) })
-            : t(`gifts.decorations.${gift.decoration}`)
-        }
+        title={name}
         message={isSeal ? t('gifts.sealMessage') : t('gifts.decorationMessage', { pet: petName })}
       />
       <View style={styles.progress}>

@@ -1,6 +1,7 @@
 import { getDayOfYear, subDays } from 'date-fns';
 
 import { getDayState } from '@/features/pacts/model/dayState';
+import { isPetAsleep } from '@/features/pet/model/isPetAsleep';
 import { getRunningAdventure, isPostcardWaiting } from '@/features/pet/model/petSummary';
 import { selectLine } from '@/features/pet/model/selectLine';
 import type { Home, Pact } from '@/shared/api/types';
@@ -9,9 +10,6 @@ import { t } from '@/shared/i18n/i18n';
 import { toDateString } from '@/shared/time/format';
 
 import { groupHomePacts, type DuePact } from './groupHomePacts';
-
-const BEDTIME_HOUR = 22;
-const WAKE_HOUR = 5;
 
 const EXPRESSIONS = {
   adventure: 'happy',
@@ -54,13 +52,11 @@ function hasMissSinceYesterday(pact: Pact, now: Date): boolean {
 }
 
 function getSituation({ pet, pacts }: Home, duePacts: readonly DuePact[], now: Date): Situation {
-  const hour = now.getHours();
   const openCount = duePacts.filter(({ state }) => state === 'open').length;
   const keptCount = duePacts.filter(({ state }) => state === 'kept').length;
 
   if (getRunningAdventure(pet, now)) return 'adventure';
-  // The pet stays up until midnight for an open check-in.
-  if (hour < WAKE_HOUR || (hour >= BEDTIME_HOUR && openCount === 0)) return 'asleep';
+  if (isPetAsleep(pet, pacts, now)) return 'asleep';
   if (keptCount === 0 && pacts.some((pact) => hasMissSinceYesterday(pact, now))) return 'missed';
   if (isPostcardWaiting(pet, now)) return 'postcard';
   if (pacts.length === 0) return 'noPacts';

@@ -21,9 +21,12 @@ function getItemDate(item: ThreadItem): string {
  * so that a postcard never separates a question from its replies.
  */
 export function buildThreadRows(items: readonly ThreadItem[]): ThreadRow[] {
-  const dates = [...new Set(items.map(getItemDate))];
-  return dates.flatMap((date): ThreadRow[] => {
-    const dateItems = items.filter((item) => getItemDate(item) === date);
+  const itemsByDate = new Map<string, ThreadItem[]>();
+  for (const item of items) {
+    const date = getItemDate(item);
+    itemsByDate.set(date, [...(itemsByDate.get(date) ?? []), item]);
+  }
+  return [...itemsByDate].flatMap(([date, dateItems]): ThreadRow[] => {
     return [
       ...dateItems
         .filter((item) => item.type === 'chat')

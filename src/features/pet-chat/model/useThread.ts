@@ -18,6 +18,10 @@ export type Thread = {
   latestChat: Chat | undefined;
 };
 
+function listChats(items: readonly Schemas['PetThreadItem'][]): Chat[] {
+  return items.flatMap((item) => (item.type === 'chat' ? item.chat : []));
+}
+
 /** Sends `unsentChat`'s replies. After a failure they stay stored, and the next fetch resends them. */
 function useReplySender(unsentChat: Chat | undefined, fetchedAt: number): void {
   const { mutate } = useMutation({
@@ -43,11 +47,12 @@ export function useThread(): Thread {
 
   const { rows, latestChat, unsentChat } = useMemo(() => {
     const serverItems = pages?.flatMap((page) => page.items) ?? [];
-    const serverChats = serverItems.flatMap((item) => (item.type === 'chat' ? item.chat : []));
-    const chats = serverChats.map((chat) => applyStoredReplies(chat, storedReplies));
+
     const items = serverItems.map((item) =>
       item.type === 'chat' ? { ...item, chat: applyStoredReplies(item.chat, storedReplies) } : item,
     );
+    const serverChats = listChats(serverItems);
+    const chats = listChats(items);
     return {
       rows: buildThreadRows(items),
       latestChat: chats.at(0),

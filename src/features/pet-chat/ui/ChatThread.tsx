@@ -65,6 +65,7 @@ export function ChatThread({ query, rows, latestChat }: Props): ReactNode {
       <FlatList
         ref={listRef}
         inverted
+        tabIndex={0}
         data={rows}
         renderItem={({ item: row }) => (
           <View style={styles.row}>

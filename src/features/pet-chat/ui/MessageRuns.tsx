@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePetIdentity } from '@/features/pet/model/usePetIdentity';
+import { t } from '@/shared/i18n/i18n';
 import { ChatBubble } from '@/shared/ui/ChatBubble';
 import { ChatRun } from '@/shared/ui/ChatRun';
 import { Column } from '@/shared/ui/Stack';
@@ -21,7 +22,12 @@ export function MessageRuns({ messages, isTyping = false }: Props): ReactNode {
       {runs.map(({ side, texts }, runIndex) => {
         const bubbles = texts.map((text) => <ChatBubble key={text} side={side} text={text} />);
         return side === 'outgoing' ? (
-          <View key={runIndex} style={styles.outgoing}>
+          <View
+            key={runIndex}
+            accessible
+            aria-label={t('petChat.replyLabel', { text: texts.join(' ') })}
+            style={styles.outgoing}
+          >
             {bubbles}
           </View>
         ) : (

@@ -7,21 +7,10 @@ import { useIsOffline } from '@/shared/api/connectivity';
 import { PetFigure } from '@/shared/art/pet/PetFigure';
 import { t } from '@/shared/i18n/i18n';
 import { Notice } from '@/shared/ui/Notice';
-import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
-export function ThreadSkeleton(): ReactNode {
-  return (
-    <Column gap="sm">
-      <Skeleton height={41} width="55%" />
-      <Skeleton height={62} width="75%" />
-      <Column style={styles.reply}>
-        <Skeleton height={41} width="45%" />
-      </Column>
-    </Column>
-  );
-}
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 type Props = { query: UseInfiniteQueryResult };
 
@@ -51,5 +40,4 @@ export function ThreadStart({ query }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   beginning: { alignItems: 'center' },
-  reply: { alignItems: 'flex-end' },
 });

@@ -28,7 +28,7 @@ export function TraitMeters({ scores }: Props): ReactNode {
           <Row key={trait} gap="md">
             <IconTile icon={icon} tone={tone} />
             <Column fill gap="xs">
-              <Row style={styles.heading}>
+              <Row wrap style={styles.heading}>
                 <Text variant="bodyStrong">{name}</Text>
                 <Text variant="captionStrong" tone={tone}>
                   {t('pet.points', { points: scores[trait] })}
@@ -54,5 +54,5 @@ export function TraitMeters({ scores }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
-  heading: { justifyContent: 'space-between' },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
 });

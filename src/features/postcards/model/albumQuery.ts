@@ -13,10 +13,11 @@ export const albumQuery = queryOptions({
   staleTime: 0,
 });
 
-/** Marks the postcard as seen on mount. After a failure it keeps waiting on Home. */
+/** Marks the postcard as seen on mount. A failure shows no toast: it keeps waiting on Home. */
 export function useMarkPostcardSeen(postcardId: string): void {
   const { mutate } = useMutation({
     mutationFn: markPostcardSeen,
+    meta: { showsOwnError: true },
     onSuccess: (summary, seenId) => {
       updateCachedPetSummary(() => summary);
       queryClient.setQueryData(

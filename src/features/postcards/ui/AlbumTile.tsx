@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { Schemas } from '@/shared/api/types';
 import { DestinationScene } from '@/shared/art/postcards/DestinationScene';
+import { SCENE_RADIUS } from '@/shared/art/scene/SceneFrame';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { useTheme } from '@/shared/theme/useTheme';
@@ -37,11 +38,12 @@ export function AlbumTile({ entry: { destination, postcards } }: Props): ReactNo
   if (!latestPostcard) {
     return (
       <View accessible>
-        <DestinationScene destination={destination} height={ALBUM_PICTURE_HEIGHT}>
-          <View style={[styles.cover, { backgroundColor: colors.mutedFill }]}>
-            <Icon name="help" size={32} />
+        <View style={[styles.hiddenPicture, { backgroundColor: colors.mutedFill }]}>
+          <View style={styles.faintScene}>
+            <DestinationScene destination={destination} height={ALBUM_PICTURE_HEIGHT} />
           </View>
-        </DestinationScene>
+          <Icon name="help" size={32} />
+        </View>
         <TileCaption
           title={t(`postcards.destinations.${destination}.hint`)}
           caption={t('postcards.album.toFind')}
@@ -67,6 +69,12 @@ export function AlbumTile({ entry: { destination, postcards } }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
-  cover: { flex: 1, alignItems: 'center', justifyContent: 'center', opacity: 0.9 },
+  hiddenPicture: {
+    height: ALBUM_PICTURE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SCENE_RADIUS,
+  },
+  faintScene: { ...StyleSheet.absoluteFillObject, opacity: 0.14 },
   caption: { paddingHorizontal: space.xs, paddingVertical: space.sm },
 });

@@ -7,6 +7,7 @@ import type { Schemas } from '@/shared/api/types';
 import { artColors } from '@/shared/art/artColors';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
@@ -19,8 +20,9 @@ type Props = { postcard: Schemas['Postcard']; isCompact?: boolean };
 /** Paper and ink have the same colours in both themes. */
 export function PostcardView({ postcard, isCompact }: Props): ReactNode {
   const { petName, species, ownerName } = usePetIdentity();
+  const hasStamp = !useIsTextLarge() && !isCompact;
   return (
-    <View style={styles.paper}>
+    <View accessible style={styles.paper}>
       <PostcardPicture postcard={postcard} height={isCompact ? 164 : 212} />
       <Column gap="sm" style={styles.writing}>
         <Row>
@@ -32,12 +34,12 @@ export function PostcardView({ postcard, isCompact }: Props): ReactNode {
               {t(`postcards.destinations.${postcard.destination}.name`)}
             </Text>
           </Column>
-          <PostageStamp species={species} />
+          {hasStamp && <PostageStamp species={species} />}
         </Row>
         <Text variant={isCompact ? 'body' : 'paragraph'} style={styles.ink}>
           {getPostcardMessage(postcard, ownerName)}
         </Text>
-        <Row style={styles.footer}>
+        <Row wrap style={styles.footer}>
           <Text variant="bodyStrong" style={[styles.ink, styles.signature]}>
             {t('postcards.signature', { pet: petName })}
           </Text>
@@ -67,5 +69,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: artColors.sand,
   },
-  signature: { flex: 1 },
+  signature: { flexGrow: 1, flexShrink: 1 },
 });

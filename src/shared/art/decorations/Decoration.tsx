@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ArtFrame, type ArtProps } from '../ArtFrame';
 import { Canvas } from '../Canvas';
-import { DECORATION_ART } from './decorationArt';
-import type { DecorationId } from './decorationIds';
+import { DECORATION_ART, type DecorationId } from './decorationArt';
 
 const MARGIN_RATIO = 1.14;
 

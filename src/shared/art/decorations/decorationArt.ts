@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { DecorationId } from './decorationIds';
+import type { Schemas } from '../../api/types';
 import { Ball } from './drawings/Ball';
 import { Bunting } from './drawings/Bunting';
 import { FlowerBed } from './drawings/FlowerBed';
@@ -10,6 +10,8 @@ import { Mushrooms } from './drawings/Mushrooms';
 import { PetHouse } from './drawings/PetHouse';
 import { Pond } from './drawings/Pond';
 import type { DecorationDrawingProps } from './types';
+
+export type DecorationId = Schemas['Decoration'];
 
 type DecorationArt = {
   /** Drawn with the middle of its base at the origin. */

@@ -1,3 +1,5 @@
-export type Species = 'shiba' | 'cat' | 'rabbit' | 'panda';
+import type { Schemas } from '../../api/types';
+
+export type Species = Schemas['Species'];
+export type Personality = Schemas['Personality'];
 export type Expression = 'idle' | 'happy' | 'sleepy' | 'caring';
-export type Personality = 'energetic' | 'gentle' | 'curious' | 'disciplined';

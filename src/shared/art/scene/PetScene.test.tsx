@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { DECORATION_IDS } from '../decorations/decorationIds';
+import { DECORATION_ART } from '../decorations/decorationArt';
 import { PetScene } from './PetScene';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
@@ -19,6 +19,6 @@ test('keeps its children accessible', () => {
 // react-native-svg logs a colour or a transform that it cannot parse, and draws without it.
 test('shades every decoration at night with colours that react-native-svg accepts', () => {
   const warn = jest.spyOn(console, 'warn');
-  render(<PetScene timeOfDay="night" decorations={DECORATION_IDS} />);
+  render(<PetScene timeOfDay="night" decorations={Object.keys(DECORATION_ART)} />);
   expect(warn).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 
 import { Canvas, CANVAS_SIZE } from '../Canvas';
-import type { DecorationId } from '../decorations/decorationIds';
+import type { DecorationId } from '../decorations/decorationArt';
 import { SceneDecorations } from '../decorations/SceneDecorations';
 import { createTrack } from '../motion/keyframes';
 import { type Loop, LoopLayer } from '../motion/LoopLayer';

@@ -5,6 +5,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 export const SCENE_WIDTH = 358;
 export const SCENE_HEIGHT = 220;
 
+export const SCENE_RADIUS = 20;
+
 export type SceneProps = { height?: number; children?: ReactNode };
 
 type Props = SceneProps & { artwork: ReactNode; onLayout?: ViewProps['onLayout'] };
@@ -27,6 +29,6 @@ export function SceneFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', borderRadius: 20, overflow: 'hidden' },
+  frame: { width: '100%', borderRadius: SCENE_RADIUS, overflow: 'hidden' },
   artwork: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
 });

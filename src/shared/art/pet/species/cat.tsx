@@ -4,6 +4,7 @@ import { artColors } from '../../artColors';
 import { Mirrored } from '../../shapes/Mirrored';
 import { Stroke } from '../../shapes/Stroke';
 import { Nose } from '../parts/Nose';
+import { createCoatColors } from './createCoatColors';
 import type { SpeciesArt } from './types';
 
 const FUR = '#A5AEBC';
@@ -12,12 +13,7 @@ const LIGHT_FUR = '#FFFDF9';
 
 export const cat: SpeciesArt = {
   colors: {
-    body: FUR,
-    haunch: DARK_FUR,
-    belly: LIGHT_FUR,
-    paw: LIGHT_FUR,
-    head: FUR,
-    eyelid: artColors.ink,
+    ...createCoatColors(FUR, DARK_FUR, LIGHT_FUR),
     brow: '#6B7483',
     avatarBackground: '#E2E9F7',
   },

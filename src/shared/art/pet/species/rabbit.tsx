@@ -3,6 +3,7 @@ import { Circle, Ellipse, Path } from 'react-native-svg';
 import { artColors } from '../../artColors';
 import { Nose } from '../parts/Nose';
 import { Scarf } from '../parts/Scarf';
+import { createCoatColors } from './createCoatColors';
 import type { SpeciesArt } from './types';
 
 const FUR = '#EBD9C6';
@@ -12,12 +13,7 @@ const INNER_EAR = '#FFC9C2';
 
 export const rabbit: SpeciesArt = {
   colors: {
-    body: FUR,
-    haunch: DARK_FUR,
-    belly: LIGHT_FUR,
-    paw: LIGHT_FUR,
-    head: FUR,
-    eyelid: artColors.ink,
+    ...createCoatColors(FUR, DARK_FUR, LIGHT_FUR),
     brow: '#B99B7C',
     avatarBackground: '#D9F0EC',
   },

@@ -4,6 +4,7 @@ import { artColors } from '../../artColors';
 import { Mirrored } from '../../shapes/Mirrored';
 import { Nose } from '../parts/Nose';
 import { Scarf } from '../parts/Scarf';
+import { createCoatColors } from './createCoatColors';
 import type { SpeciesArt } from './types';
 
 const FUR = '#F2A24C';
@@ -12,12 +13,7 @@ const LIGHT_FUR = '#FFF6E8';
 
 export const shiba: SpeciesArt = {
   colors: {
-    body: FUR,
-    haunch: DARK_FUR,
-    belly: LIGHT_FUR,
-    paw: LIGHT_FUR,
-    head: FUR,
-    eyelid: artColors.ink,
+    ...createCoatColors(FUR, DARK_FUR, LIGHT_FUR),
     brow: LIGHT_FUR,
     avatarBackground: '#FFE9D6',
   },
