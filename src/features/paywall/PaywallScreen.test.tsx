@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Billing } from '@/shared/adapters/Billing';
 import { apiMock } from '@test/apiMock';
@@ -84,6 +86,14 @@ test('sends the receipt again on a retry', async () => {
   expect(await screen.findByText('Welcome to Pro!')).toBeOnTheScreen();
 });
 
+test('keeps the offer hidden during a retry', async () => {
+  apiMock.onPost('/me/purchases').networkError();
+  await renderPaywall({ restore: () => new Promise(() => {}) });
+  await startTrial();
+  await pressButtons('Try again');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy());
+});
+
 test('restores a subscription', async () => {
   mockReceiptRedemption();
   await renderPaywall({ restore: async () => ENTITLEMENT });
@@ -114,6 +124,13 @@ test('offers the referral route when purchases are unavailable', async () => {
 test('shows a subscriber the status instead of the offer', async () => {
   await renderApp('/paywall', { session: buildSession({ user: buildProUser() }) });
   expect(await screen.findByText('You have Pro')).toBeOnTheScreen();
+});
+
+test('leads a subscriber to the store’s subscriptions', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp('/paywall', { session: buildSession({ user: buildProUser() }) });
+  await pressButtons('Manage subscription');
+  expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/\/account\/subscriptions$/));
 });
 
 test('shows the offer again once Pro has lapsed', async () => {

@@ -25,9 +25,15 @@ export function PaywallScreen(): ReactNode {
   if (proStatus && user?.pro.source !== 'referral') {
     return <SubscribedView benefit={benefit} status={proStatus} isNew={!checkout.isIdle} />;
   }
-  if (checkout.data === 'pending' || checkout.data === 'unconfirmed') {
+  const isResending = checkout.isPending && checkout.variables.type === 'resend';
+  const outcome = isResending ? 'unconfirmed' : checkout.data;
+  if (outcome === 'pending' || outcome === 'unconfirmed') {
     return (
-      <WaitingView outcome={checkout.data} onRetry={() => checkout.mutate({ type: 'restore' })} />
+      <WaitingView
+        outcome={outcome}
+        isRetrying={isResending}
+        onRetry={() => checkout.mutate({ type: 'resend' })}
+      />
     );
   }
   return <OfferView benefit={benefit} rewardStatus={proStatus} checkout={checkout} />;

@@ -8,7 +8,9 @@ import { t } from '@/shared/i18n/i18n';
 
 import { redeemReceipt } from './redeemReceipt';
 
-type CheckoutRequest = { type: 'purchase'; planId: BillingPlan['id'] } | { type: 'restore' };
+/** `resend` restores the purchase whose receipt is `unconfirmed`. */
+type CheckoutRequest =
+  { type: 'purchase'; planId: BillingPlan['id'] } | { type: 'restore' | 'resend' };
 
 /** `unconfirmed`: the store granted a receipt that did not reach the server. */
 type CheckoutOutcome = PurchaseResult['outcome'] | 'nothingToRestore' | 'unconfirmed';
@@ -27,7 +29,7 @@ async function confirmReceipt(receipt: string): Promise<CheckoutOutcome> {
 }
 
 async function runCheckout(billing: Billing, request: CheckoutRequest): Promise<CheckoutOutcome> {
-  if (request.type === 'restore') {
+  if (request.type !== 'purchase') {
     const entitlement = await billing.restore();
     return entitlement ? confirmReceipt(entitlement.receipt) : 'nothingToRestore';
   }

@@ -9,7 +9,7 @@ type Props = { title: string; message: string };
 
 export function PaywallHeading({ title, message }: Props): ReactNode {
   return (
-    <Column gap="xs" aria-live="polite" style={styles.heading}>
+    <Column gap="xs" style={styles.heading}>
       <Text variant="display" role="heading" align="center">
         {title}
       </Text>

@@ -4,6 +4,7 @@ import type { Checkout } from '@/features/billing/model/useCheckout';
 import type { BillingPlan } from '@/shared/adapters/Billing';
 import { useIsOffline } from '@/shared/api/connectivity';
 import { t } from '@/shared/i18n/i18n';
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme/typography';
 import { BottomPanel } from '@/shared/ui/BottomPanel';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
@@ -33,7 +34,12 @@ export function PurchasePanel({ plan, checkout }: Props): ReactNode {
         onPress={plan && (() => checkout.mutate({ type: 'purchase', planId: plan.id }))}
       />
       {plan && (
-        <Text variant="caption" tone="neutral" align="center">
+        <Text
+          variant="caption"
+          tone="neutral"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {t('paywall.priceSummary', { price: describePlanPrice(plan) })}
         </Text>
       )}

@@ -39,7 +39,12 @@ function FriendSlot({ slot }: { slot: ProgressSlot }): ReactNode {
           </View>
         )}
       </View>
-      <Text variant="captionStrong" tone={slot ? undefined : 'neutral'} numberOfLines={1}>
+      <Text
+        variant="captionStrong"
+        tone={slot ? undefined : 'neutral'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
         {slot
           ? (slot.person?.displayName ?? t('referrals.friends.hidden'))
           : t('referrals.reward.openSlot')}
