@@ -1,60 +1,46 @@
 import { expect } from '@playwright/test';
 
-import { getDayCell, storeDemoMoods } from '../steps/calendar';
+import { getDayCell, isCalendarRequest, storeDemoMoods } from '../steps/calendar';
+import { captureLoadingAndError, captureRoute, captureSection } from '../steps/captureStates';
+import { pressButton } from '../steps/checkIn';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createUser, signInUser } from '../support/scenarios';
 import { START_INSTANT } from '../support/testServer';
 
-const VARIANTS = [
-  { suffix: '', viewport: undefined },
-  { suffix: '-narrow', viewport: { width: 320, height: 568 } },
-];
+test('calendar, week and year with history', async ({ server, openPhone }) => {
+  await server.seedDemo();
+  const user = await signInUser(server, 'mina@example.com');
+  const phone = await openPhone({ user, path: '/calendar' });
+  const { page } = phone;
+  await storeDemoMoods(page, user.id, new Date(START_INSTANT));
+  await phone.restart('/calendar');
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
-const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
+  await getDayCell(page, 'Monday 18 January').click();
+  await expect(page.getByText(/^Kept at/).first()).toBeVisible();
+  await capture(page, 'calendar-month');
+  await captureSection(page, 'Monday 18', 'calendar-day');
+  await page.getByRole('button', { name: /^Edit mood/ }).click();
+  await expect(page.getByText('What was part of it?')).toBeVisible();
+  await capture(page, 'calendar-mood');
+  await pressButton(page, 'Done');
 
-for (const { suffix, viewport } of VARIANTS) {
-  test(`calendar, week and year with history${suffix}`, async ({ server, openPhone }) => {
-    test.slow();
-    await server.seedDemo();
-    const user = await signInUser(server, 'mina@example.com');
-    const phone = await openPhone({ user, viewport, path: '/calendar' });
-    const { page } = phone;
-    await storeDemoMoods(page, user.id, new Date(START_INSTANT));
-    await phone.restart('/calendar');
+  await page.getByRole('button', { name: /^Your week in review,/ }).click();
+  await expect(page.getByText('Companions')).toBeAttached();
+  await capture(page, 'week-review');
+  await captureSection(page, 'Moods', 'week-review-companions');
+  await pressButton(page, 'Share my week');
+  await expect(page.getByTestId('share-card')).toBeVisible();
+  await capture(page, 'week-review-share');
 
-    await getDayCell(page, 'Monday 18 January').click();
-    await expect(page.getByText(/^Kept at/).first()).toBeVisible();
-    await capture(page, `calendar-month${suffix}`);
-    await scrollTo(page.getByText('Monday 18'));
-    await capture(page, `calendar-day${suffix}`);
-    await pressButton(page, /^Edit mood/);
-    await expect(page.getByText('What was part of it?')).toBeVisible();
-    await capture(page, `calendar-mood${suffix}`);
-    await pressButton(page, 'Done');
-
-    await pressButton(page, /^Your week in review,/);
-    await expect(page.getByText('Companions')).toBeAttached();
-    await capture(page, `week-review${suffix}`);
-    await scrollTo(page.getByRole('heading', { name: 'Moods' }));
-    await capture(page, `week-review-companions${suffix}`);
-    await pressButton(page, 'Share my week');
-    await expect(page.getByTestId('share-card')).toBeVisible();
-    await capture(page, `week-review-share${suffix}`);
-
-    await phone.restart('/year/2027');
-    await expect(page.getByText('Day by day')).toBeVisible();
-    await capture(page, `year${suffix}`);
-    await scrollTo(page.getByText('Days kept each month'));
-    await capture(page, `year-bars${suffix}`);
-    await pressButton(page, 'Previous year');
-    await pressButton(page, /^December:/);
-    await expect(getDayCell(page, 'Tuesday 1 December')).toBeChecked();
-    await capture(page, `calendar-past-month${suffix}`);
-  });
-}
+  await captureRoute(phone, '/year/2027', 'Day by day', 'year');
+  await captureSection(page, 'Days kept each month', 'year-bars');
+  await pressButton(page, 'Previous year');
+  await page.getByRole('button', { name: /^December:/ }).click();
+  await expect(getDayCell(page, 'Tuesday 1 December')).toBeChecked();
+  await capture(page, 'calendar-past-month');
+});
 
 test('a hard week', async ({ server, clock, openPhone }) => {
   const { mina, joon, pact } = await createRunningPact(server, { roundDays: 7, days: [0, 2] });
@@ -75,7 +61,6 @@ test('the review’s banner on Home', async ({ server, clock, openPhone }) => {
 });
 
 test('calendar, week and year without history', async ({ server, openPhone }) => {
-  test.slow();
   const phone = await openPhone({ user: await createUser(server, 'Mina'), path: '/calendar' });
   const { page } = phone;
   await expect(page.getByText('No pacts are due.')).toBeVisible();
@@ -84,47 +69,19 @@ test('calendar, week and year without history', async ({ server, openPhone }) =>
   await expect(page.getByText('How’s today?')).toBeVisible();
   await capture(page, 'calendar-mood-new');
 
-  for (const [path, text, name] of [
-    ['/week/2027-01-11', 'Nothing to look back on', 'week-review-empty'],
-    ['/week/2027-01-18', 'This week isn’t over yet', 'week-review-early'],
-    ['/year/2027', 'A blank page, for now', 'year-empty'],
-  ]) {
-    await phone.restart(path);
-    await expect(page.getByText(text)).toBeVisible();
-    await capture(page, name);
-  }
+  await captureRoute(phone, '/week/2027-01-11', 'Nothing to look back on', 'week-review-empty');
+  await captureRoute(phone, '/week/2027-01-18', 'This week isn’t over yet', 'week-review-early');
+  await captureRoute(phone, '/year/2027', 'A blank page, for now', 'year-empty');
 
   await phone.goOffline();
-  await phone.restart('/calendar?date=2026-11-10');
-  await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'calendar-offline');
+  await captureRoute(phone, '/calendar?date=2026-11-10', /back online/, 'calendar-offline');
 });
 
 test('calendar, week and year while loading and after a failure', async ({ server, openPhone }) => {
-  test.slow();
   const phone = await openPhone({ user: await createUser(server, 'Mina') });
-  const { page } = phone;
-  const isHistoryRequest = ({ pathname, searchParams }) =>
-    pathname.startsWith('/calendar/years') || searchParams.has('from');
-  const screens = [
-    ['/calendar?date=2026-11-10', 'calendar'],
-    ['/week/2026-11-09', 'week-review'],
-    ['/year/2027', 'year'],
-  ];
-
-  await page.route(isHistoryRequest, () => {});
-  for (const [path, name] of screens) {
-    await phone.restart(path);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await capture(page, `${name}-loading`);
-  }
-
-  const json = { code: 'internal_error', message: 'The query failed.' };
-  const headers = { 'access-control-allow-origin': '*' };
-  await page.route(isHistoryRequest, (route) => route.fulfill({ status: 500, headers, json }));
-  for (const [path, name] of screens) {
-    await phone.restart(path);
-    await expect(page.getByText('That didn’t load')).toBeVisible();
-    await capture(page, `${name}-error`);
-  }
+  await captureLoadingAndError(phone, isCalendarRequest, {
+    calendar: '/calendar?date=2026-11-10',
+    'week-review': '/week/2026-11-09',
+    year: '/year/2027',
+  });
 });

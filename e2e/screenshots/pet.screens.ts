@@ -1,13 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { captureLoadingAndError, captureRoute } from '../steps/captureStates';
 import { checkInToPact, pressButton } from '../steps/checkIn';
 import { finishFirstChat, getGiftButton, getNewChatButton, markPostcardsSeen } from '../steps/pet';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { createUser } from '../support/scenarios';
-
-test.describe.configure({ timeout: 300_000 });
 
 test('the gift, an adventure and the pet page', async ({ server, clock, openPhone }) => {
   const { mina } = await createRunningPact(server);
@@ -59,6 +58,11 @@ test('the gift, an adventure and the pet page', async ({ server, clock, openPhon
   await capture(page, 'pet');
   await page.getByText('Tried a new kind of pact').scrollIntoViewIfNeeded();
   await capture(page, 'pet-traits');
+
+  await clock.set('2027-01-19T23:00:00-05:00');
+  await phone.restart('/pet');
+  await expect(page.getByRole('button', { name: 'Pet Mochi, who is asleep' })).toBeVisible();
+  await capture(page, 'pet-asleep');
 });
 
 test('the chat', async ({ server, clock, openPhone }) => {
@@ -87,45 +91,26 @@ test('the chat', async ({ server, clock, openPhone }) => {
   await capture(page, 'pet-chat-mood');
 });
 
-test('a long name on a small phone, and the empty states', async ({ server, openPhone }) => {
+test('a long name, and the empty states', async ({ server, openPhone }) => {
   const pet = { name: 'Sir Wigglesworth' };
   const user = await createUser(server, 'Alexandria Montgomery', { pet });
-  const phone = await openPhone({ user, viewport: { width: 320, height: 700 } });
+  const phone = await openPhone({ user });
   const { page } = phone;
   await expect(getGiftButton(page)).toBeVisible();
-  await capture(page, 'pet-home-320');
+  await capture(page, 'pet-home-long-name');
 
-  for (const [path, text, name] of [
-    ['/pet', 'Gift collection', 'pet-320'],
-    ['/pet/collection', 'Decorations', 'gift-collection-empty-320'],
-    ['/pet/album', '0 of 13 places found', 'postcard-album-empty-320'],
-    ['/pet/postcard', 'No new post', 'postcard-none-320'],
-  ]) {
-    await phone.restart(path);
-    await expect(page.getByText(text)).toBeVisible();
-    await capture(page, name);
-  }
+  await captureRoute(phone, '/pet', 'Gift collection', 'pet-long-name');
+  await captureRoute(phone, '/pet/collection', 'Decorations', 'gift-collection-empty');
+  await captureRoute(phone, '/pet/album', '0 of 13 places found', 'postcard-album-empty');
+  await captureRoute(phone, '/pet/postcard', 'No new post', 'postcard-none');
 });
 
 test('loading and error', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: await createUser(server, 'Sora') });
-  const { page } = phone;
-  await page.route(/\/me\/pet/, () => {});
-  for (const [path, name] of [
-    ['/pet', 'pet-loading'],
-    ['/pet/chat', 'pet-chat-loading'],
-    ['/pet/album', 'postcard-album-loading'],
-    ['/pet/collection', 'gift-collection-loading'],
-  ]) {
-    await phone.restart(path);
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await capture(page, name);
-  }
-
-  await page.route(/\/me\/pet/, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
-  );
-  await phone.restart('/pet');
-  await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'pet-error');
+  await captureLoadingAndError(phone, /\/me\/pet/, {
+    pet: '/pet',
+    'pet-chat': '/pet/chat',
+    'postcard-album': '/pet/album',
+    'gift-collection': '/pet/collection',
+  });
 });

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { STORAGE_KEYS } from '../../dev/browser/controls';
+import { captureLoadingAndError, failRequests } from '../steps/captureStates';
 import { chooseOption } from '../steps/newPact';
 import {
   fetchReferrals,
@@ -63,9 +64,7 @@ test('a purchase from pending to Pro', async ({ server, openPhone }) => {
   await startTrial(page);
   await captureText(page, 'Waiting for approval', 'paywall-pending');
   await restart('/paywall');
-  await page.route('**/me/purchases', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
-  );
+  await failRequests(page, '**/me/purchases');
   await expect(page.getByText('Start 7-day free trial')).toBeVisible();
   await setPurchaseOutcome(page, 'success');
   await startTrial(page);
@@ -112,9 +111,8 @@ test('invite friends', async ({ server, openPhone }) => {
   await checkIn(friends[2], pact);
   await restart('/paywall');
   await captureText(page, 'your unused days are kept', 'paywall-reward');
-  await page.setViewportSize(SMALL_VIEWPORT);
   await restart('/me/invite-friends');
-  await captureText(page, 'You earned 7 days of Pro!', 'invite-friends-rewarded-small');
+  await captureText(page, 'You earned 7 days of Pro!', 'invite-friends-rewarded');
 });
 
 test('a friend’s invite', async ({ server, openPhone }) => {
@@ -130,4 +128,12 @@ test('a friend’s invite', async ({ server, openPhone }) => {
   await captureText(page, 'Someone got there first', 'referral-refused');
   await restart('/invite/ZZZZZZZZ');
   await captureText(page, 'We don’t know that code', 'referral-unknown');
+});
+
+test('referrals while loading and after a failure', async ({ server, openPhone }) => {
+  const phone = await openPhone({ user: await createUser(server, 'Mina') });
+  await captureLoadingAndError(phone, /\/referrals/, {
+    'invite-friends': '/me/invite-friends',
+    referral: '/referral/ZZZZZZZZ',
+  });
 });

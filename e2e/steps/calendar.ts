@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { MoodEntries } from '@/features/mood/model/moodStore';
+
 import { createDemoMoods } from '../../dev/createDemoMoods';
 import { getUserStorageKey } from '../../src/shared/storage/userStorageKeys';
 
@@ -17,10 +19,18 @@ export async function logMood(page: Page, mood: string, tags: string[] = []): Pr
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-/** Stores the dev menu's demo moods. The app reads them when it next starts. */
-export async function storeDemoMoods(page: Page, userId: string, now: Date): Promise<void> {
+/** The app reads the moods when it next starts. */
+export async function storeMoods(page: Page, userId: string, entries: MoodEntries): Promise<void> {
   await page.evaluate(([key, text]) => localStorage.setItem(key, text), [
     getUserStorageKey(userId, 'moods'),
-    JSON.stringify({ version: 1, value: createDemoMoods(now) }),
+    JSON.stringify({ version: 1, value: entries }),
   ] as const);
+}
+
+export function storeDemoMoods(page: Page, userId: string, now: Date): Promise<void> {
+  return storeMoods(page, userId, createDemoMoods(now));
+}
+
+export function isCalendarRequest({ pathname, searchParams }: URL): boolean {
+  return pathname.startsWith('/calendar/years') || searchParams.has('from');
 }

@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
 import { apiMock } from '@test/apiMock';
@@ -44,6 +46,24 @@ test('pages to the previous month', async () => {
   expect(await screen.findByLabelText('Tuesday 1 December, nothing due')).toBeChecked();
 });
 
+test.each([
+  ['/calendar', 120, 'Tuesday 1'],
+  ['/calendar?date=2026-12-08', -120, 'Tuesday 19'],
+  ['/calendar?date=2027-01-06', -120, 'Wednesday 6'],
+  ['/calendar', 30, 'Tuesday 19'],
+])('on %s, a swipe of %i points selects %s', async (url, translationX, expectedDay) => {
+  await renderApp(url);
+  await screen.findByRole('radio', { checked: true });
+  await act(async () => fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX }]));
+  expect(screen.getByText(expectedDay)).toBeOnTheScreen();
+});
+
+test('goes back to today from another month', async () => {
+  await renderApp('/calendar?date=2026-11-10');
+  await press('Back to today');
+  expect(await screen.findByText('Tuesday 19')).toBeOnTheScreen();
+});
+
 test('does not page beyond the current month', async () => {
   await renderApp('/calendar');
   expect(await screen.findByLabelText('Next month')).toBeDisabled();
@@ -78,22 +98,44 @@ test('opens the review of the selected past week', async () => {
   expect(app.getPathname()).toBe('/week/2027-01-04');
 });
 
+test('announces the first review to a user with nothing to review', async () => {
+  await renderApp('/calendar');
+  expect(await screen.findByText('Arrives on Sunday at 19:00')).toBeOnTheScreen();
+});
+
 test('shows a live cheer', async () => {
   mockToday({});
   await renderApp('/calendar');
   await screen.findByLabelText(KEPT_TODAY);
-  mockToday({ cheers: [buildCheer()] });
   await emitSocketEvent('cheer:new', buildCheer());
   expect(await screen.findByText(/Nice one!/)).toBeOnTheScreen();
 });
 
-test('shows a check-in from another device before the refetch answers', async () => {
-  mockToday(PENDING_ENTRY, 'pending');
-  await renderApp('/calendar');
-  await screen.findByText('Still to do');
-  apiMock.onGet('/calendar').reply(() => new Promise(() => {}));
-  await emitSocketEvent('checkin:new', buildFeedItem({ checkIn: buildCheckIn() }));
-  expect(await screen.findByLabelText(KEPT_TODAY)).toBeOnTheScreen();
+describe('a check-in from another device', () => {
+  const listCalendarRequests = () => apiMock.history.get.filter(({ url }) => url === '/calendar');
+
+  beforeEach(async () => {
+    mockToday(PENDING_ENTRY, 'pending');
+    await renderApp('/calendar');
+    await screen.findByText('Still to do');
+    apiMock.resetHistory();
+    await emitSocketEvent('checkin:new', buildFeedItem({ checkIn: buildCheckIn() }));
+  });
+
+  test('shows at once', async () => {
+    expect(await screen.findByLabelText(KEPT_TODAY)).toBeOnTheScreen();
+  });
+
+  test('causes no request', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    expect(listCalendarRequests()).toEqual([]);
+  });
+
+  test('is refetched on the next visit to the tab', async () => {
+    await press('Home');
+    await press('Calendar');
+    await waitFor(() => expect(listCalendarRequests()).toHaveLength(1));
+  });
 });
 
 test('removes the words of a friend who is blocked from the calendar', async () => {
@@ -137,7 +179,7 @@ describe('a check-in made offline', () => {
 test('offers a retry when the month fails to load', async () => {
   apiMock.onGet('/calendar').reply(500, { code: 'internal_error', message: 'The query failed.' });
   await renderApp('/calendar');
-  await screen.findByText('That didn’t load', {}, { timeout: 20_000 });
+  await screen.findByText('This month didn’t load.', {}, { timeout: 20_000 });
   mockToday({});
   await press('Try again');
   expect(await screen.findByLabelText(KEPT_TODAY)).toBeOnTheScreen();

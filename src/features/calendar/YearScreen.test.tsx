@@ -7,7 +7,7 @@ import { buildProUser } from '@test/proBuilders';
 import { renderApp } from '@test/renderApp';
 import { storeMoods } from '@test/storedMoods';
 
-const JANUARY_LABEL = 'January: 2 kept, 0 partly kept, 1 missed';
+const JANUARY_LABEL = 'January: 2 days kept, 1 day missed';
 
 function buildActiveYear(overrides) {
   const totals = buildTotals({ keptDayCount: 2, keptCount: 3, dueCount: 4, bestStreak: 2 });
@@ -29,13 +29,19 @@ function renderYear(summary, path = '/year/2027') {
   return renderApp(path);
 }
 
-test.each(['Best streak: 2 days', 'Kept: 75%', JANUARY_LABEL, 'Days kept each month: January 2'])(
+test.each(['Best streak: 2 days', 'Kept: 75%', JANUARY_LABEL, 'January: 2 days kept'])(
   'tells a screen reader “%s”',
   async (label) => {
     await renderYear(buildActiveYear());
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   },
 );
+
+test('hides the months to come from a screen reader', async () => {
+  await renderYear(buildActiveYear());
+  await screen.findByLabelText(JANUARY_LABEL);
+  expect(screen.queryByLabelText(/^February/)).toBeNull();
+});
 
 test('opens a month on the calendar', async () => {
   await renderYear(buildActiveYear());
@@ -62,6 +68,18 @@ test('locks a past year for a free user', async () => {
   await renderYear(buildActiveYear({ firstYear: 2026 }));
   await screen.findByLabelText(JANUARY_LABEL);
   fireEvent.press(screen.getByLabelText('Previous year'));
+  expect(await screen.findByText('Every year, with Pro')).toBeOnTheScreen();
+});
+
+test('does not request a past year for a free user', async () => {
+  await renderApp('/year/2026');
+  await screen.findByText('Every year, with Pro');
+  expect(apiMock.history.get.map(({ url }) => url)).not.toContain('/calendar/years/2026');
+});
+
+test('locks a past year that the server refuses', async () => {
+  apiMock.onGet('/calendar/years/2026').reply(402, { code: 'pro_required_reports', message: '' });
+  await renderApp('/year/2026', { session: buildSession({ user: buildProUser() }) });
   expect(await screen.findByText('Every year, with Pro')).toBeOnTheScreen();
 });
 

@@ -1,30 +1,24 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useIsPro } from '@/features/billing/model/useIsPro';
 import { getYear, MIN_YEAR } from '@/features/history/model/calendarDates';
-import { invalidateHistory, useYearSummary } from '@/features/history/model/historyQueries';
+import { invalidateHistory } from '@/features/history/model/historyCache';
+import { useYearSummary } from '@/features/history/model/historyQueries';
+import { useFirstYear } from '@/features/history/model/useFirstYear';
+import { PeriodSkeleton } from '@/features/history/ui/PeriodSkeleton';
 import { PeriodStepper } from '@/features/history/ui/PeriodStepper';
+import { isProRefusal } from '@/features/insights/model/reportQueries';
 import { ProGate } from '@/features/insights/ui/ProGate';
-import { moodStore } from '@/features/mood/model/moodStore';
 import { t } from '@/shared/i18n/i18n';
-import { radius } from '@/shared/theme/metrics';
 import { toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Skeleton } from '@/shared/ui/Skeleton';
-import { Column } from '@/shared/ui/Stack';
 
 import { YearContent } from './ui/YearContent';
-
-const SKELETON = (
-  <Column gap="xl">
-    <Skeleton height={200} borderRadius={radius.xl} />
-    <Skeleton height={320} />
-  </Column>
-);
 
 /** A parameter that is not a past or the current year gives the current year. */
 function parseYear(text: string, currentYear: number): number {
@@ -36,13 +30,13 @@ export function YearScreen(): ReactNode {
   const today = toDateString(useNow());
   const currentYear = getYear(today);
   const year = parseYear(useLocalSearchParams<{ year: string }>().year, currentYear);
-  const query = useYearSummary(year);
-  const moodYears = Object.keys(moodStore.useValue()).map(getYear);
-  const firstYear = Math.min(query.data?.firstYear ?? year, ...moodYears);
+  const isPro = useIsPro();
+  const query = useYearSummary(year, isPro || year === currentYear);
+  const firstYear = useFirstYear(query.data?.firstYear ?? year);
   const content = query.data ? (
     <YearContent summary={query.data} today={today} />
   ) : (
-    <QueryFallback query={query} skeleton={SKELETON} />
+    <QueryFallback query={query} skeleton={<PeriodSkeleton />} />
   );
 
   return (
@@ -64,7 +58,7 @@ export function YearScreen(): ReactNode {
         {year === currentYear ? (
           content
         ) : (
-          <ProGate lock="year" skeleton={SKELETON}>
+          <ProGate lock="year" isRefused={isProRefusal(query.error)} skeleton={<PeriodSkeleton />}>
             {content}
           </ProGate>
         )}

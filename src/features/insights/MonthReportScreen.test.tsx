@@ -32,7 +32,7 @@ test.each(['75%', 'Up 25 points from December', '6 cheers'])('shows “%s”', a
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
-test.each(['Run: kept 3 of 4', 'Kept by weekday: Monday 3 of 4', 'Mood trend: 19 January Great'])(
+test.each(['Run: kept 3 of 4', 'Mondays: kept 3 of 4', '19 January: mood Great'])(
   'tells a screen reader “%s”',
   async (label) => {
     mockReport();

@@ -9,30 +9,20 @@ import {
   isCalendarDate,
   shiftMonth,
 } from '@/features/history/model/calendarDates';
+import { useFirstYear } from '@/features/history/model/useFirstYear';
+import { PeriodSkeleton } from '@/features/history/ui/PeriodSkeleton';
 import { PeriodStepper } from '@/features/history/ui/PeriodStepper';
-import { moodStore } from '@/features/mood/model/moodStore';
 import { t } from '@/shared/i18n/i18n';
-import { radius } from '@/shared/theme/metrics';
 import { formatDate, toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Skeleton } from '@/shared/ui/Skeleton';
-import { Column } from '@/shared/ui/Stack';
 
 import { isProRefusal, useMonthReport } from './model/reportQueries';
 import { MonthReportContent } from './ui/MonthReportContent';
 import { ProGate } from './ui/ProGate';
-
-const SKELETON = (
-  <Column gap="xl">
-    <Skeleton height={230} borderRadius={radius.xl} />
-    <Skeleton height={150} />
-    <Skeleton height={200} />
-  </Column>
-);
 
 /** A parameter that is not a past or the current month gives the current month. */
 function parseMonth(text: string, currentMonth: string): string {
@@ -45,13 +35,12 @@ export function MonthReportScreen(): ReactNode {
   const isPro = useIsPro();
   const query = useMonthReport(month);
   const previousMonth = shiftMonth(month, -1);
-  const moodYears = Object.keys(moodStore.useValue()).map(getYear);
-  const firstYear = Math.min(query.data?.firstYear ?? getYear(month), ...moodYears);
+  const firstYear = useFirstYear(query.data?.firstYear ?? getYear(month));
 
   return (
     <Screen header={<Header title={t('reports.title')} />}>
       <ScrollContent onRefresh={isPro ? query.refetch : undefined}>
-        <ProGate lock="month" skeleton={SKELETON} isRefused={isProRefusal(query.error)}>
+        <ProGate lock="month" skeleton={<PeriodSkeleton />} isRefused={isProRefusal(query.error)}>
           <PeriodStepper
             title={formatDate(month, 'MMMM yyyy')}
             previous={{
@@ -68,7 +57,7 @@ export function MonthReportScreen(): ReactNode {
           {query.data ? (
             <MonthReportContent report={query.data} isCurrentMonth={month === currentMonth} />
           ) : (
-            <QueryFallback query={query} skeleton={SKELETON} />
+            <QueryFallback query={query} skeleton={<PeriodSkeleton />} />
           )}
         </ProGate>
       </ScrollContent>

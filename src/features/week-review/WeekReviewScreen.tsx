@@ -12,29 +12,20 @@ import { useDaysAroundWeek } from '@/features/history/model/historyQueries';
 import { markReviewOpened } from '@/features/history/model/openedReview';
 import { formatWeekRange, getLatestReviewWeek } from '@/features/history/model/reviewSchedule';
 import { useWeekReview } from '@/features/history/model/useWeekReview';
+import { PeriodSkeleton } from '@/features/history/ui/PeriodSkeleton';
 import { PeriodStepper } from '@/features/history/ui/PeriodStepper';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { t } from '@/shared/i18n/i18n';
-import { radius } from '@/shared/theme/metrics';
 import { useNow } from '@/shared/time/useNow';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Header } from '@/shared/ui/Header';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Skeleton } from '@/shared/ui/Skeleton';
-import { Column } from '@/shared/ui/Stack';
 
 import { NoReviewState } from './ui/NoReviewState';
 import { ReviewContent } from './ui/ReviewContent';
 import { ShareWeekSheet } from './ui/ShareWeekSheet';
-
-const SKELETON = (
-  <Column gap="xl">
-    <Skeleton height={290} borderRadius={radius.xl} />
-    <Skeleton height={160} />
-  </Column>
-);
 
 export function WeekReviewScreen(): ReactNode {
   const latestWeek = getLatestReviewWeek(useNow());
@@ -59,8 +50,8 @@ export function WeekReviewScreen(): ReactNode {
   function renderBody(): ReactNode {
     if (isShown) return <ReviewContent key={weekStart} review={review} pet={pet} />;
     if (!isAvailable) return <NoReviewState weekStart={weekStart} reason="early" />;
-    if (!review) return <QueryFallback query={daysQuery} skeleton={SKELETON} />;
-    if (!pet) return <QueryFallback query={userQuery} skeleton={SKELETON} />;
+    if (!review) return <QueryFallback query={daysQuery} skeleton={<PeriodSkeleton />} />;
+    if (!pet) return <QueryFallback query={userQuery} skeleton={<PeriodSkeleton />} />;
     return <NoReviewState weekStart={weekStart} reason="empty" />;
   }
 

@@ -27,17 +27,19 @@ export function DayCard({ date, today, query }: Props): ReactNode {
   const entries = day && sortEntries(day.entries);
   const [menuCheer, setMenuCheer] = useState<Cheer | null>(null);
   const isFuture = date > today;
+  const isLoading = !entries && query.isFetching;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !entries && !isLoading && styles.headingOnly]}>
       <Row wrap style={styles.heading}>
         <Text variant="heading" role="heading" style={styles.title}>
           {formatDate(date, 'EEEE d')}
         </Text>
         {!isFuture && <DayMood date={date} />}
       </Row>
-      {!entries && (
+      {isLoading && (
         <QueryFallback query={query} size="section" skeleton={<Skeleton height={48} />} />
       )}
+
       {entries?.length === 0 && (
         <Text tone="neutral">
           {t(date < today ? 'calendar.nothingDue' : 'calendar.nothingDueYet')}
@@ -62,6 +64,7 @@ export function DayCard({ date, today, query }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, gap: space.xs },
+  headingOnly: { paddingBottom: space.xs },
   heading: { justifyContent: 'space-between', rowGap: 0 },
   title: { paddingVertical: 10 },
 });

@@ -8,11 +8,7 @@ import {
   getWeekStart,
   listWeekDates,
 } from '@/features/history/model/calendarDates';
-import {
-  describeDayMarks,
-  getDaySeal,
-  hasExcusedEntry,
-} from '@/features/history/model/calendarDays';
+import { describeDayMarks, getDayMarks } from '@/features/history/model/dayMarks';
 import { DayTile } from '@/features/history/ui/DayTile';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { t } from '@/shared/i18n/i18n';
@@ -40,14 +36,7 @@ export function MonthGrid({ month, days, today, selectedDate, onSelect }: Props)
   const marginHorizontal = Math.min(-RING_WIDTH, spareWidth / 2);
 
   function renderDay(date: string): ReactNode {
-    const day = days.find((candidate) => candidate.date === date);
-    const marks = {
-      date,
-      outcome: day?.outcome ?? null,
-      seal: day ? getDaySeal(day) : null,
-      isExcused: day !== undefined && hasExcusedEntry(day),
-      mood: moodEntries[date]?.mood ?? null,
-    };
+    const marks = getDayMarks(date, days, moodEntries);
     const description = describeDayMarks(marks);
     return (
       <Touchable
@@ -76,7 +65,14 @@ export function MonthGrid({ month, days, today, selectedDate, onSelect }: Props)
     >
       <View aria-hidden style={styles.week}>
         {listWeekDates(getWeekStart(today)).map((date) => (
-          <Text key={date} variant="caption" tone="neutral" align="center" style={styles.weekday}>
+          <Text
+            key={date}
+            maxFontSizeMultiplier={1.4}
+            variant="caption"
+            tone="neutral"
+            align="center"
+            style={styles.weekday}
+          >
             {formatDate(date, 'EEEEE')}
           </Text>
         ))}

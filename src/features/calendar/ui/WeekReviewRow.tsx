@@ -1,33 +1,51 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getWeekStart } from '@/features/history/model/calendarDates';
+import { hasReviewContent, type WeekReview } from '@/features/history/model/buildWeekReview';
+import { DAYS_PER_WEEK, getWeekStart, shiftDate } from '@/features/history/model/calendarDates';
 import {
   formatWeekRange,
   getLatestReviewWeek,
+  getReviewTime,
   isReviewAvailable,
 } from '@/features/history/model/reviewSchedule';
 import { useWeekReview } from '@/features/history/model/useWeekReview';
 import { t } from '@/shared/i18n/i18n';
 import { useTheme } from '@/shared/theme/useTheme';
+import { formatTime } from '@/shared/time/format';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { ListRow } from '@/shared/ui/ListRow';
 
 type Props = { selectedDate: string; now: Date };
 
-/** Opens the review of the selected day's week, or the latest one while that week is running. */
+function describeReview(weekStart: string, review: WeekReview | null): string {
+  const range = formatWeekRange(weekStart);
+  const count = review?.keptDayCount ?? 0;
+  return count > 0 ? `${range} · ${t('weekReview.keptDays', { count })}` : range;
+}
+
+/**
+ * Opens the review of the selected day's week. While that week is running, it opens the latest
+ * review instead, unless that one is empty.
+ */
 export function WeekReviewRow({ selectedDate, now }: Props): ReactNode {
   const { tones } = useTheme();
   const selectedWeek = getWeekStart(selectedDate);
-  const weekStart = isReviewAvailable(selectedWeek, now) ? selectedWeek : getLatestReviewWeek(now);
-  const count = useWeekReview(weekStart)?.keptDayCount ?? 0;
-  const range = formatWeekRange(weekStart);
+  const isAvailable = isReviewAvailable(selectedWeek, now);
+  const reviewWeek = isAvailable ? selectedWeek : getLatestReviewWeek(now);
+  const review = useWeekReview(reviewWeek);
+  const isUpcoming = !isAvailable && review !== null && !hasReviewContent(review);
+  const weekStart = isUpcoming ? shiftDate(reviewWeek, DAYS_PER_WEEK) : reviewWeek;
+  const caption = isUpcoming
+    ? t('weekReview.arrives', { time: formatTime(getReviewTime(weekStart)) })
+    : describeReview(weekStart, review);
+
   return (
     <Card tone="brand" isFlush>
       <ListRow
         title={t('weekReview.yourReview')}
-        caption={count > 0 ? `${range} · ${t('weekReview.keptDays', { count })}` : range}
+        caption={caption}
         leading={<Icon name="sparkles" size={26} color={tones.brand.graphic} />}
         onPress={() => router.push(`/week/${weekStart}`)}
       />

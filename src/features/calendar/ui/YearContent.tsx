@@ -49,7 +49,7 @@ export function YearContent({ summary, today }: Props): ReactNode {
       {totals.keptDayCount > 0 && (
         <Section title={t('year.bars')}>
           <Card>
-            <MonthBars months={months} currentMonth={currentMonth} />
+            <MonthBars months={months} />
           </Card>
         </Section>
       )}

@@ -1,10 +1,11 @@
+import { isApplause } from '@/features/cheers/model/applause';
 import type { MoodEntries } from '@/features/mood/model/moodStore';
 import { summarizeMoods, type MoodSummary } from '@/features/mood/model/summarizeMoods';
 import type { Cheer, Person } from '@/shared/api/types';
 
 import type { CalendarDay, CalendarEntry } from '../api/historyApi';
 import { listWeekDates } from './calendarDates';
-import { getDaySeal, hasExcusedEntry, type DayMarks } from './calendarDays';
+import { getDayMarks, type DayMarks } from './dayMarks';
 
 /** The share of the decided days that a strong week keeps. */
 const STRONG_WEEK_RATIO = 0.7;
@@ -52,7 +53,7 @@ function listSupporters(cheers: Cheer[]): Supporter[] {
 }
 
 function findFeaturedCheer(cheers: Cheer[]): Cheer | null {
-  const messages = cheers.filter(({ text }) => text !== '');
+  const messages = cheers.filter((cheer) => !isApplause(cheer));
   return messages.sort((first, second) => second.text.length - first.text.length)[0] ?? null;
 }
 
@@ -84,13 +85,7 @@ export function buildWeekReview(
   return {
     weekStart,
     verdict: getVerdict(countDays('kept'), countDays('partial'), countDays('missed')),
-    days: days.map((day) => ({
-      date: day.date,
-      outcome: day.outcome,
-      seal: getDaySeal(day),
-      isExcused: hasExcusedEntry(day),
-      mood: moodEntries[day.date]?.mood ?? null,
-    })),
+    days: dates.map((date) => getDayMarks(date, days, moodEntries)),
     keptDayCount: countDays('kept'),
     checkInCount: entries.filter(({ status }) => status === 'kept').length,
     pacts: listPactResults(entries),

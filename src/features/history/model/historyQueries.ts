@@ -1,9 +1,6 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useQueueOverlay } from '@/features/check-ins/model/useQueuedViews';
-import { queryClient } from '@/shared/api/queryClient';
-import { refreshQueries } from '@/shared/api/refreshQueries';
-import type { CheckIn, UndoneCheckIn } from '@/shared/api/types';
 
 import {
   fetchCalendarDays,
@@ -12,11 +9,11 @@ import {
   type YearSummary,
 } from '../api/historyApi';
 import { getMonth, getMonthGridRange, getWeekEnd } from './calendarDates';
-import { applyCheckInToDays, applyUndoToDays } from './calendarDays';
+import { applyCheckInToDays, applyUndoToDays } from './patchDays';
 
-const HISTORY_KEY = ['history'];
-const MONTHS_KEY = [...HISTORY_KEY, 'month'];
-const YEARS_KEY = [...HISTORY_KEY, 'year'];
+export const HISTORY_KEY = ['history'];
+export const MONTHS_KEY = [...HISTORY_KEY, 'month'];
+export const YEARS_KEY = [...HISTORY_KEY, 'year'];
 /** Under the history's key, so that whatever changes the calendar also refreshes the reports. */
 export const REPORTS_KEY = [...HISTORY_KEY, 'report'];
 const DAYS_OVERLAY = { applyUndo: applyUndoToDays, applyCheckIn: applyCheckInToDays };
@@ -37,34 +34,10 @@ export function useDaysAroundWeek(weekStart: string): UseQueryResult<CalendarDay
   return useMonthDays(getMonth(getWeekEnd(weekStart)));
 }
 
-export function useYearSummary(year: number): UseQueryResult<YearSummary> {
+export function useYearSummary(year: number, isEnabled: boolean): UseQueryResult<YearSummary> {
   return useQuery({
     queryKey: [...YEARS_KEY, year],
     queryFn: () => fetchYearSummary(year),
+    enabled: isEnabled,
   });
-}
-
-export function invalidateHistory(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
-}
-
-export function refreshHistory(): void {
-  refreshQueries(HISTORY_KEY);
-}
-
-/** Writes the viewer's check-in into the cached months, and then refetches the server's scoring. */
-export function cacheOwnCheckIn(checkIn: CheckIn): void {
-  queryClient.setQueriesData<CalendarDay[]>(
-    { queryKey: MONTHS_KEY },
-    (days) => days && applyCheckInToDays(days, checkIn),
-  );
-  void invalidateHistory();
-}
-
-/** `pact:update` follows an undo and refetches the server's scoring. */
-export function evictCheckIn(undone: UndoneCheckIn): void {
-  queryClient.setQueriesData<CalendarDay[]>(
-    { queryKey: MONTHS_KEY },
-    (days) => days && applyUndoToDays(days, undone),
-  );
 }

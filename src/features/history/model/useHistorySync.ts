@@ -7,17 +7,24 @@ import { undoQueueStore } from '@/features/check-ins/model/undoQueue';
 import { useUnsentCheckIns } from '@/features/check-ins/model/useQueuedViews';
 import { useUserId } from '@/features/session/model/sessionStore';
 import { useSocketEvent } from '@/shared/api/socketEvents';
+import type { CheckIn, UndoneCheckIn } from '@/shared/api/types';
 import { toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 
 import { getMonth } from './calendarDates';
-import {
-  cacheOwnCheckIn,
-  evictCheckIn,
-  getMonthQuery,
-  invalidateHistory,
-  refreshHistory,
-} from './historyQueries';
+import { patchCachedMonths, refreshHistory } from './historyCache';
+import { getMonthQuery } from './historyQueries';
+import { applyCheckInToDays, applyCheerToDays, applyUndoToDays } from './patchDays';
+
+function cacheOwnCheckIn(checkIn: CheckIn): void {
+  patchCachedMonths((days) => applyCheckInToDays(days, checkIn));
+  // A late workout can reduce the shortfall that is scored on another date.
+  if (checkIn.isSyncedLater) refreshHistory();
+}
+
+function evictCheckIn(undone: UndoneCheckIn): void {
+  patchCachedMonths((days) => applyUndoToDays(days, undone));
+}
 
 /** An accepted check-in leaves the queue. A refused one stays, and an undone one changes queues. */
 function useAcceptedCheckInCache(): void {
@@ -45,9 +52,9 @@ export function useHistorySync(): void {
   useSocketEvent('checkin:new', ({ checkIn }) => {
     if (checkIn.userId === userId) cacheOwnCheckIn(checkIn);
   });
-  useSocketEvent('cheer:new', ({ targetUserId }) => {
-    if (targetUserId === userId) void invalidateHistory();
+  useSocketEvent('cheer:new', (cheer) => {
+    if (cheer.targetUserId === userId) patchCachedMonths((days) => applyCheerToDays(days, cheer));
   });
-  useSocketEvent('vote:update', () => void invalidateHistory());
+  // This event also follows an undo, and the opening and the result of a vote.
   useSocketEvent('pact:update', refreshHistory);
 }

@@ -7,21 +7,21 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
+import { ChartDescriptions } from './ChartDescriptions';
+
 const MIN_BAR_SPACING = 4;
 const MAX_BAR_WIDTH = 26;
 /** Room for the value above the tallest bar. */
 const HEADROOM = 16;
 
 type Props = {
-  /** A null value draws neither a bar nor a number. */
-  columns: { name: string; value: number | null }[];
-  /** All of the chart's data, for screen readers. */
-  label: string;
+  /** A null value draws neither a bar nor a number, and screen readers skip its description. */
+  columns: { name: string; value: number | null; description: string }[];
   tone?: Tone;
   height?: number;
 };
 
-export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Props): ReactNode {
+export function ColumnChart({ columns, tone = 'brand', height = 120 }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(0);
   const bars = columns.map(({ value }) => ({
@@ -39,15 +39,12 @@ export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Pr
 
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.chart, { minHeight: height }]}
+      style={{ minHeight: height }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
         // BarChart sets initialSpacing on two nested views, so a margin centres the bars instead.
-        <View style={{ marginLeft: spacing / 2 }}>
+        <View aria-hidden style={[styles.plot, { marginLeft: spacing / 2 }]}>
           <BarChart
             data={bars}
             width={width - spacing}
@@ -71,7 +68,7 @@ export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Pr
           />
         </View>
       )}
-      <Row style={styles.names}>
+      <Row aria-hidden style={styles.names}>
         {columns.map(({ name }, index) => (
           <Text
             key={index}
@@ -85,12 +82,17 @@ export function ColumnChart({ columns, label, tone = 'brand', height = 120 }: Pr
           </Text>
         ))}
       </Row>
+      <ChartDescriptions
+        descriptions={columns.map(({ value, description }) =>
+          value === null ? null : description,
+        )}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { pointerEvents: 'none' },
+  plot: { pointerEvents: 'none' },
   names: { gap: 0 },
   name: { flex: 1 },
 });

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Rect, type RectProps } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
-import type { Theme } from '@/shared/theme/themes';
-import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
@@ -13,35 +11,25 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 import type { DateOutcome } from '../api/historyApi';
 import { buildMonthGrid, DAYS_PER_WEEK } from '../model/calendarDates';
+import { HEAT_CELL_PITCH, HeatCells, type CellPosition } from './HeatCells';
 
-export const HEAT_CELL_PITCH = 12;
-const CELL_INSET = 1.5;
+export const SCORED_OUTCOMES = ['kept', 'partial', 'missed'] as const;
 const MAX_WEEK_COUNT = 6;
 const WIDTH = DAYS_PER_WEEK * HEAT_CELL_PITCH;
 const HEIGHT = MAX_WEEK_COUNT * HEAT_CELL_PITCH;
 
-/** The outcomes differ in shape too: a filled square, an outlined square and a circle. */
-function getCellProps({ colors, tones }: Theme, outcome: DateOutcome): RectProps {
-  if (outcome === 'kept') return { fill: tones.brand.graphic, stroke: tones.brand.graphic };
-  if (outcome === 'partial') return { fill: tones.brand.fill, stroke: tones.brand.graphic };
-  if (outcome === 'missed') return { fill: tones.neutral.graphic, rx: HEAT_CELL_PITCH / 2 };
-  return { fill: colors.mutedFill, stroke: colors.mutedFill };
-}
+type Cell = CellPosition & { outcome: DateOutcome };
 
-type CellProps = { outcome: DateOutcome; columnIndex?: number; rowIndex?: number };
-
-export function HeatCell({ outcome, columnIndex = 0, rowIndex = 0 }: CellProps): ReactNode {
-  return (
-    <Rect
-      x={columnIndex * HEAT_CELL_PITCH + CELL_INSET}
-      y={rowIndex * HEAT_CELL_PITCH + CELL_INSET}
-      width={HEAT_CELL_PITCH - 2 * CELL_INSET}
-      height={HEAT_CELL_PITCH - 2 * CELL_INSET}
-      rx={2.5}
-      strokeWidth={1}
-      {...getCellProps(useTheme(), outcome)}
-    />
-  );
+/** "January: 17 days kept, 1 day missed". A count of zero is left out. */
+function describeMonth(month: string, cells: readonly Cell[]): string {
+  const counts = SCORED_OUTCOMES.flatMap((outcome) => {
+    const count = cells.filter((cell) => cell.outcome === outcome).length;
+    return count > 0 ? t(`year.outcomeCounts.${outcome}`, { count }) : [];
+  });
+  return t('year.monthLabel', {
+    month: formatDate(month, 'MMMM'),
+    outcomes: counts.length > 0 ? counts.join(', ') : t('calendar.outcome.none'),
+  });
 }
 
 type Props = {
@@ -52,36 +40,37 @@ type Props = {
 };
 
 export function HeatMapMonth({ month, outcomes, isFuture, onPress }: Props): ReactNode {
-  const weeks = buildMonthGrid(month);
-  const countDays = (outcome: DateOutcome): number =>
-    weeks.flat().filter((date) => date && outcomes.get(date) === outcome).length;
-  const label = t('year.monthLabel', {
-    month: formatDate(month, 'MMMM'),
-    keptCount: countDays('kept'),
-    partialCount: countDays('partial'),
-    missedCount: countDays('missed'),
-  });
+  const cells = buildMonthGrid(month).flatMap((week, rowIndex) =>
+    week.flatMap((date, columnIndex): Cell[] =>
+      date ? [{ columnIndex, rowIndex, outcome: outcomes.get(date) ?? 'none' }] : [],
+    ),
+  );
+  const monthOutcomes = [...new Set(cells.map(({ outcome }) => outcome))];
 
   return (
-    <Touchable label={label} disabled={isFuture} onPress={onPress} style={styles.month}>
-      <Text variant="captionStrong" tone={isFuture ? 'neutral' : undefined}>
+    <Touchable
+      label={describeMonth(month, cells)}
+      disabled={isFuture}
+      aria-hidden={isFuture}
+      onPress={onPress}
+      style={styles.month}
+    >
+      <Text
+        variant="captionStrong"
+        tone={isFuture ? 'neutral' : undefined}
+        maxFontSizeMultiplier={1.6}
+      >
         {formatDate(month, 'MMM')}
       </Text>
       <Column style={styles.grid}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          {weeks.flatMap((week, rowIndex) =>
-            week.map(
-              (date, columnIndex) =>
-                date && (
-                  <HeatCell
-                    key={date}
-                    outcome={outcomes.get(date) ?? 'none'}
-                    columnIndex={columnIndex}
-                    rowIndex={rowIndex}
-                  />
-                ),
-            ),
-          )}
+          {monthOutcomes.map((outcome) => (
+            <HeatCells
+              key={outcome}
+              outcome={outcome}
+              positions={cells.filter((cell) => cell.outcome === outcome)}
+            />
+          ))}
         </Svg>
       </Column>
     </Touchable>

@@ -6,23 +6,17 @@ import { formatDate } from '@/shared/time/format';
 import type { YearSummary } from '../api/historyApi';
 import { ColumnChart } from './ColumnChart';
 
-type Props = { months: YearSummary['months']; currentMonth: string };
+type Props = { months: YearSummary['months'] };
 
 /** The days kept in each month. */
-export function MonthBars({ months, currentMonth }: Props): ReactNode {
-  const descriptions = months
-    .filter(({ month }) => month <= currentMonth)
-    .map(({ month, totals }) =>
-      t('year.barLabel', { month: formatDate(month, 'MMMM'), count: totals.keptDayCount }),
-    );
+export function MonthBars({ months }: Props): ReactNode {
   const columns = months.map(({ month, totals }) => ({
     name: formatDate(month, 'MMMMM'),
     value: totals.keptDayCount > 0 ? totals.keptDayCount : null,
+    description: t('year.barLabel', {
+      month: formatDate(month, 'MMMM'),
+      count: totals.keptDayCount,
+    }),
   }));
-  return (
-    <ColumnChart
-      columns={columns}
-      label={t('year.barsLabel', { months: descriptions.join(', ') })}
-    />
-  );
+  return <ColumnChart columns={columns} />;
 }

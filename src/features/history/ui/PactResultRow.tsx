@@ -20,10 +20,14 @@ export function PactResultRow({ result, hasFixedSize }: Props): ReactNode {
   const { pact, keptCount, dueCount } = result;
   const { icon, tone } = getPactType(pact.habit.type);
   return (
-    <Row gap="md">
+    <Row
+      gap="md"
+      accessible
+      aria-label={t('weekReview.pactLabel', { title: pact.title, keptCount, dueCount })}
+    >
       <IconTile icon={icon} tone={tone} size={36} />
       <Column fill gap="xs">
-        <Row>
+        <Row wrap={!hasFixedSize} style={styles.heading}>
           <Text
             variant="bodyStrong"
             numberOfLines={hasFixedSize ? 1 : undefined}
@@ -36,17 +40,15 @@ export function PactResultRow({ result, hasFixedSize }: Props): ReactNode {
             {t('weekReview.pactCount', { keptCount, dueCount })}
           </Text>
         </Row>
-        <ProgressBar
-          value={keptCount}
-          maxValue={dueCount}
-          tone={tone}
-          label={t('weekReview.pactLabel', { title: pact.title, keptCount, dueCount })}
-        />
+        <Column aria-hidden>
+          <ProgressBar value={keptCount} maxValue={dueCount} tone={tone} label={pact.title} />
+        </Column>
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  title: { flexShrink: 1 },
 });

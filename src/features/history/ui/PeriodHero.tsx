@@ -25,7 +25,13 @@ export function PeriodHero({ figure, caption, badge, statistics }: Props): React
     <LinearGradient colors={gradients.hero} style={styles.hero}>
       <Row>
         <Column fill accessible style={styles.inset}>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.figure}>
+          <Text
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+            style={styles.figure}
+          >
             {figure}
           </Text>
           <Text variant="label">{caption}</Text>
@@ -37,12 +43,12 @@ export function PeriodHero({ figure, caption, badge, statistics }: Props): React
           <Pill {...badge} />
         </Row>
       )}
-      <Row wrap>
+      <Row wrap role="list">
         {statistics.map(({ name, value }) => (
           <Column
             key={name}
             accessible
-            role="img"
+            role="listitem"
             aria-label={`${name}: ${value}`}
             style={[styles.statistic, { backgroundColor: colors.surface }]}
           >

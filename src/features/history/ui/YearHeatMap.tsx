@@ -9,9 +9,8 @@ import { Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { YearSummary } from '../api/historyApi';
-import { HEAT_CELL_PITCH, HeatCell, HeatMapMonth } from './HeatMapMonth';
-
-const LEGEND_OUTCOMES = ['kept', 'partial', 'missed'] as const;
+import { HEAT_CELL_PITCH, HeatCells } from './HeatCells';
+import { HeatMapMonth, SCORED_OUTCOMES } from './HeatMapMonth';
 
 type Props = { summary: YearSummary; currentMonth: string; onPressMonth: (month: string) => void };
 
@@ -31,10 +30,10 @@ export function YearHeatMap({ summary, currentMonth, onPressMonth }: Props): Rea
         ))}
       </View>
       <Row wrap gap="md" aria-hidden>
-        {LEGEND_OUTCOMES.map((outcome) => (
+        {SCORED_OUTCOMES.map((outcome) => (
           <Row key={outcome} gap="xs">
             <Svg width={HEAT_CELL_PITCH} height={HEAT_CELL_PITCH}>
-              <HeatCell outcome={outcome} />
+              <HeatCells outcome={outcome} positions={[{ columnIndex: 0, rowIndex: 0 }]} />
             </Svg>
             <Text variant="caption" tone="neutral">
               {t(`year.legend.${outcome}`)}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { t } from '@/shared/i18n/i18n';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { Section } from '@/shared/ui/Section';
-import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import type { MonthReport } from '../api/insightsApi';
@@ -19,12 +19,9 @@ export function HighlightSection({ report }: Props): ReactNode {
     <Section title={t('reports.highlights.title')}>
       <Card>
         {highlights.map(({ icon, text }) => (
-          <Row key={icon} gap="md">
-            <IconTile icon={icon} size={36} />
-            <Column fill>
-              <Text>{text}</Text>
-            </Column>
-          </Row>
+          <AdaptiveRow key={icon} leading={<IconTile icon={icon} size={36} />}>
+            <Text>{text}</Text>
+          </AdaptiveRow>
         ))}
       </Card>
     </Section>

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { openPaywall } from '@/features/billing/model/openPaywall';
 import { useIsPro } from '@/features/billing/model/useIsPro';
-import { useCurrentUser } from '@/features/session/model/useCurrentUser';
+import { invalidateCurrentUser, useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { t } from '@/shared/i18n/i18n';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
@@ -22,6 +22,12 @@ type Props = {
 export function ProGate({ lock, skeleton, isRefused, children }: Props): ReactNode {
   const userQuery = useCurrentUser();
   const isPro = useIsPro();
+
+  // Otherwise the Paywall would read the outdated plan, and say that the user has Pro.
+  useEffect(() => {
+    if (isRefused) void invalidateCurrentUser();
+  }, [isRefused]);
+
   if (!userQuery.data) return <QueryFallback query={userQuery} skeleton={skeleton} />;
   if (isPro && !isRefused) return children;
   return (

@@ -12,23 +12,19 @@ import type { WeekdayTotals } from '../api/insightsApi';
 type Props = { weekdays: WeekdayTotals[] };
 
 export function WeekdaySection({ weekdays }: Props): ReactNode {
-  const descriptions = weekdays
-    .filter(({ dueCount }) => dueCount > 0)
-    .map((item) =>
-      t('reports.weekdayLabel', { ...item, weekday: formatWeekdayNumber(item.weekday, 'EEEE') }),
-    );
-  if (descriptions.length === 0) return null;
+  if (weekdays.every(({ dueCount }) => dueCount === 0)) return null;
   const columns = weekdays.map((item) => ({
     name: formatWeekdayNumber(item.weekday, 'EEE'),
     value: item.dueCount > 0 ? getKeptPercent(item) : null,
+    description: t('reports.weekdayLabel', {
+      ...item,
+      weekday: formatWeekdayNumber(item.weekday, 'EEEE'),
+    }),
   }));
   return (
     <Section title={t('reports.byWeekday')} caption={t('reports.percentKept')}>
       <Card>
-        <ColumnChart
-          columns={columns}
-          label={t('reports.weekdaysLabel', { weekdays: descriptions.join(', ') })}
-        />
+        <ColumnChart columns={columns} />
       </Card>
     </Section>
   );

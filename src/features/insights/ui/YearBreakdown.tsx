@@ -74,12 +74,15 @@ export function YearBreakdown({ summary, moodEntries }: Props): ReactNode {
     );
   }
 
-  const months = summary.months.map(({ month }) => month);
+  const slots = listMonthlySlots(
+    summary.months.map(({ month }) => month),
+    moodEntries,
+  );
+  // A single month would be a lone point.
+  const hasMoodTrend = slots.filter(({ mood }) => mood !== null).length > 1;
   return (
     <>
-      {moodEntries.length > 0 && (
-        <MoodTrendSection entries={moodEntries} slots={listMonthlySlots(months, moodEntries)} />
-      )}
+      {hasMoodTrend && <MoodTrendSection entries={moodEntries} slots={slots} />}
       {query.data ? (
         <ReportSections report={query.data} />
       ) : (

@@ -5,6 +5,7 @@ import { MAX_MOOD, roundMood } from '@/features/mood/model/moodScale';
 import { MoodFace } from '@/shared/art/MoodFace';
 import { t } from '@/shared/i18n/i18n';
 import type { Tone } from '@/shared/theme/tones';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
@@ -43,12 +44,9 @@ export function ClueCard({ clue }: Props): ReactNode {
   const tone = getMoodDifference(clue) > 0 ? 'brand' : 'info';
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
-        <Text variant="label" style={styles.sentence}>
-          {sentence}
-        </Text>
-      </Row>
+      <AdaptiveRow leading={<IconTile icon={icon} tone={tone} />}>
+        <Text variant="label">{sentence}</Text>
+      </AdaptiveRow>
       <SideRow name={presentLabel} side={clue.present} tone={tone} />
       <SideRow name={absentLabel} side={clue.absent} tone="neutral" />
       <Text variant="caption" tone="neutral" aria-hidden>
@@ -59,6 +57,5 @@ export function ClueCard({ clue }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sentence: { flex: 1 },
   average: { minWidth: 28 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SpotIllustration } from '@/shared/art/SpotIllustration';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Column } from '@/shared/ui/Stack';
@@ -17,6 +18,7 @@ type Props = { analysis: ClueAnalysis; dayCount: number };
 
 export function ClueList({ analysis: { clues, comparisonCount }, dayCount }: Props): ReactNode {
   const { gradients } = useTheme();
+  const isTextLarge = useIsTextLarge();
   if (comparisonCount === 0) {
     return (
       <EmptyState
@@ -44,7 +46,7 @@ export function ClueList({ analysis: { clues, comparisonCount }, dayCount }: Pro
           </Text>
           <Text>{t('moodClues.noCause')}</Text>
         </Column>
-        <SpotIllustration name="search" size={88} />
+        {!isTextLarge && <SpotIllustration name="search" size={88} />}
       </LinearGradient>
       {clues.map((clue) => (
         <ClueCard key={JSON.stringify(clue.factor)} clue={clue} />

@@ -40,6 +40,7 @@ export function MoodPicker({ value, onChange }: Props): ReactNode {
               tone={isSelected ? undefined : 'neutral'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
             >
               {getMoodName(mood)}
             </Text>

@@ -4,6 +4,7 @@ import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, formatWeekday, toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
+import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Button } from '@/shared/ui/Button';
 import { Chip } from '@/shared/ui/Chip';
 import { Notice } from '@/shared/ui/Notice';
@@ -57,12 +58,11 @@ export function MoodSheet({ date, onClose }: Props): ReactNode {
       )}
       <Notice icon="lock-closed" text={t('mood.privacy')} />
       {entry && (
-        <Row gap="md">
-          <Button title={t('mood.clear')} variant="outlined" onPress={handleClear} />
-          <Column fill>
-            <Button title={t('common.done')} onPress={onClose} />
-          </Column>
-        </Row>
+        <AdaptiveRow
+          leading={<Button title={t('mood.clear')} variant="outlined" onPress={handleClear} />}
+        >
+          <Button title={t('common.done')} onPress={onClose} />
+        </AdaptiveRow>
       )}
     </Sheet>
   );

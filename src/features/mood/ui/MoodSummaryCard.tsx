@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MOOD_COLORS } from '@/shared/art/moodColors';
 import { MoodFace } from '@/shared/art/MoodFace';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
@@ -11,7 +12,6 @@ import { Text } from '@/shared/ui/Text';
 import { getMoodName } from '../model/moodScale';
 import type { MoodSummary } from '../model/summarizeMoods';
 import { MoodTagPills } from './MoodTagPills';
-import { useMoodFill } from './useMoodFill';
 
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 4;
@@ -19,19 +19,18 @@ const MIN_BAR_HEIGHT = 4;
 type Props = { summary: MoodSummary };
 
 export function MoodSummaryCard({ summary: { counts, commonMood, topTags } }: Props): ReactNode {
-  const getMoodFill = useMoodFill();
   const maxDayCount = Math.max(...counts.map(({ dayCount }) => dayCount));
   return (
     <Card>
       <Text variant="label">{t(commonMood ? `mood.mostly.${commonMood}` : 'mood.mixed')}</Text>
-      <Row style={styles.columns}>
+      <Row role="list" style={styles.columns}>
         {counts.map(({ mood, dayCount }) => (
           <Column
             key={mood}
             fill
             gap="xs"
             accessible
-            role="img"
+            role="listitem"
             aria-label={t('mood.countLabel', { mood: getMoodName(mood), count: dayCount })}
             style={styles.column}
           >
@@ -43,7 +42,7 @@ export function MoodSummaryCard({ summary: { counts, commonMood, topTags } }: Pr
                 styles.bar,
                 {
                   height: Math.max(MIN_BAR_HEIGHT, (dayCount / maxDayCount) * MAX_BAR_HEIGHT),
-                  backgroundColor: getMoodFill(mood),
+                  backgroundColor: MOOD_COLORS[mood].graphic,
                 },
               ]}
             />

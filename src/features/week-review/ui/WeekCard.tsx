@@ -45,7 +45,7 @@ export function WeekCard({ review, pet }: Props): ReactNode {
           {describeTotals(review)}
         </CardText>
       </Column>
-      <WeekStrip days={review.days} />
+      <WeekStrip days={review.days} hasFixedSize />
       {pacts.length > 0 && (
         <Card style={styles.pacts}>
           {pacts.slice(0, MAX_PACT_COUNT).map((result) => (
