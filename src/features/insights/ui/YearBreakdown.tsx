@@ -86,7 +86,9 @@ export function YearBreakdown({ summary, moodEntries }: Props): ReactNode {
       {query.data ? (
         <ReportSections report={query.data} />
       ) : (
-        <QueryFallback query={query} size="section" skeleton={<Skeleton height={240} />} />
+        <Section title={t('reports.byMonth')}>
+          <QueryFallback query={query} size="section" skeleton={<Skeleton height={240} />} />
+        </Section>
       )}
     </>
   );
