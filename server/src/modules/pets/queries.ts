@@ -21,10 +21,10 @@ export interface PetRow {
   unseenPostcardAt: Date | null;
 }
 
-/** The PetRow of the user `$1` at the instant `$2`. */
+/** The PetRow of the user `$1` at the instant `$2`. pg parses JSON faster than an array. */
 export const SELECT_PET = `
-  SELECT personality, created_at AS "hatchedAt", gift_ids AS "giftIds",
-    hidden_decorations AS "hiddenDecorations", last_gift_date AS "lastGiftDate",
+  SELECT personality, created_at AS "hatchedAt", to_json(gift_ids) AS "giftIds",
+    to_json(hidden_decorations) AS "hiddenDecorations", last_gift_date AS "lastGiftDate",
     last_chat_date AS "lastChatDate", ticket_postcard_id AS "ticketPostcardId", adventure.*,
     (SELECT min(arrives_at) FROM postcards WHERE user_id = $1 AND NOT is_seen) AS "unseenPostcardAt"
   FROM pets LEFT JOIN (
