@@ -4,8 +4,8 @@ import { execute } from './query.js';
 
 /**
  * A client inside a transaction. To avoid deadlocks, every transaction locks rows in one order:
- * pacts by id, then users by id, then rounds by id, then one pet. Locks are `FOR NO KEY UPDATE`,
- * which does not block the foreign key checks of other transactions.
+ * pacts by id, then users by id, then rounds by id, then one user's streak checkpoint and pet. Locks
+ * are `FOR NO KEY UPDATE`, or `FOR SHARE` for a check-in's round. Neither blocks a foreign key check.
  */
 export type Transaction = PoolClient;
 

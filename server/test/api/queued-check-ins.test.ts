@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 import { expectError } from '../support/client.js';
-import { buildCheckIn, getGridRow, sendCheckIn, startPact, WEEKDAYS } from '../support/pacts.js';
-import { setTime, setUpServer } from '../support/server.js';
+import { lockTable } from '../support/locks.js';
+import {
+  buildCheckIn,
+  getGridRow,
+  sendCheckIn,
+  startGroupPact,
+  startPact,
+  WEEKDAYS,
+} from '../support/pacts.js';
+import { setTime, settleAt, setUpServer } from '../support/server.js';
 
 setUpServer();
 
@@ -47,4 +55,19 @@ test('the end of the pact does not make an unscheduled day due', async () => {
   const { owner, friend, pact, round } = await startPact({ days: WEEKDAYS });
   await owner.post(`/pacts/${pact.id}/end`);
   expectError(await sendCheckIn(friend, round), 422, 'check_in_not_due');
+});
+
+test('concurrent late check-ins during the recap all revise the standings', async () => {
+  const { owner, friend, others, round } = await startGroupPact(1, { roundDays: 1 });
+  const members = [owner, friend, ...others];
+  await settleAt(round.endsAt);
+  const lock = await lockTable('rounds');
+  const checkedInAt = '2027-01-11T20:00:00Z';
+  const responses = Promise.all(members.map((user) => sendCheckIn(user, round, { checkedInAt })));
+  await lock.waitForWaiters(3);
+  await lock.release();
+
+  expect((await responses).map(({ status }) => status)).toEqual([200, 200, 200]);
+  const { standings } = await owner.get(`/rounds/${round.id}/recap`);
+  expect(standings).toMatchObject(Array(3).fill({ missCount: 0 }));
 });

@@ -2,7 +2,6 @@ import type { Dependencies } from '../../dependencies.js';
 import { listBlocks } from '../blocks/queries.js';
 import { listUserCheckIns } from '../check-ins/queries.js';
 import { listReceivedCheers } from '../cheers/queries.js';
-import { ALL_DATES } from '../days/queries.js';
 import { listItems } from '../inbox/queries.js';
 import { listChats } from '../pet-chats/queries.js';
 import { getPetDetail } from '../pets/service.js';
@@ -17,6 +16,7 @@ import { getExportRecords } from './queries.js';
 import { EXPORT_VERSION, type AccountExport } from './schemas.js';
 
 const NO_LIMIT = null;
+const ALL_DATES = { startDate: '-infinity', endDate: 'infinity' };
 
 export async function exportAccount(
   dependencies: Dependencies,

@@ -31,22 +31,25 @@ const SELECT_TARGET = `
   LEFT JOIN round_days ON round_days.participant_id = participants.id
     AND round_days.date = $3 AND (round_days.off_reason IS NULL OR $5 <= round_days.cancelled_at)
   WHERE rounds.id = $2 AND (memberships.status = 'active' OR participants.id IS NOT NULL)`;
-const SHARE_ACTIVE_TARGET = `${SELECT_TARGET} AND rounds.state = 'active' FOR SHARE OF rounds`;
-const LOCK_TARGET = `${SELECT_TARGET} FOR NO KEY UPDATE OF rounds`;
+
+const LOCK_STATEMENTS = {
+  shared: `${SELECT_TARGET} FOR SHARE OF rounds`,
+  exclusive: `${SELECT_TARGET} FOR NO KEY UPDATE OF rounds`,
+};
+export type LockMode = keyof typeof LOCK_STATEMENTS;
 
 /**
- * Locks the round. An active round has no stored scores to revise, so its members share the lock
- * and check in concurrently. Returns null unless `userId` is an active member of its pact or took
- * part in it, because a check-in can have been queued before a departure.
+ * Locks the round. Returns null unless `userId` is an active member of its pact or took part in it,
+ * because a check-in can have been queued before a departure.
  */
-export async function lockCheckInTarget(
+export function lockCheckInTarget(
   transaction: Transaction,
   userId: string,
   request: { id: string; roundId: string; date: LocalDate; checkedInAt: Date },
+  lockMode: LockMode,
 ): Promise<CheckInTarget | null> {
   const values = [userId, request.roundId, request.date, request.id, request.checkedInAt];
-  const target = await queryOptionalRow<CheckInTarget>(transaction, SHARE_ACTIVE_TARGET, values);
-  return target ?? queryOptionalRow(transaction, LOCK_TARGET, values);
+  return queryOptionalRow(transaction, LOCK_STATEMENTS[lockMode], values);
 }
 
 interface InsertResult {

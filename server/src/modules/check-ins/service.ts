@@ -1,10 +1,7 @@
-import { queuePactUpdate, runChange, type Change } from '../../change.js';
+import { runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertEligibleInput, assertInWindow } from '../../domain/check-ins.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
-import type { RoundState } from '../../domain/round-states.js';
-import { listCheersForCheckIns } from '../cheers/queries.js';
-import { toFeedItem } from '../feed/service.js';
 import { createNotMemberError } from '../pacts/access.js';
 import { rewardCheckIn } from '../pets/service.js';
 import { attachPhoto } from '../photos/queries.js';
@@ -13,14 +10,11 @@ import { lockReferralUsers } from '../referrals/queries.js';
 import { findRound } from '../rounds/queries.js';
 import { reviseScores } from '../rounds/scores.js';
 import type { Caller } from '../users/caller.js';
-import { findCheckIn, insertCheckIn, lockCheckInTarget, type CheckInTarget } from './queries.js';
+import { queueCheckInEvent, type AcceptedCheckIn } from './events.js';
+import { findCheckIn, insertCheckIn, lockCheckInTarget } from './queries.js';
+import type { CheckInTarget, LockMode } from './queries.js';
 import type { CheckIn, CheckInRequest } from './schemas.js';
 import { isCheckInUndone } from './undo-queries.js';
-
-interface AcceptedCheckIn {
-  checkIn: CheckIn;
-  hiddenUserIds: string[];
-}
 
 /** Returns null when the id is taken or undone, or the day already has a check-in. */
 async function acceptCheckIn(
@@ -82,50 +76,36 @@ async function getResentCheckIn(
   return checkIn;
 }
 
-async function queueCheckInEvent(
-  change: Change,
-  { id: userId, person }: Caller,
-  { checkIn, hiddenUserIds }: AcceptedCheckIn,
-  roundState: RoundState,
-): Promise<void> {
-  const { pactId } = checkIn;
-  const row = { person, roundState, poll: null, ...checkIn };
-  if (!checkIn.isSyncedLater) {
-    change.afterCommit((publisher) =>
-      publisher.publishContentExcept({ pactId, hiddenUserIds }, 'checkin:new', toFeedItem(row, [])),
-    );
-    return;
-  }
-
-  // Friends may have left messages while the day looked missed.
-  const cheers = await listCheersForCheckIns(change.transaction, userId, [checkIn.id]);
-  const authorIds = [userId, ...cheers.map((cheer) => cheer.from.id)];
-  change.afterCommit((publisher) =>
-    publisher.publishContent({ pactId, authorIds }, 'checkin:new', toFeedItem(row, cheers)),
-  );
-  // A late sync removes a miss. This also reaches a member from whom one of the cheers is hidden.
-  queuePactUpdate(change, pactId);
-}
-
+/**
+ * Members share the round's lock, so that they check in concurrently. A check-in during the recap
+ * revises the scores, and so starts again with an exclusive lock: upgrading a shared one can deadlock.
+ */
 export async function createCheckIn(
   dependencies: Dependencies,
   caller: Caller,
   request: CheckInRequest,
+  lockMode: LockMode = 'shared',
 ): Promise<CheckIn> {
-  const created = await runChange(dependencies, async (change) => {
+  const outcome = await runChange(dependencies, async (change) => {
     const { transaction } = change;
     if (!caller.hasCheckedIn) await lockReferralUsers(transaction, caller.id);
-    const target = await lockCheckInTarget(transaction, caller.id, request);
+    const target = await lockCheckInTarget(transaction, caller.id, request, lockMode);
     if (!target) throw createNotMemberError();
-    if (target.isIdUsed) return null;
+    if (target.isIdUsed) return 'duplicate';
+    const isInRecap = target.state === 'recap';
+    if (isInRecap && lockMode === 'shared') return 'needs_exclusive_lock';
 
     const accepted = await acceptCheckIn(change, caller.id, target, request);
-    if (!accepted) return null;
+    if (!accepted) return 'duplicate';
     if (!caller.hasCheckedIn) await creditFirstCheckIn(change, caller.id);
-    const round = target.state === 'active' ? null : await findRound(transaction, request.roundId);
+    const round = isInRecap && (await findRound(transaction, request.roundId));
     if (round) await reviseScores(change, round);
     await queueCheckInEvent(change, caller, accepted, target.state);
     return accepted.checkIn;
   });
-  return created ?? getResentCheckIn(dependencies, caller.id, request);
+  if (outcome === 'duplicate') return getResentCheckIn(dependencies, caller.id, request);
+  if (outcome === 'needs_exclusive_lock') {
+    return createCheckIn(dependencies, caller, request, 'exclusive');
+  }
+  return outcome;
 }

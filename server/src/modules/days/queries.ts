@@ -1,14 +1,11 @@
 import { execute, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
-import type { DateRange } from '../../domain/dates.js';
 import type { ScorableDay } from '../../domain/days.js';
 import type { Habit } from '../../domain/habits/registry.js';
 import type { DayWindow, ScheduledDay } from '../../domain/schedule.js';
 
 /** A day as the rules read it. Responses use the days of view-queries.ts. */
 type StoredDay = ScorableDay & { opensAt: Date };
-
-export const ALL_DATES: DateRange = { startDate: '-infinity', endDate: 'infinity' };
 
 /** In date order. */
 export function listParticipantDays(

@@ -31,7 +31,7 @@ export function findRound(database: Database, roundId: string): Promise<RoundRec
   return queryOptionalRow(database, SELECT_BY_ID, [roundId]);
 }
 
-/** Serializes a round's check-ins and state changes, so that stored scores never miss one. */
+/** Waits for the round's check-ins in progress and holds back new ones, so that scores miss none. */
 export function lockRound(transaction: Transaction, roundId: string): Promise<RoundRecord | null> {
   return queryOptionalRow(transaction, `${SELECT_BY_ID} FOR NO KEY UPDATE`, [roundId]);
 }

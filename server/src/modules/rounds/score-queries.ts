@@ -3,7 +3,7 @@ import { listDates, type DateRange, type LocalDate } from '../../domain/dates.js
 import type { CheckInStatus, OffReason, ScorableDay } from '../../domain/days.js';
 
 /** A day with only what scoring and the weight trends read. */
-export interface LeanDay extends ScorableDay {
+export interface ScoringDay extends ScorableDay {
   checkIn: { status: CheckInStatus; weightPctChange: number | null } | null;
 }
 
@@ -40,7 +40,7 @@ const SELECT_DAY_COLUMNS = `
   ) AS check_in_columns
   WHERE participants.round_id = $1`;
 
-function toLeanDays(columns: DayColumns, dates: LocalDate[]): LeanDay[] {
+function toScoringDays(columns: DayColumns, dates: LocalDate[]): ScoringDay[] {
   const { closingTimes, offReasons, checkInStatuses, weightPctChanges } = columns;
   const checkInIndexes = new Set(columns.checkInIndexes);
   return dates.map((date, index) => ({
@@ -57,15 +57,15 @@ function toLeanDays(columns: DayColumns, dates: LocalDate[]): LeanDay[] {
 }
 
 /** Each participant's days in `range`, which must end with the round, in date order. */
-export async function listLeanDaysByParticipant(
+export async function listScoringDaysByParticipant(
   database: Database,
   roundId: string,
   range: DateRange,
-): Promise<Map<string, LeanDay[]>> {
+): Promise<Map<string, ScoringDay[]>> {
   const rows = await queryRows<DayColumns>(database, SELECT_DAY_COLUMNS, [
     roundId,
     range.startDate,
   ]);
   const dates = listDates(range);
-  return new Map(rows.map((row) => [row.participantId, toLeanDays(row, dates)]));
+  return new Map(rows.map((row) => [row.participantId, toScoringDays(row, dates)]));
 }

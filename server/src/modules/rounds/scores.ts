@@ -15,11 +15,11 @@ import {
   type Participant,
 } from './participant-queries.js';
 import { markRoundRevised, type RoundRecord } from './queries.js';
-import { listLeanDaysByParticipant, type LeanDay } from './score-queries.js';
+import { listScoringDaysByParticipant, type ScoringDay } from './score-queries.js';
 
 export interface ScoredParticipant extends Participant {
   /** Computed from the days and check-ins as they are now. */
-  scorecard: Scorecard<LeanDay>;
+  scorecard: Scorecard<ScoringDay>;
   /** What counts in the standings: the stored score once there is one. */
   score: Score;
 }
@@ -39,7 +39,7 @@ export async function scoreParticipants(
 ): Promise<ScoredParticipant[]> {
   const participants = await listParticipants(database, round.id);
   const range = { startDate: getLaterDate(round.startDate, fromDate), endDate: round.endDate };
-  const daysByParticipant = await listLeanDaysByParticipant(database, round.id, range);
+  const daysByParticipant = await listScoringDaysByParticipant(database, round.id, range);
   const { scoreDays } = getHabitRules(round.habit);
   return participants.map((participant) => {
     const days = daysByParticipant.get(participant.participantId) ?? [];
