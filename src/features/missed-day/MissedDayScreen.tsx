@@ -42,7 +42,7 @@ export function MissedDayScreen(): ReactNode {
 
   return (
     <Screen
-      hasGradient
+      hasGradient={misses !== undefined}
       footer={
         <ActionBar
           primary={{ title: t('missedDay.continue'), onPress: navigateBack }}
