@@ -22,7 +22,7 @@ export function StreakPill({ count }: Props): ReactNode {
       style={[styles.pill, { backgroundColor: fill }]}
     >
       <Icon name="flame" size={15} color={graphic} />
-      <Text variant="bodyStrong" tone={tone}>
+      <Text variant="bodyStrong" tone={tone} maxFontSizeMultiplier={1.3}>
         {count}
       </Text>
     </Row>
