@@ -57,7 +57,7 @@ module.exports = {
     './plugins/withAndroidAccentColor',
     './plugins/withPrivacyManifest',
     ['./plugins/withInviteLinks', { serverUrl: SERVER_URL }],
-    ['./plugins/withHealthPrivacyPolicy', { policyUrl: new URL('/privacy', SERVER_URL).href }],
+    'react-native-health-connect',
     // The sitemap is a developer's screen that any link could open.
     ['expo-router', { sitemap: false }],
     'expo-font',
