@@ -183,6 +183,17 @@ module.exports = defineConfig([
     },
   },
   { files: APP_SOURCE, ignores: TESTS, rules: HERMES_RULES },
+  {
+    files: APP_SOURCE,
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro bundles all of it. Import date-fns/<function>.' },
+        { name: 'zod', message: 'Metro bundles all of its locales. Import zod/v3.' },
+      ],
+    },
+  },
   restrictImports(
     ['server/src/modules/**/routes.ts'],
     ['**/*[qQ]ueries', '**/*[qQ]ueries.js'],

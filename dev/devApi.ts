@@ -9,7 +9,7 @@ import { STORAGE_KEYS } from './browser/controls';
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '4000';
 
 type ClockState = { offsetMs: number };
-export type DemoAccount = Omit<Person, 'id'> & { email: string; description: string };
+type DemoAccount = Omit<Person, 'id'> & { email: string; description: string };
 
 /** The dev server runs on the machine that served the bundle. */
 function findApiUrl(): string {

@@ -1,7 +1,7 @@
 import { clock as deviceClock } from '@/device/clock';
 import type { Clock } from '@/shared/adapters/Clock';
 
-export type OffsetClock = Clock & { setOffset: (offsetMs: number) => void };
+type OffsetClock = Clock & { setOffset: (offsetMs: number) => void };
 
 /** A clock that ticks with the device's, shifted by an adjustable offset. */
 export function createOffsetClock(): OffsetClock {

@@ -18,7 +18,7 @@ import {
 export const STREAK_BEFORE_TODAY = 5;
 
 /** 'losingResponses' applies each request and then fails it, as a timeout can. */
-export type Connection = 'online' | 'offline' | 'losingResponses';
+type Connection = 'online' | 'offline' | 'losingResponses';
 
 type Reply = [status: number, body?: object];
 

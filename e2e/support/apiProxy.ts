@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 
 import { getLoopbackUrl, listenOnFreePort } from './ports';
 
-export type ApiProxy = { url: string; setReachable(isReachable: boolean): void; stop(): void };
+type ApiProxy = { url: string; setReachable(isReachable: boolean): void; stop(): void };
 
 /**
  * A TCP proxy between one phone and the API. Cutting it drops HTTP and WebSocket connections alike

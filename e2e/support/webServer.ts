@@ -4,7 +4,7 @@ import express from 'express';
 
 import { getLoopbackUrl, listenOnFreePort } from './ports';
 
-export type WebServer = { url: string; stop(): void };
+type WebServer = { url: string; stop(): void };
 
 /** Serves the exported browser preview as a single-page app. */
 export async function startWebServer(): Promise<WebServer> {

@@ -6,7 +6,7 @@ import { listHistoryEntries, type HistoryEntry } from '../../domain/history.js';
 import type { Scorecard } from '../../domain/scoring.js';
 import { listParticipations, type Participation } from './queries.js';
 
-export interface ScoredParticipation extends Participation {
+interface ScoredParticipation extends Participation {
   scorecard: Scorecard<ScorableDay>;
 }
 

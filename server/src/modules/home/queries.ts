@@ -7,7 +7,7 @@ import { SELECT_PET, type PetRow } from '../pets/queries.js';
 import { selectStreakHistory, type StreakHistory } from '../streaks/queries.js';
 
 /** A false flag means that its list is empty. A true one means only that it needs to be read. */
-export interface HomeSignals {
+interface HomeSignals {
   mayHaveJoinRequests: boolean;
   mayHaveHelpRequests: boolean;
   mayHaveChallenges: boolean;

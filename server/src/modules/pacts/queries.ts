@@ -24,7 +24,7 @@ export const PACT_TERMS = `json_build_object(
   'maxMembers', pacts.max_members, 'stakes', pacts.stakes)`;
 
 /** Requires `people AS owner` in the FROM clause. */
-export const PACT_COLUMNS = `
+const PACT_COLUMNS = `
   pacts.id, pacts.state, pacts.time_zone AS "timeZone", pacts.invite_code AS "inviteCode",
   owner.person AS owner, owner.time_zone AS "ownerTimeZone",
   ${PACT_TERMS} AS terms,

@@ -13,7 +13,7 @@ export interface RoundRecord extends Round {
   revisedAt: Date | null;
 }
 
-export const ROUND_COLUMNS = `
+const ROUND_COLUMNS = `
   rounds.id, rounds.pact_id AS "pactId", rounds.index, rounds.state,
   rounds.start_date AS "startDate", rounds.end_date AS "endDate", rounds.ends_at AS "endsAt",
   rounds.holidays, rounds.owner_had_pro AS "ownerHadPro", rounds.settles_at AS "settlesAt",

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import type { Pact, Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';

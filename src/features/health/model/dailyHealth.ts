@@ -1,4 +1,7 @@
-import { eachDayOfInterval, endOfDay, parseISO, subDays } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 import type { HealthSource } from '@/shared/adapters/HealthSource';
 import { toDateString } from '@/shared/time/format';

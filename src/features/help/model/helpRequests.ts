@@ -1,4 +1,5 @@
-import { addHours, isAfter } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isAfter } from 'date-fns/isAfter';
 
 import { LIMITS } from '@/shared/api/limits.gen';
 

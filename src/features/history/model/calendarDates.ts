@@ -1,13 +1,11 @@
 // Dates are `YYYY-MM-DD` strings and months are `YYYY-MM` strings. Weeks run from Monday to Sunday.
-import {
-  addDays,
-  addMonths,
-  eachWeekOfInterval,
-  endOfMonth,
-  isValid,
-  parseISO,
-  startOfISOWeek,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import { toDateString } from '@/shared/time/format';
 

@@ -1,4 +1,5 @@
-import { parseISO, setHours } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 
 import { t } from '@/shared/i18n/i18n';
 import { formatDate, toDateString } from '@/shared/time/format';

@@ -1,4 +1,5 @@
-import { getDayOfYear, subDays } from 'date-fns';
+import { getDayOfYear } from 'date-fns/getDayOfYear';
+import { subDays } from 'date-fns/subDays';
 
 import { getDayState } from '@/features/pacts/model/dayState';
 import { isPetAsleep } from '@/features/pet/model/isPetAsleep';

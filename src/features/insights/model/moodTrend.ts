@@ -1,4 +1,5 @@
-import { getDaysInMonth, parseISO } from 'date-fns';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getMonth } from '@/features/history/model/calendarDates';
 import type { MoodEntry } from '@/features/mood/model/moodStore';

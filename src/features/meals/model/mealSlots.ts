@@ -1,4 +1,5 @@
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';

@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { DailyHealth } from '@/features/health/model/dailyHealth';
 import type { CalendarDay, CalendarEntry, DateOutcome } from '@/features/history/api/historyApi';

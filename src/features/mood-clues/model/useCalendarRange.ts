@@ -1,5 +1,6 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { eachMonthOfInterval, parseISO } from 'date-fns';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CalendarDay } from '@/features/history/api/historyApi';
 import { getMonth } from '@/features/history/model/calendarDates';

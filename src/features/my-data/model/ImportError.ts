@@ -2,7 +2,7 @@ import { t } from '@/shared/i18n/i18n';
 
 import type { DeviceDataKind } from './DeviceDataKind';
 
-export type ImportFailure =
+type ImportFailure =
   | { reason: 'tooLarge'; maxMegabytes: number }
   | { reason: 'invalidEntry'; kind: DeviceDataKind; position: number; field: string }
   | { reason: 'invalidField'; field: string }

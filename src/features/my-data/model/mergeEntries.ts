@@ -1,6 +1,6 @@
 import type { MergeRules } from './DeviceDataKind';
 
-export type MergeResult<Entry> = {
+type MergeResult<Entry> = {
   entries: Entry[];
   /** Imported entries that were added or that replaced an older one. */
   importedCount: number;

@@ -1,4 +1,6 @@
-import { addDays, eachWeekOfInterval, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getWeekStartDate, type GridRow } from '@/features/pacts/model/gridRows';
 import type { Round } from '@/shared/api/types';

@@ -2,7 +2,7 @@ import type { Day } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { toDateString } from '@/shared/time/format';
 
-export type WakeSchedule = {
+type WakeSchedule = {
   /** Today's morning, once it has its check-in. */
   keptDay: Day | undefined;
   /** The first morning that still accepts a check-in, now or later. */

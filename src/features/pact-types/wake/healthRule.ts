@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import { getWindowInterval, type HealthRule } from '@/features/health/model/HealthRule';
 import { listSleepSessions } from '@/features/health/model/samples';

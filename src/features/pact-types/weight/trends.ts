@@ -7,9 +7,9 @@ export type WeighIn = { date: string; percent: number };
 
 export type Trend = { row: NamedRow; weighIns: WeighIn[]; latest: WeighIn | undefined };
 
-export type ChartPoint = { percent: number; isMeasured: boolean };
+type ChartPoint = { percent: number; isMeasured: boolean };
 
-export type ChartAxis = { minPercent: number; stepPercent: number; sectionCount: number };
+type ChartAxis = { minPercent: number; stepPercent: number; sectionCount: number };
 
 const STEP_PERCENTS = [1, 2, 5, 10];
 const MAX_STEP_PERCENT = 25;

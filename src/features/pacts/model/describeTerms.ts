@@ -1,4 +1,5 @@
-import { format, setDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { setDay } from 'date-fns/setDay';
 
 import { getPactType } from '@/features/pact-types/pactTypes';
 import type { Schemas, Terms } from '@/shared/api/types';

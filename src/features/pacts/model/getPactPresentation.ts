@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { Day, Pact } from '@/shared/api/types';

@@ -1,5 +1,8 @@
 // A grid row's `statuses` and `weightPctChanges` have one element per date of the round.
-import { addDays, differenceInCalendarDays, parseISO, startOfWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { Day, Round, Schemas } from '@/shared/api/types';
 import { toDateString } from '@/shared/time/format';

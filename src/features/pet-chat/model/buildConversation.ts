@@ -1,4 +1,5 @@
-import { getDayOfYear, parseISO } from 'date-fns';
+import { getDayOfYear } from 'date-fns/getDayOfYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import { selectLine } from '@/features/pet/model/selectLine';
 import type { Schemas } from '@/shared/api/types';

@@ -1,7 +1,7 @@
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import type { Species } from '@/shared/art/pet/types';
 
-export type PetIdentity = { petName: string; species: Species; ownerName: string };
+type PetIdentity = { petName: string; species: Species; ownerName: string };
 
 /** The defaults show only while a signed-out user's screens unmount: onboarding sets all three. */
 export function usePetIdentity(): PetIdentity {

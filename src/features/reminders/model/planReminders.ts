@@ -1,4 +1,4 @@
-import { compareAsc } from 'date-fns';
+import { compareAsc } from 'date-fns/compareAsc';
 
 import { listCheckInReminders } from './listCheckInReminders';
 import { listReviewReminders } from './listReviewReminders';

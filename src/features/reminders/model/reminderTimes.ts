@@ -1,4 +1,6 @@
-import { parse, roundToNearestMinutes, subMinutes } from 'date-fns';
+import { parse } from 'date-fns/parse';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { getPactType } from '@/features/pact-types/pactTypes';
 import type { Day, Pact } from '@/shared/api/types';

@@ -2,9 +2,9 @@ import type { Treat } from '../api/treatsApi';
 
 const GROUPS = ['owed', 'owing', 'done'] as const;
 
-export type TreatGroup = (typeof GROUPS)[number];
+type TreatGroup = (typeof GROUPS)[number];
 
-export type TreatRow = { kind: 'heading'; group: TreatGroup } | { kind: 'treat'; treat: Treat };
+type TreatRow = { kind: 'heading'; group: TreatGroup } | { kind: 'treat'; treat: Treat };
 
 export function filterTreats(treats: readonly Treat[], group: TreatGroup): Treat[] {
   return treats.filter(({ doneAt, direction }) => (doneAt ? 'done' : direction) === group);

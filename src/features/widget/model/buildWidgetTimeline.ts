@@ -1,4 +1,5 @@
-import { addDays, eachDayOfInterval } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 
 import type { WidgetEntry } from '@/shared/adapters/Widget';
 import type { Home } from '@/shared/api/types';
