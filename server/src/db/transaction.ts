@@ -1,6 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
 import { isUnavailableError, rethrowDatabaseError } from './errors.js';
-import { execute } from './query.js';
 
 /**
  * A client inside a transaction. To avoid deadlocks, every transaction locks rows in one order:
@@ -23,9 +22,9 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect().catch(rethrowDatabaseError);
   try {
-    await execute(client, 'BEGIN');
+    await client.query('BEGIN').catch(rethrowDatabaseError);
     const result = await callback(client);
-    await execute(client, 'COMMIT');
+    await client.query('COMMIT').catch(rethrowDatabaseError);
     client.release();
     return result;
   } catch (error) {

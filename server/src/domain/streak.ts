@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, getUtcDate, type LocalDate } from './dates.js';
+import type { LocalDate } from './dates.js';
 import type { ScorableDay } from './days.js';
 import type { Scorecard } from './scoring.js';
 
@@ -17,24 +17,6 @@ export const INITIAL_CHECKPOINT: StreakCheckpoint = {
   count: 0,
   lastKeptDate: null,
 };
-
-/** A date's windows open and close within this many days of the same UTC date, in every zone. */
-const MAX_WINDOW_OFFSET_DAYS = 2;
-
-export interface StreakDates {
-  /** Every window up to this date has closed. */
-  closedDate: LocalDate;
-  /** No window from this date on has opened. */
-  unopenedDate: LocalDate;
-}
-
-export function getStreakDates(now: Date): StreakDates {
-  const offset = MAX_WINDOW_OFFSET_DAYS * DAY_MS;
-  return {
-    closedDate: getUtcDate(addMilliseconds(now, -offset)),
-    unopenedDate: getUtcDate(addMilliseconds(now, offset)),
-  };
-}
 
 /**
  * Continues `checkpoint` through `throughDate`, across all of a user's pacts. A date counts when it

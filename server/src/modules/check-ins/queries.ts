@@ -52,37 +52,6 @@ export function lockCheckInTarget(
   return queryOptionalRow(transaction, LOCK_STATEMENTS[lockMode], values);
 }
 
-interface InsertResult {
-  /** As rounded by its column. */
-  weightPctChange: number | null;
-  /** Who must not receive the check-in's event. Reading them here saves a statement. */
-  hiddenUserIds: string[];
-}
-
-/** Returns null when the id is taken or undone, or the day already has a check-in. */
-export function insertCheckIn(
-  transaction: Transaction,
-  participantId: string,
-  checkIn: CheckIn,
-): Promise<InsertResult | null> {
-  const { id, pactId, roundId, userId, date, seal, source, minutes, weightPctChange } = checkIn;
-  const { checkedInAt, receivedAt, isSyncedLater } = checkIn;
-  return queryOptionalRow(
-    transaction,
-    `INSERT INTO check_ins (participant_id, id, pact_id, round_id, user_id, date, seal,
-       source, minutes, weight_pct_change, checked_in_at, received_at, is_synced_later)
-     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13
-     WHERE NOT EXISTS (SELECT FROM undone_check_ins WHERE user_id = $5 AND id = $2)
-     ON CONFLICT DO NOTHING
-     RETURNING weight_pct_change AS "weightPctChange",
-       to_json(ARRAY(SELECT user_id FROM hidden_pairs WHERE viewer_id = $5)) AS "hiddenUserIds"`,
-    [
-      ...[participantId, id, pactId, roundId, userId, date, seal],
-      ...[source, minutes, weightPctChange, checkedInAt, receivedAt, isSyncedLater],
-    ],
-  );
-}
-
 export function findCheckIn(database: Database, checkInId: string): Promise<CheckIn | null> {
   return queryOptionalRow(database, `SELECT ${CHECK_IN_COLUMNS} FROM check_ins WHERE id = $1`, [
     checkInId,

@@ -1,17 +1,21 @@
 import { runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertEligibleInput, assertInWindow } from '../../domain/check-ins.js';
+import { addMilliseconds, HOUR_MS } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
+import { listCheckInEvents } from '../../domain/traits.js';
 import { createNotMemberError } from '../pacts/access.js';
-import { rewardCheckIn } from '../pets/service.js';
 import { attachPhoto } from '../photos/queries.js';
 import { creditFirstCheckIn } from '../referrals/credits.js';
 import { lockReferralUsers } from '../referrals/queries.js';
 import { findRound } from '../rounds/queries.js';
 import { reviseScores } from '../rounds/scores.js';
+import { applyPersonality } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
 import { queueCheckInEvent, type AcceptedCheckIn } from './events.js';
-import { findCheckIn, insertCheckIn, lockCheckInTarget } from './queries.js';
+import { insertCheckIn } from './insert-queries.js';
+import { findCheckIn, lockCheckInTarget } from './queries.js';
 import type { CheckInTarget, LockMode } from './queries.js';
 import type { CheckIn, CheckInRequest } from './schemas.js';
 import { isCheckInUndone } from './undo-queries.js';
@@ -48,10 +52,14 @@ async function acceptCheckIn(
     weightPctChange: weightPctChange ?? null,
     photoId: photoId ?? null,
   };
-  const inserted = await insertCheckIn(transaction, target.participantId, checkIn);
+  const inserted = await insertCheckIn(transaction, target.participantId, checkIn, {
+    traitEvents: listCheckInEvents(target, checkIn),
+    // From the receipt, so that a check-in that syncs later still shows the pet on its way.
+    adventureArrivesAt: addMilliseconds(now, LIMITS.adventureHours * HOUR_MS),
+  });
   if (!inserted) return null;
   checkIn.weightPctChange = inserted.weightPctChange;
-  await rewardCheckIn(change, target, checkIn);
+  if (inserted.traits) await applyPersonality(transaction, userId, inserted.traits);
   if (photoId && !(await attachPhoto(transaction, photoId, checkIn))) {
     const message = 'photoId: must be an unused photo that the caller has uploaded';
     throw new ApiError('photo_not_uploaded', message, { field: 'photoId' });

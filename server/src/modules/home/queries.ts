@@ -1,6 +1,6 @@
 import { queryRow, type Database } from '../../db/query.js';
 import type { LocalDate } from '../../domain/dates.js';
-import type { StreakDates } from '../../domain/streak.js';
+import type { DateBounds } from '../../domain/date-bounds.js';
 import { SELECT_UNREAD_COUNT } from '../inbox/queries.js';
 import { CURRENT_OVERVIEWS, type PactOverview } from '../pacts/overview-queries.js';
 import { SELECT_PET, type PetRow } from '../pets/queries.js';
@@ -51,10 +51,10 @@ const SELECT_HOME = `
 export function getHomeRow(
   database: Database,
   userId: string,
-  times: { now: Date; helpSince: Date; missSince: LocalDate; streakDates: StreakDates },
+  times: { now: Date; helpSince: Date; missSince: LocalDate; dateBounds: DateBounds },
 ): Promise<HomeRow> {
-  const { now, helpSince, missSince, streakDates } = times;
-  const { closedDate, unopenedDate } = streakDates;
+  const { now, helpSince, missSince, dateBounds } = times;
+  const { closedDate, unopenedDate } = dateBounds;
   const values = [userId, now, helpSince, closedDate, unopenedDate, missSince];
   return queryRow(database, SELECT_HOME, values);
 }

@@ -2,7 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { addMilliseconds, getLocalDate, HOUR_MS } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
 import { getRecentMissStartDate, listUnseenMisses } from '../../domain/misses.js';
-import { getStreakDates } from '../../domain/streak.js';
+import { getDateBounds } from '../../domain/date-bounds.js';
 import { listChallenges } from '../challenges/views.js';
 import { listDayOffRequests } from '../days-off/views.js';
 import { listWaitingHelpRequests } from '../help/views.js';
@@ -20,15 +20,15 @@ export async function getHome(dependencies: Dependencies, viewer: Caller): Promi
   const now = clock.now();
   const helpSince = addMilliseconds(now, -LIMITS.helpWaitingHours * HOUR_MS);
   const missSince = getRecentMissStartDate(getLocalDate(now, viewer.timeZone));
-  const streakDates = getStreakDates(now);
-  const row = await getHomeRow(pool, viewer.id, { now, helpSince, missSince, streakDates });
+  const dateBounds = getDateBounds(now);
+  const row = await getHomeRow(pool, viewer.id, { now, helpSince, missSince, dateBounds });
 
   const { signals, history } = row;
   const { revision, checkpoint } = history;
   const participations = history.participations.map((item) => scoreParticipation(item, now));
   const scorecards = participations.map(({ scorecard }) => scorecard);
   const [streak, joinRequests, helpRequests, challenges, dayOffRequests] = await Promise.all([
-    advanceStreak(pool, viewer.id, { revision, checkpoint, scorecards }, streakDates),
+    advanceStreak(pool, viewer.id, { revision, checkpoint, scorecards }, dateBounds),
     signals.mayHaveJoinRequests ? listJoinRequests(pool, viewer.id) : [],
     signals.mayHaveHelpRequests ? listWaitingHelpRequests(pool, viewer.id, helpSince) : [],
     signals.mayHaveChallenges ? listChallenges(dependencies, viewer.id, {}) : [],

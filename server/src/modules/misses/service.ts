@@ -1,7 +1,7 @@
 import type { Dependencies } from '../../dependencies.js';
 import { getLocalDate } from '../../domain/dates.js';
 import { getRecentMissStartDate, listUnseenMisses } from '../../domain/misses.js';
-import { getStreakDates } from '../../domain/streak.js';
+import { getDateBounds } from '../../domain/date-bounds.js';
 import { listCheersForDays } from '../cheers/queries.js';
 import { listScoredParticipations } from '../history/service.js';
 import type { Caller } from '../users/caller.js';
@@ -34,7 +34,7 @@ export async function listOwnUnseenMisses(
   const { pool, clock } = dependencies;
   const now = clock.now();
   const startDate = getRecentMissStartDate(getLocalDate(now, timeZone));
-  const range = { startDate, endDate: getStreakDates(now).unopenedDate };
+  const range = { startDate, endDate: getDateBounds(now).unopenedDate };
   const participations = await listScoredParticipations(pool, id, range, now);
   const misses = (await listPactSummaries(pool, id)).flatMap((pact) =>
     participations

@@ -1,9 +1,9 @@
 import type { Dependencies } from '../../dependencies.js';
+import { getDateBounds } from '../../domain/date-bounds.js';
 import {
   addDays,
   createDateRange,
   getLaterDate,
-  getUtcDate,
   getWeekday,
   type DateRange,
   type LocalDate,
@@ -62,11 +62,11 @@ export function getWeekStartDate({ startDate, endDate }: DateRange, today: Local
 /** The week, and any adjacent date whose window can be open in some zone at `now`. */
 function getDetailRange(weekStartDate: LocalDate, now: Date): DateRange {
   const week = createDateRange(weekStartDate, DAYS_PER_WEEK);
-  const yesterday = addDays(getUtcDate(now), -1);
-  const tomorrow = addDays(getUtcDate(now), 1);
+  const { closedDate, unopenedDate } = getDateBounds(now);
+  const firstOpenDate = addDays(closedDate, 1);
   return {
-    startDate: yesterday < week.startDate ? yesterday : week.startDate,
-    endDate: getLaterDate(tomorrow, week.endDate),
+    startDate: firstOpenDate < week.startDate ? firstOpenDate : week.startDate,
+    endDate: getLaterDate(addDays(unopenedDate, -1), week.endDate),
   };
 }
 

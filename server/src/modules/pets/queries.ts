@@ -1,12 +1,9 @@
-import { queryOptionalRow, queryRow, type Database } from '../../db/query.js';
+import { queryRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { Decoration, GiftId } from '../../domain/gifts.js';
 import type { Destination } from '../../domain/postcards.js';
-import type { Trait, TraitEvent } from '../../domain/traits.js';
-import { createTripStatement, serializeTrip } from '../postcards/queries.js';
-import { serializeTraitEvents, TRAIT_EVENT_EXPRESSIONS } from '../traits/queries.js';
-import type { PetTraits } from '../traits/queries.js';
+import type { Trait } from '../../domain/traits.js';
 
 export interface PetRow {
   personality: Trait;
@@ -39,20 +36,4 @@ export function getPetRow(database: Database, userId: string, now: Date): Promis
 
 export function lockPetRow(transaction: Transaction, userId: string, now: Date): Promise<PetRow> {
   return queryRow(transaction, `${SELECT_PET} FOR NO KEY UPDATE OF pets`, [userId, now]);
-}
-
-/** One statement, because every check-in runs it. Returns null when no score changed. */
-export function insertEventsAndAdventure(
-  transaction: Transaction,
-  userId: string,
-  activity: { events: TraitEvent[]; adventureDate: LocalDate; arrivesAt: Date },
-  now: Date,
-): Promise<PetTraits | null> {
-  const { events, ...trip } = activity;
-  return queryOptionalRow(
-    transaction,
-    `WITH ${TRAIT_EVENT_EXPRESSIONS}, adventure AS (${createTripStatement('$4')})
-     SELECT * FROM scored`,
-    [userId, now, serializeTraitEvents(events), serializeTrip(trip)],
-  );
 }

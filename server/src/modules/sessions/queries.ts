@@ -17,18 +17,17 @@ export async function insertSession(
   );
 }
 
+const SELECT_SESSION_ACCOUNT = `
+  SELECT ${ACCOUNT_COLUMNS}, sessions.id AS "sessionId", sessions.expires_at AS "sessionExpiresAt"
+  FROM sessions JOIN users ON users.id = sessions.user_id
+  WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`;
+
 export function findSessionAccount(
   database: Database,
   tokenHash: string,
   now: Date,
 ): Promise<SessionAccount | null> {
-  return queryOptionalRow(
-    database,
-    `SELECT ${ACCOUNT_COLUMNS}, sessions.id AS "sessionId", sessions.expires_at AS "sessionExpiresAt"
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
-    [tokenHash, now],
-  );
+  return queryOptionalRow(database, SELECT_SESSION_ACCOUNT, [tokenHash, now]);
 }
 
 export async function updateSessionExpiry(

@@ -1,5 +1,6 @@
 import { execute, queryRow, type Database } from '../../db/query.js';
-import type { StreakCheckpoint, StreakDates } from '../../domain/streak.js';
+import type { DateBounds } from '../../domain/date-bounds.js';
+import type { StreakCheckpoint } from '../../domain/streak.js';
 import { selectParticipations, type Participation } from '../history/queries.js';
 
 export interface StreakHistory {
@@ -18,7 +19,7 @@ export function selectStreakHistory({
   closedDate,
   unopenedDate,
   includedDate = 'NULL',
-}: StreakDates & { includedDate?: string }): string {
+}: DateBounds & { includedDate?: string }): string {
   const startDate = `least(coalesce(checkpoint."throughDate" + 1, '-infinity'), ${includedDate})`;
   return `
     SELECT coalesce(stored.revision, 0) AS revision, to_json(checkpoint) AS checkpoint,
@@ -36,7 +37,7 @@ const SELECT_STREAK_HISTORY = selectStreakHistory({ closedDate: '$2', unopenedDa
 export function getStreakHistory(
   database: Database,
   userId: string,
-  { closedDate, unopenedDate }: StreakDates,
+  { closedDate, unopenedDate }: DateBounds,
 ): Promise<StreakHistory> {
   return queryRow(database, SELECT_STREAK_HISTORY, [userId, closedDate, unopenedDate]);
 }

@@ -1,9 +1,9 @@
 import type { Database } from '../../db/query.js';
+import { getDateBounds, type DateBounds } from '../../domain/date-bounds.js';
 import { countDaysBetween } from '../../domain/dates.js';
 import type { ScorableDay } from '../../domain/days.js';
 import type { Scorecard } from '../../domain/scoring.js';
-import { extendStreak, getStreakDates, INITIAL_CHECKPOINT } from '../../domain/streak.js';
-import type { Streak, StreakDates } from '../../domain/streak.js';
+import { extendStreak, INITIAL_CHECKPOINT, type Streak } from '../../domain/streak.js';
 import { scoreParticipation } from '../history/service.js';
 import { getStreakHistory, upsertCheckpoint, type StreakHistory } from './queries.js';
 
@@ -19,7 +19,7 @@ export async function advanceStreak(
   database: Database,
   userId: string,
   history: ScoredHistory,
-  { closedDate, unopenedDate }: StreakDates,
+  { closedDate, unopenedDate }: DateBounds,
 ): Promise<Streak> {
   const checkpoint = history.checkpoint ?? INITIAL_CHECKPOINT;
   if (countDaysBetween(checkpoint.throughDate, closedDate) >= CHECKPOINT_INTERVAL_DAYS) {
@@ -31,7 +31,7 @@ export async function advanceStreak(
 }
 
 export async function getStreak(database: Database, userId: string, now: Date): Promise<Streak> {
-  const dates = getStreakDates(now);
+  const dates = getDateBounds(now);
   const { revision, checkpoint, participations } = await getStreakHistory(database, userId, dates);
   const scorecards = participations.map((item) => scoreParticipation(item, now).scorecard);
   return advanceStreak(database, userId, { revision, checkpoint, scorecards }, dates);

@@ -20,22 +20,24 @@ const SCORE_ASSIGNMENTS = TRAITS.map(
 ).join(', ');
 
 /**
- * Common table expressions that store the events `$3` of the user `$1` at the instant `$2`. `scored`
- * holds the resulting PetTraits, or no row when every event was already stored.
+ * Common table expressions that store the serialized `events` of the user `$1` at the instant `$2`.
+ * `scored` holds the resulting PetTraits, or no row when every event was already stored.
  */
-export const TRAIT_EVENT_EXPRESSIONS = `
-  earned AS (
-    INSERT INTO trait_events (user_id, created_at, cause, key, friend_id, pact_id, trait, points)
-    SELECT $1, $2, event.* FROM json_to_recordset($3)
-      AS event (cause text, key text, "friendId" uuid, "pactId" uuid, trait text, points int)
-    ON CONFLICT DO NOTHING RETURNING trait, points
-  ), scored AS (
-    UPDATE pets SET ${SCORE_ASSIGNMENTS} WHERE user_id = $1 AND EXISTS (SELECT FROM earned)
-    RETURNING ${TRAIT_COLUMNS}
-  )`;
+export function createTraitEventExpressions(events: string): string {
+  return `
+    earned AS (
+      INSERT INTO trait_events (user_id, created_at, cause, key, friend_id, pact_id, trait, points)
+      SELECT $1, $2, event.* FROM json_to_recordset(${events})
+        AS event (cause text, key text, "friendId" uuid, "pactId" uuid, trait text, points int)
+      ON CONFLICT DO NOTHING RETURNING trait, points
+    ), scored AS (
+      UPDATE pets SET ${SCORE_ASSIGNMENTS} WHERE user_id = $1 AND EXISTS (SELECT FROM earned)
+      RETURNING ${TRAIT_COLUMNS}
+    )`;
+}
 
 export function serializeTraitEvents(events: TraitEvent[]): string {
-  return JSON.stringify(events.map((event) => ({ ...event, ...TRAIT_REWARDS[event.cause] })));
+  return JSON.stringify(events.map((event) => ({ ...TRAIT_REWARDS[event.cause], ...event })));
 }
 
 /** Returns null when the event was already stored. */
@@ -45,7 +47,7 @@ export function insertTraitEvent(
   event: TraitEvent,
   now: Date,
 ): Promise<PetTraits | null> {
-  const text = `WITH ${TRAIT_EVENT_EXPRESSIONS} SELECT * FROM scored`;
+  const text = `WITH ${createTraitEventExpressions('$3')} SELECT * FROM scored`;
   return queryOptionalRow(transaction, text, [userId, now, serializeTraitEvents([event])]);
 }
 

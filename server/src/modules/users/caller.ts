@@ -12,5 +12,5 @@ export function requireOnboarding(account: Account): Caller {
   if (displayName === null || pet === null) {
     throw new ApiError('onboarding_required', 'The account needs a displayName and a pet');
   }
-  return { ...account, person: { id, displayName, species: pet.species } };
+  return { person: { id, displayName, species: pet.species }, ...account };
 }
