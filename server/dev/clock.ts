@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { execute, queryOptionalRow } from '../src/db/query.js';
+import { executeSql, queryOptionalRow } from '../src/db/query.js';
 import type { Clock } from '../src/dependencies.js';
 
 /** Ticks with the system clock, `offsetMs` ahead of it. */
@@ -44,7 +44,7 @@ export async function saveClockOffset(
   clock: OffsetClock,
   offsetMs: number,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     pool,
     'INSERT INTO dev.clock VALUES (1, $1) ON CONFLICT (id) DO UPDATE SET offset_ms = $1',
     [offsetMs],

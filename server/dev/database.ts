@@ -19,7 +19,7 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
-async function runOnce(connectionString: string, statement: string): Promise<void> {
+async function runSingleStatement(connectionString: string, statement: string): Promise<void> {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -34,12 +34,12 @@ async function runOnce(connectionString: string, statement: string): Promise<voi
 
 /** Runs `statement` in the maintenance database of the server behind `databaseUrl`. */
 export function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
-  return runOnce(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+  return runSingleStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
 
 export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
   try {
-    await runOnce(databaseUrl, 'SELECT 1');
+    await runSingleStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError) || error.code !== UNKNOWN_DATABASE_STATE) throw error;
     const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));

@@ -8,7 +8,7 @@ import { queryOptionalRow } from '../src/db/query.js';
 import { createDependencies } from '../src/dependencies.js';
 import { createErrorHandler } from '../src/http/errors.js';
 import { createRouter } from '../src/http/router.js';
-import { settle } from '../src/jobs/settle.js';
+import { runSettleJob } from '../src/jobs/settle.js';
 import { startWorker } from '../src/jobs/worker.js';
 import { APPLE_ISSUER, APPLE_KEYS_URL } from '../src/modules/auth/apple.js';
 import { exitWithError, stopOnSignal } from '../src/process.js';
@@ -61,7 +61,7 @@ async function main(): Promise<void> {
     console.log('Seeding the demo accounts');
     await seedDemo(dependencies, Intl.DateTimeFormat().resolvedOptions().timeZone);
   }
-  await settle(dependencies);
+  await runSettleJob(dependencies);
 
   // The browser preview calls from Metro's origin.
   const app = express()

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { DAY_MS } from '../src/domain/dates.js';
 import { InstantInputSchema, TimeZoneSchema } from '../src/http/fields.js';
 import { defineRoute, type Route } from '../src/http/route.js';
-import { settle } from '../src/jobs/settle.js';
+import { runSettleJob } from '../src/jobs/settle.js';
 import { EmailSchema, SessionSchema } from '../src/modules/auth/schemas.js';
 import { signInWithVerifiedEmail } from '../src/modules/auth/service.js';
 import { PlanIdSchema } from '../src/modules/purchases/schemas.js';
@@ -58,7 +58,7 @@ export function createDevRoutes({ clock, inbox, appleSigner }: StandIns): Route[
         const offsetMs =
           'now' in body ? body.now.getTime() - Date.now() : clock.offsetMs + body.advanceMs;
         await saveClockOffset(dependencies.pool, clock, offsetMs);
-        await settle(dependencies);
+        await runSettleJob(dependencies);
         return getClockState();
       },
     }),

@@ -1,4 +1,4 @@
-import { execute } from '../../src/db/query.js';
+import { executeSql } from '../../src/db/query.js';
 import { getInboxPage, markRead } from '../../src/modules/inbox/service.js';
 import { listOwnUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
 import type { DemoSetting } from './demo.js';
@@ -12,7 +12,7 @@ const UNREAD_COUNT = 3;
 export async function markHistorySeen(demo: DemoSetting): Promise<void> {
   const { dependencies, users } = demo;
   const userIds = Object.values(users).map((user) => user.id);
-  await execute(
+  await executeSql(
     dependencies.pool,
     'UPDATE postcards SET is_seen = true WHERE user_id = ANY ($1) AND arrives_at <= $2',
     [userIds, demo.now],

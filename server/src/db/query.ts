@@ -18,7 +18,7 @@ function runStatement<Row extends QueryResultRow>(
 }
 
 /** Returns the number of affected rows. */
-export async function execute(
+export async function executeSql(
   database: Database,
   text: string,
   values: unknown[] = [],

@@ -22,6 +22,6 @@ const STEPS: ((dependencies: Dependencies) => Promise<void>)[] = [
 ];
 
 /** Applies everything that the passage of time has made due. Idempotent, and safe to run twice at once. */
-export function settle(dependencies: Dependencies): Promise<void> {
+export function runSettleJob(dependencies: Dependencies): Promise<void> {
   return runEach(dependencies.logger, STEPS, (step) => step(dependencies));
 }

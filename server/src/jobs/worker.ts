@@ -3,7 +3,7 @@ import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Pool } from 'pg';
 import { createPool } from '../db/pool.js';
 import type { Dependencies } from '../dependencies.js';
-import { settle } from './settle.js';
+import { runSettleJob } from './settle.js';
 
 const RESTART_DELAY_MS = 1000;
 
@@ -24,7 +24,7 @@ function startRunner(dependencies: Dependencies, pgPool: Pool): Promise<Runner> 
     noHandleSignals: true,
     // A failed run needs no retry, because the next minute's run finds the same work.
     crontab: '* * * * * settle ?max=1',
-    taskList: { settle: () => settle(dependencies) },
+    taskList: { settle: () => runSettleJob(dependencies) },
     // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level, message) => {
@@ -34,7 +34,7 @@ function startRunner(dependencies: Dependencies, pgPool: Pool): Promise<Runner> 
   });
 }
 
-/** Runs `settle` each minute, on one of the instances that share the database. */
+/** Runs the settle job each minute, on one of the instances that share the database. */
 export async function startWorker(dependencies: Dependencies): Promise<Worker> {
   const { config, logger } = dependencies;
   // The runner returns a client to the pool even after its query timed out, so none is reused.

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { readConfig } from '../../src/config.js';
 import { HOUR_MS } from '../../src/domain/dates.js';
 import { hashText } from '../../src/hash.js';
-import { settle } from '../../src/jobs/settle.js';
+import { runSettleJob } from '../../src/jobs/settle.js';
 import { addInstanceWithApple, APPLE_SETTINGS } from '../support/apple.js';
 import { createClient } from '../support/client.js';
 import {
@@ -35,10 +35,10 @@ test('the job retries a revocation that failed during the deletion', async () =>
   const user = await signIn(url);
   apple.isAvailable = false;
   await user.delete('/me');
-  await settle(dependencies);
+  await runSettleJob(dependencies);
   apple.isAvailable = true;
   advanceTime(HOUR_MS);
-  await settle(dependencies);
+  await runSettleJob(dependencies);
   expect(apple.revokedTokens).toEqual(['refresh-apple-1']);
 });
 

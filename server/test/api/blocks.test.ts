@@ -18,7 +18,7 @@ import { createUser, type TestUser } from '../support/users.js';
 setUpServer();
 
 /** Requests every GET route once for each set of path parameters. */
-function readEverything(viewer: TestUser, paramSets: Record<string, string>[]) {
+function requestGetRoutes(viewer: TestUser, paramSets: Record<string, string>[]) {
   const paths = paramSets.flatMap((params) =>
     routes
       .filter((route) => route.method === 'get' && route.access !== 'public')
@@ -54,8 +54,8 @@ describe.each(['viewer', 'author'] as const)('when the %s has blocked the other'
         helpRequestId: scenario.bystanderRequest.id,
       },
     ];
-    expect(findTraces(await readEverything(bystander, paramSets), traces)).toEqual(traces);
-    expect(findTraces(await readEverything(viewer, paramSets), traces)).toEqual([]);
+    expect(findTraces(await requestGetRoutes(bystander, paramSets), traces)).toEqual(traces);
+    expect(findTraces(await requestGetRoutes(viewer, paramSets), traces)).toEqual([]);
   });
 
   test("no event carries the author's content", async () => {

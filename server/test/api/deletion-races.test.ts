@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import { expect, test } from 'vitest';
-import { execute } from '../../src/db/query.js';
+import { executeSql } from '../../src/db/query.js';
 import { runTransaction } from '../../src/db/transaction.js';
 import { expectError } from '../support/client.js';
 import { buildCheer, sendCheckIn, startPact } from '../support/pacts.js';
@@ -16,7 +16,7 @@ const SELECT_LOCK_WAITS = `
 /** Commits the deletion of `user` once `request` has read the user and waits for the row. */
 async function sendDuringDeletion(user: TestUser, request: Test) {
   const { response } = await runTransaction(server.dependencies.pool, async (transaction) => {
-    await execute(transaction, 'DELETE FROM users WHERE id = $1', [user.id]);
+    await executeSql(transaction, 'DELETE FROM users WHERE id = $1', [user.id]);
     const pending = { response: Promise.resolve(request) };
     await expect.poll(() => querySql(SELECT_LOCK_WAITS)).not.toEqual([]);
     return pending;

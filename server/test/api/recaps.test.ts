@@ -12,7 +12,7 @@ const CLOSES_AT = ENDS_AT + 72 * HOUR_MS;
 const getRecap = (user: TestUser, round: { id: string }) => user.get(`/rounds/${round.id}/recap`);
 
 /** A round from 11 to 13 January in which the owner keeps every day. */
-async function playRound(friendDays: number[]) {
+async function simulateRound(friendDays: number[]) {
   const scenario = await startPact({ roundDays: 3 });
   await keepDays(scenario.owner, scenario.round, [11, 12, 13]);
   await keepDays(scenario.friend, scenario.round, friendDays);
@@ -20,7 +20,7 @@ async function playRound(friendDays: number[]) {
 }
 
 async function finishRound(friendDays: number[]) {
-  const scenario = await playRound(friendDays);
+  const scenario = await simulateRound(friendDays);
   await settleAt(new Date(ENDS_AT));
   return scenario;
 }
@@ -59,7 +59,7 @@ test.each([
 });
 
 test('concurrent settle runs advance a round once', async () => {
-  const { owner, round } = await playRound([11]);
+  const { owner, round } = await simulateRound([11]);
   await Promise.all([1, 2, 3].map(() => settleAt(round.endsAt)));
   expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'recap' },
@@ -68,7 +68,7 @@ test('concurrent settle runs advance a round once', async () => {
 });
 
 test('a check-in that arrives during settling is counted', async () => {
-  const { owner, friend, round } = await playRound([11, 12]);
+  const { owner, friend, round } = await simulateRound([11, 12]);
   setTime(round.endsAt);
   await Promise.all([syncLastDay(friend, round), settleAt(round.endsAt)]);
   expect((await getRecap(owner, round)).outcome).toBe('nobody');

@@ -29,19 +29,19 @@ export async function createSampleRequest(route: Route) {
     await createSampleScenario();
   const report = buildReport('member', friend);
   const slot = buildSlot();
-  const withSlot = async () => {
+  const setUpMealSlot = async () => {
     setTime(round.endsAt);
     await owner.post(`/rounds/${round.id}/meal-slots`, slot);
     return {};
   };
-  const withTreat = async () => {
-    await withSlot();
+  const setUpTreat = async () => {
+    await setUpMealSlot();
     await owner.post(`/meal-slots/${slot.id}/confirm`);
     await settleAt('2027-01-14T00:00:00Z');
     const { items } = await friend.get('/me/treats');
     return { user: friend, params: { treatId: items[0].id } };
   };
-  const after = (request: () => Promise<unknown>) => () => request().then(() => ({}));
+  const createSetup = (request: () => Promise<unknown>) => () => request().then(() => ({}));
 
   const chat = { scriptId: 'cheer-1', friendId: friend.id, pactId: pact.id, count: 3 };
   const getReferralCode = async () => ({ code: (await friend.get('/me/referrals')).code });
@@ -89,12 +89,12 @@ export async function createSampleRequest(route: Route) {
     createDayOffRequest: () => ({ body: buildDayOffRequest(round, ['2027-01-12']) }),
     voteOnDayOffRequest: () => ({ body: { choice: 'yes' } }),
     createNudge: () => ({ user: friend, body: buildNudge(owner, round) }),
-    getTreatPage: withTreat,
-    markTreatDone: withTreat,
-    reopenTreat: withTreat,
+    getTreatPage: setUpTreat,
+    markTreatDone: setUpTreat,
+    reopenTreat: setUpTreat,
     async exportAccount() {
       await grantPro(owner);
-      await withTreat();
+      await setUpTreat();
       return {};
     },
     markMissesSeen: () => ({ body: { misses: [{ roundId: round.id, date: '2027-01-11' }] } }),
@@ -102,15 +102,15 @@ export async function createSampleRequest(route: Route) {
       setTime(round.endsAt);
       return { body: slot };
     },
-    getRecap: withSlot,
-    removeMealSlot: withSlot,
-    pickMealSlot: withSlot,
-    unpickMealSlot: withSlot,
-    confirmMealSlot: withSlot,
+    getRecap: setUpMealSlot,
+    removeMealSlot: setUpMealSlot,
+    pickMealSlot: setUpMealSlot,
+    unpickMealSlot: setUpMealSlot,
+    confirmMealSlot: setUpMealSlot,
     leavePact: () => ({ user: friend }),
     removeMember: () => ({ params: { userId: friend.id } }),
     transferPact: () => ({ body: { userId: friend.id } }),
-    archivePact: after(() => owner.post(`/pacts/${pact.id}/end`)),
+    archivePact: createSetup(() => owner.post(`/pacts/${pact.id}/end`)),
     async switchDecoration() {
       await owner.post('/me/pet/gift');
       return { params: { decoration: 'ball' }, body: { isShown: false } };
@@ -119,15 +119,15 @@ export async function createSampleRequest(route: Route) {
       const { unseenPostcards } = await owner.get('/me/pet/postcards');
       return { params: { postcardId: unseenPostcards[0].id } };
     },
-    getPetChatState: after(() => owner.post('/me/pet/chat', chat)),
+    getPetChatState: createSetup(() => owner.post('/me/pet/chat', chat)),
     startPetChat: () => ({ body: chat }),
     async savePetChatReplies() {
       const { id } = await owner.post('/me/pet/chat', chat);
       return { params: { chatId: id }, body: { replyIndexes: [1, 0] } };
     },
     getCalendar: () => ({ user: friend, query: '?from=2027-01-01&to=2027-01-31' }),
-    getMonthReport: after(() => grantPro(owner)),
-    getYearReport: after(() => grantPro(owner)),
+    getMonthReport: createSetup(() => grantPro(owner)),
+    getYearReport: createSetup(() => grantPro(owner)),
     startNextRound() {
       setTime(round.endsAt);
       return grantPro(owner).then(() => ({}));
@@ -137,9 +137,9 @@ export async function createSampleRequest(route: Route) {
     getReferralPage: async () => ({ params: await getReferralCode() }),
     redeemReferralCode: async () => ({ body: await getReferralCode() }),
     markInboxRead: () => ({ body: { upTo: getTime().toISOString() } }),
-    listBlocks: after(() => owner.put(`/blocks/${friend.id}`)),
+    listBlocks: createSetup(() => owner.put(`/blocks/${friend.id}`)),
     createReport: () => ({ body: report }),
-    listReports: after(() => owner.post('/reports', report)),
+    listReports: createSetup(() => owner.post('/reports', report)),
     async recordScreenViews() {
       await owner.patch('/me', { usageStats: true });
       return { body: { screenViews: [{ screen: '/pacts/[pactId]', count: 2 }] } };

@@ -7,7 +7,7 @@ import { deleteAllData } from '../../dev/reset.js';
 import { createApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { createDependencies, type Dependencies } from '../../src/dependencies.js';
-import { settle } from '../../src/jobs/settle.js';
+import { runSettleJob } from '../../src/jobs/settle.js';
 import { startServer } from '../../src/server.js';
 import { createTestDatabase } from './database.js';
 
@@ -41,7 +41,11 @@ export function getSettings() {
 }
 
 /** `appleUrl` is requested only with the APPLE_ key settings, and then must be a stand-in's. */
-export async function startInstance(settings = {}, appleKeys = server.appleSigner.keys, appleUrl = '') {
+export async function startInstance(
+  settings = {},
+  appleKeys = server.appleSigner.keys,
+  appleUrl = '',
+) {
   const config = readConfig({ ...getSettings(), ...settings });
   const adapters = { clock, appleKeys, appleUrl, receiptVerifier: fakeReceiptVerifier };
   const dependencies = createDependencies(config, adapters);
@@ -98,7 +102,7 @@ export function advanceTime(milliseconds: number) {
 
 export async function settleAt(instant: string | Date) {
   setTime(instant);
-  await settle(server.dependencies);
+  await runSettleJob(server.dependencies);
 }
 
 export async function querySql(text: string, values: unknown[] = []) {

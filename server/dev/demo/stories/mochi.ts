@@ -1,4 +1,4 @@
-import { execute } from '../../../src/db/query.js';
+import { executeSql } from '../../../src/db/query.js';
 import { TRIP_DESTINATIONS } from '../../../src/domain/postcards.js';
 import { openDailyGift } from '../../../src/modules/gifts/service.js';
 import type { Demo, DemoSetting } from '../demo.js';
@@ -18,7 +18,7 @@ export function addMochi(demo: Demo): void {
 
 /** Five weeks of check-ins reach every destination, which would leave nothing to find. */
 export async function trimAlbum({ dependencies, users, now, getDate }: DemoSetting): Promise<void> {
-  await execute(
+  await executeSql(
     dependencies.pool,
     `DELETE FROM postcards
      WHERE user_id = $1 AND (destination = ANY ($2) OR adventure_date = $3 OR arrives_at > $4)`,

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 
 interface Revocation {
@@ -11,7 +11,7 @@ export async function updateRefreshToken(
   refreshToken: string,
 ): Promise<void> {
   const text = 'UPDATE users SET apple_refresh_token = $2 WHERE id = $1';
-  await execute(database, text, [userId, refreshToken]);
+  await executeSql(database, text, [userId, refreshToken]);
 }
 
 /** Returns the user's refresh token, or null when there is none to revoke. */
@@ -44,5 +44,7 @@ export function claimDueRevocations(
 }
 
 export async function deleteRevocation(database: Database, refreshToken: string): Promise<void> {
-  await execute(database, 'DELETE FROM apple_revocations WHERE refresh_token = $1', [refreshToken]);
+  await executeSql(database, 'DELETE FROM apple_revocations WHERE refresh_token = $1', [
+    refreshToken,
+  ]);
 }

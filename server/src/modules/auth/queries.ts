@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRow, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRow, type Database } from '../../db/query.js';
 import { LIMITS } from '../../domain/limits.js';
 
 /** Returns false, and changes nothing, when a usable code was issued within the resend interval. */
@@ -8,7 +8,7 @@ export async function replaceCode(
   codeHash: string,
   now: Date,
 ): Promise<boolean> {
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     database,
     `INSERT INTO sign_in_codes AS codes (email, code_hash, created_at, expires_at)
      VALUES ($1, $2, $3, $3::timestamptz + make_interval(mins => $4))
@@ -50,11 +50,11 @@ export async function deleteCode(
   codeHash: string,
 ): Promise<boolean> {
   const text = 'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2';
-  return (await execute(database, text, [email, codeHash])) > 0;
+  return (await executeSql(database, text, [email, codeHash])) > 0;
 }
 
 export async function deleteExpiredCodes(database: Database, now: Date): Promise<void> {
-  await execute(database, 'DELETE FROM sign_in_codes WHERE expires_at < $1', [now]);
+  await executeSql(database, 'DELETE FROM sign_in_codes WHERE expires_at < $1', [now]);
 }
 
 interface UserId {

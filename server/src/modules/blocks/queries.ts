@@ -1,4 +1,4 @@
-import { execute, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Block } from './schemas.js';
 
@@ -17,7 +17,7 @@ export async function isVisible(
   viewerId: string,
   userId: string,
 ): Promise<boolean> {
-  return (await execute(database, 'SELECT WHERE is_visible($1, $2)', [viewerId, userId])) > 0;
+  return (await executeSql(database, 'SELECT WHERE is_visible($1, $2)', [viewerId, userId])) > 0;
 }
 
 export function listBlocks(database: Database, blockerId: string): Promise<Block[]> {
@@ -39,7 +39,7 @@ export async function insertBlock(
 ): Promise<boolean> {
   const text = `INSERT INTO blocks (blocker_id, blocked_id, created_at) VALUES ($1, $2, $3)
     ON CONFLICT DO NOTHING`;
-  return (await execute(transaction, text, [blockerId, blockedId, now])) > 0;
+  return (await executeSql(transaction, text, [blockerId, blockedId, now])) > 0;
 }
 
 /** Returns whether the block existed. */
@@ -49,5 +49,5 @@ export async function deleteBlock(
   blockedId: string,
 ): Promise<boolean> {
   const text = 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2';
-  return (await execute(database, text, [blockerId, blockedId])) > 0;
+  return (await executeSql(database, text, [blockerId, blockedId])) > 0;
 }

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { CheckInStatus } from '../../domain/days.js';
 import { CHECK_IN_COLUMNS } from '../check-ins/queries.js';
@@ -31,7 +31,7 @@ export async function insertChallenge(
   checkInId: string,
 ): Promise<void> {
   const text = 'INSERT INTO challenges (poll_id, check_in_id) VALUES ($1, $2)';
-  await execute(transaction, text, [pollId, checkInId]);
+  await executeSql(transaction, text, [pollId, checkInId]);
 }
 
 export async function updateCheckInStatus(
@@ -39,7 +39,7 @@ export async function updateCheckInStatus(
   pollId: string,
   status: CheckInStatus,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE check_ins SET status = $2
      WHERE id = (SELECT check_in_id FROM challenges WHERE poll_id = $1)`,

@@ -1,7 +1,7 @@
 import type { Change } from '../../change.js';
 import { CHALLENGE_OUTCOMES } from '../../domain/challenges.js';
 import type { VoteChoice } from '../../domain/polls.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import type { PollRecord } from '../polls/queries.js';
 import { updateCheckInStatus } from './queries.js';
 
@@ -13,5 +13,5 @@ export async function applyChallengeResult(
   const outcome = CHALLENGE_OUTCOMES[result];
   await updateCheckInStatus(change.transaction, id, outcome === 'upheld' ? 'valid' : 'rejected');
   const notice = { type: 'vote_resolved', personId: subjectId, challengeId: id, outcome } as const;
-  await notify(change, { pactId }, notice);
+  await notifyMembers(change, { pactId }, notice);
 }

@@ -6,7 +6,7 @@ import type { VoteChoice } from '../../domain/polls.js';
 import { isVisible } from '../blocks/queries.js';
 import { findCheckIn } from '../check-ins/queries.js';
 import type { CheckIn } from '../check-ins/schemas.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { createNotMemberError, requireMember } from '../pacts/access.js';
 import { castVote, openPoll } from '../polls/service.js';
 import { advanceRound } from '../rounds/lifecycle.js';
@@ -64,7 +64,7 @@ export async function createChallenge(
       await insertChallenge(transaction, id, checkInId);
       await updateCheckInStatus(transaction, id, 'challenged');
       const notice = { type: 'vote_opened', personId: subjectId, challengeId: id } as const;
-      await notify(change, { pactId, exceptUserId: caller.id }, notice);
+      await notifyMembers(change, { pactId, exceptUserId: caller.id }, notice);
     });
   });
   return getChallenge(dependencies, caller.id, id);

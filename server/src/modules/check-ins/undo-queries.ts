@@ -1,4 +1,4 @@
-import { execute, queryRow, type Database } from '../../db/query.js';
+import { executeSql, queryRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { CheckIn } from './schemas.js';
 
@@ -6,7 +6,7 @@ type CheckInKey = Pick<CheckIn, 'id' | 'userId'>;
 
 export async function isCheckInUndone(database: Database, key: CheckInKey): Promise<boolean> {
   const text = 'SELECT FROM undone_check_ins WHERE user_id = $1 AND id = $2';
-  return (await execute(database, text, [key.userId, key.id])) > 0;
+  return (await executeSql(database, text, [key.userId, key.id])) > 0;
 }
 
 export async function insertUndo(
@@ -16,7 +16,7 @@ export async function insertUndo(
 ): Promise<void> {
   const text = `INSERT INTO undone_check_ins (user_id, id, created_at) VALUES ($1, $2, $3)
     ON CONFLICT DO NOTHING`;
-  await execute(transaction, text, [key.userId, key.id, now]);
+  await executeSql(transaction, text, [key.userId, key.id, now]);
 }
 
 export async function getCheckInDeadline(database: Database, checkInId: string): Promise<Date> {
@@ -34,7 +34,7 @@ export async function getCheckInDeadline(database: Database, checkInId: string):
  * because they were written for a missed day.
  */
 export async function deleteCheckIn(transaction: Transaction, checkIn: CheckIn): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `WITH check_in AS (
        DELETE FROM check_ins WHERE id = $1 RETURNING participant_id, date, received_at

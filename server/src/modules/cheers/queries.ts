@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { DateRange } from '../../domain/dates.js';
 import type { Cheer, CheerRequest } from './schemas.js';
 
@@ -62,7 +62,7 @@ export async function insertCheer(
   now: Date,
 ): Promise<boolean> {
   const { id, pactId, roundId, participantId, date, targetUserId, fromUserId, seal, text } = cheer;
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     database,
     `INSERT INTO cheers (id, pact_id, round_id, participant_id, date, target_user_id, from_user_id,
        seal, text, created_at)

@@ -6,7 +6,7 @@ import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
 import { createCheerEvent } from '../../domain/traits.js';
 import { listParticipantDays } from '../days/queries.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { findFriendParticipantId, lockMemberRound } from '../rounds/access.js';
 import type { RoundRecord } from '../rounds/queries.js';
 import { recordTraitEvent } from '../traits/service.js';
@@ -40,7 +40,7 @@ async function requireTarget(
 async function announceCheer(change: Change, cheer: Cheer): Promise<void> {
   const { pactId, roundId, date, checkInId, targetUserId, from, seal, text } = cheer;
   const fields = { personId: from.id, roundId, date, checkInId, seal, text };
-  await notify(change, { pactId, userId: targetUserId }, { type: 'cheer', ...fields });
+  await notifyMembers(change, { pactId, userId: targetUserId }, { type: 'cheer', ...fields });
   change.afterCommit((publisher) =>
     publisher.publishContent({ pactId, authorIds: [from.id, targetUserId] }, 'cheer:new', cheer),
   );

@@ -1,4 +1,4 @@
-import { execute, queryRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { LocalDate } from '../../domain/dates.js';
 
@@ -39,7 +39,7 @@ export async function insertDayOffRecord(
   { pollId, participantId, dates }: DayOffRecord,
 ): Promise<void> {
   const text = 'INSERT INTO day_off_requests (poll_id, participant_id, dates) VALUES ($1, $2, $3)';
-  await execute(transaction, text, [pollId, participantId, dates]);
+  await executeSql(transaction, text, [pollId, participantId, dates]);
 }
 
 /** A check-in that was made on such a date before `now` still counts, even if it syncs later. */
@@ -48,7 +48,7 @@ export async function excuseDays(
   { participantId, dates }: DayOffRecord,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE round_days SET off_reason = 'excused', cancelled_at = $3
      WHERE participant_id = $1 AND date = ANY ($2) AND off_reason IS NULL`,

@@ -1,6 +1,6 @@
 import type { Change } from '../../change.js';
 import type { VoteChoice } from '../../domain/polls.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import type { PollRecord } from '../polls/queries.js';
 import { excuseDays, getDayOffRecord } from './queries.js';
 
@@ -13,5 +13,5 @@ export async function applyDayOffResult(
   const isApproved = result === 'yes';
   if (isApproved) await excuseDays(change.transaction, record, change.now);
   const fields = { personId: subjectId, dayOffRequestId: id, dates: record.dates, isApproved };
-  await notify(change, { pactId }, { type: 'day_off_resolved', ...fields });
+  await notifyMembers(change, { pactId }, { type: 'day_off_resolved', ...fields });
 }

@@ -5,7 +5,7 @@ import { assertRequestableDate } from '../../domain/days-off.js';
 import { ApiError } from '../../domain/errors.js';
 import type { VoteChoice } from '../../domain/polls.js';
 import { listParticipantDays } from '../days/queries.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { findPoll } from '../polls/queries.js';
 import { castVote, openPoll } from '../polls/service.js';
 import { lockMemberRound } from '../rounds/access.js';
@@ -43,7 +43,7 @@ export async function createDayOffRequest(
       await insertDayOffRecord(transaction, { pollId: id, participantId, dates });
       const fields = { personId: caller.id, dayOffRequestId: id, dates };
       const recipients = { pactId: pact.id, exceptUserId: caller.id };
-      await notify(change, recipients, { type: 'day_off_requested', ...fields });
+      await notifyMembers(change, recipients, { type: 'day_off_requested', ...fields });
     });
   });
   return getDayOffRequest(dependencies, caller.id, id);

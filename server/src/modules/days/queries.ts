@@ -1,4 +1,4 @@
-import { execute, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { ScorableDay } from '../../domain/days.js';
 import type { Habit } from '../../domain/habits/registry.js';
@@ -33,7 +33,7 @@ export async function insertParticipants(
   userIds: string[],
   days: ScheduledDay[],
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `WITH participant AS (
        INSERT INTO participants (round_id, user_id) SELECT $1, unnest($2::uuid[])
@@ -80,7 +80,7 @@ export async function updateWindows(
   transaction: Transaction,
   windows: ParticipantWindow[],
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE round_days SET opens_at = day."opensAt", closes_at = day."closesAt",
        target_at = day."targetAt", time_zone = day."timeZone",
@@ -114,7 +114,7 @@ export async function cancelRemainingDays(
   offReason: 'not_member' | 'ended',
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE round_days SET off_reason = $3, holiday_name = NULL,
        cancelled_at = CASE WHEN off_reason IS NULL THEN $4::timestamptz ELSE cancelled_at END

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { LIMITS } from '../../domain/limits.js';
 import { PACT_SUMMARY } from '../pacts/summary.js';
@@ -89,7 +89,7 @@ export async function insertRequest(
 ): Promise<boolean> {
   const text = `INSERT INTO help_requests (id, pact_id, user_id, created_at)
     VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING`;
-  return (await execute(transaction, text, [id, pactId, userId, now])) > 0;
+  return (await executeSql(transaction, text, [id, pactId, userId, now])) > 0;
 }
 
 /** Returns false when the id is taken. */
@@ -98,7 +98,7 @@ export async function insertReply(
   reply: HelpReplyRequest & { helpRequestId: string; userId: string },
   now: Date,
 ): Promise<boolean> {
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     transaction,
     `INSERT INTO help_replies (id, help_request_id, user_id, seal, text, created_at)
      VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,

@@ -2,7 +2,7 @@ import { runChange } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { getHabitRules } from '../../domain/habits/registry.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { assertPactOpen, createNotMemberError, requireMember } from '../pacts/access.js';
 import type { Caller } from '../users/caller.js';
 import { findRequest, insertReply, insertRequest, listReplies } from './queries.js';
@@ -34,7 +34,7 @@ export async function createHelpRequest(
 
     const request = { ...row, replies: [] };
     const notice = { type: 'help_requested', personId: caller.id, helpRequestId: id } as const;
-    await notify(change, { pactId, exceptUserId: caller.id }, notice);
+    await notifyMembers(change, { pactId, exceptUserId: caller.id }, notice);
     change.afterCommit((publisher) =>
       publisher.publishContent({ pactId, authorIds: [caller.id] }, 'help:new', request),
     );
@@ -66,7 +66,7 @@ export function createHelpReply(
 
     const { pactId } = reply;
     const notice = { type: 'help_replied', personId: caller.id, ...fields } as const;
-    await notify(change, { pactId, userId: requesterId }, notice);
+    await notifyMembers(change, { pactId, userId: requesterId }, notice);
     const authorIds = [caller.id, requesterId];
     change.afterCommit((publisher) =>
       publisher.publishContent({ pactId, authorIds }, 'help:reply', reply),

@@ -21,7 +21,7 @@ function queueItem(change: Change, { userId, item }: StoredItem): void {
 }
 
 /** Stores one inbox item per recipient, and sends each as `inbox:new` after the commit. */
-export async function notify(
+export async function notifyMembers(
   change: Change,
   recipients: Recipients,
   notice: Notice<Exclude<InboxItem, AccountItem>>,
@@ -30,7 +30,7 @@ export async function notify(
   for (const item of items) queueItem(change, item);
 }
 
-/** Like `notify`, for an item that belongs to no pact. */
+/** Like `notifyMembers`, for an item that belongs to no pact. */
 export async function notifyUser(
   change: Change,
   userId: string,

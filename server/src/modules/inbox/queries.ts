@@ -1,4 +1,4 @@
-import { execute, queryRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { LIMITS } from '../../domain/limits.js';
 import { getCursorValues, type Cursor } from '../../http/cursor.js';
@@ -55,7 +55,7 @@ export async function updateItemsAsRead(
   userId: string,
   selection: { upTo?: Date; itemId?: string },
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `UPDATE inbox_items SET is_read = true
      WHERE user_id = $1 AND NOT is_read AND (created_at <= $2 OR id = $3)`,
@@ -68,7 +68,7 @@ export async function deletePactItems(
   { pactId, userId }: { pactId: string; userId: string },
 ): Promise<void> {
   const text = 'DELETE FROM inbox_items WHERE user_id = $1 AND pact_id = $2';
-  await execute(transaction, text, [userId, pactId]);
+  await executeSql(transaction, text, [userId, pactId]);
 }
 
 export async function deleteJoinRequestItems(
@@ -77,11 +77,11 @@ export async function deleteJoinRequestItems(
 ): Promise<void> {
   const text = `DELETE FROM inbox_items
     WHERE person_id = $1 AND pact_id = $2 AND fields->>'type' = 'join_requested'`;
-  await execute(transaction, text, [requester.userId, requester.pactId]);
+  await executeSql(transaction, text, [requester.userId, requester.pactId]);
 }
 
 export async function deleteExpiredItems(database: Database, now: Date): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     'DELETE FROM inbox_items WHERE created_at < $1::timestamptz - make_interval(days => $2)',
     [now, LIMITS.inboxRetentionDays],

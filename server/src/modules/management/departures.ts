@@ -1,7 +1,7 @@
 import { queuePactUpdate, runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { deletePactItems } from '../inbox/queries.js';
 import { findMembershipStatus, upsertMembership } from '../memberships/queries.js';
 import type { MemberParams } from '../memberships/schemas.js';
@@ -48,6 +48,6 @@ export function removeMember(
     if (status === 'left') return;
     if (status !== 'active') throw createMemberNotFoundError();
     await endMembership(change, pact, membership.userId);
-    await notify(change, { ...membership, status: 'left' }, { type: 'member_removed' });
+    await notifyMembers(change, { ...membership, status: 'left' }, { type: 'member_removed' });
   });
 }

@@ -2,7 +2,7 @@ import { queuePactUpdate, runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { generateInviteCode } from '../invites/codes.js';
 import {
   cancelHiddenRequests,
@@ -74,7 +74,7 @@ export async function transferPact(
     if (status !== 'active' || userId === caller.id) throw createMemberNotFoundError();
     await updateOwner(transaction, pactId, userId);
     notifyCancelledRequesters(change, pactId, await cancelHiddenRequests(transaction, [pactId]));
-    await notify(change, membership, { type: 'ownership_received' });
+    await notifyMembers(change, membership, { type: 'ownership_received' });
     queuePactUpdate(change, pactId);
   });
   return getPact(dependencies, caller, pactId);
@@ -85,7 +85,7 @@ export const endPact: PactAction = (dependencies, caller, pactId) =>
     if (hasPactEnded(pact)) return;
     await updatePactState(change.transaction, pactId, 'ended');
     notifyCancelledRequesters(change, pactId, await cancelPactRequests(change.transaction, pactId));
-    await notify(change, { pactId, exceptUserId: caller.id }, { type: 'pact_ended' });
+    await notifyMembers(change, { pactId, exceptUserId: caller.id }, { type: 'pact_ended' });
     await endActiveRound(change, pactId);
   });
 

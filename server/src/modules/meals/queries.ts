@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Meal, MealSlot, MealSlotRequest } from './schemas.js';
 
@@ -48,7 +48,7 @@ export async function getMeal(
 
 /** Returns false when the id is taken. */
 export async function insertSlot(transaction: Transaction, slot: SlotRecord): Promise<boolean> {
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     transaction,
     `INSERT INTO meal_slots (id, round_id, starts_at, created_at) VALUES ($1, $2, $3, $4)
      ON CONFLICT (id) DO NOTHING`,
@@ -58,7 +58,7 @@ export async function insertSlot(transaction: Transaction, slot: SlotRecord): Pr
 }
 
 export async function deleteSlot(transaction: Transaction, slotId: string): Promise<void> {
-  await execute(transaction, 'DELETE FROM meal_slots WHERE id = $1', [slotId]);
+  await executeSql(transaction, 'DELETE FROM meal_slots WHERE id = $1', [slotId]);
 }
 
 /** Returns false when the slot was already the confirmed one. */
@@ -68,7 +68,7 @@ export async function updateConfirmedSlot(
 ): Promise<boolean> {
   const text = `UPDATE rounds SET meal_slot_id = $2
     WHERE id = $1 AND meal_slot_id IS DISTINCT FROM $2`;
-  return (await execute(transaction, text, [slot.roundId, slot.id])) > 0;
+  return (await executeSql(transaction, text, [slot.roundId, slot.id])) > 0;
 }
 
 export async function insertPick(
@@ -77,7 +77,7 @@ export async function insertPick(
   userId: string,
 ): Promise<void> {
   const text = 'INSERT INTO meal_picks (slot_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING';
-  await execute(transaction, text, [slotId, userId]);
+  await executeSql(transaction, text, [slotId, userId]);
 }
 
 export async function deletePick(
@@ -86,5 +86,5 @@ export async function deletePick(
   userId: string,
 ): Promise<void> {
   const text = 'DELETE FROM meal_picks WHERE slot_id = $1 AND user_id = $2';
-  await execute(transaction, text, [slotId, userId]);
+  await executeSql(transaction, text, [slotId, userId]);
 }

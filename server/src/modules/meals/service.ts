@@ -2,7 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import type { Caller } from '../users/caller.js';
 import { changeMeal, changeSlot } from './changes.js';
 import {
@@ -60,7 +60,7 @@ export function proposeSlot(
 
     if (slots.some((slot) => addMilliseconds(slot.createdAt, PROPOSAL_INTERVAL_MS) > now)) return;
     const notice = { type: 'meal_proposed', roundId, roundIndex: index } as const;
-    await notify(change, { pactId, exceptUserId: caller.id }, notice);
+    await notifyMembers(change, { pactId, exceptUserId: caller.id }, notice);
   });
 }
 
@@ -87,6 +87,6 @@ export const confirmSlot: SlotAction = (dependencies, caller, slotId) => {
     if (!(await updateConfirmedSlot(change.transaction, slot))) return;
     const mealTime = slot.startsAt.toISOString();
     const notice = { type: 'meal_confirmed', roundId: id, roundIndex: index, mealTime } as const;
-    await notify(change, { pactId, exceptUserId: caller.id }, notice);
+    await notifyMembers(change, { pactId, exceptUserId: caller.id }, notice);
   });
 };

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { JoinRequest, MemberParams } from './schemas.js';
 
@@ -27,7 +27,7 @@ export async function upsertMembership(
   status: MembershipStatus,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `INSERT INTO memberships AS existing (pact_id, user_id, status, requested_at, joined_at)
      VALUES ($1, $2, $3, $4, CASE WHEN $3 = 'active' THEN $4::timestamptz END)

@@ -2,7 +2,7 @@ import { queuePactUpdate, runChange } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
 import { createPactTypeEvent } from '../../domain/traits.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { deleteJoinRequestItems } from '../inbox/queries.js';
 import { requireInvitedPact } from '../invites/service.js';
 import { assertPactOpen, isPactFull, lockOwnedPact } from '../pacts/access.js';
@@ -41,7 +41,7 @@ export async function requestToJoin(
     if (!caller.hasCheckedIn)
       await referUser(change, { inviteeId: caller.id, inviterId: pact.owner.id });
     const notice = { type: 'join_requested', personId: caller.id } as const;
-    await notify(change, { pactId, userId: pact.owner.id }, notice);
+    await notifyMembers(change, { pactId, userId: pact.owner.id }, notice);
     queuePactUpdate(change, pactId, [caller.id]);
   });
   return getPact(dependencies, caller, pactId);
@@ -84,7 +84,7 @@ export function approveRequest(
     await joinActiveRound(transaction, pact, userId, now);
     await recordTraitEvent(change, userId, createPactTypeEvent(pact));
     change.afterCommit((publisher) => publisher.subscribeToPact(userId, pactId));
-    await notify(change, membership, { type: 'join_approved' });
+    await notifyMembers(change, membership, { type: 'join_approved' });
     queuePactUpdate(change, pactId, [userId]);
   });
 }
@@ -101,7 +101,7 @@ export function denyRequest(
     if (status === 'denied') return;
     assertPending(status);
     await upsertMembership(transaction, membership, 'denied', now);
-    await notify(change, { ...membership, status: 'denied' }, { type: 'join_denied' });
+    await notifyMembers(change, { ...membership, status: 'denied' }, { type: 'join_denied' });
     queuePactUpdate(change, membership.pactId, [membership.userId]);
   });
 }

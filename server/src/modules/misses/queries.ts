@@ -1,4 +1,4 @@
-import { execute, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryRows, type Database } from '../../db/query.js';
 import { PACT_SUMMARY } from '../pacts/summary.js';
 import type { Miss, MissKey } from './schemas.js';
 
@@ -21,7 +21,7 @@ export async function updateMissesAsSeen(
   userId: string,
   misses: MissKey[],
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `UPDATE round_days SET is_miss_seen = true
      FROM json_to_recordset($2) AS miss ("roundId" uuid, date date)

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { selectPactSummary } from '../pacts/summary.js';
@@ -48,7 +48,7 @@ export async function insertNudge(
   nudge: NudgeKey & { targetUserId: string },
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `INSERT INTO nudges (participant_id, date, from_user_id, target_user_id, created_at)
      VALUES ($1, $2, $3, $4, $5)`,

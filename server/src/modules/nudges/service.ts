@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { getDayStatus } from '../../domain/days.js';
 import { ApiError } from '../../domain/errors.js';
 import { listParticipantDays } from '../days/queries.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { findFriendParticipantId, lockMemberRound } from '../rounds/access.js';
 import type { Caller } from '../users/caller.js';
 import { findNudge, insertNudge, type NudgeKey } from './queries.js';
@@ -45,7 +45,7 @@ export function createNudge(
     const nudge = await findNudge(transaction, key);
     if (!nudge) throw createNotFriendError();
     const notice = { type: 'nudge', personId: caller.id, roundId, date } as const;
-    await notify(change, { pactId: pact.id, userId: targetUserId }, notice);
+    await notifyMembers(change, { pactId: pact.id, userId: targetUserId }, notice);
     change.afterCommit((publisher) =>
       publisher.publish({ userIds: [targetUserId] }, 'nudge:new', nudge),
     );

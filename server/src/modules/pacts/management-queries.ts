@@ -1,4 +1,4 @@
-import { execute, queryRows } from '../../db/query.js';
+import { executeSql, queryRows } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { PactState } from './schemas.js';
 
@@ -22,7 +22,7 @@ export async function updatePactState(
   pactId: string,
   state: PactState,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE pacts SET state = $2 WHERE id = $1', [pactId, state]);
+  await executeSql(transaction, 'UPDATE pacts SET state = $2 WHERE id = $1', [pactId, state]);
 }
 
 export async function updateOwner(
@@ -30,7 +30,7 @@ export async function updateOwner(
   pactId: string,
   ownerId: string,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE pacts SET owner_id = $2 WHERE id = $1', [pactId, ownerId]);
+  await executeSql(transaction, 'UPDATE pacts SET owner_id = $2 WHERE id = $1', [pactId, ownerId]);
 }
 
 /** Returns false when a pact has the code. */
@@ -41,5 +41,5 @@ export async function updateInviteCode(
 ): Promise<boolean> {
   const text = `UPDATE pacts SET invite_code = $2
     WHERE id = $1 AND NOT EXISTS (SELECT FROM pacts WHERE invite_code = $2)`;
-  return (await execute(transaction, text, [pactId, code])) > 0;
+  return (await executeSql(transaction, text, [pactId, code])) > 0;
 }

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRow, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { MembershipStatus } from '../memberships/queries.js';
 import type { Person } from '../users/schemas.js';
@@ -57,7 +57,7 @@ export function findPactByInviteCode(database: Database, code: string): Promise<
 
 /** Serializes changes to a pact's state, memberships and round starts. Read the pact afterwards. */
 export async function lockPact(transaction: Transaction, pactId: string): Promise<void> {
-  await execute(transaction, 'SELECT FROM pacts WHERE id = $1 FOR NO KEY UPDATE', [pactId]);
+  await executeSql(transaction, 'SELECT FROM pacts WHERE id = $1 FOR NO KEY UPDATE', [pactId]);
 }
 
 export async function countMoneyPacts(
@@ -82,7 +82,7 @@ export async function insertPact(
   now: Date,
 ): Promise<boolean> {
   const { title, habit, days, holidayRegion, roundDays, maxMembers, stakes } = pact.terms;
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     transaction,
     `INSERT INTO pacts (id, owner_id, time_zone, invite_code, created_at,
        title, habit, days, holiday_region, round_days, max_members, stakes)
@@ -101,8 +101,9 @@ export async function activatePact(
   pactId: string,
   roundDays: number,
 ): Promise<void> {
-  await execute(transaction, `UPDATE pacts SET state = 'active', round_days = $2 WHERE id = $1`, [
-    pactId,
-    roundDays,
-  ]);
+  await executeSql(
+    transaction,
+    `UPDATE pacts SET state = 'active', round_days = $2 WHERE id = $1`,
+    [pactId, roundDays],
+  );
 }

@@ -1,4 +1,10 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import {
+  executeSql,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { getCursorValues, type Cursor } from '../../http/cursor.js';
@@ -46,7 +52,7 @@ export async function insertChat(
   chat: StartPetChatRequest & { date: LocalDate },
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `WITH pet AS (
        UPDATE pets SET last_chat_date = $2
@@ -70,7 +76,7 @@ export async function updateReplies(
   replyIndexes: number[],
 ): Promise<void> {
   const text = 'UPDATE pet_chats SET reply_indexes = $2 WHERE id = $1';
-  await execute(transaction, text, [chatId, replyIndexes]);
+  await executeSql(transaction, text, [chatId, replyIndexes]);
 }
 
 /** The user's present pacts that were joined, or whose round ended, from `since`. Newest first. */

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { addMilliseconds, DAY_MS } from '../../domain/dates.js';
 
@@ -8,7 +8,7 @@ export async function upsertPhoto(
   photo: { id: string; userId: string; jpeg: Buffer },
   now: Date,
 ): Promise<boolean> {
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     database,
     `INSERT INTO photos (id, user_id, jpeg, created_at) VALUES ($1, $2, $3, $4)
      ON CONFLICT (id) DO UPDATE SET created_at = $4 WHERE photos.user_id = $2`,
@@ -25,7 +25,7 @@ export async function attachPhoto(
 ): Promise<boolean> {
   const text = `UPDATE photos SET check_in_id = $2
     WHERE id = $1 AND user_id = $3 AND check_in_id IS NULL`;
-  return (await execute(transaction, text, [photoId, checkIn.id, checkIn.userId])) > 0;
+  return (await executeSql(transaction, text, [photoId, checkIn.id, checkIn.userId])) > 0;
 }
 
 /** A photo is visible to its uploader, and to the unblocked members of its check-in's pact. */
@@ -46,7 +46,7 @@ export function findVisiblePhoto(
 }
 
 export async function deleteOrphanPhotos(database: Database, now: Date): Promise<void> {
-  await execute(database, 'DELETE FROM photos WHERE check_in_id IS NULL AND created_at < $1', [
+  await executeSql(database, 'DELETE FROM photos WHERE check_in_id IS NULL AND created_at < $1', [
     addMilliseconds(now, -DAY_MS),
   ]);
 }

@@ -1,4 +1,10 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import {
+  executeSql,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Tally, VoteChoice } from '../../domain/polls.js';
 import type { RoundPolls } from '../../domain/round-states.js';
@@ -61,7 +67,7 @@ export async function insertPoll(
   now: Date,
 ): Promise<boolean> {
   const { id, kind, pactId, roundId, subjectId, openedBy, reason, closesAt } = poll;
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     transaction,
     `INSERT INTO polls (id, kind, pact_id, round_id, subject_id, opened_by, reason, closes_at,
        opened_at)
@@ -75,11 +81,11 @@ export async function insertVote(
   transaction: Transaction,
   vote: { pollId: string; userId: string; choice: VoteChoice },
 ): Promise<void> {
-  await execute(transaction, 'INSERT INTO votes (poll_id, user_id, choice) VALUES ($1, $2, $3)', [
-    vote.pollId,
-    vote.userId,
-    vote.choice,
-  ]);
+  await executeSql(
+    transaction,
+    'INSERT INTO votes (poll_id, user_id, choice) VALUES ($1, $2, $3)',
+    [vote.pollId, vote.userId, vote.choice],
+  );
 }
 
 /** A poll that the job reaches late still counts as resolved at its deadline. */
@@ -90,5 +96,5 @@ export async function updatePollResult(
   now: Date,
 ): Promise<void> {
   const text = 'UPDATE polls SET result = $2, resolved_at = least(closes_at, $3) WHERE id = $1';
-  await execute(transaction, text, [pollId, result, now]);
+  await executeSql(transaction, text, [pollId, result, now]);
 }

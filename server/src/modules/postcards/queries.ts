@@ -1,4 +1,10 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import {
+  executeSql,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { LIMITS } from '../../domain/limits.js';
@@ -125,5 +131,5 @@ export async function updatePostcardAsSeen(
 ): Promise<boolean> {
   const text =
     'UPDATE postcards SET is_seen = true WHERE user_id = $1 AND arrives_at <= $2 AND id = $3';
-  return (await execute(database, text, [userId, now, postcardId])) > 0;
+  return (await executeSql(database, text, [userId, now, postcardId])) > 0;
 }

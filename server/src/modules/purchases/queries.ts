@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Subscription } from '../../domain/entitlements.js';
 import type { VerifiedPurchase } from './verifier.js';
@@ -19,7 +19,7 @@ export async function upsertSubscription(
   userId: string,
   { subscriptionId, planId, trialEndsAt, expiresAt }: VerifiedPurchase,
 ): Promise<boolean> {
-  const rowCount = await execute(
+  const rowCount = await executeSql(
     transaction,
     `INSERT INTO subscriptions AS stored (id, user_id, plan_id, trial_ends_at, expires_at)
      VALUES ($1, $2, $3, $4, $5)

@@ -1,4 +1,10 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import {
+  executeSql,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { selectVisiblePerson } from '../users/queries.js';
 import type { Person } from '../users/schemas.js';
@@ -30,7 +36,7 @@ export async function updateMissingCode(
   userId: string,
   code: string,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `UPDATE users SET referral_code = $2 WHERE id = $1 AND referral_code IS NULL
        AND NOT EXISTS (SELECT FROM users WHERE referral_code = $2)`,
@@ -87,7 +93,7 @@ export async function lockReferralUsers(
   inviteeId: string,
   inviterId?: string,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `SELECT FROM users
      WHERE id IN ($1, coalesce($2, (SELECT inviter_id FROM referrals WHERE invitee_id = $1)))
@@ -102,7 +108,7 @@ export async function insertReferral(
   now: Date,
 ): Promise<void> {
   const text = 'INSERT INTO referrals (invitee_id, inviter_id, created_at) VALUES ($1, $2, $3)';
-  await execute(transaction, text, [inviteeId, inviterId, now]);
+  await executeSql(transaction, text, [inviteeId, inviterId, now]);
 }
 
 /** Returns the user's inviter, or null when there is none or the check-in is not the first. */
@@ -128,5 +134,5 @@ export async function claimReward(
 ): Promise<boolean> {
   const text =
     'UPDATE users SET referral_rewarded_at = $2 WHERE id = $1 AND referral_rewarded_at IS NULL';
-  return (await execute(transaction, text, [userId, now])) > 0;
+  return (await executeSql(transaction, text, [userId, now])) > 0;
 }

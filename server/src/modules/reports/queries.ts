@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { ReportDetails } from '../../mail/report-mail.js';
 import type { Report, ReportRequest } from './schemas.js';
 
@@ -29,7 +29,7 @@ export async function insertReport(
   now: Date,
 ): Promise<void> {
   const { id, reporterId, targetId, subjectType, subjectId, excerpt, reason, details } = report;
-  await execute(
+  await executeSql(
     database,
     `INSERT INTO reports (id, reporter_id, target_id, subject_type, subject_id, excerpt, reason,
        details, created_at, sends_at)
@@ -80,5 +80,5 @@ export function claimReport(
 }
 
 export async function markReportSent(database: Database, id: string): Promise<void> {
-  await execute(database, 'UPDATE reports SET sends_at = NULL WHERE id = $1', [id]);
+  await executeSql(database, 'UPDATE reports SET sends_at = NULL WHERE id = $1', [id]);
 }

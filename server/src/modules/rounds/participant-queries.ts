@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { DatedMiss } from '../../domain/misses.js';
 import type { Score } from '../../domain/standings.js';
@@ -53,14 +53,14 @@ export async function markParticipantLeft(
   userId: string,
 ): Promise<void> {
   const text = 'UPDATE participants SET has_left = true WHERE round_id = $1 AND user_id = $2';
-  await execute(transaction, text, [roundId, userId]);
+  await executeSql(transaction, text, [roundId, userId]);
 }
 
 export async function updateScores(
   transaction: Transaction,
   scores: (Score & { participantId: string; misses?: DatedMiss[] })[],
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE participants SET kept_count = score."keptCount", miss_count = score."missCount",
        misses = score.misses
@@ -77,5 +77,5 @@ export async function updateTreaters(
   participantIds: string[],
 ): Promise<void> {
   const text = 'UPDATE participants SET is_treater = (id = ANY ($2)) WHERE round_id = $1';
-  await execute(transaction, text, [roundId, participantIds]);
+  await executeSql(transaction, text, [roundId, participantIds]);
 }

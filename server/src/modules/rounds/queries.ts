@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { Habit } from '../../domain/habits/registry.js';
 import type { Holiday } from '../../domain/holidays.js';
@@ -100,7 +100,7 @@ export async function updateActiveRoundEnd(
   roundId: string,
   endsAt: Date,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE rounds SET ends_at = $2, settles_at = $2 WHERE id = $1', [
+  await executeSql(transaction, 'UPDATE rounds SET ends_at = $2, settles_at = $2 WHERE id = $1', [
     roundId,
     endsAt,
   ]);
@@ -111,7 +111,7 @@ export async function updateRoundPhase(
   roundId: string,
   phase: RoundPhase,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE rounds SET state = $2, settles_at = $3 WHERE id = $1', [
+  await executeSql(transaction, 'UPDATE rounds SET state = $2, settles_at = $3 WHERE id = $1', [
     roundId,
     phase.state,
     phase.settlesAt,
@@ -123,5 +123,5 @@ export async function markRoundRevised(
   roundId: string,
   now: Date,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE rounds SET revised_at = $2 WHERE id = $1', [roundId, now]);
+  await executeSql(transaction, 'UPDATE rounds SET revised_at = $2 WHERE id = $1', [roundId, now]);
 }

@@ -7,7 +7,7 @@ import { getHabitRules } from '../../domain/habits/registry.js';
 import { describeMisses } from '../../domain/misses.js';
 import type { Scorecard } from '../../domain/scoring.js';
 import { computeStandings, type Score } from '../../domain/standings.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import {
   listParticipants,
   updateScores,
@@ -73,10 +73,10 @@ export async function storeScores(change: Change, round: RoundRecord): Promise<v
 
   const { id: roundId, pactId, index: roundIndex } = round;
   if (participants.some((participant) => participant.storedScore === null)) {
-    await notify(change, { pactId }, { type: 'recap_ready', roundId, roundIndex });
+    await notifyMembers(change, { pactId }, { type: 'recap_ready', roundId, roundIndex });
   } else if (!isDeepStrictEqual(getVerdict(oldScores), verdict)) {
     await markRoundRevised(transaction, roundId, now);
-    await notify(change, { pactId }, { type: 'recap_revised', roundId, roundIndex });
+    await notifyMembers(change, { pactId }, { type: 'recap_revised', roundId, roundIndex });
   }
 }
 

@@ -6,7 +6,7 @@ import { countDaysBetween } from '../../domain/dates.js';
 import { ApiError, createIdConflictError } from '../../domain/errors.js';
 import { LIMITS } from '../../domain/limits.js';
 import { assertPactWithinPlan, assertPro, getPlan, hasPro } from '../../domain/plans.js';
-import { notify } from '../inbox/notify.js';
+import { notifyMembers } from '../inbox/notify.js';
 import { lockMembers } from '../memberships/queries.js';
 import { assertPactOpen, createNotMemberError, lockOwnedPact } from '../pacts/access.js';
 import { activatePact, countMoneyPacts, type PactRecord } from '../pacts/queries.js';
@@ -64,7 +64,11 @@ async function createRound(
   await activatePact(transaction, pactId, roundDays);
 
   const fields = { roundId: id, roundIndex: index, startDate: round.startDate, roundDays };
-  await notify(change, { pactId, exceptUserId: owner.id }, { type: 'round_started', ...fields });
+  await notifyMembers(
+    change,
+    { pactId, exceptUserId: owner.id },
+    { type: 'round_started', ...fields },
+  );
   queuePactUpdate(change, pactId);
   return toRound(round);
 }

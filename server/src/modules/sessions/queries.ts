@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import { ACCOUNT_COLUMNS, type Account } from '../users/queries.js';
 
 export interface SessionAccount extends Account {
@@ -10,7 +10,7 @@ export async function insertSession(
   database: Database,
   session: { userId: string; tokenHash: string; createdAt: Date; expiresAt: Date },
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     'INSERT INTO sessions (user_id, token_hash, created_at, expires_at) VALUES ($1, $2, $3, $4)',
     [session.userId, session.tokenHash, session.createdAt, session.expiresAt],
@@ -35,14 +35,14 @@ export async function updateSessionExpiry(
   sessionId: string,
   expiresAt: Date,
 ): Promise<void> {
-  await execute(database, 'UPDATE sessions SET expires_at = $2 WHERE id = $1', [
+  await executeSql(database, 'UPDATE sessions SET expires_at = $2 WHERE id = $1', [
     sessionId,
     expiresAt,
   ]);
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
-  await execute(database, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
+  await executeSql(database, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
 export function deleteExpiredSessions(database: Database, now: Date): Promise<{ id: string }[]> {

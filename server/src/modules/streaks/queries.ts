@@ -1,4 +1,4 @@
-import { execute, queryRow, type Database } from '../../db/query.js';
+import { executeSql, queryRow, type Database } from '../../db/query.js';
 import type { DateBounds } from '../../domain/date-bounds.js';
 import type { StreakCheckpoint } from '../../domain/streak.js';
 import { selectParticipations, type Participation } from '../history/queries.js';
@@ -49,7 +49,7 @@ export async function upsertCheckpoint(
   revision: number,
   { throughDate, count, lastKeptDate }: StreakCheckpoint,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `INSERT INTO streak_checkpoints AS stored (user_id, revision, through_date, count, last_kept_date)
      SELECT id, $2, $3, $4, $5 FROM users WHERE id = $1 FOR KEY SHARE

@@ -1,4 +1,10 @@
-import { execute, queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query.js';
+import {
+  executeSql,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Database,
+} from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { TRAIT_REWARDS, TRAITS } from '../../domain/traits.js';
 import type { Trait, TraitEvent, TraitScores } from '../../domain/traits.js';
@@ -57,7 +63,7 @@ export async function updatePersonality(
   personality: Trait,
 ): Promise<void> {
   const text = 'UPDATE pets SET personality = $2 WHERE user_id = $1';
-  await execute(transaction, text, [userId, personality]);
+  await executeSql(transaction, text, [userId, personality]);
 }
 
 export function getPetTraits(database: Database, userId: string): Promise<PetTraits> {

@@ -1,4 +1,4 @@
-import { execute, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { getCursorValues } from '../../http/cursor.js';
 import { PACT_SUMMARY } from '../pacts/summary.js';
@@ -68,7 +68,7 @@ export async function updateTreatMark(
   treatId: string,
   mark: { doneAt: Date; doneBy: string } | null,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE participants SET treat_done_at = $2, treat_done_by = $3
      WHERE id = $1 AND (treat_done_at IS NULL) <> ($2::timestamptz IS NULL)`,

@@ -1,4 +1,4 @@
-import { execute, type Database } from '../../db/query.js';
+import { executeSql, type Database } from '../../db/query.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { ScreenViews } from './schemas.js';
 
@@ -8,7 +8,7 @@ export async function addScreenViews(
   date: LocalDate,
   screenViews: ScreenViews[],
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `INSERT INTO screen_views (date, screen, view_count)
      SELECT $1, screen, sum(count) FROM json_to_recordset($2) AS views (screen text, count int)

@@ -1,9 +1,9 @@
-import { execute } from '../../db/query.js';
+import { executeSql } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 
 export async function ownsOpenPact(transaction: Transaction, userId: string): Promise<boolean> {
   const text = `SELECT FROM pacts WHERE owner_id = $1 AND state IN ('recruiting', 'active')`;
-  return (await execute(transaction, text, [userId])) > 0;
+  return (await executeSql(transaction, text, [userId])) > 0;
 }
 
 /** What the foreign keys do not do by themselves when the user `$1` is deleted, in order. */
@@ -27,5 +27,5 @@ const DELETION_STATEMENTS = [
 ];
 
 export async function deleteUser(transaction: Transaction, userId: string): Promise<void> {
-  for (const statement of DELETION_STATEMENTS) await execute(transaction, statement, [userId]);
+  for (const statement of DELETION_STATEMENTS) await executeSql(transaction, statement, [userId]);
 }

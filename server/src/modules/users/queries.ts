@@ -1,4 +1,4 @@
-import { execute, queryRow, type Database } from '../../db/query.js';
+import { executeSql, queryRow, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
 import { INITIAL_GENTLE_SCORE } from '../../domain/traits.js';
 import type { Pet, User } from './schemas.js';
@@ -35,7 +35,7 @@ export async function updateProfile(
   transaction: Transaction,
   profile: Pick<Account, 'id' | 'displayName' | 'timeZone' | 'usageStats'>,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     'UPDATE users SET display_name = $2, time_zone = $3, usage_stats = $4 WHERE id = $1',
     [profile.id, profile.displayName, profile.timeZone, profile.usageStats],
@@ -47,7 +47,10 @@ export async function updateProUntil(
   userId: string,
   proUntil: Date,
 ): Promise<void> {
-  await execute(transaction, 'UPDATE users SET pro_until = $2 WHERE id = $1', [userId, proUntil]);
+  await executeSql(transaction, 'UPDATE users SET pro_until = $2 WHERE id = $1', [
+    userId,
+    proUntil,
+  ]);
 }
 
 /** Locks the users in id order. */
@@ -55,7 +58,7 @@ export async function incrementContentVersions(
   transaction: Transaction,
   userIds: string[],
 ): Promise<void> {
-  await execute(
+  await executeSql(
     transaction,
     `UPDATE users SET content_version = content_version + 1
      WHERE id IN (SELECT id FROM users WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE)`,
@@ -69,7 +72,7 @@ export async function upsertPet(
   pet: Pet,
   now: Date,
 ): Promise<void> {
-  await execute(
+  await executeSql(
     database,
     `INSERT INTO pets (user_id, species, name, created_at, gentle_score) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (user_id) DO UPDATE SET species = $2, name = $3`,
