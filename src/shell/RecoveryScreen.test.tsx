@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { checkInQueueStore, enqueueCheckIn } from '@/features/check-ins/model/checkInQueue';
 import * as petHero from '@/features/home/ui/PetHero';
 import { moodStore } from '@/features/mood/model/moodStore';
 import { apiMock } from '@test/apiMock';
-import { buildHome, buildPact, buildUser, NOW, TODAY } from '@test/builders';
+import { buildCheckIn, buildHome, buildPact, buildUser, NOW, TODAY } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { buildMoodEntries, storeMoods } from '@test/storedMoods';
 import { QUERY_CACHE_KEY, readStoredQueryCache, storeQueryCache } from '@test/storedQueryCache';
@@ -63,6 +63,16 @@ describe.each(Object.entries(DAMAGED_CACHES))('a saved cache with %s', (_name, s
     await act(() => moodStore.loadUser('user-1'));
     expect(moodStore.getValue()).toEqual(buildMoodEntries({ mood: 5 }));
   });
+});
+
+test('a closed screen’s damaged cache does not block the queue', async () => {
+  await storeQueryCache([['pact-list'], { pacts: 'none' }]);
+  apiMock.onPost('/checkins').reply(201, buildCheckIn());
+  await renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Check in: Read 20 pages' }));
+  fireEvent.press(await screen.findByLabelText('Check in'));
+  await screen.findByText('Sealed!');
+  await waitFor(() => expect(checkInQueueStore.getValue()).toEqual([]));
 });
 
 test('shows the recovery screen for a render error that the cache did not cause', async () => {

@@ -37,3 +37,10 @@ test('also changes a response that was in flight', async () => {
   await new Promise(setImmediate);
   expect(queryClient.getQueryData(queryKey)).toEqual(['Sora', 'Theo']);
 });
+
+test('discards data for which the patch throws', () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  queryClient.setQueryData(queryKey, 42);
+  patchQuery(queryKey, addTheo);
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+});

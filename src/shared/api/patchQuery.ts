@@ -6,8 +6,14 @@ import { queryClient } from './queryClient';
 function applyPatch<Data>(query: Query<Data>, patch: (data: Data) => Data): void {
   const { data, dataUpdatedAt, isInvalidated } = query.state;
   if (data === undefined) return;
-  queryClient.setQueryData(query.queryKey, patch(data), { updatedAt: dataUpdatedAt });
-  if (isInvalidated) query.invalidate();
+  try {
+    queryClient.setQueryData(query.queryKey, patch(data), { updatedAt: dataUpdatedAt });
+    if (isInvalidated) query.invalidate();
+  } catch (error) {
+    // Damaged saved data must not fail the caller, such as the sender of the check-in queue.
+    console.warn(`Discarded the query ${query.queryHash}, because its patch threw.`, error);
+    void queryClient.resetQueries({ queryKey: query.queryKey, exact: true });
+  }
 }
 
 /**
