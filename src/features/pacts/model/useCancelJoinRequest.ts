@@ -19,8 +19,9 @@ function removeCachedPact(pactId: string): () => void {
   );
   queryClient.setQueryData(pactListQuery.queryKey, pacts?.filter(isOtherPact));
   return () => {
-    queryClient.setQueryData(homeQuery.queryKey, home);
-    queryClient.setQueryData(pactListQuery.queryKey, pacts);
+    // A sign-out aborts the request and empties the cache, which must then stay empty.
+    queryClient.setQueryData(homeQuery.queryKey, (cachedHome) => cachedHome && home);
+    queryClient.setQueryData(pactListQuery.queryKey, (cachedPacts) => cachedPacts && pacts);
   };
 }
 
