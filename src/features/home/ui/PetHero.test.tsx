@@ -87,7 +87,7 @@ test('offers a gift seal in the check-in sheet', async () => {
   expect(await screen.findByRole('radio', { name: 'Seal 🌈' })).toBeOnTheScreen();
 });
 
-test('the idle pet causes no render', async () => {
+test('no timer of Home renders the idle pet', async () => {
   const renderSpy = jest.spyOn(roamingPet, 'RoamingPet');
   await renderHome();
   await advanceTime(1000);

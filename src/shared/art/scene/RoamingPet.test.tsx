@@ -1,10 +1,22 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { MOTION_PROFILES } from '../pet/motionProfiles';
 import { RoamingPet } from './RoamingPet';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+// The default for tests is reduced motion, under which nothing animates.
+jest.mock('../motion/useIsMotionEnabled', () => ({ useIsMotionEnabled: () => true }));
 jest.useFakeTimers();
+
+test('hops after a rest', () => {
+  const { restMs, hopMs } = MOTION_PROFILES.energetic.roaming;
+  render(<RoamingPet species="shiba" size={150} personality="energetic" />);
+  act(() => jest.advanceTimersByTime(restMs + hopMs / 2));
+  const [, petView] = screen.root.findAllByType('View');
+  const { translateY } = Object.assign({}, ...getAnimatedStyle(petView).transform);
+  expect(translateY).toBeLessThan(-1);
+});
 
 test('does not render again while it idles and roams', () => {
   const onRender = jest.fn();
