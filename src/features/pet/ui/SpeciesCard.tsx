@@ -8,6 +8,7 @@ import type { Species } from '@/shared/art/pet/types';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
 import type { Tone } from '@/shared/theme/tones';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
 import { Column } from '@/shared/ui/Stack';
@@ -32,6 +33,7 @@ type Props = {
 export function SpeciesCard({ species, petSize, isSelected, isLocked, onPress }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const { haptics } = useAdapters();
+  const isStacked = useIsTextLarge();
   const name = t(`onboarding.species.${species}.name`);
   const description = t(`onboarding.species.${species}.description`);
   const outlineColor = isSelected ? tones.brand.graphic : colors.border;
@@ -47,12 +49,16 @@ export function SpeciesCard({ species, petSize, isSelected, isLocked, onPress }:
       label={`${isLocked ? t('paywall.lockedOption', { option: name }) : name}. ${description}`}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: outlineColor }]}
+      style={[
+        styles.card,
+        !isStacked && styles.row,
+        { backgroundColor: colors.surface, borderColor: outlineColor },
+      ]}
     >
       <View style={[styles.portrait, { backgroundColor: tones[BACKDROP_TONES[species]].fill }]}>
         <AnimatedPet species={species} size={petSize} expression={isSelected ? 'happy' : 'idle'} />
       </View>
-      <Column fill gap="xs" style={styles.description}>
+      <Column gap="xs" style={isStacked ? styles.stackedText : styles.inlineText}>
         <Text variant="title">{name}</Text>
         <Text tone="neutral">{description}</Text>
       </Column>
@@ -72,14 +78,20 @@ export function SpeciesCard({ species, petSize, isSelected, isLocked, onPress }:
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    gap: space.lg,
-    padding: space.sm,
-    borderRadius: radius.xl,
-    borderWidth: 2,
+  card: { padding: space.sm, borderRadius: radius.xl, borderWidth: 2 },
+  row: { flexDirection: 'row', gap: space.lg },
+  portrait: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
   },
-  portrait: { justifyContent: 'center', paddingVertical: space.md, borderRadius: radius.lg },
-  description: { justifyContent: 'center', paddingVertical: space.xl, paddingRight: space.sm },
+  stackedText: { padding: space.sm },
+  inlineText: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: space.xl,
+    paddingRight: space.sm,
+  },
   indicator: { position: 'absolute', top: space.md, right: space.md },
 });
