@@ -52,7 +52,7 @@ test('a step goal', async ({ server, clock, openPhone }) => {
   const { page } = phone;
   const steps = [{ ...createInterval('08:00', '18:00'), count: 9340, sourceId: 'phone' }];
   await setHealthSamples(page, { steps });
-  await expect((await openCheckInSheet(page)).getByText(/to go until/)).toBeVisible();
+  await expect((await openCheckInSheet(page)).getByText(/more to reach/)).toBeVisible();
   await capture(page, 'health-steps-short');
 
   await phone.restart('/new-pact');
@@ -88,7 +88,7 @@ test('a workout that is too short', async ({ server, clock, openPhone }) => {
   await clock.set(EVENING);
   const { page } = await openPhone({ user: joon, path });
   await setHealthSamples(page, { workouts: [createInterval('07:00', '07:18')] });
-  await expect((await openCheckInSheet(page)).getByText(/12 min to go/)).toBeVisible();
+  await expect((await openCheckInSheet(page)).getByText(/12 more to reach/)).toBeVisible();
   await capture(page, 'health-workout-short');
 });
 

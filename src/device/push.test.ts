@@ -28,7 +28,7 @@ function buildResponse(recipient) {
   return { notification: { request: { content: { data: { recipient, target } } } } };
 }
 
-function subscribe() {
+function subscribeToTaps() {
   const listener = jest.fn();
   push.onReceive(listener);
   const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.calls[0];
@@ -113,19 +113,19 @@ test('cancels a notification whether it is pending or delivered', async () => {
 });
 
 test('reports the target of a tap', () => {
-  const { listener, emitResponse } = subscribe();
+  const { listener, emitResponse } = subscribeToTaps();
   emitResponse(buildResponse('user-1'));
   expect(listener).toHaveBeenCalledWith(target);
 });
 
 test('ignores a tap on another account’s notification', () => {
-  const { listener, emitResponse } = subscribe();
+  const { listener, emitResponse } = subscribeToTaps();
   emitResponse(buildResponse('user-2'));
   expect(listener).not.toHaveBeenCalled();
 });
 
 test('consumes the tap that started the app', () => {
   Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse('user-1'));
-  expect(subscribe().listener).toHaveBeenCalledWith(target);
+  expect(subscribeToTaps().listener).toHaveBeenCalledWith(target);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

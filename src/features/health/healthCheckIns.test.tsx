@@ -42,7 +42,7 @@ describe('workouts', () => {
 
   test('shows how far short a workout is', async () => {
     await renderWorkoutSheet(createFakeHealth({ workouts: [buildInterval('07:00', '07:18')] }));
-    expect(await screen.findByText('12 min to go until 30')).toBeOnTheScreen();
+    expect(await screen.findByText('12 more to reach 30 min')).toBeOnTheScreen();
     expect(screen.queryByLabelText(ACCEPT_LABEL)).toBeNull();
   });
 
@@ -65,7 +65,7 @@ describe('steps', () => {
 
   test('shows how many are left', async () => {
     await renderStepSheet(6500);
-    expect(await screen.findByText('1,500 to go until 8,000')).toBeOnTheScreen();
+    expect(await screen.findByText('1,500 more to reach 8,000')).toBeOnTheScreen();
   });
 });
 
@@ -125,7 +125,7 @@ describe('access', () => {
   test.each([
     ['denied', /Access to Apple Health is off/],
     ['unavailable', /isn’t available on this phone/],
-    ['undisclosed', /check that Pawpact may read it/],
+    ['undisclosed', /Check Pawpact’s access/],
   ])('explains %s and keeps the manual check-in', async (permission, expected) => {
     await renderWorkoutSheet(createFakeHealth({}, permission));
     expect(await screen.findByText(expected)).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
 import type { HealthSource } from '@/shared/adapters/HealthSource';
@@ -11,13 +12,14 @@ import { countMinutes, countSteps, listSleepSessions } from './samples';
 /** A value is null when nothing was recorded. Sleep belongs to the date on which it ended. */
 export type DailyHealth = { stepCount: number | null; sleepMinutes: number | null };
 
-function groupByDate<Item>(items: Item[], getTimeMs: (item: Item) => number): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
+/** Keyed by the local date's first instant, because formatting a date for each sample is slow. */
+function groupByDate<Item>(items: Item[], getTimeMs: (item: Item) => number): Map<number, Item[]> {
+  const groups = new Map<number, Item[]>();
   for (const item of items) {
-    const date = toDateString(new Date(getTimeMs(item)));
-    const group = groups.get(date) ?? [];
+    const dayStartMs = startOfDay(getTimeMs(item)).getTime();
+    const group = groups.get(dayStartMs) ?? [];
     group.push(item);
-    groups.set(date, group);
+    groups.set(dayStartMs, group);
   }
   return groups;
 }
@@ -35,15 +37,17 @@ export async function readDailyHealth(
   const stepsByDate = groupByDate(steps, ({ startMs }) => startMs);
   const sessionsByDate = groupByDate(listSleepSessions(sleep), ({ endMs }) => endMs);
 
-  function summarizeDate(date: string): DailyHealth {
-    const dateSteps = stepsByDate.get(date);
-    const dateSleep = sessionsByDate.get(date)?.flatMap(({ samples }) => samples);
+  function summarizeDate(dayStart: Date): DailyHealth {
+    const dateSteps = stepsByDate.get(dayStart.getTime());
+    const dateSleep = sessionsByDate.get(dayStart.getTime())?.flatMap(({ samples }) => samples);
     return {
       stepCount: dateSteps ? countSteps(dateSteps) : null,
       sleepMinutes: dateSleep ? countMinutes(dateSleep) : null,
     };
   }
 
-  const dates = eachDayOfInterval({ start, end }).map(toDateString);
-  return Object.fromEntries(dates.map((date) => [date, summarizeDate(date)]));
+  const dayStarts = eachDayOfInterval({ start, end });
+  return Object.fromEntries(
+    dayStarts.map((dayStart) => [toDateString(dayStart), summarizeDate(dayStart)]),
+  );
 }
