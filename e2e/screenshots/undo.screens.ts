@@ -71,15 +71,15 @@ test('a kept check-in after its window, on a small phone', async ({ server, cloc
   const { page } = phone;
   const undoButton = page.getByRole('button', { name: /^Kept at .* · Undo$/ });
   await expect(undoButton).toBeVisible();
-  await capture(page, 'undo-action-bar-320');
+  await capture(page, 'undo-action-bar');
 
   await undoButton.click();
   await clock.advance({ hours: 1 });
   await expect(page.getByText(/can’t be taken back any more/)).toBeInViewport();
-  await capture(page, 'undo-expired-320');
+  await capture(page, 'undo-expired');
 
   await phone.restart();
   await openKeptSheet(page);
   await expect(page.getByText(/yours to keep/)).toBeInViewport();
-  await capture(page, 'undo-kept-closed-320');
+  await capture(page, 'undo-kept-closed');
 });

@@ -16,7 +16,7 @@ async function loadUserData(userId: string): Promise<PersistedCache> {
 
 async function unloadUserData(cache: PersistedCache): Promise<void> {
   userStores.forEach((store) => store.unloadUser());
-  await cache.erase();
+  await cache.eraseStoredCache();
 }
 
 /** Restores the session, and keeps the loaded user data in step with the signed-in account. */

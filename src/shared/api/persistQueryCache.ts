@@ -89,7 +89,7 @@ function isResponse(event: QueryCacheNotifyEvent): boolean {
   return !event.action.manual && !event.query.meta?.isMemoryOnly;
 }
 
-export type PersistedCache = { stopSaving: () => void; erase: () => Promise<void> };
+export type PersistedCache = { stopSaving: () => void; eraseStoredCache: () => Promise<void> };
 
 /** Restores the cache of `userId` and keeps it saved. */
 export async function persistQueryCache(userId: string): Promise<PersistedCache> {
@@ -111,11 +111,11 @@ export async function persistQueryCache(userId: string): Promise<PersistedCache>
     unsubscribeFromFocus();
   }
 
-  async function erase(): Promise<void> {
+  async function eraseStoredCache(): Promise<void> {
     stopSaving();
     discardQueryCache();
     await options.persister.removeClient();
   }
 
-  return { stopSaving, erase };
+  return { stopSaving, eraseStoredCache };
 }

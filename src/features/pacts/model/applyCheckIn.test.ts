@@ -60,7 +60,7 @@ test('applying check-ins a second time changes nothing', () => {
 
   fc.assert(
     fc.property(fc.array(checkInArbitrary), (checkIns) => {
-      const applyAll = (data) =>
+      const applyAllCheckIns = (data) =>
         checkIns.reduce(
           (result, checkIn) => ({
             home: applyCheckInToHome(result.home, checkIn, VIEWER_ID),
@@ -68,11 +68,11 @@ test('applying check-ins a second time changes nothing', () => {
           }),
           data,
         );
-      const once = applyAll({
+      const once = applyAllCheckIns({
         home: { ...home, pacts: [pact] },
         detail: buildPactDetail({ pact }),
       });
-      expect(applyAll(once)).toEqual(once);
+      expect(applyAllCheckIns(once)).toEqual(once);
     }),
     { seed: 1 },
   );

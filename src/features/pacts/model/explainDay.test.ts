@@ -3,7 +3,7 @@ import { buildCheckIn, buildDay, buildGridRow, buildPact, buildTerms, NOW } from
 
 import { explainDay } from './explainDay';
 
-function explain(day: Partial<Day>, overrides = {}) {
+function explainTestDay(day: Partial<Day>, overrides = {}) {
   const context = {
     pact: buildPact(),
     row: buildGridRow(),
@@ -42,12 +42,12 @@ test.each<[string, Partial<Day>, string]>([
     'voted',
   ],
 ])('explains %s', (_name, day, expectedText) => {
-  expect(explain(day).reasons.join(' ')).toContain(expectedText);
+  expect(explainTestDay(day).reasons.join(' ')).toContain(expectedText);
 });
 
 test('explains a day after the member left', () => {
   const day = { date: '2027-01-21', status: 'off', offReason: 'not_member' } as const;
-  expect(explain(day, { row: buildGridRow({ hasLeft: true }) }).reasons[0]).toContain(
+  expect(explainTestDay(day, { row: buildGridRow({ hasLeft: true }) }).reasons[0]).toContain(
     'No longer in the pact',
   );
 });
@@ -60,13 +60,13 @@ test('explains a manual arrival', () => {
     allowManualArrival: true,
   } as const;
   const pact = buildPact({ terms: buildTerms({ habit }) });
-  expect(explain({ status: 'kept', checkIn: buildCheckIn() }, { pact }).reasons[1]).toContain(
-    'without location',
-  );
+  expect(
+    explainTestDay({ status: 'kept', checkIn: buildCheckIn() }, { pact }).reasons[1],
+  ).toContain('without location');
 });
 
 test('gives the window in the member’s zone and on the viewer’s clock', () => {
-  const { facts } = explain({
+  const { facts } = explainTestDay({
     timeZone: 'Asia/Seoul',
     opensAt: '2027-01-18T15:00:00.000Z',
     closesAt: '2027-01-19T14:59:59.999Z',

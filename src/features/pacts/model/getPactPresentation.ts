@@ -25,7 +25,7 @@ type ViewerRound = NonNullable<Pact['round']>;
 
 const URGENT_TIME_LEFT_MS = 2 * 60 * 60 * 1000;
 
-function present(
+function buildPresentation(
   badge: PillProps,
   action: PactAction | null = null,
   secondaryAction: PactAction | null = null,
@@ -74,18 +74,18 @@ function presentRunningRound(pact: Pact, round: ViewerRound, now: Date): PactPre
   if (day && day.offReason !== 'not_member') {
     const state = getDayState(pact, day, now);
     return {
-      ...present(getDayBadge(day, state, now), getDayAction(pact, day, state), 'invite'),
+      ...buildPresentation(getDayBadge(day, state, now), getDayAction(pact, day, state), 'invite'),
       today: day.status === 'off' ? null : { day, state },
     };
   }
 
   const firstDay = round.days.find((each) => getDayState(pact, each, now) === 'upcoming');
-  if (!firstDay) return present({ text: t('pacts.badge.finishing'), icon: 'hourglass' });
+  if (!firstDay) return buildPresentation({ text: t('pacts.badge.finishing'), icon: 'hourglass' });
   const text =
     firstDay.date === toDateString(addDays(now, 1))
       ? t('pacts.badge.startsTomorrow')
       : t('pacts.badge.startsOn', { date: formatDate(firstDay.date) });
-  return present({ text, tone: 'info', icon: 'flag' }, null, 'invite');
+  return buildPresentation({ text, tone: 'info', icon: 'flag' }, null, 'invite');
 }
 
 function presentRound(pact: Pact, round: ViewerRound, now: Date): PactPresentation {
@@ -94,29 +94,50 @@ function presentRound(pact: Pact, round: ViewerRound, now: Date): PactPresentati
     case 'active':
       return presentRunningRound(pact, round, now);
     case 'voting':
-      return present({ text: t('pacts.badge.voting'), tone: 'violet' }, 'viewRecap', ownerAction);
+      return buildPresentation(
+        { text: t('pacts.badge.voting'), tone: 'violet' },
+        'viewRecap',
+        ownerAction,
+      );
     case 'recap':
-      return present({ text: t('pacts.badge.recap'), tone: 'brand' }, 'viewRecap', ownerAction);
+      return buildPresentation(
+        { text: t('pacts.badge.recap'), tone: 'brand' },
+        'viewRecap',
+        ownerAction,
+      );
     case 'closed': {
       const badge = { text: t('pacts.badge.betweenRounds') };
-      return ownerAction ? present(badge, ownerAction, 'viewRecap') : present(badge, 'viewRecap');
+      return ownerAction
+        ? buildPresentation(badge, ownerAction, 'viewRecap')
+        : buildPresentation(badge, 'viewRecap');
     }
   }
 }
 
 function presentRecruiting(pact: Pact): PactPresentation {
   if (!pact.isOwner) {
-    return present({ text: t('pacts.badge.waitingForStart'), tone: 'info' }, null, 'invite');
+    return buildPresentation(
+      { text: t('pacts.badge.waitingForStart'), tone: 'info' },
+      null,
+      'invite',
+    );
   }
   return pact.memberCount < LIMITS.minMembers
-    ? present({ text: t('pacts.badge.needsFriends'), tone: 'info' }, 'invite')
-    : present({ text: t('pacts.badge.readyToStart'), tone: 'success' }, 'startRound', 'invite');
+    ? buildPresentation({ text: t('pacts.badge.needsFriends'), tone: 'info' }, 'invite')
+    : buildPresentation(
+        { text: t('pacts.badge.readyToStart'), tone: 'success' },
+        'startRound',
+        'invite',
+      );
 }
 
 /** The one status policy: every card and action bar renders its result. */
 export function getPactPresentation(pact: Pact, now: Date): PactPresentation {
   if (pact.membership === 'requested') {
-    return present({ text: t('pacts.badge.requested'), tone: 'warning' }, 'cancelRequest');
+    return buildPresentation(
+      { text: t('pacts.badge.requested'), tone: 'warning' },
+      'cancelRequest',
+    );
   }
   switch (pact.state) {
     case 'recruiting':
@@ -124,6 +145,6 @@ export function getPactPresentation(pact: Pact, now: Date): PactPresentation {
       return pact.round ? presentRound(pact, pact.round, now) : presentRecruiting(pact);
     case 'ended':
     case 'archived':
-      return present({ text: t(`pacts.badge.${pact.state}`) }, pact.round && 'viewRecap');
+      return buildPresentation({ text: t(`pacts.badge.${pact.state}`) }, pact.round && 'viewRecap');
   }
 }
