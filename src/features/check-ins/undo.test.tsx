@@ -129,7 +129,7 @@ describe('Pact Detail', () => {
   test('offers the undo in the action bar', async () => {
     await renderKeptDay({ url: '/pact/pact-1' });
     await pressControl('Kept at 12:00 · Undo');
-    expect(await screen.findByText('Take back this check-in?')).toBeOnTheScreen();
+    expect(await screen.findByText('Undo this check-in?')).toBeOnTheScreen();
   });
 
   test('removes the feed entry of an offline undo', async () => {

@@ -27,7 +27,7 @@ type Props = { pact: Pact; now: Date };
 
 /** Below this width, divided by the text scale, a button beside the title leaves it too little room. */
 const MIN_INLINE_BUTTON_WIDTH = 360;
-const MIN_PROGRESS_WIDTH = 140;
+const MIN_PROGRESS_WIDTH = 152;
 
 function getSubtitle({ terms, round }: Pact, now: Date): string {
   const progress = round?.state === 'active' ? getRoundProgress(round, now) : null;
