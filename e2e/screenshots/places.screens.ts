@@ -25,7 +25,7 @@ test('place picker', async ({ server, clock, openPhone }) => {
   await pressButton(page, 'Pin the place');
   const picker = page.getByRole('dialog');
   // Focusing a field that is still off screen would make the browser scroll the sheet's container.
-  await expect(picker.getByRole('button', { name: 'Save pin' })).toBeInViewport({ ratio: 1 });
+  await expect(picker.getByLabel('Coordinates')).toBeInViewport({ ratio: 1 });
   await picker.getByLabel('Coordinates').fill('by the river');
   await pressButton(picker, 'Save pin');
   await capture(page, 'place-picker-error');
