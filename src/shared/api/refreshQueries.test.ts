@@ -50,3 +50,14 @@ test('leaves the queries under other keys alone', async () => {
   await waitForRefresh();
   expect(query.queryFn).not.toHaveBeenCalled();
 });
+
+test('refetches after a first load that began before the event', async () => {
+  queryClient.clear();
+  query.queryFn.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(() => resolve('old'), 2 * REFRESH_DELAY_MS)),
+  );
+  mountQuery();
+  refreshQueries(['feed']);
+  await jest.advanceTimersByTimeAsync(3 * REFRESH_DELAY_MS);
+  expect(queryClient.getQueryData(query.queryKey)).toBe('data');
+});

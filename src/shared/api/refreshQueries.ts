@@ -6,13 +6,18 @@ export const REFRESH_DELAY_MS = 400;
 
 const scheduledQueries = new WeakSet<Query>();
 
+async function refetchQuery(query: Query): Promise<void> {
+  // A first load cannot be restarted, and its response can predate the event.
+  const isFirstLoad = query.state.data === undefined && query.state.fetchStatus === 'fetching';
+  if (isFirstLoad) await Promise.allSettled([query.promise]);
+  scheduledQueries.delete(query);
+  await queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
+}
+
 function scheduleRefetch(query: Query): void {
   if (scheduledQueries.has(query)) return;
   scheduledQueries.add(query);
-  setTimeout(() => {
-    scheduledQueries.delete(query);
-    void queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
-  }, REFRESH_DELAY_MS);
+  setTimeout(() => void refetchQuery(query), REFRESH_DELAY_MS);
 }
 
 /**
