@@ -39,6 +39,8 @@ async function waitForRender(page: Page): Promise<void> {
  */
 export async function capture(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize()!;
+  // A component that has just mounted has yet to subscribe to the colour scheme.
+  await waitForRender(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     for (const width of WIDTHS) {
