@@ -30,6 +30,7 @@ test('managing a pact', async ({ server, openPhone }) => {
   await pressRow(page, 'Leave the pact');
   await capture(page, 'manage-owner-leave');
   await pressRow(page.getByRole('dialog'), 'End the pact');
+  await expect(page.getByRole('button', { name: 'End it for everyone' })).toBeInViewport();
   await capture(page, 'manage-end');
   await pressButton(page, 'End it for everyone');
   await expect(page.getByRole('dialog')).toBeHidden();

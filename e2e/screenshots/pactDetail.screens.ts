@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { captureSection } from '../steps/captureStates';
 import { openDemoPact } from '../steps/demoPact';
 import { openCheerSheet, scrollPactDetail } from '../steps/pactDetail';
 import { capture } from '../support/capture';
@@ -140,11 +141,11 @@ test('loading, error, empty and offline', async ({ server, openPhone }) => {
   await page.unroute('**/pacts/**');
   await phone.restart(`/pact/${pact.id}`);
   await expect(page.getByText('No seals yet')).toBeVisible();
-  await capture(page, 'detail-empty-feed');
+  await captureSection(page, 'Check-ins', 'detail-empty-feed');
 
   await phone.goOffline();
   await page.getByRole('button', { name: /^Check in · / }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(page, 'detail-offline-unsent');
+  await captureSection(page, 'Check-ins', 'detail-offline-unsent');
 });

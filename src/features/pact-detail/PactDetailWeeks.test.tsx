@@ -68,6 +68,24 @@ test('offers a retry for a week that failed to load', async () => {
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
+test('explains that a week that was never fetched needs a connection', async () => {
+  const app = await renderGrid();
+  await app.setOnline(false);
+  await pressControl('Previous week');
+  await pressControl('Previous week');
+  expect(screen.getByText(/^These days aren’t on your phone yet/)).toBeOnTheScreen();
+});
+
+test('fetches the shown week when the connection returns', async () => {
+  const app = await renderGrid();
+  await app.setOnline(false);
+  await pressControl('Previous week');
+  await pressControl('Previous week');
+  expect(listRequestedWeeks()).not.toContain('2027-01-04');
+  await app.setOnline(true);
+  await waitFor(() => expect(listRequestedWeeks()).toContain('2027-01-04'));
+});
+
 test('writes a live check-in into a cached week', async () => {
   await renderGrid();
   apiMock.onGet(WEEK_URL).reply(() => new Promise(() => {}));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { addCheerToItem } from '@/features/feed/model/feedUpdates';
+import { PillButton } from '@/features/feed/ui/PillButton';
 import { useUserId } from '@/features/session/model/sessionStore';
 import type { Cheer, FeedItem } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
@@ -15,7 +16,6 @@ import { Row } from '@/shared/ui/Stack';
 import { APPLAUSE_SEAL, isApplause, summarizeApplause } from '../model/applause';
 import { toCheerTarget, type CheerTarget } from '../model/cheerTarget';
 import { usePendingCheers, useSendCheer } from '../model/useSendCheer';
-import { PillButton } from '@/features/feed/ui/PillButton';
 import { CheerMessage } from './CheerMessage';
 
 type Props = {

@@ -1,4 +1,4 @@
-import { buildPact, buildTerms } from '@test/builders';
+import { buildFriend, buildPact, buildTerms } from '@test/builders';
 
 import { describeManageAction } from './manageAction';
 
@@ -11,6 +11,13 @@ test('says that ending stops a running round', () => {
 
 test('promises no recap without a running round', () => {
   expect(describeEnd({ round: null })).not.toContain('days so far');
+});
+
+test('promises the new owner of an ended pact no rounds', () => {
+  const action = { kind: 'transfer', person: buildFriend() } as const;
+  expect(describeManageAction(action, buildPact({ state: 'ended' })).message).not.toContain(
+    'round',
+  );
 });
 
 test('says that the forfeit still applies', () => {

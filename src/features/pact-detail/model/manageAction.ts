@@ -18,7 +18,11 @@ export function describeManageAction(action: ManageAction, pact: Pact): ManageAc
     title: pact.terms.title,
     name: 'person' in action ? action.person.displayName : '',
   };
-  const paragraphs: string[] = [t(`managePact.${kind}.message`, values)];
+  const paragraphs: string[] = [
+    kind === 'transfer' && pact.state === 'ended'
+      ? t('managePact.transfer.endedMessage', values)
+      : t(`managePact.${kind}.message`, values),
+  ];
   const changesRound = kind === 'leave' || kind === 'remove' || kind === 'end';
   if (changesRound && pact.round?.state === 'active') {
     const sentences: string[] = [t(`managePact.${kind}.midRound`)];

@@ -40,10 +40,15 @@ export function DayMark({ state, seal, size }: Props): ReactNode {
         </View>
       );
     case 'upcoming':
+      return (
+        <View style={frame}>
+          <View style={[styles.shape, faintFill, { width: size / 5, height: size / 5 }]} />
+        </View>
+      );
     case 'off':
       return (
         <View style={frame}>
-          <View style={[state === 'off' ? styles.dash : styles.dot, faintFill]} />
+          <View style={[styles.shape, faintFill, { width: size / 3, height: size / 15 }]} />
         </View>
       );
   }
@@ -52,6 +57,5 @@ export function DayMark({ state, seal, size }: Props): ReactNode {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
   ring: { borderWidth: 1.5, borderStyle: 'dashed' },
-  dot: { width: 6, height: 6, borderRadius: radius.full },
-  dash: { width: 10, height: 2, borderRadius: radius.full },
+  shape: { borderRadius: radius.full },
 });

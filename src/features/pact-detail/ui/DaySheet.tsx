@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CheerMessage } from '@/features/cheers/ui/CheerMessage';
 import { explainDay } from '@/features/pacts/model/explainDay';
@@ -8,6 +9,8 @@ import type { Day, PactDetail, Schemas } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 import { getPersonName } from '@/shared/text/getPersonName';
+import { radius } from '@/shared/theme/metrics';
+import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
 import { AdaptiveRow } from '@/shared/ui/AdaptiveRow';
 import { Card } from '@/shared/ui/Card';
@@ -30,6 +33,7 @@ type Props = {
 
 export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode {
   const { pact, recentMisses } = detail;
+  const { colors } = useTheme();
   const userId = useUserId();
   const deviceTimeZone = useAdapters().locale.getTimeZone();
   const { state, reasons, facts } = explainDay({ pact, row, day, now, deviceTimeZone });
@@ -40,6 +44,12 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
       each.person.id === person?.id && each.roundId === pact.round?.id && each.date === day.date,
   );
 
+  const mark = (
+    <View style={[styles.mark, { backgroundColor: colors.mutedFill }]}>
+      <DayMark state={state} seal={day.checkIn?.seal} size={48} />
+    </View>
+  );
+
   return (
     <Sheet
       title={formatDate(day.date, 'EEEE d MMMM')}
@@ -48,7 +58,7 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
       onClose={() => onChange(null)}
     >
       <Card>
-        <AdaptiveRow leading={<DayMark state={state} seal={day.checkIn?.seal} size={48} />}>
+        <AdaptiveRow leading={mark}>
           <Column accessible>
             <Text variant="label">{t(`pactDetail.dayState.${state}`)}</Text>
             <Text tone="neutral">{reasons.join(' ')}</Text>
@@ -82,3 +92,7 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { borderRadius: radius.full },
+});

@@ -17,7 +17,8 @@ export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
   const isInline = width !== null;
   return (
     <View style={isInline && styles.line}>
-      <View style={isInline ? { width } : styles.stackedHeading}>{heading}</View>
+      {isInline && <View style={{ width }}>{heading}</View>}
+      {!isInline && heading && <View style={styles.stackedHeading}>{heading}</View>}
       <View style={[styles.line, isInline && styles.fill]}>
         {dates.map((date) => (
           <View key={date} style={styles.fill}>
@@ -32,5 +33,5 @@ export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  stackedHeading: { paddingTop: space.xs },
+  stackedHeading: { paddingTop: space.sm },
 });

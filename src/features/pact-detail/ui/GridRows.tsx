@@ -1,10 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useUserId } from '@/features/session/model/sessionStore';
+import { useIsOffline } from '@/shared/api/connectivity';
 import type { PactDetail, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
 import { Button } from '@/shared/ui/Button';
+import { Notice } from '@/shared/ui/Notice';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
+import { Column } from '@/shared/ui/Stack';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
 import { COLLAPSED_ROW_COUNT, getWeekDates, sortGridRows } from '../model/gridLayout';
@@ -22,12 +27,20 @@ type Props = {
 
 export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Props): ReactNode {
   const userId = useUserId();
+  const isOffline = useIsOffline();
   const { rows, query } = useGridWeek(detail, round, weekStartDate);
   const [isExpanded, setIsExpanded] = useState(false);
   const dates = getWeekDates(weekStartDate);
   const rowCount = detail.grid.length;
   const shownCount = isExpanded ? rowCount : Math.min(rowCount, COLLAPSED_ROW_COUNT);
 
+  if (!rows && isOffline) {
+    return (
+      <Column style={styles.notice}>
+        <Notice icon="cloud-offline-outline" text={t('pactDetail.grid.offline')} isAnnounced />
+      </Column>
+    );
+  }
   if (!rows) {
     const skeleton = <GridRowsSkeleton rowCount={shownCount} />;
     return <QueryFallback query={query} size="section" skeleton={skeleton} />;
@@ -61,3 +74,7 @@ export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Pro
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, paddingBottom: 6 },
+});

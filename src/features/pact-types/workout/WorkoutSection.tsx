@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
+import { space } from '@/shared/theme/metrics';
 import { formatDate, toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 import { Card } from '@/shared/ui/Card';
@@ -49,7 +51,7 @@ export function WorkoutSection({ detail }: DetailSectionProps<'workout'>): React
           </Text>
         </Column>
         {(previousWeek ?? nextWeek) && (
-          <>
+          <Row gap="xs" style={styles.arrows}>
             <IconButton
               icon="chevron-back"
               label={t('workout.previousWeek')}
@@ -62,7 +64,7 @@ export function WorkoutSection({ detail }: DetailSectionProps<'workout'>): React
               isDisabled={!nextWeek}
               onPress={() => setSelectedDate(nextWeek?.startDate ?? null)}
             />
-          </>
+          </Row>
         )}
       </Row>
       {week.requiredCount > 0 && <WeekSummary week={week} today={today} />}
@@ -70,3 +72,8 @@ export function WorkoutSection({ detail }: DetailSectionProps<'workout'>): React
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets reach into the card's padding, in line with the day grid's arrows.
+  arrows: { marginRight: -space.md },
+});

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { typography } from '@/shared/theme/typography';
+import { useTheme } from '@/shared/theme/useTheme';
 import { Chip } from '@/shared/ui/Chip';
 import { FieldError } from '@/shared/ui/FieldError';
 import { Column, Row } from '@/shared/ui/Stack';
@@ -23,6 +24,7 @@ type Props = {
 };
 
 export function WeightField({ control, label, findError }: Props): ReactNode {
+  const { tones } = useTheme();
   const selectedUnit = useWeightUnit();
   const { field, fieldState } = useController({
     control,
@@ -41,7 +43,8 @@ export function WeightField({ control, label, findError }: Props): ReactNode {
             value={field.value}
             onChangeText={field.onChange}
             keyboardType="decimal-pad"
-            style={styles.input}
+            accessibilityHint={error}
+            style={[styles.input, error !== undefined && { borderColor: tones.danger.graphic }]}
           />
         </Column>
         <Row gap="xs" role="radiogroup" aria-label={t('weight.unit')} style={styles.units}>
