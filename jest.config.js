@@ -29,6 +29,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
   // React Native loads its components lazily, so a cold cache is filled inside the first test.
   testTimeout: 60_000,
 };

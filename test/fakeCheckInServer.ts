@@ -60,17 +60,19 @@ export function mockCheckInServer(checkIn: CheckIn | null = null, terms: Terms =
     return [204];
   }
 
-  function respond(handleRequest: () => Reply): Reply {
+  function createReply(handleRequest: () => Reply): Reply {
     const outage: Reply = [503, { code: 'database_unavailable', message: '' }];
     if (state.connection === 'offline') return outage;
     const reply = handleRequest();
     return state.connection === 'online' ? reply : outage;
   }
 
-  apiMock.onPost('/checkins').reply(({ data }) => respond(() => createCheckIn(JSON.parse(data))));
+  apiMock
+    .onPost('/checkins')
+    .reply(({ data }) => createReply(() => createCheckIn(JSON.parse(data))));
   apiMock
     .onDelete(/^\/checkins\//)
-    .reply(({ url = '' }) => respond(() => deleteCheckIn(url.replace('/checkins/', ''))));
+    .reply(({ url = '' }) => createReply(() => deleteCheckIn(url.replace('/checkins/', ''))));
   apiMock.onGet('/home').reply(() => [200, getHome()]);
   apiMock
     .onGet('/pacts/pact-1')
