@@ -36,6 +36,16 @@ test('starts the day’s chat with a typing indicator', async () => {
   expect(getRequestBodies('post', '/me/pet/chat')).toEqual([{ scriptId: 'hello' }]);
 });
 
+test('shows a chat once when a concurrent request has started it', async () => {
+  const chat = buildPetChat();
+  const thread = { items: [{ type: 'chat', chat }], nextCursor: null };
+  apiMock.onGet('/me/pet/chat').reply(200, buildPetChatState({ chat: null, thread }));
+  apiMock.onPost('/me/pet/chat').reply(200, chat);
+  await renderApp('/pet/chat');
+  await screen.findByText('Today');
+  expect(screen.getAllByLabelText('Mochi is typing')).toHaveLength(1);
+});
+
 test('resumes at the unanswered turn', async () => {
   await renderChat({ replyIndexes: [0] });
   expect(screen.getByRole('button', { name: 'A cheerleader' })).toBeOnTheScreen();

@@ -6,22 +6,23 @@ import { SCRIPT_IDS_BY_TOPIC } from './scripts';
 
 const SCRIPT_IDS = Object.values(SCRIPT_IDS_BY_TOPIC).flat();
 
-const build = (overrides, mood = null) =>
+const buildTestConversation = (overrides, mood = null) =>
   buildConversation(buildPetChat(overrides), { name: 'Mina', pet: 'Mochi' }, mood);
 const getText = (overrides) =>
-  build(overrides)
+  buildTestConversation(overrides)
     .messages.map(({ text }) => text)
     .join('\n');
 
 test('every script ends within three replies', () => {
-  const isOpen = (scriptId) => build({ scriptId, replyIndexes: [1, 1, 1] }).openTurn !== null;
+  const isOpen = (scriptId) =>
+    buildTestConversation({ scriptId, replyIndexes: [1, 1, 1] }).openTurn !== null;
   expect(SCRIPT_IDS.filter(isOpen)).toEqual([]);
 });
 
 test('every script opens differently for each personality', () => {
   const openings = SCRIPT_IDS.flatMap((scriptId) =>
     ['energetic', 'gentle', 'curious', 'disciplined'].map(
-      (personality) => build({ scriptId, personality }).messages[0].text,
+      (personality) => buildTestConversation({ scriptId, personality }).messages[0].text,
     ),
   );
   expect(new Set(openings).size).toBe(SCRIPT_IDS.length * 4);
@@ -37,12 +38,14 @@ test.each([0, 1])(
 );
 
 test('stops at the first unanswered turn', () => {
-  expect(build({ replyIndexes: [0] }).openTurn.choices[0].reply).toBe('A cheerleader');
+  expect(buildTestConversation({ replyIndexes: [0] }).openTurn.choices[0].reply).toBe(
+    'A cheerleader',
+  );
 });
 
 test('the mood does not change the next turn', () => {
   const chat = { scriptId: 'mood-weather', replyIndexes: [0] };
-  expect(build(chat, 1).openTurn).toEqual(build(chat, 5).openTurn);
+  expect(buildTestConversation(chat, 1).openTurn).toEqual(buildTestConversation(chat, 5).openTurn);
 });
 
 test('shows a pact title as typed', () => {

@@ -14,7 +14,7 @@ const buildEvent = (type, friend = null) => ({
   pact: buildPactSummary(),
   friend,
 });
-const choose = (overrides) =>
+const chooseTestScript = (overrides) =>
   chooseScript(buildPetChatState({ recentScriptIds: ['hello'], ...overrides }));
 
 const dayArbitrary = fc.record({
@@ -26,7 +26,10 @@ const dayArbitrary = fc.record({
 /** The script of each day, newest first. */
 function chooseDailyScripts(days) {
   return days.reduce(
-    (ids, day) => [choose({ ...day, recentScriptIds: ids.slice(0, 30) }).scriptId, ...ids],
+    (ids, day) => [
+      chooseTestScript({ ...day, recentScriptIds: ids.slice(0, 30) }).scriptId,
+      ...ids,
+    ],
     [],
   );
 }
@@ -46,11 +49,13 @@ test.each([
 });
 
 test('the first chat is the introduction', () => {
-  expect(choose({ recentScriptIds: [], events: [buildEvent('miss')] }).scriptId).toBe('hello');
+  expect(chooseTestScript({ recentScriptIds: [], events: [buildEvent('miss')] }).scriptId).toBe(
+    'hello',
+  );
 });
 
 test('a miss comes before every other event', () => {
-  const { scriptId } = choose({
+  const { scriptId } = chooseTestScript({
     events: EVENT_TYPES.map((type) => buildEvent(type)),
     streakCount: 7,
   });
@@ -58,7 +63,7 @@ test('a miss comes before every other event', () => {
 });
 
 test('an event is not talked about twice', () => {
-  const { scriptId } = choose({
+  const { scriptId } = chooseTestScript({
     events: [buildEvent('miss')],
     recentScriptIds: ['moon', 'miss-puddle'],
   });
@@ -67,7 +72,7 @@ test('an event is not talked about twice', () => {
 
 test('a cheer carries its friend', () => {
   const friend = buildFriend();
-  expect(choose({ events: [buildEvent('cheer', friend)] }).friendId).toBe(friend.id);
+  expect(chooseTestScript({ events: [buildEvent('cheer', friend)] }).friendId).toBe(friend.id);
 });
 
 test.each([
@@ -76,10 +81,10 @@ test.each([
   [8, undefined],
   [0, undefined],
 ])('a streak of %i gives the count %s', (streakCount, expectedCount) => {
-  expect(choose({ streakCount }).count).toBe(expectedCount);
+  expect(chooseTestScript({ streakCount }).count).toBe(expectedCount);
 });
 
 test('small talk starts with the personality’s favourites', () => {
-  const { scriptId } = choose({ personality: 'curious', recentScriptIds: ['mood-jar'] });
+  const { scriptId } = chooseTestScript({ personality: 'curious', recentScriptIds: ['mood-jar'] });
   expect(SCRIPT_IDS_BY_TOPIC.curious).toContain(scriptId);
 });

@@ -12,7 +12,11 @@ async function fetchFirstPageWithTodaysChat(): Promise<Schemas['PetThreadPage']>
   const state = await fetchChatState();
   const chat = state.chat ?? (await startChat(chooseScript(state)));
   updateCachedPetSummary((summary) => ({ ...summary, lastChatDate: chat.date }));
-  if (state.chat) return state.thread;
+  // A concurrent start can commit between the server's reads of `state.chat` and `state.thread`.
+  const isInThread = state.thread.items.some(
+    (item) => item.type === 'chat' && item.chat.id === chat.id,
+  );
+  if (isInThread) return state.thread;
   return { ...state.thread, items: [{ type: 'chat', chat }, ...state.thread.items] };
 }
 

@@ -26,15 +26,13 @@ export function buildThreadRows(items: readonly ThreadItem[]): ThreadRow[] {
     const date = getItemDate(item);
     itemsByDate.set(date, [...(itemsByDate.get(date) ?? []), item]);
   }
-  return [...itemsByDate].flatMap(([date, dateItems]): ThreadRow[] => {
-    return [
-      ...dateItems
-        .filter((item) => item.type === 'chat')
-        .map((item) => ({ ...item, key: item.chat.id })),
-      ...dateItems
-        .filter((item) => item.type === 'postcard')
-        .map((item) => ({ ...item, key: item.postcard.id })),
-      { type: 'date', date, key: date },
-    ];
-  });
+  return [...itemsByDate].flatMap(([date, dateItems]): ThreadRow[] => [
+    ...dateItems
+      .filter((item) => item.type === 'chat')
+      .map((item) => ({ ...item, key: item.chat.id })),
+    ...dateItems
+      .filter((item) => item.type === 'postcard')
+      .map((item) => ({ ...item, key: item.postcard.id })),
+    { type: 'date', date, key: date },
+  ]);
 }

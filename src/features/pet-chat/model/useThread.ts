@@ -47,7 +47,6 @@ export function useThread(): Thread {
 
   const { rows, latestChat, unsentChat } = useMemo(() => {
     const serverItems = pages?.flatMap((page) => page.items) ?? [];
-
     const items = serverItems.map((item) =>
       item.type === 'chat' ? { ...item, chat: applyStoredReplies(item.chat, storedReplies) } : item,
     );
