@@ -5,15 +5,15 @@ import { TODAY } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { readStoredMoods, storeMoods } from '@test/storedMoods';
 
-async function press(label) {
+async function pressButton(label) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
 test('stores a past day’s mood and tags with the clock’s time', async () => {
   await renderApp('/calendar?date=2027-01-15');
-  await press('Add mood');
-  await press('Low');
-  await press('Stress');
+  await pressButton('Add mood');
+  await pressButton('Low');
+  await pressButton('Stress');
   await waitFor(async () =>
     expect(await readStoredMoods()).toEqual({
       '2027-01-15': {
@@ -30,23 +30,23 @@ describe('with a stored mood', () => {
   beforeEach(async () => {
     await storeMoods({ mood: 3, tags: ['work'] });
     await renderApp('/calendar');
-    await press('Edit mood: Okay, Work');
+    await pressButton('Edit mood: Okay, Work');
   });
 
   test('a new mood keeps the tags', async () => {
-    await press('Great');
-    await press('Done');
+    await pressButton('Great');
+    await pressButton('Done');
     expect(await screen.findByLabelText('Edit mood: Great, Work')).toBeOnTheScreen();
   });
 
   test('a second tap removes a tag', async () => {
-    await press('Work');
-    await press('Done');
+    await pressButton('Work');
+    await pressButton('Done');
     expect(await screen.findByLabelText('Edit mood: Okay')).toBeOnTheScreen();
   });
 
   test('clearing removes the entry', async () => {
-    await press('Clear mood');
+    await pressButton('Clear mood');
     await waitFor(async () => expect(await readStoredMoods()).toEqual({}));
   });
 
@@ -70,6 +70,6 @@ test('shows a mood in a month that is not loaded, offline', async () => {
   await storeMoods({ date: '2026-12-08', mood: 5 });
   const app = await renderApp('/calendar');
   await app.setOnline(false);
-  await press('Previous month');
+  await pressButton('Previous month');
   expect(await screen.findByLabelText('Tuesday 8 December, mood Great')).toBeOnTheScreen();
 });

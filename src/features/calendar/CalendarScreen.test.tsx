@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { checkInQueueStore } from '@/features/check-ins/model/checkInQueue';
+import { useConnectivity } from '@/shared/api/connectivity';
 import { apiMock } from '@test/apiMock';
 import { buildCheckIn, buildCheer, buildFeedItem, buildHome, buildPact } from '@test/builders';
 import { buildCalendarDay, buildCalendarEntry } from '@test/calendarBuilders';
@@ -18,7 +19,7 @@ function mockToday(entry, outcome = 'kept') {
   apiMock.onGet('/calendar').reply(createCalendarReply([day]));
 }
 
-async function press(label) {
+async function pressButton(label) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
@@ -42,7 +43,7 @@ test('selects today for a date parameter that is invalid', async () => {
 
 test('pages to the previous month', async () => {
   await renderApp('/calendar');
-  await press('Previous month');
+  await pressButton('Previous month');
   expect(await screen.findByLabelText('Tuesday 1 December, nothing due')).toBeChecked();
 });
 
@@ -60,7 +61,7 @@ test.each([
 
 test('goes back to today from another month', async () => {
   await renderApp('/calendar?date=2026-11-10');
-  await press('Back to today');
+  await pressButton('Back to today');
   expect(await screen.findByText('Tuesday 19')).toBeOnTheScreen();
 });
 
@@ -72,7 +73,7 @@ test('does not page beyond the current month', async () => {
 test('opens a pact of the selected day', async () => {
   mockToday({});
   const app = await renderApp('/calendar');
-  await press('Read 20 pages, Kept at 12:00');
+  await pressButton('Read 20 pages, Kept at 12:00');
   expect(app.getPathname()).toBe('/pact/pact-1');
 });
 
@@ -94,7 +95,7 @@ test('does not open a pact that the user has left', async () => {
 
 test('opens the review of the selected past week', async () => {
   const app = await renderApp('/calendar?date=2027-01-06');
-  await press('Your week in review, 4–10 January');
+  await pressButton('Your week in review, 4–10 January');
   expect(app.getPathname()).toBe('/week/2027-01-04');
 });
 
@@ -132,8 +133,8 @@ describe('a check-in from another device', () => {
   });
 
   test('is refetched on the next visit to the tab', async () => {
-    await press('Home');
-    await press('Calendar');
+    await pressButton('Home');
+    await pressButton('Calendar');
     await waitFor(() => expect(listCalendarRequests()).toHaveLength(1));
   });
 });
@@ -142,10 +143,10 @@ test('removes the words of a friend who is blocked from the calendar', async () 
   mockToday({ cheers: [buildCheer()] });
   apiMock.onPut('/blocks/user-2').reply(204);
   await renderApp('/calendar');
-  await press(/Theo/);
+  await pressButton(/Theo/);
   mockToday({});
-  await press(/^Block Theo/);
-  await press('Block');
+  await pressButton(/^Block Theo/);
+  await pressButton('Block');
   await waitFor(() => expect(screen.queryByText(/Nice one!/)).toBeNull());
 });
 
@@ -158,9 +159,9 @@ describe('a check-in made offline', () => {
     app = await renderApp('/');
     await screen.findByLabelText('Check in: Read 20 pages');
     await app.setOnline(false);
-    await press('Check in: Read 20 pages');
-    await press('Check in');
-    await press('Calendar');
+    await pressButton('Check in: Read 20 pages');
+    await pressButton('Check in');
+    await pressButton('Calendar');
   });
 
   test('shows at once', async () => {
@@ -181,6 +182,15 @@ test('offers a retry when the month fails to load', async () => {
   await renderApp('/calendar');
   await screen.findByText('This month didn’t load.', {}, { timeout: 20_000 });
   mockToday({});
-  await press('Try again');
+  await pressButton('Try again');
   expect(await screen.findByLabelText(KEPT_TODAY)).toBeOnTheScreen();
+});
+
+test('reports an unreachable server once, above the grid', async () => {
+  apiMock.onGet('/calendar').reply(() => new Promise(() => {}));
+  await renderApp('/calendar');
+  await screen.findByRole('progressbar', { name: 'Loading' });
+  act(() => useConnectivity.setState({ isServerReachable: false }));
+  expect(screen.getByText(/back online/)).toBeOnTheScreen();
+  expect(screen.queryByText('You’re offline')).toBeNull();
 });

@@ -17,7 +17,7 @@ function renderWeek({ path = '/week/2027-01-18', now = '2027-01-24T19:00:00Z', e
   return renderApp(path, { adapters: { clock: createFakeClock(now) } });
 }
 
-async function press(label) {
+async function pressButton(label) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
@@ -45,13 +45,13 @@ test('says when a running week’s review arrives', async () => {
 
 test('pages back to an empty week', async () => {
   await renderWeek();
-  await press('Previous week');
+  await pressButton('Previous week');
   expect(await screen.findByText('Nothing to look back on')).toBeOnTheScreen();
 });
 
 test('leads from an empty week to its days on the calendar', async () => {
   await renderWeek({ path: '/week/2027-01-04' });
-  await press('Open the calendar');
+  await pressButton('Open the calendar');
   expect(await screen.findByText('Monday 4')).toBeOnTheScreen();
 });
 
@@ -63,9 +63,9 @@ test('does not page beyond the latest week', async () => {
 describe('the banner on Home', () => {
   test('goes once the review has been opened', async () => {
     const app = await renderWeek({ path: '/' });
-    await press(BANNER_LABEL);
+    await pressButton(BANNER_LABEL);
     await screen.findByText('Companions');
-    await press('Back');
+    await pressButton('Back');
     await waitFor(() => expect(app.getPathname()).toBe('/'));
     expect(screen.queryByLabelText(BANNER_LABEL)).toBeNull();
   });
@@ -86,7 +86,7 @@ describe('the shared card', () => {
     await storeMoods({ mood: 4 });
     const pact = buildPactSummary({ title: 'Lose 5 kg', habit: { type: 'weight' } });
     app = await renderWeek({ entry: { pact, checkIn: buildCheckIn({ seal: '⚖️' }) } });
-    await press('Share my week');
+    await pressButton('Share my week');
     await screen.findByTestId('share-card');
   });
 
@@ -109,7 +109,7 @@ describe('the shared card', () => {
   });
 
   test('goes to the share sheet as an image', async () => {
-    await press('Share image');
+    await pressButton('Share image');
     await waitFor(() =>
       expect(app.adapters.sharing.shareViewImage).toHaveBeenCalledWith(
         expect.anything(),

@@ -22,12 +22,7 @@ export function CalendarHeader({ month, today, onChangeMonth }: Props): ReactNod
   const monthLabel = formatDate(month, 'MMMM yyyy');
   useAnnouncement(monthLabel);
   const title = (
-    <Column
-      accessible
-      role="heading"
-
-      aria-label={monthLabel}
-    >
+    <Column accessible role="heading" aria-label={monthLabel}>
       <Text
         variant="title"
         numberOfLines={1}

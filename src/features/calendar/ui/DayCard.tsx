@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CalendarDay } from '@/features/history/api/historyApi';
 import { SafetySheet } from '@/features/safety/ui/SafetySheet';
+import { useIsOffline } from '@/shared/api/connectivity';
 import type { Cheer } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
@@ -27,7 +28,9 @@ export function DayCard({ date, today, query }: Props): ReactNode {
   const entries = day && sortEntries(day.entries);
   const [menuCheer, setMenuCheer] = useState<Cheer | null>(null);
   const isFuture = date > today;
-  const isLoading = !entries && query.isFetching;
+  const isOffline = useIsOffline();
+  // `MonthNotice` reports the offline state, also while a request is being retried.
+  const isLoading = !entries && query.isFetching && !isOffline;
   return (
     <Card style={[styles.card, !entries && !isLoading && styles.headingOnly]}>
       <Row wrap style={styles.heading}>
@@ -36,10 +39,7 @@ export function DayCard({ date, today, query }: Props): ReactNode {
         </Text>
         {!isFuture && <DayMood date={date} />}
       </Row>
-      {isLoading && (
-        <QueryFallback query={query} size="section" skeleton={<Skeleton height={48} />} />
-      )}
-
+      {isLoading && <QueryFallback query={query} skeleton={<Skeleton height={48} />} />}
       {entries?.length === 0 && (
         <Text tone="neutral">
           {t(date < today ? 'calendar.nothingDue' : 'calendar.nothingDueYet')}
