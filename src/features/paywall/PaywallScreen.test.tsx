@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Billing } from '@/shared/adapters/Billing';
 import { apiMock } from '@test/apiMock';
@@ -43,6 +43,13 @@ test('buys the selected plan', async () => {
 test('disables the purchase while the plans load', async () => {
   await renderPaywall({ getPlans: () => new Promise(() => {}) });
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeDisabled();
+});
+
+test('says when the prices fail to load', async () => {
+  const getPlans = () => Promise.reject(new Error('The store is unreachable.'));
+  await renderPaywall({ getPlans });
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(await screen.findByText('The prices didn’t load.')).toBeOnTheScreen();
 });
 
 test('disables the purchase offline', async () => {

@@ -13,27 +13,18 @@ import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Header } from '@/shared/ui/Header';
 import { Notice } from '@/shared/ui/Notice';
-import { QueryFallback } from '@/shared/ui/QueryFallback';
 import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
-import { Skeleton } from '@/shared/ui/Skeleton';
-import { Column } from '@/shared/ui/Stack';
 
 import { usePlans } from '../model/plans';
 import { BenefitGrid } from './BenefitGrid';
 import { PaywallHeading } from './PaywallHeading';
 import { PlanPicker } from './PlanPicker';
+import { PlansFallback } from './PlansFallback';
 import { ProHero } from './ProHero';
 import { PurchasePanel } from './PurchasePanel';
 import { RenewalTerms } from './RenewalTerms';
 import { UnavailableCard } from './UnavailableCard';
-
-const PLANS_SKELETON = (
-  <Column gap="sm">
-    <Skeleton height={68} />
-    <Skeleton height={68} />
-  </Column>
-);
 
 type Props = {
   benefit?: Benefit;
@@ -96,7 +87,7 @@ export function OfferView({ benefit, rewardStatus, checkout }: Props): ReactNode
             {plans && plan ? (
               <PlanPicker plans={plans} selectedId={plan.id} onSelect={setPlanId} />
             ) : (
-              <QueryFallback query={plansQuery} size="section" skeleton={PLANS_SKELETON} />
+              <PlansFallback query={plansQuery} />
             )}
             {canEarnReward && (
               <Card isFlush>
