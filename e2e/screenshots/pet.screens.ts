@@ -102,7 +102,7 @@ test('a long name, and the empty states', async ({ server, openPhone }) => {
   await captureRoute(phone, '/pet', 'Gift collection', 'pet-long-name');
   await captureRoute(phone, '/pet/collection', 'Decorations', 'gift-collection-empty');
   await captureRoute(phone, '/pet/album', '0 of 13 places found', 'postcard-album-empty');
-  await captureRoute(phone, '/pet/postcard', 'No new post', 'postcard-none');
+  await captureRoute(phone, '/pet/postcard', 'No new postcards', 'postcard-none');
 });
 
 test('loading and error', async ({ server, openPhone }) => {

@@ -52,7 +52,7 @@ test('the arrival goes on to the next unseen postcard', async () => {
 
 test('the arrival says so when no postcard waits', async () => {
   await renderWithAlbum('/pet/postcard');
-  expect(await screen.findByText('No new post')).toBeOnTheScreen();
+  expect(await screen.findByText('No new postcards')).toBeOnTheScreen();
 });
 
 test('the album hints at a destination still to find', async () => {

@@ -26,6 +26,7 @@ const SKELETON = (
 export function ReferralInviteScreen(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
   const query = useQuery(getReferralInviteQuery(code));
+  const isLoading = !query.data && !query.error;
 
   function renderContent(): ReactNode {
     if (hasErrorCode(query.error, 'referral_not_found')) {
@@ -44,7 +45,7 @@ export function ReferralInviteScreen(): ReactNode {
   }
 
   return (
-    <Screen hasGradient header={<Header navigation="close" title={t('join.title')} />}>
+    <Screen hasGradient={!isLoading} header={<Header navigation="close" title={t('join.title')} />}>
       {renderContent()}
     </Screen>
   );

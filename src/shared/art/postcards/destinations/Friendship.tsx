@@ -52,16 +52,16 @@ export function Friendship(): ReactElement {
       <Cloud x={78} y={152} scale={1.3} color={artColors.white} />
       <Cloud x={284} y={160} scale={1.3} color={artColors.white} />
       <Pennants
-        from={[0, 22]}
-        to={[179, 8]}
+        from={[0, 38]}
+        to={[179, 24]}
         sag={16}
         count={10}
         colors={FLAG_COLORS}
         stringColor={artColors.wood}
       />
       <Pennants
-        from={[179, 8]}
-        to={[358, 22]}
+        from={[179, 24]}
+        to={[358, 38]}
         sag={16}
         count={10}
         colors={FLAG_COLORS}
