@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Billing } from '@/shared/adapters/Billing';
 import { apiMock } from '@test/apiMock';
@@ -99,6 +99,17 @@ test('keeps the offer hidden during a retry', async () => {
   await startTrial();
   await pressButtons('Try again');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy());
+});
+
+test('keeps the offer hidden when the store fails during a retry', async () => {
+  apiMock.onPost('/me/purchases').networkError();
+  const restore = jest.fn(() => Promise.reject(new Error('The store timed out.')));
+  await renderPaywall({ restore });
+  await startTrial();
+  await pressButtons('Try again');
+  await waitFor(() => expect(restore).toHaveBeenCalled());
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByText('Your purchase is safe')).toBeOnTheScreen();
 });
 
 test('restores a subscription', async () => {

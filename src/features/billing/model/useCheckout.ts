@@ -46,7 +46,12 @@ export function useCheckout(): Checkout {
   const { billing, haptics } = useAdapters();
   return useMutation({
     meta: { showsOwnError: true },
-    mutationFn: (request: CheckoutRequest) => runCheckout(billing, request),
+    mutationFn: (request: CheckoutRequest) =>
+      runCheckout(billing, request).catch((error: unknown): CheckoutOutcome => {
+        // The purchase stands when the store fails during a resend, so the offer must not return.
+        if (request.type === 'resend' && !isRefusal(error)) return 'unconfirmed';
+        throw error;
+      }),
     onSuccess: (outcome) => {
       if (outcome === 'success') haptics.playEffect('success');
     },
