@@ -38,6 +38,13 @@ test('shows the new species before the server answers', async () => {
   expect(await screen.findByLabelText('Species, Panda')).toBeOnTheScreen();
 });
 
+test('confirms nothing before the server answers', async () => {
+  apiMock.onPut('/me/pet').reply(() => new Promise(() => {}));
+  await savePandaFromMe();
+  await screen.findByLabelText('Species, Panda');
+  expect(screen.queryByText('Mochi has a new look!')).toBeNull();
+});
+
 test('shows the old species again when saving fails', async () => {
   apiMock.onPut('/me/pet').reply(500, { code: 'internal_error' });
   await savePandaFromMe();

@@ -13,7 +13,6 @@ import { Screen } from '@/shared/ui/Screen';
 import { ScrollContent } from '@/shared/ui/ScrollContent';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
-import { showToast } from '@/shared/ui/toast';
 
 import { useChangeSpecies } from './model/useChangeSpecies';
 import { EditorFallback } from './ui/EditorFallback';
@@ -28,7 +27,6 @@ function SpeciesEditor({ pet, plan }: EditorProps): ReactNode {
 
   function saveSpecies(): void {
     changeSpecies(selectedSpecies);
-    showToast(t('me.species.saved', { name: pet.name }));
     navigateBack();
   }
 

@@ -5,6 +5,8 @@ import { cacheCurrentUser, currentUserQuery } from '@/features/session/model/use
 import { queryClient } from '@/shared/api/queryClient';
 import type { Schemas } from '@/shared/api/types';
 import type { Species } from '@/shared/art/pet/types';
+import { t } from '@/shared/i18n/i18n';
+import { showToast } from '@/shared/ui/toast';
 
 function cacheSpecies(species: Species): void {
   queryClient.setQueryData(currentUserQuery.queryKey, (user) =>
@@ -27,6 +29,7 @@ export function useChangeSpecies(pet: Schemas['Pet']): (species: Species) => voi
       cacheCurrentUser(user);
       // The species is also the user's avatar in member lists and feeds.
       void queryClient.invalidateQueries();
+      showToast(t('me.species.saved', { name: pet.name }));
     },
   }).mutate;
 }
