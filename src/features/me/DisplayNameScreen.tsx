@@ -5,8 +5,8 @@ import { DisplayNameField } from '@/features/session/ui/DisplayNameField';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
 
-import { NameEditor } from './ui/NameEditor';
 import { EditorFallback } from './ui/EditorFallback';
+import { NameEditor } from './ui/NameEditor';
 
 export function DisplayNameScreen(): ReactNode {
   const query = useCurrentUser();

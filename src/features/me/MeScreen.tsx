@@ -23,9 +23,10 @@ import { SafetySection } from './ui/SafetySection';
 
 function ProfileSkeleton(): ReactNode {
   return (
-    <Column gap="xl">
+    <Column gap="md">
       <Skeleton height={112} />
-      <Skeleton height={160} />
+      <Skeleton height={66} />
+      <Skeleton height={196} />
     </Column>
   );
 }

@@ -7,8 +7,8 @@ import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
 import { t } from '@/shared/i18n/i18n';
 
 import { useRenamePet } from './model/useRenamePet';
-import { NameEditor } from './ui/NameEditor';
 import { EditorFallback } from './ui/EditorFallback';
+import { NameEditor } from './ui/NameEditor';
 
 function PetNameEditor({ title, pet }: { title: string; pet: Schemas['Pet'] }): ReactNode {
   const mutation = useRenamePet(pet);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { t } from '../i18n/i18n';
+import { formatCount } from '../text/formatCount';
 import { space } from '../theme/metrics';
 import { AdaptiveRow } from './AdaptiveRow';
 import { Card } from './Card';
@@ -31,7 +32,7 @@ export function Stepper({
   function changeValue(difference: number): void {
     const nextValue = Math.min(maxValue, Math.max(minValue, value + difference));
     onChange(nextValue);
-    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    AccessibilityInfo.announceForAccessibility(formatCount(nextValue));
   }
 
   const controls = (
@@ -44,7 +45,7 @@ export function Stepper({
         onPress={() => changeValue(-step)}
       />
       <Text variant="title" align="center" style={styles.value}>
-        {value}
+        {formatCount(value)}
       </Text>
       <IconButton
         icon="add"

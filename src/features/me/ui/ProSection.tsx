@@ -31,7 +31,8 @@ function RestoreRow(): ReactNode {
   return (
     <ListRow
       {...t('me.restore', { returnObjects: true })}
-      leading={<IconTile icon="refresh" tone="teal" />}
+      leading={<IconTile icon="card" tone="teal" />}
+      actionIcon="refresh"
       trailing={checkout.isPending && <ActivityIndicator aria-hidden />}
       onPress={restorePurchases}
     />

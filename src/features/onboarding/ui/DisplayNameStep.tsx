@@ -8,7 +8,7 @@ import { t } from '@/shared/i18n/i18n';
 
 import { updateDraft, type OnboardingDraft } from '../model/onboardingDraft';
 import { useDraftNameForm } from '../model/useDraftNameForm';
-import { CenteredArt } from './CenteredArt';
+import { OptionalArt } from './OptionalArt';
 import { StepScreen } from './StepScreen';
 import { SwitchAccount } from './SwitchAccount';
 
@@ -30,9 +30,9 @@ export function DisplayNameStep({ draft, user }: Props): ReactNode {
       />
       <DisplayNameField control={control} onSubmit={submitName} />
       <SwitchAccount email={user.email} />
-      <CenteredArt>
+      <OptionalArt>
         <SpotIllustration name="friends" size={200} />
-      </CenteredArt>
+      </OptionalArt>
     </StepScreen>
   );
 }

@@ -10,6 +10,7 @@ import { useAnnouncement } from '@/shared/ui/useAnnouncement';
 import { CenteredArt } from './CenteredArt';
 
 const MAX_STAGE_SIZE = 320;
+const MAX_STAGE_HEIGHT_RATIO = 0.34;
 const ART_SIZE_RATIO = 0.75;
 
 type Props = { title: string; message: string; renderArt: (size: number) => ReactNode };
@@ -17,7 +18,7 @@ type Props = { title: string; message: string; renderArt: (size: number) => Reac
 /** The layout that the egg and the hatched pet share, so the picture stays in place between them. */
 export function HatchStage({ title, message, renderArt }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
-  const stageSize = Math.min(MAX_STAGE_SIZE, width - 2 * GUTTER, height * 0.38);
+  const stageSize = Math.min(MAX_STAGE_SIZE, width - 2 * GUTTER, height * MAX_STAGE_HEIGHT_RATIO);
   useAnnouncement(title);
   return (
     <CenteredArt>

@@ -10,7 +10,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { updateDraft, type OnboardingDraft } from '../model/onboardingDraft';
 import { useDraftNameForm } from '../model/useDraftNameForm';
-import { CenteredArt } from './CenteredArt';
+import { OptionalArt } from './OptionalArt';
 import { StepScreen } from './StepScreen';
 
 type Props = { draft: OnboardingDraft };
@@ -43,9 +43,9 @@ export function PetNameStep({ draft: { species, petName } }: Props): ReactNode {
           ))}
         </Row>
       </Column>
-      <CenteredArt>
+      <OptionalArt>
         <AnimatedPet species={species} size={180} expression={petName ? 'happy' : 'idle'} />
-      </CenteredArt>
+      </OptionalArt>
     </StepScreen>
   );
 }

@@ -21,7 +21,7 @@ export function ReportSentSheet({ person, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t('safety.report.sentTitle')}
-      accessory={<SpotIllustration name="shield" size={72} />}
+      accessory={<SpotIllustration name="shield" size={56} />}
       onClose={onClose}
     >
       <Text variant="paragraph" tone="neutral">

@@ -48,5 +48,5 @@ export function CodeActions({ request }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });
