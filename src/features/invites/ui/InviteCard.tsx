@@ -33,7 +33,7 @@ export function InviteCard({ invite }: Props): ReactNode {
         >
           {invite.code}
         </Text>
-        <InviteQrCode url={invite.url} size={124} />
+        <InviteQrCode url={invite.url} size={148} />
         <Text variant="caption" tone="neutral" align="center" selectable style={styles.url}>
           {invite.url}
         </Text>

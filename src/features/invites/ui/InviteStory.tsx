@@ -38,7 +38,7 @@ export function InviteStory({ invite, title, species }: Props): ReactNode {
           </View>
         </PetScene>
         <Row gap="xs">
-          <InviteQrCode url={invite.url} size={104} />
+          <InviteQrCode url={invite.url} size={128} />
           <Column fill gap="xs">
             <CardText variant="captionStrong" tone="neutral">
               {t('shareCards.invite.instruction')}
