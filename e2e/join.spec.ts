@@ -46,7 +46,9 @@ test('a denied request can be sent again', async ({ server, openPhone }) => {
   await requestToJoinByCode(page, invite.code.toLowerCase());
   await owner.api.post(`/pacts/${pact.id}/requests/${friend.id}/deny`);
   await page.getByRole('button', { name: 'Ask again' }).click();
-  await expect(page.getByText('Request sent')).toBeVisible();
+  await expect
+    .poll(() => owner.api.get(`/pacts/${pact.id}`))
+    .toMatchObject({ joinRequests: [{ person: { id: friend.id } }] });
 });
 
 test('acceptance 4: a cancelled request disappears from the owner’s Home', async ({

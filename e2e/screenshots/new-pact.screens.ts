@@ -50,10 +50,13 @@ test('wake-up and the common questions', async ({ phone: { page } }) => {
   await captureQuestion(page, 'wake-days');
   await expect(page.getByRole('button', { name: /Holidays off, United States/ })).toBeVisible();
   await captureQuestion(page, 'holidays', 'Use another country’s holidays');
+  await page.getByText(/^Search to find/).scrollIntoViewIfNeeded();
+  await capture(page, 'new-pact-regions-end');
   await page.getByLabel('Country or region').fill('atlantis');
   await expect(page.getByText('Nothing by that name')).toBeInViewport();
   await capture(page, 'new-pact-regions-empty');
   await page.getByLabel('Country or region').fill('land');
+  await expect(page.getByText('Åland Islands')).toBeInViewport();
   await captureQuestion(page, 'regions', 'Finland');
   await captureQuestion(page, 'round', '7 days');
   await captureQuestion(page, 'members');

@@ -18,6 +18,7 @@ test('opening a challenge and voting on it', async ({ server, openPhone }) => {
   const menu = await openCheckInMenu(page, 'Joon');
   await capture(page, 'feed-menu');
   await pressRow(menu, 'Challenge this check-in');
+  await expect(page.getByRole('button', { name: 'Start the vote' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox').fill('You told us you fell asleep on page three!');
   await capture(page, 'challenge');
   await pressButton(page, 'Start the vote');
