@@ -45,7 +45,11 @@ export function MissedDayScreen(): ReactNode {
       hasGradient={misses !== undefined}
       footer={
         <ActionBar
-          primary={{ title: t('missedDay.continue'), onPress: navigateBack }}
+          primary={{
+            title: t('missedDay.continue'),
+            variant: misses ? 'filled' : 'outlined',
+            onPress: navigateBack,
+          }}
           secondary={replyTargets.length > 0 ? replyButton : undefined}
         />
       }

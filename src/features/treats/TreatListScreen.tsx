@@ -17,7 +17,6 @@ import { TreatList } from './ui/TreatList';
 function TreatListSkeleton(): ReactNode {
   return (
     <Column gap="md">
-      <Skeleton height={56} />
       <Skeleton height={24} width="45%" />
       <Skeleton height={188} />
       <Skeleton height={188} />

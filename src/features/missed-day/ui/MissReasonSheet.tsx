@@ -7,6 +7,7 @@ import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { FactList } from '@/shared/ui/FactList';
 import { Sheet } from '@/shared/ui/Sheet';
+import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
 import { getMissFacts, type MissGroup } from '../model/missGroups';
@@ -23,8 +24,10 @@ export function MissReasonSheet({ group, onClose }: Props): ReactNode {
           <FactList facts={facts} />
         </Card>
       )}
-      <DayOffButton pactId={group.pact.id} dates={group.dates} onNavigate={onClose} />
-      <Button variant="tinted" title={t('missedDay.gotIt')} onPress={onClose} />
+      <Column gap="sm">
+        <DayOffButton pactId={group.pact.id} dates={group.dates} onNavigate={onClose} />
+        <Button variant="outlined" title={t('missedDay.gotIt')} onPress={onClose} />
+      </Column>
     </Sheet>
   );
 }

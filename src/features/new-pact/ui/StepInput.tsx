@@ -27,11 +27,12 @@ export function StepInput({ step, plan, creation, onChange }: Props): ReactNode 
       return <SetupModeInput onSelect={(setupMode) => onChange({ setupMode })} />;
     case 'question': {
       const { question, draft } = step;
-      const onAnswer = (answer: SetupAnswer): void => onChange({ answers: { [step.id]: answer } });
+      const handleAnswer = (answer: SetupAnswer): void =>
+        onChange({ answers: { [step.id]: answer } });
       return 'Input' in question ? (
-        <question.Input draft={draft} plan={plan} onAnswer={onAnswer} />
+        <question.Input draft={draft} plan={plan} onAnswer={handleAnswer} />
       ) : (
-        <ScheduleInput question={question} draft={draft} onAnswer={onAnswer} />
+        <ScheduleInput question={question} draft={draft} onAnswer={handleAnswer} />
       );
     }
     case 'confirm':

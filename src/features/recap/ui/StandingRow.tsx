@@ -33,7 +33,7 @@ export function StandingRow({ standing, hasStakes, onExplain }: Props): ReactNod
       </Text>
       <PetAvatar species={person?.species ?? null} size={36} isMuted={hasLeft} />
       <Column fill gap="xs">
-        <Row wrap style={styles.labels}>
+        <View style={styles.labels}>
           <Text variant="bodyStrong" style={styles.shrinking}>
             {name}
           </Text>
@@ -43,7 +43,7 @@ export function StandingRow({ standing, hasStakes, onExplain }: Props): ReactNod
               {[...notes, t('recap.score', { keptCount, dueCount })].join(' · ')}
             </Text>
           </Row>
-        </Row>
+        </View>
         <Column aria-hidden>
           <ProgressBar
             value={keptCount}
@@ -70,6 +70,12 @@ export function StandingRow({ standing, hasStakes, onExplain }: Props): ReactNod
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: space.xs },
   rank: { minWidth: 18 },
-  labels: { justifyContent: 'space-between', rowGap: 0 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   shrinking: { flexShrink: 1 },
 });
