@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { act, act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Billing } from '@/shared/adapters/Billing';
 import { apiMock } from '@test/apiMock';
