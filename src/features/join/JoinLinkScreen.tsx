@@ -5,6 +5,7 @@ import { parseInviteCode } from '@/features/invites/model/inviteCode';
 import { savePendingInviteCode } from '@/features/invites/model/pendingInvite';
 import { useSessionStore } from '@/features/session/model/sessionStore';
 import { t } from '@/shared/i18n/i18n';
+import { getStartPath } from '@/shared/navigation/getStartPath';
 import { showErrorToast, showToast } from '@/shared/ui/toast';
 
 function leaveScreen(): void {
@@ -12,8 +13,7 @@ function leaveScreen(): void {
   if (!session) showToast(t('join.signInFirst'));
 
   if (router.canGoBack()) router.back();
-  else if (!session) router.replace('/sign-in');
-  else router.replace(session.isOnboarded ? '/' : '/onboarding');
+  else router.replace(getStartPath(session));
 }
 
 /**
