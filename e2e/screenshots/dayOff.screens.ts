@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { pressButton } from '../steps/checkIn';
 import { requestDayOff, voteOnDayOff } from '../steps/dayOff';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createGroupPact } from '../support/groupPact';
 import { createRunningPact } from '../support/runningPact';
@@ -14,34 +14,34 @@ test('asking for a day off', async ({ server, clock, openPhone }) => {
   const phone = await openPhone({ user: mina, path: '/' });
   const { page } = phone;
   await pressButton(page, 'Why?');
-  await capture(page, 'day-off-from-miss');
+  await captureState(page, 'day-off-from-miss');
   await pressButton(page, 'Ask for a day off');
   await page.getByRole('checkbox', { name: 'Today' }).click();
-  await capture(page, 'day-off-form');
+  await captureState(page, 'day-off-form');
   await pressButton(page, 'Ask for 2 days off');
-  await capture(page, 'day-off-form-invalid');
+  await captureState(page, 'day-off-form-invalid');
   await pressButton(page, 'Feeling ill');
   await pressButton(page, 'Ask for 2 days off');
   await expect(page.getByText('Your friends are voting')).toBeVisible();
-  await capture(page, 'day-off-own');
+  await captureState(page, 'day-off-own');
 
   await voteOnDayOff(joon, page.url().split('/').at(-1) ?? '', 'yes');
   await expect(page.getByText('Time off granted')).toBeVisible();
-  await capture(page, 'day-off-approved');
+  await captureState(page, 'day-off-approved');
   await pressButton(page, 'Open the pact');
   await expect(page.getByText('This week')).toBeVisible();
-  await capture(page, 'day-off-grid');
+  await captureState(page, 'day-off-grid');
   await page.getByLabel('You, Wednesday 20 January: Excused').click();
-  await capture(page, 'day-off-day');
+  await captureState(page, 'day-off-day');
   await phone.restart('/calendar');
   await expect(page.getByText('Excused by your friends’ vote')).toBeVisible();
-  await capture(page, 'day-off-calendar');
+  await captureState(page, 'day-off-calendar');
   await phone.restart('/');
   await expect(page.getByText('Excused today')).toBeVisible();
-  await capture(page, 'day-off-card');
+  await captureState(page, 'day-off-card');
   await phone.restart(`/pact/${pact.id}/day-off`);
   await pressButton(page, 'Later days');
-  await capture(page, 'day-off-form-all-dates');
+  await captureState(page, 'day-off-form-all-dates');
 });
 
 test('voting on a day off', async ({ server, clock, openPhone }) => {
@@ -53,30 +53,30 @@ test('voting on a day off', async ({ server, clock, openPhone }) => {
   const { page } = phone;
   const banner = page.getByRole('button', { name: /^Joon asks for time off/ });
   await expect(banner).toBeVisible();
-  await capture(page, 'day-off-home');
+  await captureState(page, 'day-off-home');
   await banner.click();
   await expect(page.getByText('Time off for Joon?')).toBeVisible();
-  await capture(page, 'day-off-vote');
+  await captureState(page, 'day-off-vote');
   await phone.restart(`/pact/${pact.id}`);
   await expect(page.getByText('Joon asks for a day off')).toBeVisible();
-  await capture(page, 'day-off-requests');
+  await captureState(page, 'day-off-requests');
 
   await clock.advance({ hours: 23 });
   await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
   await expect(banner).toBeVisible();
-  await capture(page, 'day-off-recap');
+  await captureState(page, 'day-off-recap');
   await page.getByRole('button', { name: /^Rank \d+, Joon/ }).click();
-  await capture(page, 'recap-why-day');
+  await captureState(page, 'recap-why-day');
   for (const voter of [theo, ada]) await voteOnDayOff(voter, request.id, 'no');
   await phone.restart(`/day-off/${request.id}`);
   await expect(page.getByText('Not this time')).toBeVisible();
-  await capture(page, 'day-off-declined');
+  await captureState(page, 'day-off-declined');
   await phone.restart('/inbox');
   await expect(page.getByText('Joon asks for time off')).toBeVisible();
-  await capture(page, 'day-off-inbox');
+  await captureState(page, 'day-off-inbox');
   await phone.restart(`/pact/${pact.id}/day-off`);
   await expect(page.getByText('No day to ask for')).toBeVisible();
-  await capture(page, 'day-off-empty');
+  await captureState(page, 'day-off-empty');
 });
 
 test('a tied day off', async ({ server, clock, openPhone }) => {
@@ -87,5 +87,5 @@ test('a tied day off', async ({ server, clock, openPhone }) => {
   await clock.advance({ hours: 25 });
   const { page } = await openPhone({ user: mina, path: `/day-off/${request.id}` });
   await expect(page.getByText('It’s a tie, so nothing changes')).toBeVisible();
-  await capture(page, 'day-off-tie');
+  await captureState(page, 'day-off-tie');
 });

@@ -4,7 +4,7 @@ import { PERMISSION_STORAGE_PREFIX, STORAGE_KEYS } from '../../dev/browser/contr
 import { openCheckInSheet, pressButton } from '../steps/checkIn';
 import { createHealthPact, createInterval, setHealthSamples, WORKOUT_HABIT } from '../steps/health';
 import { answerWithText, chooseOption, choosePactType } from '../steps/newPact';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 
@@ -23,7 +23,7 @@ test('a workout from health data', async ({ server, clock, openPhone }) => {
     ] as const);
     await phone.restart(path);
     await expect((await openCheckInSheet(page)).getByText(text)).toBeVisible();
-    await capture(page, name);
+    await captureState(page, name);
   }
 
   await setHealthSamples(page, {});
@@ -37,11 +37,11 @@ test('a workout from health data', async ({ server, clock, openPhone }) => {
   await pressButton(page, 'Check in with this result from Apple Health');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByText('From health data').scrollIntoViewIfNeeded();
-  await capture(page, 'health-in-feed');
+  await captureState(page, 'health-in-feed');
 
   await phone.restart('/me/permissions');
   await page.getByRole('button', { name: 'Open Settings: Health' }).scrollIntoViewIfNeeded();
-  await capture(page, 'health-permission');
+  await captureState(page, 'health-permission');
 });
 
 test('a step goal', async ({ server, clock, openPhone }) => {
@@ -53,7 +53,7 @@ test('a step goal', async ({ server, clock, openPhone }) => {
   const steps = [{ ...createInterval('08:00', '18:00'), count: 9340, sourceId: 'phone' }];
   await setHealthSamples(page, { steps });
   await expect((await openCheckInSheet(page)).getByText(/more to reach/)).toBeVisible();
-  await capture(page, 'health-steps-short');
+  await captureState(page, 'health-steps-short');
 
   await phone.restart('/new-pact');
   await choosePactType(page, 'custom');
@@ -61,7 +61,7 @@ test('a step goal', async ({ server, clock, openPhone }) => {
   await chooseOption(page, 'Set it up my way');
   await chooseOption(page, 'Continue');
   await expect(page.getByText('Steps a day', { exact: true })).toBeVisible();
-  await capture(page, 'health-step-goal');
+  await captureState(page, 'health-step-goal');
 });
 
 test('a morning after its deadline', async ({ server, clock, openPhone }) => {
@@ -69,18 +69,18 @@ test('a morning after its deadline', async ({ server, clock, openPhone }) => {
   await clock.set('2027-01-20T10:00:00-05:00');
   const { page } = await openPhone({ user: joon });
   await page.getByRole('button', { name: 'I was up: Early Birds' }).scrollIntoViewIfNeeded();
-  await capture(page, 'health-late-home');
+  await captureState(page, 'health-late-home');
 
   await pressButton(page, 'I was up: Early Birds');
   await expect(page.getByText(/You woke at/)).toBeVisible();
-  await capture(page, 'health-late-sheet');
+  await captureState(page, 'health-late-sheet');
 
   await setHealthSamples(page, { sleep: [createInterval('00:30', '07:50')] });
   await pressButton(page.getByRole('dialog'), 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'I was up: Early Birds');
   await expect(page.getByText(/Tomorrow is a new morning/)).toBeVisible();
-  await capture(page, 'health-overslept');
+  await captureState(page, 'health-overslept');
 });
 
 test('a workout that is too short', async ({ server, clock, openPhone }) => {
@@ -89,7 +89,7 @@ test('a workout that is too short', async ({ server, clock, openPhone }) => {
   const { page } = await openPhone({ user: joon, path });
   await setHealthSamples(page, { workouts: [createInterval('07:00', '07:18')] });
   await expect((await openCheckInSheet(page)).getByText(/12 more to reach/)).toBeVisible();
-  await capture(page, 'health-workout-short');
+  await captureState(page, 'health-workout-short');
 });
 
 test('a failed read', async ({ server, clock, openPhone }) => {
@@ -98,12 +98,12 @@ test('a failed read', async ({ server, clock, openPhone }) => {
   const { page } = await openPhone({ user: joon, path });
   await page.evaluate((key) => localStorage.setItem(key, 'true'), STORAGE_KEYS.isHealthFailing);
   await expect((await openCheckInSheet(page)).getByText(/didn’t answer/)).toBeVisible();
-  await capture(page, 'health-read-failed');
+  await captureState(page, 'health-read-failed');
 });
 
 test('a free owner', async ({ server, openPhone }) => {
   const { mina } = await createRunningPact(server, { habit: WORKOUT_HABIT, title: 'Sweat Squad' });
   const { page } = await openPhone({ user: mina });
   await expect((await openCheckInSheet(page)).getByText(/Fill in from/)).toBeVisible();
-  await capture(page, 'health-locked');
+  await captureState(page, 'health-locked');
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { dismissMissedDay } from '../steps/missedDay';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { createPact, createUser, requestToJoin, signInUser } from '../support/scenarios';
@@ -14,22 +14,22 @@ test('home and the check-in sheet', async ({ server, openPhone }) => {
   const checkInButton = page.getByRole('button', { name: 'Check in: Early Birds' });
   await expect(checkInButton).toBeVisible();
   await expect(checkInButton).toBeInViewport({ ratio: 1 });
-  await capture(page, 'home');
+  await captureState(page, 'home');
 
   await checkInButton.click();
   await expect(page.getByText('Seal your Tuesday')).toBeVisible();
-  await capture(page, 'check-in');
+  await captureState(page, 'check-in');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(page, 'home-kept');
+  await captureState(page, 'home-kept');
 
   await page.getByRole('heading', { name: 'Your other pacts' }).scrollIntoViewIfNeeded();
-  await capture(page, 'home-scrolled');
+  await captureState(page, 'home-scrolled');
 
   await page.getByRole('tab', { name: 'Pacts' }).click();
   await expect(page.getByRole('heading', { name: 'Going on' })).toBeVisible();
-  await capture(page, 'pacts');
+  await captureState(page, 'pacts');
 });
 
 test('home with more banners than fit', async ({ server, openPhone }) => {
@@ -42,10 +42,10 @@ test('home with more banners than fit', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: mina });
   const moreButton = page.getByRole('button', { name: '1 more' });
   await expect(moreButton).toBeVisible();
-  await capture(page, 'home-banners-folded');
+  await captureState(page, 'home-banners-folded');
 
   await moreButton.click();
-  await capture(page, 'home-banners');
+  await captureState(page, 'home-banners');
 });
 
 test('home at night, offline', async ({ server, clock, openPhone }) => {
@@ -59,7 +59,7 @@ test('home at night, offline', async ({ server, clock, openPhone }) => {
   await dismissMissedDay(phone.page);
   await expect(phone.page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await phone.goOffline();
-  await capture(phone.page, 'home-offline');
+  await captureState(phone.page, 'home-offline');
 });
 
 test('empty states and a pending request', async ({ server, openPhone }) => {
@@ -67,34 +67,34 @@ test('empty states and a pending request', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: sora });
   const { page } = phone;
   await expect(page.getByText('Start your first pact')).toBeVisible();
-  await capture(page, 'home-empty');
+  await captureState(page, 'home-empty');
 
   await phone.restart('/pacts');
   await expect(page.getByRole('heading', { name: 'Pacts' })).toBeVisible();
-  await capture(page, 'pacts-empty');
+  await captureState(page, 'pacts-empty');
 
   await requestToJoin(sora, await createPact(await createUser(server, 'Mina')));
   await expect(page.getByRole('button', { name: /^Cancel request/ })).toBeVisible();
-  await capture(page, 'pacts-pending');
+  await captureState(page, 'pacts-pending');
 });
 
 test('loading and error', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: await createUser(server, 'Sora'), path: '/missing' });
   const { page } = phone;
   await expect(page.getByText('Nothing to sniff here')).toBeVisible();
-  await capture(page, 'not-found');
+  await captureState(page, 'not-found');
 
   await page.route('**/home', () => {});
   await phone.restart();
   await expect(page.getByLabel('Loading')).toBeVisible();
-  await capture(page, 'home-loading');
+  await captureState(page, 'home-loading');
 
   await page.route('**/home', (route) =>
     route.fulfill({ status: 500, json: { code: 'internal_error', message: '' } }),
   );
   await phone.restart();
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'home-error');
+  await captureState(page, 'home-error');
 });
 
 test('the Pacts tab without data', async ({ server, openPhone }) => {
@@ -106,11 +106,11 @@ test('the Pacts tab without data', async ({ server, openPhone }) => {
   );
   await page.getByRole('tab', { name: 'Pacts' }).click();
   await expect(page.getByLabel('Loading')).toBeVisible();
-  await capture(page, 'pacts-loading');
+  await captureState(page, 'pacts-loading');
 
   await phone.goOffline();
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'pacts-offline-empty');
+  await captureState(page, 'pacts-offline-empty');
 });
 
 test('the recovery screen', async ({ server, openPhone }) => {
@@ -118,7 +118,7 @@ test('the recovery screen', async ({ server, openPhone }) => {
   await phone.page.route('**/home', (route) => route.fulfill({ json: {} }));
   await phone.restart();
   await expect(phone.page.getByText('We tripped over something')).toBeVisible();
-  await capture(phone.page, 'recovery');
+  await captureState(phone.page, 'recovery');
 });
 
 test('a refused check-in', async ({ server, openPhone }) => {
@@ -130,5 +130,5 @@ test('a refused check-in', async ({ server, openPhone }) => {
   await page.getByRole('button', { name: /^Check in:/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Check in', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(page, 'home-refused');
+  await captureState(page, 'home-refused');
 });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { buildFriend, buildPactSummary } from '@test/builders';
 import { buildInboxItem } from '@test/inboxBuilders';
 
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createUser } from '../support/scenarios';
 
@@ -46,18 +46,18 @@ test('the inbox in each state', async ({ server, openPhone }) => {
 
   await page.route('**/inbox', () => {});
   await bell.click();
-  await capture(page, 'inbox-loading');
+  await captureState(page, 'inbox-loading');
 
   await phone.goOffline();
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'inbox-offline');
+  await captureState(page, 'inbox-offline');
 
   await page.unroute('**/inbox');
   await phone.goOnline();
   await phone.restart();
   await bell.click();
   await expect(page.getByText('All quiet for now')).toBeVisible();
-  await capture(page, 'inbox-empty');
+  await captureState(page, 'inbox-empty');
 
   await backButton.click();
   await page.route('**/inbox', (route) =>
@@ -65,12 +65,12 @@ test('the inbox in each state', async ({ server, openPhone }) => {
   );
   await bell.click();
   await expect(page.getByText('Theo cheered you on')).toBeVisible();
-  await capture(page, 'inbox');
+  await captureState(page, 'inbox');
 
   await page.getByTestId('inbox-list').hover();
   await page.mouse.wheel(0, 5000);
   await expect(page.getByText('The pact has ended')).toBeInViewport();
-  await capture(page, 'inbox-end');
+  await captureState(page, 'inbox-end');
 });
 
 test('an inbox that does not load', async ({ server, openPhone }) => {
@@ -80,5 +80,5 @@ test('an inbox that does not load', async ({ server, openPhone }) => {
   );
   await page.getByRole('button', { name: 'Inbox' }).click();
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'inbox-error');
+  await captureState(page, 'inbox-error');
 });

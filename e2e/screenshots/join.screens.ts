@@ -4,7 +4,7 @@ import type { Terms } from '@/shared/api/types';
 
 import { agreeToRules } from '../steps/join';
 import { chooseOption, createSuggestedPact } from '../steps/newPact';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createPact, createUser, joinPact, requestToJoin } from '../support/scenarios';
 import type { TestServer } from '../support/testServer';
@@ -29,13 +29,13 @@ async function createInvitation(server: TestServer, terms: Partial<Terms> = {}) 
 
 async function captureWithText(page: Page, text: string, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
-  await capture(page, name);
+  await captureState(page, name);
 }
 
 test('invite after creating', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: await createUser(server, 'Mina') });
   await createSuggestedPact(page, 'wake');
-  await capture(page, 'invite-created');
+  await captureState(page, 'invite-created');
 });
 
 test('invite from the pact', async ({ server, openPhone }) => {
@@ -87,7 +87,7 @@ test('a request', async ({ server, clock, openPhone }) => {
   const { page, restart } = await openPhone({ user: friend, path });
   await captureWithText(page, 'The rules', 'join');
   await agreeToRules(page);
-  await capture(page, 'join-pending');
+  await captureState(page, 'join-pending');
   await owner.api.post(`/pacts/${pact.id}/requests/${friend.id}/deny`);
   await captureWithText(page, 'Not this time', 'join-denied');
   await joinPact(friend, pact, owner);
@@ -106,6 +106,6 @@ test('loading', async ({ server, openPhone }) => {
   ]) {
     await restart(screenPath);
     await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-    await capture(page, name);
+    await captureState(page, name);
   }
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { pressButton } from '../steps/checkIn';
 import { pressRow } from '../steps/managePact';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createGroupPact } from '../support/groupPact';
 
@@ -12,35 +12,35 @@ test('managing a pact', async ({ server, openPhone }) => {
   const path = `/pact/${pact.id}/manage`;
   const { page } = await openPhone({ user: mina, path });
   await expect(page.getByText('As the owner')).toBeVisible();
-  await capture(page, 'manage');
+  await captureState(page, 'manage');
   await pressRow(page, 'Get a new invite code');
-  await capture(page, 'manage-rotate-code');
+  await captureState(page, 'manage-rotate-code');
   await pressButton(page, 'Cancel');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressRow(page, 'Joon');
-  await capture(page, 'manage-member');
+  await captureState(page, 'manage-member');
   await pressRow(page, 'Remove from the pact');
-  await capture(page, 'manage-remove');
+  await captureState(page, 'manage-remove');
   await pressButton(page, 'Cancel');
 
   const member = await openPhone({ user: joon, path });
   await pressRow(member.page, 'Leave the pact');
-  await capture(member.page, 'manage-leave');
+  await captureState(member.page, 'manage-leave');
 
   await pressRow(page, 'Leave the pact');
-  await capture(page, 'manage-owner-leave');
+  await captureState(page, 'manage-owner-leave');
   await pressRow(page.getByRole('dialog'), 'End the pact');
   await expect(page.getByRole('button', { name: 'End it for everyone' })).toBeInViewport();
-  await capture(page, 'manage-end');
+  await captureState(page, 'manage-end');
   await pressButton(page, 'End it for everyone');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(page, 'manage-ended');
+  await captureState(page, 'manage-ended');
   await pressRow(page, 'Archive the pact');
-  await capture(page, 'manage-archive');
+  await captureState(page, 'manage-archive');
   await pressButton(page, 'Cancel');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressRow(page, 'Hand over the pact');
-  await capture(page, 'manage-new-owner');
+  await captureState(page, 'manage-new-owner');
   await pressRow(page.getByRole('dialog'), 'Joon');
-  await capture(page, 'manage-transfer');
+  await captureState(page, 'manage-transfer');
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getUserStorageKey } from '@/shared/storage/userStorageKeys';
 
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { createUser } from '../support/scenarios';
@@ -11,25 +11,25 @@ test('me', async ({ openPhone, server }) => {
   const user = await createUser(server, 'Mina', { email: 'mina@example.com' });
   const { page } = await openPhone({ user, path: '/me' });
   await expect(page.getByText('Member since')).toBeVisible();
-  await capture(page, 'me');
+  await captureState(page, 'me');
 
   await page.getByRole('button', { name: 'Pet’s name' }).click();
   await expect(page.getByText('Rename your pet')).toBeVisible();
-  await capture(page, 'me-pet-name');
+  await captureState(page, 'me-pet-name');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Your name' }).click();
   await page.getByRole('textbox', { name: 'Your name' }).fill('Mina K');
-  await capture(page, 'me-display-name');
+  await captureState(page, 'me-display-name');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Leave without saving?')).toBeInViewport();
-  await capture(page, 'me-discard');
+  await captureState(page, 'me-discard');
   await page.getByRole('button', { name: 'Discard' }).click();
 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sign out?')).toBeInViewport();
-  await capture(page, 'me-sign-out');
+  await captureState(page, 'me-sign-out');
 });
 
 test('me with long names on a small phone', async ({ openPhone, server }) => {
@@ -39,7 +39,7 @@ test('me with long names on a small phone', async ({ openPhone, server }) => {
   });
   const { page } = await openPhone({ user, path: '/me', viewport: { width: 320, height: 568 } });
   await expect(page.getByText('Member since')).toBeVisible();
-  await capture(page, 'me-small');
+  await captureState(page, 'me-small');
 });
 
 test('me without a cached profile', async ({ openPhone, server }) => {
@@ -51,11 +51,11 @@ test('me without a cached profile', async ({ openPhone, server }) => {
   await page.route('**/me', (route) => route.request().isNavigationRequest() && route.continue());
   await restart('/me');
   await expect(page.getByLabel('Loading')).toBeVisible();
-  await capture(page, 'me-loading');
+  await captureState(page, 'me-loading');
 
   await goOffline();
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'me-offline-empty');
+  await captureState(page, 'me-offline-empty');
 });
 
 test('sign-out with an unsent check-in', async ({ openPhone, server }) => {
@@ -67,5 +67,5 @@ test('sign-out with an unsent check-in', async ({ openPhone, server }) => {
   await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('1 check-in hasn’t been sent yet.')).toBeInViewport();
-  await capture(page, 'me-sign-out-unsent');
+  await captureState(page, 'me-sign-out-unsent');
 });

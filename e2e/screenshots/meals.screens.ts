@@ -4,7 +4,7 @@ import type { Schemas } from '@/shared/api/types';
 
 import { pressButton } from '../steps/checkIn';
 import { confirmMealTime, proposeMealTime } from '../steps/recap';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { createFinishedRound } from '../support/finishedRound';
 import { test } from '../support/fixtures';
 
@@ -12,10 +12,10 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
   const { mina, joon, round, recapPath } = await createFinishedRound(server, clock);
   const { page } = await openPhone({ user: mina, path: recapPath });
   await expect(page.getByText('Get everyone round a table')).toBeVisible();
-  await capture(page, 'meal-empty');
+  await captureState(page, 'meal-empty');
   await page.getByRole('button', { name: /^Rank \d+, Joon/ }).click();
   await expect(page.getByText('Thursday 21 January')).toBeVisible();
-  await capture(page, 'recap-why');
+  await captureState(page, 'recap-why');
   await pressButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -26,9 +26,9 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
   await page.getByRole('checkbox').first().click();
   await page.mouse.wheel(0, 400);
   await expect(page.getByText('2 picks')).toBeVisible();
-  await capture(page, 'meal-slots');
+  await captureState(page, 'meal-slots');
   await pressButton(page, 'Go with Sat 30 Jan, 11:00');
-  await capture(page, 'meal-slot-options');
+  await captureState(page, 'meal-slot-options');
   await confirmMealTime(page);
   await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -38,5 +38,5 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
     path: recapPath,
   });
   await expect(member.page.getByText(/This round is closed/)).toBeVisible();
-  await capture(member.page, 'meal-confirmed');
+  await captureState(member.page, 'meal-confirmed');
 });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { leaveMessage } from '../steps/missedDay';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createPact, createUser, joinPact, startRound } from '../support/scenarios';
@@ -17,28 +17,28 @@ test('a missed day, before and after friends write', async ({ server, clock, ope
   await clock.advance({ days: 1 });
   const { page } = await openPhone({ user: mina });
   await expect(page.getByText('Mochi has a few words for you')).toBeVisible();
-  await capture(page, 'missed-day-pet');
+  await captureState(page, 'missed-day-pet');
 
   await leaveMessage(joon, mina, round, {
     text: 'Eight evenings in a row is still huge. Tonight?',
   });
   await leaveMessage(ada, mina, round, { text: 'I nearly forgot too. Fresh start!', seal: '🌱' });
   await expect(page.getByText('Your friends left you a few words')).toBeVisible();
-  await capture(page, 'missed-day');
+  await captureState(page, 'missed-day');
 
   await page.getByRole('button', { name: 'Why?' }).click();
   await expect(page.getByText('New York time')).toBeVisible();
-  await capture(page, 'missed-day-why');
+  await captureState(page, 'missed-day-why');
 
   await page.getByRole('button', { name: 'Got it' }).click();
   await page.getByRole('button', { name: 'Reply' }).click();
-  await capture(page, 'missed-day-reply');
+  await captureState(page, 'missed-day-reply');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Joon' }).click();
   await page.getByRole('textbox').fill('Thank you. Tonight for sure!');
   await page.getByRole('button', { name: /^Send/ }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await capture(page, 'missed-day-replied');
+  await captureState(page, 'missed-day-replied');
 });
 
 test('several misses', async ({ server, clock, openPhone }) => {
@@ -50,11 +50,11 @@ test('several misses', async ({ server, clock, openPhone }) => {
   await clock.advance({ days: 7 });
   const { page } = await openPhone({ user: mina });
   await expect(page.getByText(/3 workouts short/)).toBeVisible();
-  await capture(page, 'missed-day-several');
+  await captureState(page, 'missed-day-several');
 
   await page.getByRole('button', { name: 'Why?' }).first().click();
   await expect(page.getByText('0 of 3 workouts')).toBeVisible();
-  await capture(page, 'missed-day-why-workout');
+  await captureState(page, 'missed-day-why-workout');
 });
 
 test('loading, failed and empty', async ({ server, openPhone }) => {
@@ -62,17 +62,17 @@ test('loading, failed and empty', async ({ server, openPhone }) => {
   await page.route('**/me/misses', () => {});
   await restart('/missed-day');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await capture(page, 'missed-day-loading');
+  await captureState(page, 'missed-day-loading');
 
   await page.route('**/me/misses', (route) =>
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),
   );
   await restart('/missed-day');
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'missed-day-error');
+  await captureState(page, 'missed-day-error');
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('All caught up')).toBeVisible();
-  await capture(page, 'missed-day-empty');
+  await captureState(page, 'missed-day-empty');
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { pressButton } from '../steps/checkIn';
 import { chooseFile, readFixtureText } from '../steps/myData';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createUser } from '../support/scenarios';
 
@@ -13,11 +13,11 @@ test('import and export', async ({ server, openPhone }) => {
   const { page } = phone;
   async function captureText(expectedText, name) {
     await expect(page.getByText(expectedText)).toBeVisible();
-    await capture(page, name);
+    await captureState(page, name);
   }
 
   await page.getByText('Import my data').scrollIntoViewIfNeeded();
-  await capture(page, 'me-my-data');
+  await captureState(page, 'me-my-data');
   await page.getByText('Import my data').click();
   await captureText(/up to 25 MB/, 'import');
   await chooseFile(page, text.replace('"mood": 5', '"mood": 6'));

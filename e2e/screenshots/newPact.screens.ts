@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { PactType } from '@/features/pact-types/PactTypeDefinition';
 
 import { answerWithText, chooseOption, choosePactType, editAnswer } from '../steps/newPact';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test as baseTest } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { createPact, createUser } from '../support/scenarios';
@@ -16,7 +16,7 @@ const test = baseTest.extend<{ phone: Phone }>({
 
 /** Captures the current question as new-pact-<name>, then answers it with the button `title`. */
 async function captureQuestion(page: Page, name: string, title = 'Continue') {
-  await capture(page, `new-pact-${name}`);
+  await captureState(page, `new-pact-${name}`);
   await chooseOption(page, title);
 }
 
@@ -31,7 +31,7 @@ test('suggested setup', async ({ phone: { page, goOffline } }) => {
   await chooseOption(page, 'Use this setup');
   await captureQuestion(page, 'stakes', 'They treat the rest');
   await chooseOption(page, 'Continue');
-  await capture(page, 'new-pact-forfeit-error');
+  await captureState(page, 'new-pact-forfeit-error');
   await page.getByRole('radio', { name: 'Brunch for everyone' }).click();
   await captureQuestion(page, 'forfeit');
   await captureQuestion(page, 'confirm', 'Close');
@@ -40,7 +40,7 @@ test('suggested setup', async ({ phone: { page, goOffline } }) => {
   await goOffline();
   await chooseOption(page, 'Create pact');
   await expect(page.getByText('I’ve kept all your answers.')).toBeVisible();
-  await capture(page, 'new-pact-failed');
+  await captureState(page, 'new-pact-failed');
 });
 
 test('wake-up and the common questions', async ({ phone: { page } }) => {
@@ -52,7 +52,7 @@ test('wake-up and the common questions', async ({ phone: { page } }) => {
   await captureQuestion(page, 'holidays', 'Use another country’s holidays');
   await page.getByLabel('Country or region').fill('atlantis');
   await expect(page.getByText('Nothing by that name')).toBeInViewport();
-  await capture(page, 'new-pact-regions-empty');
+  await captureState(page, 'new-pact-regions-empty');
   await page.getByLabel('Country or region').fill('land');
   await expect(page.getByText('Åland Islands')).toBeInViewport();
   await captureQuestion(page, 'regions', 'Finland');
@@ -60,7 +60,7 @@ test('wake-up and the common questions', async ({ phone: { page } }) => {
   await captureQuestion(page, 'members');
   await editAnswer(page, 'Weekdays');
   await page.getByRole('radio', { name: 'Pick days' }).click();
-  await capture(page, 'new-pact-editing');
+  await captureState(page, 'new-pact-editing');
 });
 
 test('workout', async ({ phone: { page } }) => {
@@ -99,7 +99,7 @@ test('punctuality', async ({ phone: { page } }) => {
 
 test('custom', async ({ phone: { page } }) => {
   await choosePactType(page, 'custom');
-  await capture(page, 'new-pact-custom-habit');
+  await captureState(page, 'new-pact-custom-habit');
   await answerWithText(page, 'Habit', 'Read 20 pages');
   await captureQuestion(page, 'custom-suggestion', 'Set it up my way');
   await captureQuestion(page, 'custom-days');
@@ -111,7 +111,7 @@ test('the forfeit limit', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user, path: '/new-pact' });
   await choosePactType(page, 'wake');
   await chooseOption(page, 'Use this setup');
-  await capture(page, 'new-pact-forfeit-limit');
+  await captureState(page, 'new-pact-forfeit-limit');
 });
 
 test('a small phone', async ({ phone: { page } }) => {
@@ -121,5 +121,5 @@ test('a small phone', async ({ phone: { page } }) => {
   await captureQuestion(page, 'small-schedule');
   await answerWithText(page, 'Place', 'The north entrance of the old library');
   await chooseOption(page, 'I’ll pin it later');
-  await capture(page, 'new-pact-small-suggestion');
+  await captureState(page, 'new-pact-small-suggestion');
 });

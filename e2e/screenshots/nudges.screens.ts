@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { pressButton } from '../steps/checkIn';
 import { scrollPactDetail } from '../steps/pactDetail';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createGroupPact } from '../support/groupPact';
 
@@ -11,9 +11,9 @@ test('sending and receiving a nudge', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   await pressButton(page, 'Nudge Joon');
   await scrollPactDetail(page, 300);
-  await capture(page, 'nudge-row');
+  await captureState(page, 'nudge-row');
   await page.getByLabel('Theo, Tuesday 19 January: Open').click();
-  await capture(page, 'nudge-day');
+  await captureState(page, 'nudge-day');
   await pressButton(page, 'Done');
   await expect(page.getByRole('dialog')).toBeHidden();
   await joon.api.post('/nudges', {
@@ -22,5 +22,5 @@ test('sending and receiving a nudge', async ({ server, openPhone }) => {
     date: round.startDate,
   });
   await expect(page.getByRole('button', { name: /^Joon nudged you/ })).toBeInViewport();
-  await capture(page, 'nudge-received');
+  await captureState(page, 'nudge-received');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { signInUser } from '../support/scenarios';
 
@@ -23,28 +23,28 @@ for (const { suffix, displayName, species, petName, viewport } of VARIANTS) {
     const hatchButton = page.getByRole('button', { name: `Hatch ${petName}` });
 
     await page.getByLabel('Your name').fill(displayName);
-    await capture(page, `onboarding-name${suffix}`);
+    await captureState(page, `onboarding-name${suffix}`);
 
     await continueButton.click();
     await page.getByRole('radio', { name: species }).click();
-    await capture(page, `onboarding-species${suffix}`);
+    await captureState(page, `onboarding-species${suffix}`);
 
     await continueButton.click();
     await page.getByLabel('Pet’s name').fill(petName);
-    await capture(page, `onboarding-pet-name${suffix}`);
+    await captureState(page, `onboarding-pet-name${suffix}`);
 
     await continueButton.click();
     await expect(hatchButton).toBeVisible();
-    await capture(page, `onboarding-egg${suffix}`);
+    await captureState(page, `onboarding-egg${suffix}`);
 
     await goOffline();
     await hatchButton.click();
     await expect(page.getByText('We can’t reach Pawpact.')).toBeVisible();
-    await capture(page, `onboarding-egg-offline${suffix}`);
+    await captureState(page, `onboarding-egg-offline${suffix}`);
 
     await goOnline();
     await hatchButton.click();
     await expect(page.getByText(`Say hello to ${petName}!`)).toBeVisible();
-    await capture(page, `onboarding-hatched${suffix}`);
+    await captureState(page, `onboarding-hatched${suffix}`);
   });
 }

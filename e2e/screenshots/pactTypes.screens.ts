@@ -7,7 +7,7 @@ import {
   openCheckInSheet,
   pressButton,
 } from '../steps/checkIn';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createPact, createUser, joinPact, startRound } from '../support/scenarios';
@@ -21,14 +21,14 @@ test('wake', async ({ server, clock, openPhone }) => {
   });
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   await expect(page.getByText('Next check-in opens in')).toBeVisible();
-  await capture(page, 'wake-upcoming');
+  await captureState(page, 'wake-upcoming');
 
   await clock.set('2027-01-20T06:52:00-05:00');
   await expect(page.getByText('Time left to check in')).toBeVisible();
-  await capture(page, 'wake-open');
+  await captureState(page, 'wake-open');
 
   await checkInToPact(page, 'wake');
-  await capture(page, 'wake-kept');
+  await captureState(page, 'wake-kept');
 });
 
 test('quit', async ({ server, clock, openPhone }) => {
@@ -40,17 +40,17 @@ test('quit', async ({ server, clock, openPhone }) => {
   }
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   await expect(page.getByText('Watch your savings grow')).toBeVisible();
-  await capture(page, 'savings-empty');
+  await captureState(page, 'savings-empty');
 
   await pressButton(page, 'Set a daily amount');
   await page.getByRole('textbox').fill('4,500');
   await pressButton(page, 'Save');
-  await capture(page, 'savings-error');
+  await captureState(page, 'savings-error');
 
   await page.getByRole('textbox').fill('4,50');
   await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(page, 'savings');
+  await captureState(page, 'savings');
 });
 
 test('workout', async ({ server, clock, openPhone }) => {
@@ -67,17 +67,17 @@ test('workout', async ({ server, clock, openPhone }) => {
   await clock.advance({ days: 1 });
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   await expect(page.getByText('One to go')).toBeVisible();
-  await capture(page, 'workout');
+  await captureState(page, 'workout');
 
   const sheet = await openCheckInSheet(page);
-  await capture(page, 'workout-form');
+  await captureState(page, 'workout-form');
 
   await pressButton(sheet, 'Check in');
   await expect(sheet).toBeHidden();
-  await capture(page, 'workout-met');
+  await captureState(page, 'workout-met');
 
   await pressButton(page, 'Earlier workouts');
-  await capture(page, 'workout-past-week');
+  await captureState(page, 'workout-past-week');
 });
 
 test('weight form', async ({ server, openPhone }) => {
@@ -85,23 +85,23 @@ test('weight form', async ({ server, openPhone }) => {
   const { mina, pact } = await createRunningPact(server, terms);
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   await expect(page.getByText('No weigh-ins yet')).toBeVisible();
-  await capture(page, 'weight-empty');
+  await captureState(page, 'weight-empty');
 
   const sheet = await openCheckInSheet(page);
-  await capture(page, 'weight-baseline');
+  await captureState(page, 'weight-baseline');
 
   await enterBaseline(sheet, '80');
   await enterWeight(sheet, '780');
   await pressButton(sheet, 'Weigh in');
-  await capture(page, 'weight-form-error');
+  await captureState(page, 'weight-form-error');
 
   await enterWeight(sheet, '78,5');
-  await capture(page, 'weight-form');
+  await captureState(page, 'weight-form');
 
   await pressButton(sheet, 'Weigh in');
   await expect(sheet).toBeHidden();
   await page.getByRole('button', { name: /^Your starting weight/ }).click();
-  await capture(page, 'weight-baseline-correction');
+  await captureState(page, 'weight-baseline-correction');
 });
 
 for (const memberCount of [4, 30]) {
@@ -132,6 +132,6 @@ for (const memberCount of [4, 30]) {
     await page
       .getByLabel(/^Chart of/)
       .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
-    await capture(page, `weight-chart-${memberCount}-members`);
+    await captureState(page, `weight-chart-${memberCount}-members`);
   });
 }

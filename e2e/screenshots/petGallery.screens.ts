@@ -5,7 +5,7 @@ import postcards from '@/shared/i18n/en/postcards.json';
 
 import { pressButton } from '../steps/checkIn';
 import { markPostcardsSeen, unwrapGift } from '../steps/pet';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createUser } from '../support/scenarios';
@@ -24,12 +24,12 @@ for (const species of ['shiba', 'cat', 'rabbit', 'panda']) {
     ]);
     const { page } = await openPhone({ user: mina });
     await expect(page.getByRole('button', { name: /^Check in:/ })).toBeVisible();
-    await capture(page, `gallery-${species}-idle`);
+    await captureState(page, `gallery-${species}-idle`);
 
     await clock.set('2027-01-19T12:00:00-05:00');
     await checkIn(joon, pact);
     await expect(page.getByText('1 of 2 checked in')).toBeVisible();
-    await capture(page, `gallery-${species}-happy`);
+    await captureState(page, `gallery-${species}-happy`);
 
     // An unseen miss would open the missed-day screen over Home.
     await page.route('**/home', async (route) => {
@@ -38,11 +38,11 @@ for (const species of ['shiba', 'cat', 'rabbit', 'panda']) {
     });
     await clock.set('2027-01-20T02:00:00-05:00');
     await expect(page.getByText(/^Zzz/)).toBeVisible();
-    await capture(page, `gallery-${species}-sleepy`);
+    await captureState(page, `gallery-${species}-sleepy`);
 
     await clock.set('2027-01-20T18:30:00-05:00');
     await expect(page.getByText(/^Zzz/)).toBeHidden();
-    await capture(page, `gallery-${species}-caring`);
+    await captureState(page, `gallery-${species}-caring`);
   });
 }
 
@@ -60,12 +60,12 @@ test('every postcard', async ({ server, openPhone }) => {
   for (const [index, destination] of DESTINATIONS.entries()) {
     if (index > 0) await pressButton(page, 'Next postcard');
     await expect(page.getByText(`${index + 6} Jan 2027`)).toBeVisible();
-    await capture(page, `gallery-postcard-${destination}`);
+    await captureState(page, `gallery-postcard-${destination}`);
   }
 
   await pressButton(page, 'Album');
   await expect(page.getByText('13 of 13 places found')).toBeVisible();
-  await capture(page, 'gallery-album');
+  await captureState(page, 'gallery-album');
 });
 
 test('every gift', async ({ server, clock, openPhone }) => {
@@ -73,14 +73,14 @@ test('every gift', async ({ server, clock, openPhone }) => {
   await clock.set('2027-01-19T12:00:00-05:00');
   for (let giftNumber = 1; giftNumber <= GIFT_COUNT; giftNumber++) {
     await unwrapGift(page);
-    await capture(page, `gallery-gift-${String(giftNumber).padStart(2, '0')}`);
+    await captureState(page, `gallery-gift-${String(giftNumber).padStart(2, '0')}`);
     await pressButton(page, 'Done');
     await clock.advance({ days: 1 });
   }
 
   await unwrapGift(page);
-  await capture(page, 'gallery-gift-ticket');
+  await captureState(page, 'gallery-gift-ticket');
   await pressButton(page, 'Collection');
   await expect(page.getByRole('switch', { name: 'Kite' })).toBeVisible();
-  await capture(page, 'gallery-collection');
+  await captureState(page, 'gallery-collection');
 });

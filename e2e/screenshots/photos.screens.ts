@@ -8,7 +8,7 @@ import {
   openPhoto,
   waitForDecodedImage,
 } from '../steps/photos';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 
@@ -19,24 +19,24 @@ test('adding and viewing a photo', async ({ server, openPhone }) => {
   const { page } = phone;
   const sheet = await openCheckInSheet(page);
   await pressButton(sheet, 'Add a photo');
-  await capture(page, 'photo-sources');
+  await captureState(page, 'photo-sources');
 
   await pressButton(sheet, 'Camera');
   await expect(sheet.getByText(/Camera access is off/)).toBeVisible();
-  await capture(page, 'photo-camera-denied');
+  await captureState(page, 'photo-camera-denied');
 
   await pressButton(sheet, 'Library');
   await waitForDecodedImage(sheet);
-  await capture(page, 'photo-added');
+  await captureState(page, 'photo-added');
 
   await pressButton(sheet, 'Check in');
   await expect(sheet).toBeHidden();
   await getPhotoThumbnail(page).scrollIntoViewIfNeeded();
   await waitForDecodedImage(getPhotoThumbnail(page));
-  await capture(page, 'photo-in-feed');
+  await captureState(page, 'photo-in-feed');
 
   await openPhoto(page);
-  await capture(page, 'photo-full-screen');
+  await captureState(page, 'photo-full-screen');
 
   // The thumbnail has loaded, so only the viewer's own request fails.
   await phone.restart(path);
@@ -45,11 +45,11 @@ test('adding and viewing a photo', async ({ server, openPhone }) => {
   await page.route('**/photos/*', (route) => route.abort());
   await getPhotoThumbnail(page).click();
   await expect(page.getByText(/can’t be shown/)).toBeVisible();
-  await capture(page, 'photo-full-screen-failed');
+  await captureState(page, 'photo-full-screen-failed');
 
   await phone.restart(path);
   await page.getByText(/photo didn’t load/).scrollIntoViewIfNeeded();
-  await capture(page, 'photo-load-failed');
+  await captureState(page, 'photo-load-failed');
 });
 
 test('a check-in whose photo was lost', async ({ server, openPhone }) => {
@@ -64,5 +64,5 @@ test('a check-in whose photo was lost', async ({ server, openPhone }) => {
   await page.evaluate(([key]) => localStorage.removeItem(key), await listPhotoFileKeys(page));
   await phone.goOnline();
   await page.getByText(/its photo couldn’t be sent/).scrollIntoViewIfNeeded();
-  await capture(page, 'photo-dropped');
+  await captureState(page, 'photo-dropped');
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openCheckInSheet, pressButton } from '../steps/checkIn';
 import { LIBRARY, NEAR_LIBRARY, pinLibrary, setPosition } from '../steps/places';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 
@@ -20,7 +20,7 @@ async function openOntimePact({ server, clock, openPhone }, allowManualArrival =
 test('place picker', async ({ server, clock, openPhone }) => {
   const page = await openOntimePact({ server, clock, openPhone });
   await setPosition(page, LIBRARY);
-  await capture(page, 'place-unpinned');
+  await captureState(page, 'place-unpinned');
 
   await pressButton(page, 'Pin the place');
   const picker = page.getByRole('dialog');
@@ -28,41 +28,41 @@ test('place picker', async ({ server, clock, openPhone }) => {
   await expect(picker.getByLabel('Coordinates')).toBeInViewport({ ratio: 1 });
   await picker.getByLabel('Coordinates').fill('by the river');
   await pressButton(picker, 'Save pin');
-  await capture(page, 'place-picker-error');
+  await captureState(page, 'place-picker-error');
 
   await pressButton(picker, 'Use my position');
   await picker.getByLabel(/^Grid with your pin/).tap({ position: { x: 140, y: 130 } });
   await expect(picker.getByLabel('Coordinates')).toHaveValue(/, -73\.9833/);
-  await capture(page, 'place-picker');
+  await captureState(page, 'place-picker');
 
   await pressButton(picker, 'Save pin');
   await expect(picker).toBeHidden();
-  await capture(page, 'place-pinned');
+  await captureState(page, 'place-pinned');
 });
 
 test('arrival', async ({ server, clock, openPhone }) => {
   const page = await openOntimePact({ server, clock, openPhone });
   await setPosition(page, NEAR_LIBRARY);
   const sheet = await openCheckInSheet(page);
-  await capture(page, 'arrival-no-pin');
+  await captureState(page, 'arrival-no-pin');
 
   await pressButton(sheet, 'Pin the place');
   await pinLibrary(page);
-  await capture(page, 'arrival-ready');
+  await captureState(page, 'arrival-ready');
 
   await pressButton(sheet, 'I’m here');
   await expect(sheet.getByText('You’re 300 m away')).toBeVisible();
-  await capture(page, 'arrival-too-far');
+  await captureState(page, 'arrival-too-far');
 
   await setPosition(page, LIBRARY, 500);
   await pressButton(sheet, 'Try again');
   await expect(sheet.getByText('The signal is too weak')).toBeVisible();
-  await capture(page, 'arrival-inaccurate');
+  await captureState(page, 'arrival-inaccurate');
 
   await page.context().setGeolocation(null);
   await pressButton(sheet, 'Try again');
   await expect(sheet.getByText('No position yet')).toBeVisible();
-  await capture(page, 'arrival-no-fix');
+  await captureState(page, 'arrival-no-fix');
 });
 
 for (const allowManualArrival of [false, true]) {
@@ -70,7 +70,7 @@ for (const allowManualArrival of [false, true]) {
   test(name, async ({ server, clock, openPhone }) => {
     const page = await openOntimePact({ server, clock, openPhone }, allowManualArrival);
     await expect((await openCheckInSheet(page)).getByText('Location is off')).toBeVisible();
-    await capture(page, name);
+    await captureState(page, name);
   });
 }
 
@@ -78,5 +78,5 @@ test('place picker with location denied', async ({ server, clock, openPhone }) =
   const page = await openOntimePact({ server, clock, openPhone });
   await pressButton(page, 'Pin the place');
   await expect(page.getByText(/You can still type/)).toBeVisible();
-  await capture(page, 'place-picker-denied');
+  await captureState(page, 'place-picker-denied');
 });

@@ -10,7 +10,7 @@ import {
   setPurchaseOutcome,
   startTrial,
 } from '../steps/pro';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createUser } from '../support/scenarios';
@@ -21,7 +21,7 @@ async function captureText(page: Page, text: string, name: string) {
   const locator = page.getByText(text).filter({ visible: true }).last();
   // A refetch can replace the element during the scroll.
   await expect(() => locator.scrollIntoViewIfNeeded()).toPass();
-  await capture(page, name);
+  await captureState(page, name);
 }
 
 test('the offer and its outcomes', async ({ server, openPhone }) => {

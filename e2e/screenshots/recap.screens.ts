@@ -4,7 +4,7 @@ import type { Schemas } from '@/shared/api/types';
 import { buildFriend, buildRecap, buildStanding, buildTerms, NOW } from '@test/builders';
 
 import { openDemoPact } from '../steps/demoPact';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn } from '../support/scenarios';
@@ -14,10 +14,10 @@ const STAKES = { text: 'Brunch for everyone', amountNote: null };
 test('a finished round and its recap', async ({ server, openPhone }) => {
   const { page } = await openDemoPact(server, openPhone, { title: 'Lunchtime Walks' });
   await expect(page.getByRole('button', { name: 'Past rounds' })).toBeVisible();
-  await capture(page, 'detail-finished');
+  await captureState(page, 'detail-finished');
   await page.getByRole('button', { name: 'See recap', exact: true }).click();
   await expect(page.getByText('This one’s on Joon')).toBeVisible();
-  await capture(page, 'recap');
+  await captureState(page, 'recap');
 });
 
 const OUTCOMES = [
@@ -42,7 +42,7 @@ for (const { name, stakes, keptBy, headline } of OUTCOMES) {
       path: `/pact/${pact.id}/recap/${round.id}`,
     });
     await expect(page.getByText(headline)).toBeVisible();
-    await capture(page, name);
+    await captureState(page, name);
   });
 }
 
@@ -76,15 +76,15 @@ test('loading, revised and unavailable', async ({ server, openPhone }) => {
   await page.route('**/rounds/*/recap', () => {});
   await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
   await expect(page.getByRole('heading', { name: 'Recap' })).toBeVisible();
-  await capture(page, 'recap-loading');
+  await captureState(page, 'recap-loading');
 
   await page.route('**/rounds/*/recap', (route) => route.fulfill({ json: buildCrowdedRecap() }));
   await phone.restart(`/pact/${pact.id}/recap/${round.id}`);
   await expect(page.getByText(/This result changed/)).toBeVisible();
-  await capture(page, 'recap-revised');
+  await captureState(page, 'recap-revised');
 
   await page.unrouteAll();
   await phone.restart(`/pact/${pact.id}/recap/${pact.id}`);
   await expect(page.getByText('This recap isn’t here')).toBeVisible();
-  await capture(page, 'recap-unavailable');
+  await captureState(page, 'recap-unavailable');
 });

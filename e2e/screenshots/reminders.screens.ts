@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { pressButton } from '../steps/checkIn';
 import { declineSystemPrompts } from '../steps/notifications';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 
@@ -13,31 +13,31 @@ test('the permission sheet and the reminder settings', async ({ server, clock, o
   const phone = await openPhone({ user: mina, permissions: { push: 'undetermined' } });
   const { page } = phone;
   await expect(page.getByText('Want a reminder?')).toBeVisible();
-  await capture(page, 'reminder-permission');
+  await captureState(page, 'reminder-permission');
 
   await pressButton(page, 'Not now');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(page, 'reminder-in-app');
+  await captureState(page, 'reminder-in-app');
 
   await phone.restart(`/pact/${pact.id}/manage`);
   await page.getByRole('button', { name: /^Reminder, / }).click();
   const sheet = page.getByRole('dialog', { name: 'Reminder' });
   await expect(sheet).toBeVisible();
-  await capture(page, 'reminder-settings-undetermined');
+  await captureState(page, 'reminder-settings-undetermined');
 
   await declineSystemPrompts(page);
   await pressButton(sheet, 'Allow');
   await sheet.getByRole('radio', { name: 'My own time' }).click();
-  await capture(page, 'reminder-settings-denied');
+  await captureState(page, 'reminder-settings-denied');
 
   await sheet.getByRole('button', { name: /^Remind me at/ }).click();
   await page.getByRole('textbox', { name: 'Time' }).fill('09:00');
   await page.getByRole('button', { name: 'Done' }).last().click();
   await expect(sheet.getByText(/instead/)).toBeVisible();
-  await capture(page, 'reminder-settings-outside-window');
+  await captureState(page, 'reminder-settings-outside-window');
 
   await sheet.getByRole('radio', { name: 'Off' }).click();
-  await capture(page, 'reminder-settings-off');
+  await captureState(page, 'reminder-settings-off');
 });
 
 test('an Android phone without exact alarms', async ({ server, openPhone }) => {
@@ -46,10 +46,10 @@ test('an Android phone without exact alarms', async ({ server, openPhone }) => {
   const phone = await openPhone({ user: mina, permissions: { exactAlarms: 'denied' } });
   const { page } = phone;
   await page.getByText(/may be late/).scrollIntoViewIfNeeded();
-  await capture(page, 'reminder-may-be-late');
+  await captureState(page, 'reminder-may-be-late');
 
   await phone.restart(`/pact/${pact.id}/manage`);
   await page.getByRole('button', { name: /^Reminder, / }).click();
   await expect(page.getByText(/Alarms & reminders/)).toBeVisible();
-  await capture(page, 'reminder-settings-inexact');
+  await captureState(page, 'reminder-settings-inexact');
 });

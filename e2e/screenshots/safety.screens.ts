@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { STORAGE_KEYS } from '../../dev/browser/controls';
 import { openCheckInMenu } from '../steps/feed';
 import { backgroundAndResumeApp } from '../steps/safety';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
 import { checkIn, createPact, createUser, joinPact } from '../support/scenarios';
@@ -17,27 +17,27 @@ test('report and block', async ({ openPhone, server }) => {
   await openCheckInMenu(page, 'Joon');
   const reportButton = page.getByRole('button', { name: 'Report this check-in' });
   await expect(reportButton).toBeInViewport();
-  await capture(page, 'safety-menu');
+  await captureState(page, 'safety-menu');
 
   await reportButton.click();
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Choose the reason')).toBeInViewport();
-  await capture(page, 'safety-report-no-reason');
+  await captureState(page, 'safety-report-no-reason');
 
   await page.getByRole('radio', { name: 'They may hurt themselves' }).click();
-  await capture(page, 'safety-report-emergency');
+  await captureState(page, 'safety-report-emergency');
 
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await page.getByRole('textbox').fill('The photo is an advert for a shop.');
-  await capture(page, 'safety-report');
+  await captureState(page, 'safety-report');
 
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('Thanks for telling us')).toBeInViewport();
-  await capture(page, 'safety-report-sent');
+  await captureState(page, 'safety-report-sent');
 
   await page.getByRole('button', { name: 'Block Joon too' }).click();
   await expect(page.getByText('Block Joon?')).toBeInViewport();
-  await capture(page, 'safety-block');
+  await captureState(page, 'safety-block');
 });
 
 test('block list and report history', async ({ openPhone, server }) => {
@@ -56,15 +56,15 @@ test('block list and report history', async ({ openPhone, server }) => {
   }
   const { page, restart } = await openPhone({ user: mina, path: '/me/reports' });
   await expect(page.getByText('Spam or a scam')).toBeVisible();
-  await capture(page, 'safety-reports');
+  await captureState(page, 'safety-reports');
 
   await restart('/me/blocked');
   await expect(page.getByText('Joon')).toBeVisible();
-  await capture(page, 'safety-blocked');
+  await captureState(page, 'safety-blocked');
 
   await page.getByRole('button', { name: 'Unblock Alexandria' }).click();
   await expect(page.getByText('You’ll be able to see')).toBeInViewport();
-  await capture(page, 'safety-unblock');
+  await captureState(page, 'safety-unblock');
 });
 
 test('safety lists without content', async ({ openPhone, server }) => {
@@ -72,27 +72,27 @@ test('safety lists without content', async ({ openPhone, server }) => {
   const { page, restart, goOffline, goOnline } = await openPhone({ user, path: '/me' });
   await page.getByRole('switch', { name: 'Share usage stats' }).click();
   await page.getByText('Delete account').scrollIntoViewIfNeeded();
-  await capture(page, 'me-safety');
+  await captureState(page, 'me-safety');
 
   // The request stays pending.
   await page.route('**/blocks', () => {});
   await page.getByRole('button', { name: 'Blocked people' }).click();
   await expect(page.getByLabel('Loading')).toBeVisible();
-  await capture(page, 'safety-blocked-loading');
+  await captureState(page, 'safety-blocked-loading');
 
   await goOffline();
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await capture(page, 'safety-blocked-offline');
+  await captureState(page, 'safety-blocked-offline');
 
   await goOnline();
   await page.unrouteAll();
   await restart('/me/blocked');
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
-  await capture(page, 'safety-blocked-empty');
+  await captureState(page, 'safety-blocked-empty');
 
   await restart('/me/reports');
   await expect(page.getByText('No reports')).toBeVisible();
-  await capture(page, 'safety-reports-empty');
+  await captureState(page, 'safety-reports-empty');
 });
 
 test('permissions', async ({ openPhone, server }) => {
@@ -102,7 +102,7 @@ test('permissions', async ({ openPhone, server }) => {
   await page.context().clearPermissions();
   await backgroundAndResumeApp(page);
   await expect(page.getByText('Not asked yet')).toHaveCount(3);
-  await capture(page, 'permissions-not-asked');
+  await captureState(page, 'permissions-not-asked');
 
   // Granting an empty list makes Chromium deny every permission.
   await page.context().grantPermissions([]);
@@ -111,29 +111,29 @@ test('permissions', async ({ openPhone, server }) => {
   await page.getByRole('button', { name: 'Allow: Camera' }).click();
   await backgroundAndResumeApp(page);
   await expect(page.getByText('Off', { exact: true })).toHaveCount(3);
-  await capture(page, 'permissions-denied');
+  await captureState(page, 'permissions-denied');
 
   await page.context().grantPermissions(['geolocation']);
   await backgroundAndResumeApp(page);
   await expect(page.getByLabel('Location: Allowed')).toBeVisible();
-  await capture(page, 'permissions-mixed');
+  await captureState(page, 'permissions-mixed');
 });
 
 test('account deletion', async ({ openPhone, server }) => {
   const { mina, pact } = await createRunningPact(server);
   const { page } = await openPhone({ user: mina, path: '/me/delete-account' });
   await expect(page.getByText('First, the pacts you own')).toBeVisible();
-  await capture(page, 'account-deletion-owner');
+  await captureState(page, 'account-deletion-owner');
 
   await mina.api.post(`/pacts/${pact.id}/end`);
   await expect(page.getByText('First, the pacts you own')).toBeHidden();
-  await capture(page, 'account-deletion');
+  await captureState(page, 'account-deletion');
 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('Delete your account?')).toBeInViewport();
-  await capture(page, 'account-deletion-confirm');
+  await captureState(page, 'account-deletion-confirm');
 
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await expect(page.getByText('Your account is deleted.')).toBeInViewport();
-  await capture(page, 'account-deleted');
+  await captureState(page, 'account-deleted');
 });

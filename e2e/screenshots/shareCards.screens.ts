@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { pressButton } from '../steps/checkIn';
 import { openDemoPact } from '../steps/demoPact';
 import { pressRow } from '../steps/managePact';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createPact, createUser } from '../support/scenarios';
 
@@ -12,7 +12,7 @@ test('the recap card', async ({ server, openPhone }) => {
   await pressButton(page, 'See recap');
   await pressButton(page, 'Share');
   await expect(page.getByTestId('share-card')).toBeInViewport();
-  await capture(page, 'share-recap');
+  await captureState(page, 'share-recap');
 });
 
 test('the invite story, with a private title', async ({ server, openPhone }) => {
@@ -21,7 +21,7 @@ test('the invite story, with a private title', async ({ server, openPhone }) => 
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}/invite` });
   await pressRow(page, 'Share as a story');
   await expect(page.getByTestId('share-card')).toBeInViewport();
-  await capture(page, 'share-story-private');
+  await captureState(page, 'share-story-private');
   await page.getByRole('switch').click();
-  await capture(page, 'share-story');
+  await captureState(page, 'share-story');
 });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getCodeInput, readSignInCode } from '../steps/signIn';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 
 const VARIANTS = [
@@ -17,33 +17,33 @@ for (const { suffix, email, viewport } of VARIANTS) {
   test(`sign-in${suffix}`, async ({ openPhone, server, clock }) => {
     const { page, goOffline } = await openPhone({ viewport });
     await expect(page.getByText('Continue with Apple')).toBeVisible();
-    await capture(page, `sign-in${suffix}`);
+    await captureState(page, `sign-in${suffix}`);
 
     await page.getByRole('button', { name: 'Continue with e-mail' }).click();
     const emailInput = page.getByRole('textbox', { name: 'E-mail' });
     const sendButton = page.getByRole('button', { name: 'Send code' });
     await expect(emailInput).toBeVisible();
-    await capture(page, `sign-in-email${suffix}`);
+    await captureState(page, `sign-in-email${suffix}`);
 
     await emailInput.fill('mina@example');
     await sendButton.click();
     await expect(page.getByText('That address doesn’t look right.')).toBeVisible();
-    await capture(page, `sign-in-email-error${suffix}`);
+    await captureState(page, `sign-in-email-error${suffix}`);
 
     await emailInput.fill(email);
     await sendButton.click();
     await getCodeInput(page).fill('482');
-    await capture(page, `sign-in-code${suffix}`);
+    await captureState(page, `sign-in-code${suffix}`);
 
     const code = await readSignInCode(server, email);
     await clock.advance({ minutes: 1 });
     await getCodeInput(page).fill(code === '000000' ? '111111' : '000000');
     await expect(page.getByText('That code doesn’t match.')).toBeVisible();
-    await capture(page, `sign-in-code-wrong${suffix}`);
+    await captureState(page, `sign-in-code-wrong${suffix}`);
 
     await goOffline();
     await getCodeInput(page).fill(code);
     await expect(page.getByText('We can’t reach Pawpact.')).toBeVisible();
-    await capture(page, `sign-in-code-offline${suffix}`);
+    await captureState(page, `sign-in-code-offline${suffix}`);
   });
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { buildFriend, buildPactSummary, NOW } from '@test/builders';
 import { buildTreat } from '@test/treatBuilders';
 
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { createFinishedRound } from '../support/finishedRound';
 import { test } from '../support/fixtures';
 import { createUser } from '../support/scenarios';
@@ -35,13 +35,13 @@ test('a treat from the Pacts tab to done', async ({ server, clock, openPhone }) 
   const { page } = phone;
   const banner = page.getByRole('button', { name: /^1 treat/ });
   await expect(banner).toBeVisible();
-  await capture(page, 'pacts-treat-banner');
+  await captureState(page, 'pacts-treat-banner');
   await banner.click();
   await page.getByRole('button', { name: /^Mark as done/ }).click();
   await expect(page.getByText(/^You marked it done/)).toBeVisible();
-  await capture(page, 'treats-settled');
+  await captureState(page, 'treats-settled');
   await phone.goOffline();
-  await capture(page, 'treats-offline');
+  await captureState(page, 'treats-offline');
 });
 
 test('loading, failed, empty and full', async ({ server, openPhone }) => {
@@ -51,17 +51,17 @@ test('loading, failed, empty and full', async ({ server, openPhone }) => {
 
   await routeTreats(() => {});
   await page.getByText('Treat list').click();
-  await capture(page, 'treats-loading');
+  await captureState(page, 'treats-loading');
 
   await routeTreats((route) => route.fulfill({ status: 400, json: { code: 'internal_error' } }));
   await phone.restart('/treats');
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await capture(page, 'treats-error');
+  await captureState(page, 'treats-error');
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('No treats yet')).toBeVisible();
-  await capture(page, 'treats-empty');
+  await captureState(page, 'treats-empty');
 
   await routeTreats((route) => {
     const items = route.request().url().includes('status=open') ? OPEN_TREATS : [DONE_TREAT];
@@ -69,5 +69,5 @@ test('loading, failed, empty and full', async ({ server, openPhone }) => {
   });
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(page.getByText('Theo treats you')).toBeVisible();
-  await capture(page, 'treats');
+  await captureState(page, 'treats');
 });

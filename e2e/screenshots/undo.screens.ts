@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { pressButton } from '../steps/checkIn';
 import { scrollPactDetail } from '../steps/pactDetail';
 import { openKeptSheet } from '../steps/undo';
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createGroupPact, openChallenge } from '../support/groupPact';
 import { createRunningPact } from '../support/runningPact';
@@ -16,25 +16,25 @@ test('an undo and its refusal', async ({ server, openPhone }) => {
   const { page } = phone;
   await openKeptSheet(page);
   await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
-  await capture(page, 'undo-kept-sheet');
+  await captureState(page, 'undo-kept-sheet');
 
   await pressButton(page, 'Undo check-in');
   await expect(page.getByRole('button', { name: 'Keep it' })).toBeInViewport({ ratio: 1 });
-  await capture(page, 'undo-confirm');
+  await captureState(page, 'undo-confirm');
 
   await phone.goOffline();
   await pressButton(page, 'Take it back');
   await expect(page.getByText('0 of 1 kept')).toBeVisible();
-  await capture(page, 'undo-done-offline');
+  await captureState(page, 'undo-done-offline');
 
   await openChallenge(joon, checkInId);
   await phone.goOnline();
   await page.getByText(/is still there/).scrollIntoViewIfNeeded();
-  await capture(page, 'undo-refused');
+  await captureState(page, 'undo-refused');
 
   await openKeptSheet(page);
   await expect(page.getByText(/voting on this one/)).toBeInViewport();
-  await capture(page, 'undo-kept-challenged');
+  await captureState(page, 'undo-kept-challenged');
 });
 
 test('a slip', async ({ server, clock, openPhone }) => {
@@ -45,20 +45,20 @@ test('a slip', async ({ server, clock, openPhone }) => {
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
   await scrollPactDetail(page, 2000);
   await expect(page.getByRole('button', { name: 'I slipped', exact: true })).toBeInViewport();
-  await capture(page, 'undo-feed-entry');
+  await captureState(page, 'undo-feed-entry');
 
   await page.getByLabel(/Tuesday 19 January: Kept/).click();
   const daySheet = page.getByRole('dialog');
   await expect(daySheet.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
-  await capture(page, 'undo-day-sheet');
+  await captureState(page, 'undo-day-sheet');
 
   await pressButton(daySheet, 'I slipped');
   await expect(page.getByRole('button', { name: 'No, I held on' })).toBeInViewport({ ratio: 1 });
-  await capture(page, 'undo-slip-confirm');
+  await captureState(page, 'undo-slip-confirm');
 
   await pressButton(page, 'Yes, I slipped');
   await expect(page.getByRole('button', { name: 'Thanks, Mochi' })).toBeInViewport({ ratio: 1 });
-  await capture(page, 'undo-slip-answer');
+  await captureState(page, 'undo-slip-answer');
 });
 
 test('a kept check-in after its window, on a small phone', async ({ server, clock, openPhone }) => {
@@ -71,15 +71,15 @@ test('a kept check-in after its window, on a small phone', async ({ server, cloc
   const { page } = phone;
   const undoButton = page.getByRole('button', { name: /^Kept at .* · Undo$/ });
   await expect(undoButton).toBeVisible();
-  await capture(page, 'undo-action-bar');
+  await captureState(page, 'undo-action-bar');
 
   await undoButton.click();
   await clock.advance({ hours: 1 });
   await expect(page.getByText(/can’t be taken back any more/)).toBeInViewport();
-  await capture(page, 'undo-expired');
+  await captureState(page, 'undo-expired');
 
   await phone.restart();
   await openKeptSheet(page);
   await expect(page.getByText(/yours to keep/)).toBeInViewport();
-  await capture(page, 'undo-kept-closed');
+  await captureState(page, 'undo-kept-closed');
 });

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { capture } from '../support/capture';
+import { captureState } from '../support/captureState';
 import type { Phone } from '../support/phone';
 
 type RequestPattern = Parameters<Page['route']>[0];
@@ -9,7 +9,7 @@ type RequestPattern = Parameters<Page['route']>[0];
 export async function captureSection(page: Page, text: string, name: string): Promise<void> {
   const locator = page.getByText(text, { exact: true }).filter({ visible: true }).last();
   await locator.evaluate((element) => element.scrollIntoView());
-  await capture(page, name);
+  await captureState(page, name);
 }
 
 /** Restarts the app on `path`, and captures it once `text` shows. */
@@ -21,7 +21,7 @@ export async function captureRoute(
 ): Promise<void> {
   await phone.restart(path);
   await expect(phone.page.getByText(text)).toBeVisible();
-  await capture(phone.page, name);
+  await captureState(phone.page, name);
 }
 
 export async function stallRequests(page: Page, pattern: RequestPattern): Promise<void> {
@@ -45,7 +45,7 @@ export async function captureLoadingAndError(
   for (const [name, path] of Object.entries(pathsByName)) {
     await phone.restart(path);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await capture(page, `${name}-loading`);
+    await captureState(page, `${name}-loading`);
   }
   await failRequests(page, pattern);
   for (const [name, path] of Object.entries(pathsByName)) {

@@ -49,7 +49,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   async server({ workerServer }, use, testInfo) {
-    await workerServer.reset();
+    await workerServer.resetState();
     await use(workerServer);
     const output = workerServer.drainOutput();
     if (testInfo.status !== testInfo.expectedStatus) {

@@ -19,7 +19,7 @@ export type TestServer = {
   /** A client without a session, for public and /dev routes. */
   api: ApiClient;
   /** Empties all data and sets the clock to START_INSTANT. */
-  reset(): Promise<void>;
+  resetState(): Promise<void>;
   /** Replaces all data with the demo accounts and their history up to START_INSTANT. */
   seedDemo(): Promise<void>;
   /** Returns the messages sent to `email`, newest first. */
@@ -44,7 +44,7 @@ export async function startTestServer(database: TestDatabase): Promise<TestServe
     throw new Error(`${error.message}\n${outputChunks.join('')}`);
   });
 
-  async function reset(): Promise<void> {
+  async function resetState(): Promise<void> {
     await api.post('/dev/reset');
     await api.post('/dev/clock', { now: new Date(START_INSTANT).toISOString() });
   }
@@ -53,9 +53,9 @@ export async function startTestServer(database: TestDatabase): Promise<TestServe
     port,
     url,
     api,
-    reset,
+    resetState,
     async seedDemo() {
-      await reset();
+      await resetState();
       if (demoSnapshot) return restoreSnapshot(database.client, demoSnapshot);
       await api.post('/dev/demo', { timeZone: DEFAULT_TIME_ZONE });
       demoSnapshot = await takeSnapshot(database.client);

@@ -37,7 +37,7 @@ async function waitForRender(page: Page): Promise<void> {
  * Audits the current state with axe, and writes screenshots/<name>.<width>.<scheme>.png for each
  * of `WIDTHS`, light and dark. The height is the scenario's.
  */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function captureState(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize()!;
   // A component that has just mounted has yet to subscribe to the colour scheme.
   await waitForRender(page);
