@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from './collections.js';
-import { getWeekday, isInRange, type DateRange, type LocalDate } from './dates.js';
+import { isInRange, type DateRange, type LocalDate } from './dates.js';
 import type { DayStatus, OffReason, ScorableDay } from './days.js';
 import { describeMisses } from './misses.js';
 import type { Scorecard } from './scoring.js';
@@ -7,9 +7,7 @@ import type { Scorecard } from './scoring.js';
 export const DATE_OUTCOMES = ['kept', 'partial', 'missed', 'pending', 'none'] as const;
 type DateOutcome = (typeof DATE_OUTCOMES)[number];
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-
-interface ScoredRound {
+export interface ScoredRound {
   pactId: string;
   roundId: string;
   scorecard: Scorecard<ScorableDay>;
@@ -48,7 +46,7 @@ export function listHistoryEntries(rounds: ScoredRound[], range: DateRange): His
   return entries;
 }
 
-function countKeptEntries(entries: HistoryEntry[]): number {
+export function countKeptEntries(entries: HistoryEntry[]): number {
   return sumBy(entries, (entry) => Number(entry.status === 'kept'));
 }
 
@@ -77,47 +75,4 @@ export function listDateResults(entries: HistoryEntry[]): DateResult[] {
     keptCount: countKeptEntries(dateEntries),
     missCount: countMisses(dateEntries),
   })).sort((first, second) => (first.date < second.date ? -1 : 1));
-}
-
-interface Totals {
-  keptDayCount: number;
-  missedDayCount: number;
-  keptCount: number;
-  dueCount: number;
-  bestStreak: number;
-}
-
-/** `dates` are in order. */
-export function computeTotals(dates: DateResult[]): Totals {
-  let streak = 0;
-  let bestStreak = 0;
-  for (const { outcome } of dates) {
-    streak = outcome === 'kept' ? streak + 1 : 0;
-    bestStreak = Math.max(bestStreak, streak);
-  }
-  const keptDayCount = dates.filter(({ outcome }) => outcome === 'kept').length;
-  const keptCount = sumBy(dates, (date) => date.keptCount);
-  return {
-    keptDayCount,
-    missedDayCount: dates.length - keptDayCount,
-    keptCount,
-    dueCount: keptCount + sumBy(dates, (date) => date.missCount),
-    bestStreak,
-  };
-}
-
-/** A workout week's shortfall belongs to no weekday, so it is not counted. */
-export function computeWeekdayTotals(
-  entries: HistoryEntry[],
-): { weekday: number; keptCount: number; dueCount: number }[] {
-  const dueEntries = entries.filter(({ status }) => status === 'kept' || status === 'missed');
-  const entriesByWeekday = groupBy(dueEntries, (entry) => getWeekday(entry.date));
-  return WEEKDAYS_FROM_MONDAY.map((weekday) => {
-    const weekdayEntries = entriesByWeekday.get(weekday) ?? [];
-    return {
-      weekday,
-      keptCount: countKeptEntries(weekdayEntries),
-      dueCount: weekdayEntries.length,
-    };
-  });
 }

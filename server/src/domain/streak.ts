@@ -1,6 +1,10 @@
-import type { LocalDate } from './dates.js';
-import type { ScorableDay } from './days.js';
-import type { Scorecard } from './scoring.js';
+import { addDays, type LocalDate } from './dates.js';
+import {
+  listDateResults,
+  listHistoryEntries,
+  type DateResult,
+  type ScoredRound,
+} from './history.js';
 
 export interface Streak {
   count: number;
@@ -12,33 +16,37 @@ export interface StreakCheckpoint extends Streak {
   throughDate: LocalDate;
 }
 
-export const INITIAL_CHECKPOINT: StreakCheckpoint = {
-  throughDate: '1970-01-01',
-  count: 0,
-  lastKeptDate: null,
-};
+const EMPTY_STREAK: Streak = { count: 0, lastKeptDate: null };
+
+export const INITIAL_CHECKPOINT: StreakCheckpoint = { throughDate: '1970-01-01', ...EMPTY_STREAK };
 
 /**
- * Continues `checkpoint` through `throughDate`, across all of a user's pacts. A date counts when it
- * has a valid check-in and no miss. A date with neither leaves the streak as it is.
+ * A date with a valid check-in and no miss adds one, and a date with a miss resets the streak. A date
+ * with neither has no DateResult, and so leaves the streak as it is.
  */
+function applyDateResult({ count }: Streak, { date, outcome }: DateResult): Streak {
+  return outcome === 'kept' ? { count: count + 1, lastKeptDate: date } : EMPTY_STREAK;
+}
+
+/** Continues `checkpoint` through `throughDate`, across all of a user's `rounds`. */
 export function extendStreak(
   checkpoint: StreakCheckpoint,
-  scorecards: Scorecard<ScorableDay>[],
+  rounds: ScoredRound[],
   throughDate: LocalDate,
 ): StreakCheckpoint {
-  const missedDates = new Set(scorecards.flatMap((scorecard) => scorecard.missedDates));
-  const keptDates = scorecards.flatMap(({ days }) =>
-    days.filter((day) => day.status === 'kept').map((day) => day.date),
-  );
-  const newDates = [...new Set([...missedDates, ...keptDates])].filter(
-    (date) => checkpoint.throughDate < date && date <= throughDate,
-  );
-
-  let { count, lastKeptDate } = checkpoint;
-  for (const date of newDates.sort()) {
-    count = missedDates.has(date) ? 0 : count + 1;
-    lastKeptDate = count > 0 ? date : null;
-  }
+  const range = { startDate: addDays(checkpoint.throughDate, 1), endDate: throughDate };
+  const dates = listDateResults(listHistoryEntries(rounds, range));
+  const { count, lastKeptDate } = dates.reduce(applyDateResult, checkpoint);
   return { throughDate, count, lastKeptDate };
+}
+
+/** The longest streak within `dates`, which are in order. */
+export function getBestStreakCount(dates: DateResult[]): number {
+  let streak = EMPTY_STREAK;
+  let bestCount = 0;
+  for (const date of dates) {
+    streak = applyDateResult(streak, date);
+    bestCount = Math.max(bestCount, streak.count);
+  }
+  return bestCount;
 }

@@ -9,7 +9,7 @@ const START_DATE = '2027-01-01';
 const END_DATE = '2027-03-01';
 const NOW = new Date(END_DATE);
 
-const scorecardArbitrary = fc
+const roundArbitrary = fc
   .record({
     scoreDays: fc.constantFrom(scoreDaily, createWeeklyScoringRule(3)),
     keptFlags: fc.array(
@@ -23,17 +23,17 @@ const scorecardArbitrary = fc
       const checkIn = isKept ? { status: 'valid' as const } : null;
       return { date, closesAt: new Date(addDays(date, 1)), offReason: null, checkIn };
     });
-    return scoreDays(days, START_DATE, NOW);
+    return { pactId: 'pact', roundId: 'round', scorecard: scoreDays(days, START_DATE, NOW) };
   });
 
 test('a checkpoint on any date leaves the streak unchanged', () => {
-  const scorecardsArbitrary = fc.array(scorecardArbitrary, { maxLength: 3 });
+  const roundsArbitrary = fc.array(roundArbitrary, { maxLength: 3 });
   fc.assert(
-    fc.property(scorecardsArbitrary, fc.nat(35), (scorecards, dayCount) => {
+    fc.property(roundsArbitrary, fc.nat(35), (rounds, dayCount) => {
       const throughDate = addDays(START_DATE, dayCount);
-      const checkpoint = extendStreak(INITIAL_CHECKPOINT, scorecards, throughDate);
-      expect(extendStreak(checkpoint, scorecards, END_DATE)).toEqual(
-        extendStreak(INITIAL_CHECKPOINT, scorecards, END_DATE),
+      const checkpoint = extendStreak(INITIAL_CHECKPOINT, rounds, throughDate);
+      expect(extendStreak(checkpoint, rounds, END_DATE)).toEqual(
+        extendStreak(INITIAL_CHECKPOINT, rounds, END_DATE),
       );
     }),
     PROPERTY_OPTIONS,

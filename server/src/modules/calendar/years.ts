@@ -1,8 +1,9 @@
 import type { Dependencies } from '../../dependencies.js';
 import { groupBy } from '../../domain/collections.js';
 import { getLocalDate, getMonth, getYearRange, listMonths } from '../../domain/dates.js';
-import { computeTotals, listDateResults, type DateResult } from '../../domain/history.js';
+import { listDateResults, type DateResult } from '../../domain/history.js';
 import { assertPro } from '../../domain/plans.js';
+import { computeTotals } from '../../domain/totals.js';
 import { listHistory } from '../history/service.js';
 import type { Caller } from '../users/caller.js';
 import { findFirstYear } from './queries.js';

@@ -26,9 +26,8 @@ export async function getHome(dependencies: Dependencies, viewer: Caller): Promi
   const { signals, history } = row;
   const { revision, checkpoint } = history;
   const participations = history.participations.map((item) => scoreParticipation(item, now));
-  const scorecards = participations.map(({ scorecard }) => scorecard);
   const [streak, joinRequests, helpRequests, challenges, dayOffRequests] = await Promise.all([
-    advanceStreak(pool, viewer.id, { revision, checkpoint, scorecards }, dateBounds),
+    advanceStreak(pool, viewer.id, { revision, checkpoint, participations }, dateBounds),
     signals.mayHaveJoinRequests ? listJoinRequests(pool, viewer.id) : [],
     signals.mayHaveHelpRequests ? listWaitingHelpRequests(pool, viewer.id, helpSince) : [],
     signals.mayHaveChallenges ? listChallenges(dependencies, viewer.id, {}) : [],

@@ -8,14 +8,9 @@ import {
   getYearRange,
   type DateRange,
 } from '../../domain/dates.js';
-import {
-  computeTotals,
-  computeWeekdayTotals,
-  hasCheckInOrMiss,
-  listDateResults,
-  type DateResult,
-} from '../../domain/history.js';
+import { hasCheckInOrMiss, listDateResults, type DateResult } from '../../domain/history.js';
 import { assertPro } from '../../domain/plans.js';
+import { computeTotals, computeWeekdayTotals } from '../../domain/totals.js';
 import { findFirstYear, listHistoryPacts } from '../calendar/queries.js';
 import type { HistoryPact } from '../calendar/schemas.js';
 import { computeMonthlyTotals, summarizeDates } from '../calendar/years.js';
