@@ -52,6 +52,12 @@ export function createPublisher(socketServer: SocketServer, pool: Pool): Publish
     const hiddenRooms = audience.hiddenUserIds.map(getUserRoom);
     socketServer.to(getPactRoom(audience.pactId)).except(hiddenRooms).emit<string>(name, payload);
   };
+  // The adapter changes this instance's sockets only after its NOTIFY has completed, which a later
+  // event can overtake. `.local` changes them at once.
+  function selectUserSockets(userId: string): ReturnType<SocketServer['in']>[] {
+    const sockets = socketServer.in(getUserRoom(userId));
+    return [sockets.local, sockets];
+  }
   return {
     publish,
     publishContentExcept,
@@ -63,13 +69,10 @@ export function createPublisher(socketServer: SocketServer, pool: Pool): Publish
       publish({ pactId, userIds }, 'pact:update', { pactId });
     },
     subscribeToPact(userId, pactId) {
-      socketServer.in(getUserRoom(userId)).socketsJoin(getPactRoom(pactId));
+      for (const sockets of selectUserSockets(userId)) sockets.socketsJoin(getPactRoom(pactId));
     },
     unsubscribeFromPact(userId, pactId) {
-      const sockets = socketServer.in(getUserRoom(userId));
-      // The adapter changes this instance's sockets only after its NOTIFY has completed.
-      sockets.local.socketsLeave(getPactRoom(pactId));
-      sockets.socketsLeave(getPactRoom(pactId));
+      for (const sockets of selectUserSockets(userId)) sockets.socketsLeave(getPactRoom(pactId));
     },
     disconnectSession(sessionId) {
       socketServer.in(getSessionRoom(sessionId)).disconnectSockets(true);

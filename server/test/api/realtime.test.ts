@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { getPactRoom } from '../../src/realtime/rooms.js';
 import {
   addMember,
   buildCheckIn,
@@ -9,7 +11,7 @@ import {
   sendCheckIn,
   startPact,
 } from '../support/pacts.js';
-import { settleAt, setUpServer } from '../support/server.js';
+import { server, settleAt, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 import { createUser } from '../support/users.js';
 
@@ -78,6 +80,15 @@ test('an approved member receives check-ins without reconnecting', async () => {
   await addMember(owner, pact, newcomer);
   await sendCheckIn(owner, round);
   await connection.waitForEvent('checkin:new');
+});
+
+test('a subscription applies to the sockets of this instance before any later event', async () => {
+  const user = await createUser();
+  const pactId = randomUUID();
+  await connectSocket(user);
+  const { publisher, socketServer } = server.dependencies;
+  publisher.subscribeToPact(user.id, pactId);
+  expect(await socketServer.local.in(getPactRoom(pactId)).fetchSockets()).toHaveLength(1);
 });
 
 test('members hear that a round has ended', async () => {
