@@ -1,5 +1,5 @@
 import { executeSql } from '../../src/db/query.js';
-import { getInboxPage, markRead } from '../../src/modules/inbox/service.js';
+import { getInboxPage, markItemsRead } from '../../src/modules/inbox/service.js';
 import { listOwnUnseenMisses, markMissesSeen } from '../../src/modules/misses/service.js';
 import type { DemoSetting } from './demo.js';
 
@@ -20,7 +20,7 @@ export async function markHistorySeen(demo: DemoSetting): Promise<void> {
   for (const user of Object.values(users)) {
     const { items } = await getInboxPage(dependencies, user, undefined);
     const upTo = items[UNREAD_COUNT]?.createdAt;
-    if (upTo) await markRead(dependencies, user, { upTo });
+    if (upTo) await markItemsRead(dependencies, user, { upTo });
     if (user === users.remy) continue;
     await markMissesSeen(dependencies, user, await listOwnUnseenMisses(dependencies, user));
   }

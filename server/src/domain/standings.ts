@@ -21,8 +21,8 @@ function compareScores(first: Score, second: Score): number {
 
 function getOutcome(scores: Score[], maxMissCount: number): Standings<Score>['outcome'] {
   if (maxMissCount === 0) return 'nobody';
-  const contenders = scores.filter((score) => getDueCount(score) > 0);
-  return contenders.every((score) => score.missCount === maxMissCount) ? 'everyone' : 'treaters';
+  const dueScores = scores.filter((score) => getDueCount(score) > 0);
+  return dueScores.every((score) => score.missCount === maxMissCount) ? 'everyone' : 'treaters';
 }
 
 /** Everyone tied on the most misses treats, unless that is all members: then each covers their own. */

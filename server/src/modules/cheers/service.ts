@@ -37,7 +37,7 @@ async function requireTarget(
   throw new ApiError('cheer_not_allowed', message, { field: 'targetUserId' });
 }
 
-async function announceCheer(change: Change, cheer: Cheer): Promise<void> {
+async function publishCheer(change: Change, cheer: Cheer): Promise<void> {
   const { pactId, roundId, date, checkInId, targetUserId, from, seal, text } = cheer;
   const fields = { personId: from.id, roundId, date, checkInId, seal, text };
   await notifyMembers(change, { pactId, userId: targetUserId }, { type: 'cheer', ...fields });
@@ -68,7 +68,7 @@ export function createCheer(
     if (!isCreated) return cheer;
 
     await recordTraitEvent(change, caller.id, createCheerEvent(cheer));
-    await announceCheer(change, cheer);
+    await publishCheer(change, cheer);
     return cheer;
   });
 }

@@ -6,7 +6,7 @@ import {
   ReadInboxRequestSchema,
   UnreadCountSchema,
 } from './schemas.js';
-import { getInboxPage, markRead } from './service.js';
+import { getInboxPage, markItemsRead } from './service.js';
 
 export const inboxRoutes = [
   defineRoute({
@@ -27,7 +27,7 @@ export const inboxRoutes = [
     access: 'onboarded',
     body: ReadInboxRequestSchema,
     response: UnreadCountSchema,
-    handle: ({ dependencies, caller, body }) => markRead(dependencies, caller, body),
+    handle: ({ dependencies, caller, body }) => markItemsRead(dependencies, caller, body),
   }),
   defineRoute({
     method: 'post',
@@ -37,6 +37,6 @@ export const inboxRoutes = [
     access: 'onboarded',
     params: InboxItemParamsSchema,
     response: UnreadCountSchema,
-    handle: ({ dependencies, caller, params }) => markRead(dependencies, caller, params),
+    handle: ({ dependencies, caller, params }) => markItemsRead(dependencies, caller, params),
   }),
 ];

@@ -18,7 +18,7 @@ export async function getInboxPage(
 }
 
 /** An unknown `itemId` changes nothing, because an item can expire while it is on screen. */
-export async function markRead(
+export async function markItemsRead(
   { pool }: Dependencies,
   caller: Caller,
   selection: { upTo: Date } | { itemId: string },

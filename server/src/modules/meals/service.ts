@@ -32,7 +32,7 @@ function assertNotTooFar({ startsAt }: MealSlotRequest, now: Date): void {
   throw new ApiError('meal_slot_too_far', message, { field: 'startsAt' });
 }
 
-function assertRoomForSlot(slots: SlotRecord[], { startsAt }: MealSlotRequest): void {
+function assertSlotAddable(slots: SlotRecord[], { startsAt }: MealSlotRequest): void {
   if (slots.some((slot) => slot.startsAt.getTime() === startsAt.getTime())) {
     throw new ApiError('meal_slot_exists', 'startsAt: is already proposed', { field: 'startsAt' });
   }
@@ -54,7 +54,7 @@ export function proposeSlot(
     if (slots.some((slot) => slot.id === request.id)) return;
     assertFuture(request, now);
     assertNotTooFar(request, now);
-    assertRoomForSlot(slots, request);
+    assertSlotAddable(slots, request);
     const isCreated = await insertSlot(transaction, { ...request, roundId, createdAt: now });
     if (!isCreated) throw createIdConflictError();
 

@@ -48,7 +48,7 @@ export async function scoreParticipants(
   });
 }
 
-function getVerdict(scores: ParticipantScore[]): { outcome: string; treaterIds: Set<string> } {
+function computeTreaters(scores: ParticipantScore[]): { outcome: string; treaterIds: Set<string> } {
   const { outcome, standings } = computeStandings(scores);
   const treaters = standings.filter((standing) => standing.isTreater);
   return { outcome, treaterIds: new Set(treaters.map((treater) => treater.participantId)) };
@@ -67,14 +67,14 @@ export async function storeScores(change: Change, round: RoundRecord): Promise<v
     participantId,
     ...(person ? { ...toScore(scorecard), misses: describeMisses(scorecard) } : score),
   }));
-  const verdict = getVerdict(newScores);
+  const newTreaters = computeTreaters(newScores);
   await updateScores(transaction, newScores);
-  await updateTreaters(transaction, round.id, [...verdict.treaterIds]);
+  await updateTreaters(transaction, round.id, [...newTreaters.treaterIds]);
 
   const { id: roundId, pactId, index: roundIndex } = round;
   if (participants.some((participant) => participant.storedScore === null)) {
     await notifyMembers(change, { pactId }, { type: 'recap_ready', roundId, roundIndex });
-  } else if (!isDeepStrictEqual(getVerdict(oldScores), verdict)) {
+  } else if (!isDeepStrictEqual(computeTreaters(oldScores), newTreaters)) {
     await markRoundRevised(transaction, roundId, now);
     await notifyMembers(change, { pactId }, { type: 'recap_revised', roundId, roundIndex });
   }
