@@ -42,6 +42,7 @@ test('a resent check-in emits no second event', async () => {
   await owner.post('/checkins', request);
   await owner.post('/checkins', request);
   await friend.post('/cheers', buildCheer(owner, round));
+  await connection.waitForEvent('checkin:new');
   await connection.waitForEvent('cheer:new');
   expect(connection.listPayloads('checkin:new')).toHaveLength(1);
 });

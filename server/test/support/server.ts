@@ -6,6 +6,7 @@ import { fakeReceiptVerifier } from '../../dev/receipts.js';
 import { deleteAllData } from '../../dev/reset.js';
 import { createApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
+import { onListenerClient } from '../../src/db/listeners.js';
 import { createDependencies, type Dependencies } from '../../src/dependencies.js';
 import { runSettleJob } from '../../src/jobs/settle.js';
 import { startServer } from '../../src/server.js';
@@ -49,14 +50,19 @@ export async function startInstance(
   const config = readConfig({ ...getSettings(), ...settings });
   const adapters = { clock, appleKeys, appleUrl, receiptVerifier: fakeReceiptVerifier };
   const dependencies = createDependencies(config, adapters);
+  // The client drains when the adapter's LISTEN statement has completed.
+  const listening = new Promise((resolve) =>
+    onListenerClient(dependencies.pool, (client) => client.once('drain', resolve)),
+  );
   const { port, stop } = await startServer(dependencies, createApp(dependencies));
-  return { url: `http://127.0.0.1:${port}`, dependencies, stop };
+  return { url: `http://127.0.0.1:${port}`, dependencies, stop, listening };
 }
 
-/** Starts another instance on the same database, for the current test. */
+/** Starts another instance on the same database for the current test, and waits for its LISTEN. */
 export async function startTestInstance(...options: Parameters<typeof startInstance>) {
   const instance = await startInstance(...options);
   onTestFinished(() => instance.stop());
+  await instance.listening;
   return instance;
 }
 
