@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findTraces } from '../support/activity.js';
+import { findSubstrings } from '../support/activity.js';
 import { anonymous, createClient, expectError } from '../support/client.js';
 import { operations } from '../support/operations.js';
 import { createSampleRequest } from '../support/sample-requests.js';
@@ -55,7 +55,7 @@ test.each(
   const { path, body, secrets } = await createSampleRequest(route);
   const response = await (await createUser()).send(route.method, path, body);
   expect(response.status).toBeLessThan(500);
-  expect(findTraces(response.text ?? '', secrets)).toEqual([]);
+  expect(findSubstrings(response.text ?? '', secrets)).toEqual([]);
 });
 
 const memberRoutes = operations.filter(

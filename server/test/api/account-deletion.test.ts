@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createContent, findTraces, startBusyPact } from '../support/activity.js';
+import { createContent, findSubstrings, startPactWithActivity } from '../support/activity.js';
 import { expectError, listOutcomes } from '../support/client.js';
 import {
   createPact,
   createSharedPact,
+  getRecap,
+  getStreakCount,
   keepDays,
   requestToJoin,
   sendCheckIn,
@@ -13,8 +15,8 @@ import {
 } from '../support/pacts.js';
 import {
   buildReport,
-  buildSlot,
   openChallenge,
+  proposeSlot,
   requestDayOff,
   sendDayOffVote,
   sendNudge,
@@ -42,12 +44,12 @@ async function dumpDatabase() {
 }
 
 test("afterwards no table holds the user's id, address or content", async () => {
-  const scenario = await startBusyPact();
+  const scenario = await startPactWithActivity();
   const { owner, friend: user, bystander, pact, round } = scenario;
   await user.patch('/me', { displayName: 'Leaving User', usageStats: true });
   await user.put('/me/pet', { name: 'Leaving Pet', species: 'cat' });
   await sendNudge(owner, user, round).expect(200);
-  const { traces, checkIn, ownChallenge } = await createContent(scenario, user);
+  const { markers, checkIn, ownChallenge } = await createContent(scenario, user);
   await sendVote(user, ownChallenge, 'no').expect(200);
   const dayOff = await requestDayOff(user, round, ['2027-01-13'], 'Day-off reason');
   await sendDayOffVote(user, await requestDayOff(owner, round, ['2027-01-13']), 'yes').expect(200);
@@ -68,8 +70,7 @@ test("afterwards no table holds the user's id, address or content", async () => 
   await requestToJoin(user, await createPact(await createUser()));
   await user.post(`/pacts/${(await createPact(user, { title: 'Solo pact' })).id}/end`);
   await owner.post(`/pacts/${pact.id}/end`);
-  const slot = buildSlot();
-  await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+  const slot = await proposeSlot(owner, round);
   await user.put(`/meal-slots/${slot.id}/pick`);
   await requestCode(user.email);
   const texts = [
@@ -83,11 +84,11 @@ test("afterwards no table holds the user's id, address or content", async () => 
     dayOff.id,
     undoneId,
   ];
-  const allTraces = [user.id, user.email, await uploadPhoto(user), ...texts, ...traces];
-  expect(findTraces(await dumpDatabase(), allTraces)).toEqual(allTraces);
+  const allMarkers = [user.id, user.email, await uploadPhoto(user), ...texts, ...markers];
+  expect(findSubstrings(await dumpDatabase(), allMarkers)).toEqual(allMarkers);
 
   await user.delete('/me');
-  expect(findTraces(await dumpDatabase(), allTraces)).toEqual([]);
+  expect(findSubstrings(await dumpDatabase(), allMarkers)).toEqual([]);
 });
 
 test.each([
@@ -127,7 +128,7 @@ test('a former member keeps the streak from an ended pact of a deleted owner', a
   await friend.post(`/pacts/${pact.id}/leave`);
   await owner.post(`/pacts/${pact.id}/end`);
   await owner.delete('/me');
-  expect((await friend.get('/home')).streak.count).toBe(2);
+  expect(await getStreakCount(friend)).toBe(2);
 });
 
 test('a finished recap is unchanged but for the former member', async () => {
@@ -135,10 +136,10 @@ test('a finished recap is unchanged but for the former member', async () => {
   await keepDays(owner, round, [11, 12, 13]);
   await keepDays(friend, round, [13]);
   await settleAt(round.endsAt);
-  const recap = await owner.get(`/rounds/${round.id}/recap`);
+  const recap = await getRecap(owner, round);
   await friend.delete('/me');
   const [ownStanding, friendStanding] = recap.standings;
-  expect(await owner.get(`/rounds/${round.id}/recap`)).toEqual({
+  expect(await getRecap(owner, round)).toEqual({
     ...recap,
     standings: [ownStanding, { ...friendStanding, person: null, hasLeft: true, misses: null }],
   });
@@ -151,7 +152,7 @@ test('a deletion mid-round adds no miss to anyone', async () => {
   await friend.delete('/me');
   await keepDays(owner, round, [11, 12, 13]);
   await settleAt(round.endsAt);
-  expect(await owner.get(`/rounds/${round.id}/recap`)).toMatchObject({
+  expect(await getRecap(owner, round)).toMatchObject({
     outcome: 'nobody',
     standings: [{ keptCount: 3 }, { person: null, keptCount: 1, missCount: 0 }],
   });
@@ -160,7 +161,7 @@ test('a deletion mid-round adds no miss to anyone', async () => {
 test('a challenge outlives its opener, with the vote and without the reason', async () => {
   const { owner, friend, round } = await startGroupPact(2);
   const challenge = await openChallenge(friend, (await sendCheckIn(owner, round)).body);
-  await sendVote(friend, challenge, 'no');
+  await sendVote(friend, challenge, 'no').expect(200);
   await friend.delete('/me');
   const expected = { openedBy: null, reason: null, tally: { noCount: 1, remainingCount: 2 } };
   expect(await owner.get(`/challenges/${challenge.id}`)).toMatchObject(expected);

@@ -3,11 +3,11 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/dates.js';
 import { LIMITS } from '../../src/domain/limits.js';
 import { hashText } from '../../src/hash.js';
-import { createContent, findTraces, startBusyPact } from '../support/activity.js';
+import { createContent, findSubstrings, startPactWithActivity } from '../support/activity.js';
 import { expectError } from '../support/client.js';
 import {
   buildReport,
-  buildSlot,
+  proposeSlot,
   requestDayOff,
   sendNudge,
   sendUndo,
@@ -19,7 +19,7 @@ import { createUser, grantPro } from '../support/users.js';
 setUpServer();
 
 test('every list holds what the user has done', async () => {
-  const scenario = await startBusyPact();
+  const scenario = await startPactWithActivity();
   const { owner, friend: user, others, pact, round } = scenario;
   const { ownChallenge } = await createContent(scenario, user);
   await sendVote(user, ownChallenge, 'no').expect(200);
@@ -31,8 +31,7 @@ test('every list holds what the user has done', async () => {
   await user.post('/reports', buildReport('member', others[1]));
   await user.put(`/blocks/${others[1].id}`);
   await owner.post(`/pacts/${pact.id}/end`);
-  const slot = buildSlot();
-  await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+  const slot = await proposeSlot(owner, round);
   await user.put(`/meal-slots/${slot.id}/pick`);
 
   const entries = Object.entries(await user.get('/me/export'));
@@ -42,22 +41,22 @@ test('every list holds what the user has done', async () => {
 });
 
 test("it holds no token, and nothing that is another member's", async () => {
-  const scenario = await startBusyPact();
+  const scenario = await startPactWithActivity();
   const { owner, friend, round } = scenario;
   const { photoId, ownChallenge } = await createContent(scenario, friend);
   await requestDayOff(friend, round, ['2027-01-13'], 'A private reason');
   await friend.post('/reports', buildReport('member', owner, 'Report details'));
   const secrets = [owner.token, hashText(owner.token), friend.email, photoId, ownChallenge.reason];
-  const traces = [...secrets, 'A private reason', 'Report details'];
-  expect(findTraces(await owner.get('/me/export'), traces)).toEqual([]);
+  const markers = [...secrets, 'A private reason', 'Report details'];
+  expect(findSubstrings(await owner.get('/me/export'), markers)).toEqual([]);
 });
 
 test('it does not name someone who has blocked the user', async () => {
-  const scenario = await startBusyPact();
+  const scenario = await startPactWithActivity();
   const { friend, bystander } = scenario;
   await createContent(scenario, friend);
   await friend.put(`/blocks/${bystander.id}`);
-  expect(findTraces(await bystander.get('/me/export'), [friend.id, 'Joon'])).toEqual([]);
+  expect(findSubstrings(await bystander.get('/me/export'), [friend.id, 'Joon'])).toEqual([]);
 });
 
 test('a list is not limited to a page', async () => {

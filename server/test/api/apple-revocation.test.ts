@@ -1,38 +1,28 @@
 import { expect, test } from 'vitest';
 import { readConfig } from '../../src/config.js';
 import { HOUR_MS } from '../../src/domain/dates.js';
-import { hashText } from '../../src/hash.js';
 import { runSettleJob } from '../../src/jobs/settle.js';
-import { addInstanceWithApple, APPLE_SETTINGS } from '../support/apple.js';
+import { addInstanceWithApple, APPLE_SETTINGS, buildAppleRequest } from '../support/apple.js';
 import { createClient } from '../support/client.js';
-import {
-  advanceTime,
-  getSettings,
-  getTime,
-  querySql,
-  server,
-  setUpServer,
-} from '../support/server.js';
+import { advanceTime, getSettings, querySql, server, setUpServer } from '../support/server.js';
 
 setUpServer();
 
-async function signIn(url: string, authorizationCode = 'apple-1') {
-  const claims = { aud: 'com.pawpact.app', sub: 'apple-1', nonce: hashText('nonce') };
-  const identityToken = await server.appleSigner.signToken(claims, getTime());
-  const request = { identityToken, authorizationCode, nonce: 'nonce', timeZone: 'UTC' };
+async function signInWithApple(url: string, authorizationCode = 'apple-1') {
+  const request = { ...(await buildAppleRequest()), authorizationCode };
   return createClient((await createClient('', url).post('/auth/apple', request)).token, url);
 }
 
 test('deletion revokes the refresh token from the sign-in', async () => {
   const { apple, url } = await addInstanceWithApple();
-  await (await signIn(url)).delete('/me');
+  await (await signInWithApple(url)).delete('/me');
   expect(apple.revokedTokens).toEqual(['refresh-apple-1']);
   expect(await querySql('SELECT * FROM apple_revocations')).toEqual([]);
 });
 
 test('the job retries a revocation that failed during the deletion', async () => {
   const { apple, url, dependencies } = await addInstanceWithApple();
-  const user = await signIn(url);
+  const user = await signInWithApple(url);
   apple.isAvailable = false;
   await user.delete('/me');
   await runSettleJob(dependencies);
@@ -45,17 +35,17 @@ test('the job retries a revocation that failed during the deletion', async () =>
 test('sign-in succeeds while the token endpoint is down', async () => {
   const { apple, url } = await addInstanceWithApple();
   apple.isAvailable = false;
-  expect((await (await signIn(url)).send('get', '/me')).status).toBe(200);
+  expect((await (await signInWithApple(url)).send('get', '/me')).status).toBe(200);
 });
 
 test("another subject's authorization code stores no token", async () => {
   const { apple, url } = await addInstanceWithApple();
-  await (await signIn(url, 'apple-2')).delete('/me');
+  await (await signInWithApple(url, 'apple-2')).delete('/me');
   expect(apple.revokedTokens).toEqual([]);
 });
 
 test("an Apple account can be deleted without Apple's key settings", async () => {
-  expect((await (await signIn(server.url)).send('delete', '/me')).status).toBe(204);
+  expect((await (await signInWithApple(server.url)).send('delete', '/me')).status).toBe(204);
 });
 
 test.each([

@@ -1,21 +1,15 @@
 import { generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { combineKeySets, createAppleSigner } from '../../dev/apple-signer.js';
-import { hashText } from '../../src/hash.js';
+import { buildAppleRequest } from '../support/apple.js';
 import { anonymous, createClient, expectError } from '../support/client.js';
-import { addInstance, getTime, server, setUpServer } from '../support/server.js';
+import { addInstance, server, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
 setUpServer();
 
-async function buildRequest(claims = {}, signer = server.appleSigner) {
-  const defaults = { aud: 'com.pawpact.app', sub: 'apple-1', nonce: hashText('raw-nonce') };
-  const identityToken = await signer.signToken({ ...defaults, ...claims }, getTime());
-  return { identityToken, nonce: 'raw-nonce', timeZone: 'UTC' };
-}
-
 async function signInWithApple(claims = {}, fields = {}) {
-  return anonymous.post('/auth/apple', { ...(await buildRequest(claims)), ...fields });
+  return anonymous.post('/auth/apple', { ...(await buildAppleRequest(claims)), ...fields });
 }
 
 test('a first sign-in takes the name and the verified address', async () => {
@@ -68,23 +62,27 @@ test.each([
   { nonce: 'raw-nonce' },
   { sub: undefined },
 ])('refuses a token with the claim %o', async (claims) => {
-  const response = await anonymous.send('post', '/auth/apple', await buildRequest(claims));
+  const response = await anonymous.send('post', '/auth/apple', await buildAppleRequest(claims));
   expectError(response, 400, 'apple_token_invalid');
 });
 
 test('refuses a token signed with another key', async () => {
-  const request = await buildRequest({}, await createAppleSigner());
+  const request = await buildAppleRequest({}, await createAppleSigner());
   expectError(await anonymous.send('post', '/auth/apple', request), 400, 'apple_token_invalid');
 });
 
 test('refuses text that is not a token', async () => {
-  const request = { ...(await buildRequest()), identityToken: 'abc' };
+  const request = { ...(await buildAppleRequest()), identityToken: 'abc' };
   expectError(await anonymous.send('post', '/auth/apple', request), 400, 'apple_token_invalid');
 });
 
 test('reports a key set that cannot be loaded', async () => {
   const url = await addInstance({ LOG_LEVEL: 'silent' }, () => Promise.reject(new TypeError()));
-  const response = await createClient('', url).send('post', '/auth/apple', await buildRequest());
+  const response = await createClient('', url).send(
+    'post',
+    '/auth/apple',
+    await buildAppleRequest(),
+  );
   expectError(response, 503, 'apple_unavailable');
 });
 

@@ -1,16 +1,17 @@
 import { describe, expect, test } from 'vitest';
 import { routes } from '../../src/routes.js';
-import { createContent, findTraces, startBusyPact } from '../support/activity.js';
+import { createContent, findSubstrings, startPactWithActivity } from '../support/activity.js';
 import { expectError } from '../support/client.js';
 import {
   buildCheer,
   createPact,
   getGridRow,
+  getRecap,
   requestToJoin,
   sendCheckIn,
   startPact,
 } from '../support/pacts.js';
-import { buildReply, buildSlot, sendChallenge, sendVote } from '../support/requests.js';
+import { buildReply, proposeSlot, sendChallenge, sendVote } from '../support/requests.js';
 import { setTime, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -29,22 +30,22 @@ function requestGetRoutes(viewer: TestUser, paramSets: Record<string, string>[])
 
 describe.each(['viewer', 'author'] as const)('when the %s has blocked the other', (blockerRole) => {
   async function startScenario() {
-    const scenario = await startBusyPact();
+    const scenario = await startPactWithActivity();
     const { owner: viewer, friend: author } = scenario;
     const [blocker, blocked] = blockerRole === 'viewer' ? [viewer, author] : [author, viewer];
-    return { ...scenario, viewer, author, block: () => blocker.put(`/blocks/${blocked.id}`) };
+    return { ...scenario, viewer, author, createBlock: () => blocker.put(`/blocks/${blocked.id}`) };
   }
 
   async function blockAfterContent() {
     const scenario = await startScenario();
     const content = await createContent(scenario, scenario.author);
-    await scenario.block();
+    await scenario.createBlock();
     return { ...scenario, ...content };
   }
 
   test("no route returns the author's content, which a bystander still gets", async () => {
     const scenario = await blockAfterContent();
-    const { viewer, bystander, traces } = scenario;
+    const { viewer, bystander, markers } = scenario;
     const ids = { pactId: scenario.pact.id, roundId: scenario.round.id };
     const paramSets = [
       { ...ids, challengeId: scenario.challenge.id, helpRequestId: scenario.helpRequest.id },
@@ -54,8 +55,8 @@ describe.each(['viewer', 'author'] as const)('when the %s has blocked the other'
         helpRequestId: scenario.bystanderRequest.id,
       },
     ];
-    expect(findTraces(await requestGetRoutes(bystander, paramSets), traces)).toEqual(traces);
-    expect(findTraces(await requestGetRoutes(viewer, paramSets), traces)).toEqual([]);
+    expect(findSubstrings(await requestGetRoutes(bystander, paramSets), markers)).toEqual(markers);
+    expect(findSubstrings(await requestGetRoutes(viewer, paramSets), markers)).toEqual([]);
   });
 
   test("no event carries the author's content", async () => {
@@ -65,14 +66,14 @@ describe.each(['viewer', 'author'] as const)('when the %s has blocked the other'
       await connectSocket(viewer),
       await connectSocket(bystander),
     ];
-    await scenario.block();
-    const { traces, challenge } = await createContent(scenario, author);
+    await scenario.createBlock();
+    const { markers, challenge } = await createContent(scenario, author);
     await sendVote(bystander, challenge, 'yes').expect(200);
-    await expect.poll(() => findTraces(bystanderSocket.events, traces)).toEqual(traces);
+    await expect.poll(() => findSubstrings(bystanderSocket.events, markers)).toEqual(markers);
 
     const { body: lastCheckIn } = await sendCheckIn(scenario.others[1], scenario.round);
     await viewerSocket.waitForEvent('checkin:new', { checkIn: lastCheckIn });
-    expect(findTraces(viewerSocket.events, [...traces, author.id])).toEqual([]);
+    expect(findSubstrings(viewerSocket.events, [...markers, author.id])).toEqual([]);
     expect(viewerSocket.listPayloads('pact:update')).toContainEqual({ pactId: pact.id });
   });
 
@@ -120,20 +121,19 @@ describe.each(['viewer', 'author'] as const)('when the %s has blocked the other'
   });
 
   test("a meal slot counts the author's pick without naming the author", async () => {
-    const { viewer, author, round, block } = await startScenario();
-    await block();
+    const { viewer, author, round, createBlock } = await startScenario();
+    await createBlock();
     setTime(round.endsAt);
-    const slot = buildSlot();
-    await viewer.post(`/rounds/${round.id}/meal-slots`, slot);
+    const slot = await proposeSlot(viewer, round);
     await author.put(`/meal-slots/${slot.id}/pick`);
-    const { meal } = await viewer.get(`/rounds/${round.id}/recap`);
+    const { meal } = await getRecap(viewer, round);
     expect(meal.slots).toMatchObject([{ pickCount: 1, pickedBy: [] }]);
   });
 
   test("the author's code is refused like an unknown code", async () => {
-    const { viewer, author, block } = await startScenario();
+    const { viewer, author, createBlock } = await startScenario();
     const { id, invite } = await createPact(author);
-    await block();
+    await createBlock();
     const { body: unknownError } = await viewer.send('get', '/invites/AAAAAA');
     const lookup = await viewer.send('get', `/invites/${invite.code}`);
     const request = await viewer.send('post', `/pacts/${id}/join`, { code: invite.code });
@@ -141,10 +141,10 @@ describe.each(['viewer', 'author'] as const)('when the %s has blocked the other'
   });
 
   test("the viewer's pending request to the author is cancelled", async () => {
-    const { viewer, author, block } = await startScenario();
+    const { viewer, author, createBlock } = await startScenario();
     const pact = await createPact(author);
     await requestToJoin(viewer, pact);
-    await block();
+    await createBlock();
     expect((await author.get('/home')).joinRequests).toEqual([]);
   });
 });
@@ -163,7 +163,7 @@ test.each([
   "after the %s sends an unblock, the blocker's feed has %i items",
   async (role, count) => {
     const { owner, friend, pact, round } = await startPact();
-    await sendCheckIn(friend, round);
+    await sendCheckIn(friend, round).expect(200);
     await owner.put(`/blocks/${friend.id}`);
     await (role === 'owner'
       ? owner.delete(`/blocks/${friend.id}`)

@@ -5,6 +5,7 @@ import {
   buildChallenge,
   listInboxItems,
   openChallenge,
+  rejectCheckIn,
   sendChallenge,
   sendVote,
 } from '../support/requests.js';
@@ -160,7 +161,7 @@ test.each([
   ['2027-01-14T08:00:00Z', 'ok'],
   ['2027-01-14T08:00:01Z', 'challenge_too_late'],
 ])('the 24 hours run from receipt: a challenge at %s gives %s', async (instant, outcome) => {
-  const { owner, friend, round } = await startGroupPact(0);
+  const { owner, friend, round } = await startPact();
   setTime('2027-01-13T08:00:00Z');
   const { body: checkIn } = await sendCheckIn(friend, round, {
     checkedInAt: '2027-01-11T12:00:00Z',
@@ -176,7 +177,7 @@ test("a former member's backdated check-in can be voted into a miss", async () =
   const { body: checkIn } = await sendCheckIn(friend, round, {
     checkedInAt: '2027-01-11T20:00:00Z',
   }).expect(200);
-  await sendVote(owner, await openChallenge(owner, checkIn), 'no').expect(200);
+  await rejectCheckIn(owner, checkIn);
   expect(await getGridRow(owner, pact, friend)).toMatchObject({ keptCount: 0, missCount: 1 });
 });
 

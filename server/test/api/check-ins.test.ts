@@ -7,7 +7,7 @@ setUpServer();
 
 test("a check-in keeps the day in a friend's grid", async () => {
   const { owner, friend, pact, round } = await startPact({ roundDays: 1 });
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   const { grid } = await friend.get(`/pacts/${pact.id}`);
   const days = [{ status: 'kept', checkIn: { seal: '🐾', isSyncedLater: false } }];
   const expectedRow = { person: { id: owner.id }, keptCount: 1, missCount: 0, days };
@@ -16,7 +16,7 @@ test("a check-in keeps the day in a friend's grid", async () => {
 
 test("Home shows each member's last kept date", async () => {
   const { owner, friend, round } = await startPact();
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   const { members } = (await friend.get('/home')).pacts[0];
   const owners = members.filter((member: { id: string }) => member.id === owner.id);
   expect(owners).toMatchObject([{ lastKeptDate: '2027-01-11' }]);

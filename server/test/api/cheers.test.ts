@@ -51,7 +51,7 @@ test('a message on a missed day follows a check-in that syncs later', async () =
   const { owner, friend, pact, round } = await startPact();
   setTime('2027-01-12T08:00:00Z');
   const { id } = await owner.post('/cheers', buildCheer(friend, round, { date: '2027-01-11' }));
-  await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T23:50:00Z' });
+  await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T23:50:00Z' }).expect(200);
   expect((await owner.get(`/pacts/${pact.id}/feed`)).items).toMatchObject([{ cheers: [{ id }] }]);
 });
 

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
 import { expect, test } from 'vitest';
 import { executeSql } from '../../src/db/query.js';
 import { runTransaction } from '../../src/db/transaction.js';
 import { expectError } from '../support/client.js';
-import { buildCheer, sendCheckIn, startPact } from '../support/pacts.js';
+import { buildCheer, QUIT, sendCheckIn, startPact } from '../support/pacts.js';
+import { sendHelpRequest } from '../support/requests.js';
 import { querySql, server, setUpServer } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 
@@ -25,14 +25,14 @@ async function sendDuringDeletion(user: TestUser, request: Test) {
 }
 
 test("a help request succeeds during the deletion of a recipient's account", async () => {
-  const { owner, friend, pact } = await startPact({ habit: { type: 'quit' } });
-  const request = owner.send('post', `/pacts/${pact.id}/help-requests`, { id: randomUUID() });
+  const { owner, friend, pact } = await startPact({ habit: QUIT });
+  const request = sendHelpRequest(owner, pact);
   expect((await sendDuringDeletion(friend, request)).status).toBe(200);
 });
 
 test("a cheer is refused during the deletion of its target's account", async () => {
   const { owner, friend, round } = await startPact();
-  await sendCheckIn(friend, round);
+  await sendCheckIn(friend, round).expect(200);
   const request = owner.send('post', '/cheers', buildCheer(friend, round));
   expectError(await sendDuringDeletion(friend, request), 422, 'cheer_not_allowed');
 });

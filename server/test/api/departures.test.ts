@@ -4,6 +4,7 @@ import {
   addMember,
   createSharedPact,
   getGridRow,
+  getRecap,
   keepDays,
   listStatuses,
   sendCheckIn,
@@ -28,7 +29,7 @@ async function leaveMidRound() {
 test('a member who leaves stays in the standings with the misses so far', async () => {
   const { owner, friend, round } = await leaveMidRound();
   await settleAt(round.endsAt);
-  const { standings } = await owner.get(`/rounds/${round.id}/recap`);
+  const { standings } = await getRecap(owner, round);
   const expected = { person: { id: friend.id }, hasLeft: true, keptCount: 1, missCount: 1 };
   expect(standings).toMatchObject([expected, {}]);
 });

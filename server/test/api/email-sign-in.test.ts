@@ -8,7 +8,7 @@ import { createUser, requestCode, signIn, verifyCode } from '../support/users.js
 setUpServer();
 
 const EMAIL = 'sam@example.com';
-const getWrongCode = (code: string) => (code === '000000' ? '111111' : '000000');
+const getIncorrectCode = (code: string) => (code === '000000' ? '111111' : '000000');
 const sendCodeRequest = (email: string) => anonymous.send('post', '/auth/email/request', { email });
 
 test('the e-mail has the code in its text and HTML parts', async () => {
@@ -45,7 +45,12 @@ test('accepts a code pasted with a space', async () => {
 
 test('refuses an incorrect code', async () => {
   const code = await requestCode(EMAIL);
-  expectError(await verifyCode(EMAIL, getWrongCode(code)), 400, 'sign_in_code_incorrect', 'code');
+  expectError(
+    await verifyCode(EMAIL, getIncorrectCode(code)),
+    400,
+    'sign_in_code_incorrect',
+    'code',
+  );
 });
 
 test("refuses another address's code", async () => {
@@ -71,7 +76,7 @@ test.each([
 ])('after %i incorrect attempts, the correct code gives %s', async (attemptCount, outcome) => {
   const code = await requestCode(EMAIL);
   await Promise.all(
-    Array.from({ length: attemptCount }, () => verifyCode(EMAIL, getWrongCode(code))),
+    Array.from({ length: attemptCount }, () => verifyCode(EMAIL, getIncorrectCode(code))),
   );
   expect(await listOutcomes([verifyCode(EMAIL, code)])).toEqual([outcome]);
 });

@@ -4,6 +4,7 @@ import {
   addMember,
   getGridRow,
   getOwnRound,
+  getRecap,
   keepDays,
   listStatuses,
   sendCheckIn,
@@ -31,7 +32,7 @@ async function requestDuringRecap() {
   await settleAt(round.endsAt);
   setTime('2027-01-12T09:00:00Z');
   const request = await requestDayOff(friend, round, ['2027-01-11']);
-  return { owner, request, getRecap: () => owner.get(`/rounds/${round.id}/recap`) };
+  return { owner, round, request };
 }
 
 test('a date is excused only for the requester', async () => {
@@ -150,17 +151,17 @@ test("a blocked member's grid row shows no excused date", async () => {
 });
 
 test('an open request holds the round in voting', async () => {
-  const { request, getRecap } = await requestDuringRecap();
-  expect(await getRecap()).toMatchObject({
+  const { owner, round, request } = await requestDuringRecap();
+  expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'voting', settlesAt: request.closesAt },
     dayOffRequests: [{ id: request.id }],
   });
 });
 
 test('its approval rescores the standings', async () => {
-  const { owner, request, getRecap } = await requestDuringRecap();
+  const { owner, round, request } = await requestDuringRecap();
   await sendDayOffVote(owner, request, 'yes').expect(200);
-  expect(await getRecap()).toMatchObject({
+  expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'recap' },
     outcome: 'nobody',
     revisedAt: '2027-01-12T09:00:00.000Z',

@@ -7,10 +7,10 @@ import { createUser, type TestUser } from '../support/users.js';
 setUpServer();
 
 const openGift = (user: TestUser) => user.post('/me/pet/gift');
-const switchBall = (user: TestUser, isShown: boolean) =>
+const sendBallVisibility = (user: TestUser, isShown: boolean) =>
   user.send('put', '/me/pet/decorations/ball', { isShown });
 
-async function createCollector() {
+async function createUserWithAllGifts() {
   const user = await createUser();
   for (let index = 0; index < 20; index++) {
     await openGift(user);
@@ -54,18 +54,18 @@ test('moving west and back gives no second gift', async () => {
 });
 
 test('twenty gifts are 12 seals and 8 decorations', async () => {
-  const { seals, decorations } = (await (await createCollector()).get('/home')).pet;
+  const { seals, decorations } = (await (await createUserWithAllGifts()).get('/home')).pet;
   expect([new Set(seals).size, new Set(decorations).size]).toEqual([12, 8]);
 });
 
 test('with everything collected, the gift is a ticket whose postcard arrives at once', async () => {
-  const user = await createCollector();
+  const user = await createUserWithAllGifts();
   const { gift } = await openGift(user);
   expect((await user.get('/me/pet/postcards')).unseenPostcards).toEqual([gift.postcard]);
 });
 
 test('a repeat returns the same ticket', async () => {
-  const user = await createCollector();
+  const user = await createUserWithAllGifts();
   const expected = await openGift(user);
   expect(await openGift(user)).toEqual(expected);
 });
@@ -75,10 +75,10 @@ test('a decoration can be switched off and on', async () => {
   await openGift(user);
   const lists = [];
   for (const isShown of [false, false, true])
-    lists.push((await switchBall(user, isShown)).body.decorations);
+    lists.push((await sendBallVisibility(user, isShown)).body.decorations);
   expect(lists).toEqual([[], [], ['ball']]);
 });
 
 test('a decoration that is not owned cannot be switched on', async () => {
-  expectError(await switchBall(await createUser(), true), 422, 'decoration_not_owned');
+  expectError(await sendBallVisibility(await createUser(), true), 422, 'decoration_not_owned');
 });

@@ -5,9 +5,10 @@ import {
   sendCheckIn,
   sendRoundStart,
   startPact,
+  WEIGHT,
   WORKOUT,
 } from '../support/pacts.js';
-import { openChallenge, sendVote } from '../support/requests.js';
+import { openChallenge, rejectCheckIn } from '../support/requests.js';
 import { setTime, settleAt, setUpServer } from '../support/server.js';
 import { createUser, type TestUser } from '../support/users.js';
 
@@ -61,7 +62,7 @@ describe('the grid of Pact Detail', () => {
   });
 
   test('has the weigh-ins of earlier weeks', async () => {
-    const { owner, friend, pact, round } = await startTwoWeekPact({ habit: { type: 'weight' } });
+    const { owner, friend, pact, round } = await startTwoWeekPact({ habit: WEIGHT });
     await keepDays(friend, round, [12], { weightPctChange: -2.5 });
     setTime('2027-01-20T12:00:00Z');
     const { weightPctChanges } = await getGridRow(owner, pact, friend);
@@ -69,14 +70,14 @@ describe('the grid of Pact Detail', () => {
   });
 
   test('leaves out a rejected weigh-in', async () => {
-    const { owner, friend, pact, round } = await startTwoWeekPact({ habit: { type: 'weight' } });
+    const { owner, friend, pact, round } = await startTwoWeekPact({ habit: WEIGHT });
     const { body: checkIn } = await sendCheckIn(friend, round, { weightPctChange: -9 });
-    await sendVote(owner, await openChallenge(owner, checkIn), 'no').expect(200);
+    await rejectCheckIn(owner, checkIn);
     expect((await getGridRow(owner, pact, friend)).weightPctChanges[0]).toBeNull();
   });
 
   test("hides a blocked member's statuses and weigh-ins", async () => {
-    const { owner, friend, pact, round } = await startTwoWeekPact({ habit: { type: 'weight' } });
+    const { owner, friend, pact, round } = await startTwoWeekPact({ habit: WEIGHT });
     await keepDays(friend, round, [12], { weightPctChange: -2.5 });
     await friend.put(`/blocks/${owner.id}`);
     const expected = { statuses: Array(14).fill('hidden'), weightPctChanges: [] };

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getPactRoom } from '../../src/realtime/rooms.js';
 import { createClient } from '../support/client.js';
-import { createSharedPact, requestToJoin } from '../support/pacts.js';
+import { createRequester, createSharedPact } from '../support/pacts.js';
 import { querySql, setUpServer, startTestInstance } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -31,8 +31,7 @@ test("a member removed during the handshake leaves the pact's room", async () =>
 
 test("a member approved during the handshake joins the pact's room", async () => {
   const { pact } = await createSharedPact();
-  const newcomer = await createUser();
-  await requestToJoin(newcomer, pact);
+  const newcomer = await createRequester(pact);
   const { listRoomSockets } = await connectWithHandshakeAction(newcomer, () =>
     querySql(`UPDATE memberships SET status = 'active' WHERE user_id = $1`, [newcomer.id]),
   );

@@ -4,8 +4,10 @@ import { expectError } from '../support/client.js';
 import {
   buildPactRequest,
   getOwnRound,
+  QUIT,
   sendCheckIn,
   startPact,
+  WAKE,
   WORKOUT,
 } from '../support/pacts.js';
 import { setTime, setUpServer } from '../support/server.js';
@@ -14,7 +16,6 @@ import { createUser, grantPro } from '../support/users.js';
 setUpServer();
 
 const STEPS = { type: 'custom', targetSteps: 8000 } as const;
-const WAKE = { type: 'wake', time: '07:00' } as const;
 const HEALTH = { source: 'health' };
 
 const startProPact = async (habit: Habit) =>
@@ -25,7 +26,7 @@ test.each([
   [WAKE, true],
   [STEPS, true],
   [{ type: 'custom', targetSteps: null }, false],
-  [{ type: 'quit' }, false],
+  [QUIT, false],
 ] as const)("in a Pro owner's round of %j, hasHealthCheckIns is %s", async (habit, expected) => {
   const { friend, pact } = await startProPact(habit);
   expect((await getOwnRound(friend, pact)).hasHealthCheckIns).toBe(expected);

@@ -1,21 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/domain/dates.js';
 import { LIMITS } from '../../src/domain/limits.js';
 import { expectError } from '../support/client.js';
-import { startPact } from '../support/pacts.js';
-import { askForHelp, buildReply, listInboxItems, replyToHelp } from '../support/requests.js';
+import { QUIT, startPact } from '../support/pacts.js';
+import {
+  askForHelp,
+  buildReply,
+  listInboxItems,
+  replyToHelp,
+  sendHelpRequest,
+} from '../support/requests.js';
 import { advanceTime, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
-import type { TestUser } from '../support/users.js';
 
 setUpServer();
 
-const startQuitPact = () => startPact({ habit: { type: 'quit' } });
-
-function sendHelpRequest(user: TestUser, pact: { id: string }, id = randomUUID()) {
-  return user.send('post', `/pacts/${pact.id}/help-requests`, { id });
-}
+const startQuitPact = () => startPact({ habit: QUIT });
 
 async function startPactWithRequest() {
   const scenario = await startQuitPact();
@@ -113,7 +113,7 @@ test('a resend does not count toward the rate limit', async () => {
   const { owner, pact } = await startQuitPact();
   const { id } = await askForHelp(owner, pact);
   for (let count = 0; count < LIMITS.helpRequestsPerHour; count++) {
-    await owner.post(`/pacts/${pact.id}/help-requests`, { id });
+    await sendHelpRequest(owner, pact, id).expect(200);
   }
   expect((await sendHelpRequest(owner, pact)).status).toBe(200);
 });

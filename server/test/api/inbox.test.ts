@@ -4,8 +4,8 @@ import { LIMITS } from '../../src/domain/limits.js';
 import {
   buildCheer,
   createPact,
+  createRequester,
   createSharedPact,
-  requestToJoin,
   sendCheckIn,
   sendRoundStart,
   startPact,
@@ -39,8 +39,7 @@ test('the owner gets the request, and the requester the approval', async () => {
 
 test('a denied requester is told', async () => {
   const { owner, pact } = await createSharedPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   await owner.post(`/pacts/${pact.id}/requests/${requester.id}/deny`);
   expect((await requester.get('/inbox')).items).toMatchObject([{ type: 'join_denied' }]);
 });
@@ -121,9 +120,8 @@ test('the job deletes expired items', async () => {
 test("a cancelled request leaves the owner's inbox, and another user's stays", async () => {
   const owner = await createUser();
   const pact = await createPact(owner);
-  const [requester, otherRequester] = [await createUser(), await createUser()];
-  await requestToJoin(requester, pact);
-  await requestToJoin(otherRequester, pact);
+  const requester = await createRequester(pact);
+  const otherRequester = await createRequester(pact);
   await requester.delete(`/pacts/${pact.id}/join`);
   expect((await owner.get('/inbox')).items).toMatchObject([{ person: { id: otherRequester.id } }]);
 });

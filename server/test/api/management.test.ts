@@ -2,10 +2,11 @@ import { expect, test } from 'vitest';
 import { expectError } from '../support/client.js';
 import {
   createPact,
+  createRequester,
   createSharedPact,
+  getRecap,
   keepDays,
   listStatuses,
-  requestToJoin,
   sendCheckIn,
   sendRoundStart,
   startPact,
@@ -55,8 +56,7 @@ test("the new owner's plan applies at the next round start", async () => {
 
 test('a transfer cancels the request of someone whom the new owner has blocked', async () => {
   const { owner, friend, pact } = await createSharedPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   await friend.put(`/blocks/${requester.id}`);
   await owner.post(`/pacts/${pact.id}/transfer`, { userId: friend.id });
   expect((await friend.get('/home')).joinRequests).toEqual([]);
@@ -64,8 +64,7 @@ test('a transfer cancels the request of someone whom the new owner has blocked',
 
 test('refuses a transfer to a requester', async () => {
   const { owner, pact } = await createSharedPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   const response = await owner.send('post', `/pacts/${pact.id}/transfer`, { userId: requester.id });
   expectError(response, 404, 'member_not_found', 'userId');
 });
@@ -74,7 +73,7 @@ test('ending mid-round gives a recap of the days so far', async () => {
   const { owner, friend, pact, round } = await startPact();
   await keepDays(owner, round, [11, 12, 13]);
   await owner.post(`/pacts/${pact.id}/end`);
-  expect(await friend.get(`/rounds/${round.id}/recap`)).toMatchObject({
+  expect(await getRecap(friend, round)).toMatchObject({
     pact: { state: 'ended' },
     round: { state: 'recap', endsAt: '2027-01-13T12:00:00.000Z' },
     standings: [{ keptCount: 3 }, { person: { id: friend.id }, missCount: 2, isTreater: true }],
@@ -105,8 +104,7 @@ test('ending with an open challenge starts the voting', async () => {
 
 test('pending requests lapse at the end, and the requester hears of it', async () => {
   const { owner, pact } = await createSharedPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   const socket = await connectSocket(requester);
   await owner.post(`/pacts/${pact.id}/end`);
   await socket.waitForEvent('pact:update', { pactId: pact.id });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { expectError, listOutcomes } from '../support/client.js';
-import { startPact } from '../support/pacts.js';
+import { getRecap, startPact } from '../support/pacts.js';
 import { buildSlot, listInboxItems } from '../support/requests.js';
 import { setTime, settleAt, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
@@ -21,7 +21,7 @@ async function startRecap() {
 
 test('the recap lists the slots, earliest first', async () => {
   const { friend, round, first, second } = await startRecap();
-  const { meal } = await friend.get(`/rounds/${round.id}/recap`);
+  const { meal } = await getRecap(friend, round);
   expect(meal.slots).toMatchObject([{ id: first.id }, { id: second.id }]);
 });
 
@@ -58,7 +58,7 @@ test('a time can be confirmed after the round has closed', async () => {
   const { owner, round, first } = await startRecap();
   await settleAt('2027-01-20T00:00:00Z');
   await owner.post(`/meal-slots/${first.id}/confirm`);
-  expect(await owner.get(`/rounds/${round.id}/recap`)).toMatchObject({
+  expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'closed' },
     meal: { slots: [{ isConfirmed: true }, {}] },
   });

@@ -3,6 +3,7 @@ import { expectError, listOutcomes } from '../support/client.js';
 import {
   addMember,
   createPact,
+  createRequester,
   createSharedPact,
   getOwnRound,
   listStatuses,
@@ -17,8 +18,7 @@ setUpServer();
 
 async function createPendingRequest(terms = {}) {
   const members = await createSharedPact(terms);
-  const requester = await createUser({ displayName: 'Sora' });
-  await requestToJoin(requester, members.pact);
+  const requester = await createRequester(members.pact);
   return { ...members, requester };
 }
 
@@ -36,8 +36,7 @@ test('other members do not see a request', async () => {
 
 test('a requester sees no members, code, round or grid', async () => {
   const { pact } = await startPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   const expected = { pact: { members: [], invite: null, round: null }, grid: [], rounds: [] };
   expect(await requester.get(`/pacts/${pact.id}`)).toMatchObject(expected);
 });

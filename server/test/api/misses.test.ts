@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildCheer, keepDays, sendCheckIn, startPact, WORKOUT } from '../support/pacts.js';
-import { openChallenge, sendVote } from '../support/requests.js';
+import { rejectCheckIn } from '../support/requests.js';
 import { setTime, setUpServer } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 
@@ -10,7 +10,7 @@ setUpServer();
 async function startPactWithMiss() {
   const scenario = await startPact();
   const { owner, friend, round } = scenario;
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   setTime('2027-01-12T08:00:00Z');
   const cheer = buildCheer(friend, round, { date: '2027-01-11', text: 'Fresh start' });
   return { ...scenario, message: await owner.post('/cheers', cheer) };
@@ -49,7 +49,7 @@ test("marking a date as seen leaves a friend's miss on it", async () => {
 
 test('a check-in queued at 23:50 and synced at 08:00 leaves no miss', async () => {
   const { friend, round } = await startPactWithMiss();
-  await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T23:50:00Z' });
+  await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T23:50:00Z' }).expect(200);
   expect(await listUnseenMisses(friend)).toEqual([]);
 });
 
@@ -65,7 +65,7 @@ test('the list holds the last seven days, newest first', async () => {
 test('a rejected check-in is a miss on the same day', async () => {
   const { owner, friend, round } = await startPact();
   const { body: checkIn } = await sendCheckIn(friend, round);
-  await sendVote(owner, await openChallenge(owner, checkIn), 'no');
+  await rejectCheckIn(owner, checkIn);
   expect(await listUnseenMisses(friend)).toMatchObject([{ kind: 'rejected_check_in' }]);
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { expectError, listOutcomes } from '../support/client.js';
-import { sendCheckIn, startGroupPact, startPact } from '../support/pacts.js';
+import { sendCheckIn, startGroupPact, startPact, WAKE } from '../support/pacts.js';
 import { listInboxItems, sendNudge } from '../support/requests.js';
 import { setTime, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
@@ -51,7 +51,7 @@ test.each([
   ['07:15:00', 'ok'],
   ['07:15:01', 'nudge_not_due'],
 ])('in a wake-up pact set to 07:00, a nudge at %s gives %s', async (time, expected) => {
-  const { owner, friend, round } = await startPact({ habit: { type: 'wake', time: '07:00' } });
+  const { owner, friend, round } = await startPact({ habit: WAKE });
   setTime(`2027-01-12T${time}Z`);
   expect(await listOutcomes([sendNudge(owner, friend, round)])).toEqual([expected]);
 });

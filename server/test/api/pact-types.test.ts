@@ -1,15 +1,21 @@
 import { describe, expect, test } from 'vitest';
 import { expectError, listOutcomes } from '../support/client.js';
-import { getOwnRound, keepDays, listStatuses, sendCheckIn, startPact } from '../support/pacts.js';
+import {
+  getOwnRound,
+  keepDays,
+  listStatuses,
+  QUIT,
+  sendCheckIn,
+  startPact,
+  WAKE,
+  WEIGHT,
+  WORKOUT,
+} from '../support/pacts.js';
 import { setTime, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
 
 setUpServer();
 
-const WAKE = { type: 'wake', time: '07:00' } as const;
-const QUIT = { type: 'quit' } as const;
-const WEIGHT = { type: 'weight' } as const;
-const WORKOUT = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 } as const;
 const ONTIME = {
   type: 'ontime',
   time: '09:00',
@@ -38,7 +44,7 @@ test.each([
 describe('weight', () => {
   test('friends see the percentage', async () => {
     const { owner, friend, pact, round } = await startPact({ habit: WEIGHT });
-    await sendCheckIn(owner, round, { weightPctChange: -2.5 });
+    await sendCheckIn(owner, round, { weightPctChange: -2.5 }).expect(200);
     const { items } = await friend.get(`/pacts/${pact.id}/feed`);
     expect(items).toMatchObject([{ checkIn: { weightPctChange: -2.5 } }]);
   });

@@ -95,12 +95,12 @@ test("a chat reveals neither a stranger nor a stranger's pact", async () => {
 test.each([
   ['a block', (friend: TestUser, owner: TestUser) => friend.put(`/blocks/${owner.id}`)],
   ['a deletion', (friend: TestUser) => friend.delete('/me')],
-])("after %s, the thread no longer holds the friend's name", async (_description, separate) => {
+])("after %s, the thread no longer holds the friend's name", async (_description, hideFriend) => {
   const { owner, friend } = await startPact();
   await startChat(owner, 'cheer', { friendId: friend.id });
   const hasName = async () => JSON.stringify(await getState(owner)).includes('Joon');
   const hadName = await hasName();
-  await separate(friend, owner);
+  await hideFriend(friend, owner);
   expect([hadName, await hasName()]).toEqual([true, false]);
 });
 

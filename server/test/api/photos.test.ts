@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { LIMITS } from '../../src/domain/limits.js';
 import { expectError } from '../support/client.js';
-import { sendCheckIn, startPact } from '../support/pacts.js';
+import { sendCheckIn, startPact, WEIGHT } from '../support/pacts.js';
 import { createImage, sendPhoto, uploadPhoto } from '../support/requests.js';
 import { querySql, setTime, settleAt, setUpServer } from '../support/server.js';
 import { createUser, type TestUser } from '../support/users.js';
@@ -121,7 +121,7 @@ test('a photo serves one check-in', async () => {
 });
 
 test('a weight pact takes no photo', async () => {
-  const { owner, round } = await startPact({ habit: { type: 'weight' } });
+  const { owner, round } = await startPact({ habit: WEIGHT });
   const fields = { weightPctChange: -1, photoId: await uploadPhoto(owner) };
   expectError(await sendCheckIn(owner, round, fields), 422, 'photo_not_allowed', 'photoId');
 });

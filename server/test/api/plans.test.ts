@@ -15,7 +15,7 @@ setUpServer();
 
 const sendPact = (user: TestUser, terms: object) =>
   user.send('post', '/pacts', buildPactRequest(terms));
-const endPro = (user: TestUser) =>
+const expirePro = (user: TestUser) =>
   querySql(`UPDATE users SET pro_until = '2027-01-01' WHERE id = $1`, [user.id]);
 
 test('a free user cannot create a second pact with stakes', async () => {
@@ -73,7 +73,7 @@ test('after Pro lapses, concurrent starts activate one pact with stakes', async 
   const owner = await createUser({ isPro: true });
   const first = await createSharedPact({ stakes: STAKES }, { owner });
   const second = await createSharedPact({ stakes: STAKES }, { owner });
-  await endPro(owner);
+  await expirePro(owner);
   const outcomes = await listOutcomes(
     [first, second].map(({ pact }) => sendRoundStart(owner, pact)),
   );
@@ -89,7 +89,7 @@ test('a free user cannot choose a Pro species', async () => {
 test('a Pro species can be renamed after Pro lapses', async () => {
   const user = await createUser({ isPro: true });
   await user.put('/me/pet', { species: 'panda', name: 'Bao' });
-  await endPro(user);
+  await expirePro(user);
   const pet = { species: 'panda', name: 'Po' };
   expect((await user.put('/me/pet', pet)).pet).toEqual(pet);
 });

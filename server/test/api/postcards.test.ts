@@ -11,21 +11,22 @@ setUpServer();
 const RETURNS_AT = '2027-01-11T09:00:00.000Z';
 
 const getAlbum = (user: TestUser): Promise<Album> => user.get('/me/pet/postcards');
-const markSeen = (user: TestUser, { id }: { id: string }) =>
+const sendPostcardSeen = (user: TestUser, { id }: { id: string }) =>
   user.send('post', `/me/pet/postcards/${id}/seen`);
 
 /** The owner has seen the friendship postcard, and the pet has just left. */
 async function startAdventure() {
   const scenario = await startPact();
   const { owner, round } = scenario;
-  for (const postcard of (await getAlbum(owner)).unseenPostcards) await markSeen(owner, postcard);
+  for (const postcard of (await getAlbum(owner)).unseenPostcards)
+    await sendPostcardSeen(owner, postcard);
   await sendCheckIn(owner, round).expect(200);
   const [postcard] = await querySql('SELECT id FROM postcards WHERE adventure_date IS NOT NULL');
   return { ...scenario, postcard };
 }
 
 /** Returns the album's trip entries after one check-in a day. */
-async function takeTrips(tripCount: number) {
+async function listEntriesAfterTrips(tripCount: number) {
   const { owner, round } = await startPact(
     { roundDays: 90 },
     { owner: await createUser({ isPro: true }) },
@@ -67,27 +68,27 @@ test.each([
 test('a seen postcard no longer waits', async () => {
   const { owner, postcard } = await startAdventure();
   setTime(RETURNS_AT);
-  expect((await markSeen(owner, postcard)).body).toMatchObject({ unseenPostcardAt: null });
+  expect((await sendPostcardSeen(owner, postcard)).body).toMatchObject({ unseenPostcardAt: null });
 });
 
 test('a postcard cannot be marked seen before it arrives', async () => {
   const { owner, postcard } = await startAdventure();
-  expectError(await markSeen(owner, postcard), 404, 'not_found');
+  expectError(await sendPostcardSeen(owner, postcard), 404, 'not_found');
 });
 
 test("another user's postcard cannot be marked seen", async () => {
   const { friend, postcard } = await startAdventure();
   setTime(RETURNS_AT);
-  expectError(await markSeen(friend, postcard), 404, 'not_found');
+  expectError(await sendPostcardSeen(friend, postcard), 404, 'not_found');
 });
 
 test('every destination is visited before one repeats', async () => {
-  const entries = await takeTrips(12);
+  const entries = await listEntriesAfterTrips(12);
   expect(entries.map((entry) => entry.visitCount)).toEqual(TRIP_DESTINATIONS.map(() => 1));
 });
 
 test('a destination shows each message before one repeats', async () => {
-  const [beach] = await takeTrips(37);
+  const [beach] = await listEntriesAfterTrips(37);
   const postcards = [0, 2, 1].map((messageIndex) => ({ messageIndex }));
   expect(beach).toMatchObject({ visitCount: 4, postcards });
 });

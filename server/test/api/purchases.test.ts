@@ -93,7 +93,7 @@ test('a receipt can be restored after its account is deleted', async () => {
 });
 
 /** A 90-day workout round is running, and the owner's month of Pro has just ended. */
-async function createLapse() {
+async function startPactWithExpiredPro() {
   const owner = await createUser();
   await grantPro(owner);
   await owner.put('/me/pet', { species: 'panda', name: 'Bao' });
@@ -103,7 +103,7 @@ async function createLapse() {
 }
 
 test('a lapse returns the user to the free plan, with the same pet', async () => {
-  const { owner } = await createLapse();
+  const { owner } = await startPactWithExpiredPro();
   expect(await owner.get('/me')).toMatchObject({
     pro: { isActive: false },
     plan: { maxMembers: 12 },
@@ -112,12 +112,12 @@ test('a lapse returns the user to the free plan, with the same pet', async () =>
 });
 
 test('after a lapse, the running round still takes health check-ins', async () => {
-  const { friend, round } = await createLapse();
+  const { friend, round } = await startPactWithExpiredPro();
   expect((await sendCheckIn(friend, round, { source: 'health', minutes: 30 })).status).toBe(200);
 });
 
 test('after a lapse, the next round obeys the free limits', async () => {
-  const { owner, pact, round } = await createLapse();
+  const { owner, pact, round } = await startPactWithExpiredPro();
   await settleAt(round.endsAt);
   expectError(await sendRoundStart(owner, pact, 90), 402, 'pro_required_round_length');
 });

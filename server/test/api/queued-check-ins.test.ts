@@ -4,6 +4,7 @@ import { lockTable } from '../support/locks.js';
 import {
   buildCheckIn,
   getGridRow,
+  getRecap,
   keepDays,
   sendCheckIn,
   startGroupPact,
@@ -48,7 +49,7 @@ test('a check-in queued on the day that the pact ended counts in the recap', asy
   setTime('2027-01-11T12:00:00Z');
   await owner.post(`/pacts/${pact.id}/end`);
   await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T08:00:00Z' }).expect(200);
-  expect((await owner.get(`/rounds/${round.id}/recap`)).keptCount).toBe(1);
+  expect((await getRecap(owner, round)).keptCount).toBe(1);
 });
 
 test('the end of the pact does not make an unscheduled day due', async () => {
@@ -70,6 +71,6 @@ test('concurrent late check-ins during the recap all revise the standings', asyn
   await lock.release();
 
   expect((await responses).map(({ status }) => status)).toEqual([200, 200, 200]);
-  const { standings } = await owner.get(`/rounds/${round.id}/recap`);
+  const { standings } = await getRecap(owner, round);
   expect(standings).toMatchObject(Array(3).fill({ missCount: 0 }));
 });

@@ -30,11 +30,11 @@ test.each([
   ['IPv6 networks are counted apart', 1, '2001:db8:0:1::1', '2001:db8:0:2::1', 404],
 ])('%s', async (_description, proxyCount, exhaustedHeader, header, status) => {
   const client = createClient('', await addInstance({ TRUST_PROXY: String(proxyCount) }));
-  const openPage = (forwardedFor: string) =>
+  const requestPage = (forwardedFor: string) =>
     client.send('get', '/join/ABC010').set('X-Forwarded-For', forwardedFor);
-  await openPage(exhaustedHeader);
+  await requestPage(exhaustedHeader);
   await querySql('UPDATE rate_limits SET points = $1', [RATE_LIMITS.invitePageByIp.points]);
-  expect((await openPage(header)).status).toBe(status);
+  expect((await requestPage(header)).status).toBe(status);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import {
   buildCheckIn,
   buildCheer,
   createPact,
+  createRequester,
   createSharedPact,
   requestToJoin,
   sendCheckIn,
@@ -20,14 +21,14 @@ setUpServer();
 test('a friend receives a check-in as a feed item', async () => {
   const { owner, friend, pact, round } = await startPact();
   const connection = await connectSocket(friend);
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   const { items } = await friend.get(`/pacts/${pact.id}/feed`);
   await expect.poll(() => connection.listPayloads('checkin:new')).toEqual(items);
 });
 
 test('a friend receives a cheer', async () => {
   const { owner, friend, round } = await startPact();
-  await sendCheckIn(friend, round);
+  await sendCheckIn(friend, round).expect(200);
   const connection = await connectSocket(friend);
   await connection.waitForEvent(
     'cheer:new',
@@ -49,10 +50,9 @@ test('a resent check-in emits no second event', async () => {
 
 test('a pending requester receives no check-in', async () => {
   const { owner, pact, round } = await startPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   const connection = await connectSocket(requester);
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   const ownPact = await createPact(requester);
   await connection.waitForEvent('pact:update', { pactId: ownPact.id });
   expect(connection.listPayloads('checkin:new')).toEqual([]);
@@ -67,8 +67,7 @@ test('an owner who connected before creating the pact hears of a request', async
 
 test('a requester hears of a denial', async () => {
   const { owner, pact } = await createSharedPact();
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   const connection = await connectSocket(requester);
   await owner.post(`/pacts/${pact.id}/requests/${requester.id}/deny`);
   await connection.waitForEvent('pact:update', { pactId: pact.id });
@@ -79,7 +78,7 @@ test('an approved member receives check-ins without reconnecting', async () => {
   const newcomer = await createUser();
   const connection = await connectSocket(newcomer);
   await addMember(owner, pact, newcomer);
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   await connection.waitForEvent('checkin:new');
 });
 

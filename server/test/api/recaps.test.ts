@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/domain/dates.js';
-import { keepDays, sendCheckIn, startPact } from '../support/pacts.js';
+import { getRecap, getStreakCount, keepDays, sendCheckIn, startPact } from '../support/pacts.js';
 import { querySql, setTime, settleAt, setUpServer } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 
@@ -9,10 +9,8 @@ setUpServer();
 const ENDS_AT = Date.parse('2027-01-14T00:00:00Z');
 const CLOSES_AT = ENDS_AT + 72 * HOUR_MS;
 
-const getRecap = (user: TestUser, round: { id: string }) => user.get(`/rounds/${round.id}/recap`);
-
 /** A round from 11 to 13 January in which the owner keeps every day. */
-async function simulateRound(friendDays: number[]) {
+async function startRoundWithCheckIns(friendDays: number[]) {
   const scenario = await startPact({ roundDays: 3 });
   await keepDays(scenario.owner, scenario.round, [11, 12, 13]);
   await keepDays(scenario.friend, scenario.round, friendDays);
@@ -20,7 +18,7 @@ async function simulateRound(friendDays: number[]) {
 }
 
 async function finishRound(friendDays: number[]) {
-  const scenario = await simulateRound(friendDays);
+  const scenario = await startRoundWithCheckIns(friendDays);
   await settleAt(new Date(ENDS_AT));
   return scenario;
 }
@@ -59,7 +57,7 @@ test.each([
 });
 
 test('concurrent settle runs advance a round once', async () => {
-  const { owner, round } = await simulateRound([11]);
+  const { owner, round } = await startRoundWithCheckIns([11]);
   await Promise.all([1, 2, 3].map(() => settleAt(round.endsAt)));
   expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'recap' },
@@ -68,7 +66,7 @@ test('concurrent settle runs advance a round once', async () => {
 });
 
 test('a check-in that arrives during settling is counted', async () => {
-  const { owner, friend, round } = await simulateRound([11, 12]);
+  const { owner, friend, round } = await startRoundWithCheckIns([11, 12]);
   setTime(round.endsAt);
   await Promise.all([syncLastDay(friend, round), settleAt(round.endsAt)]);
   expect((await getRecap(owner, round)).outcome).toBe('nobody');
@@ -100,7 +98,7 @@ test('after the close, a late sync repairs the streak', async () => {
   const { friend, round } = await finishRound([11, 12]);
   await settleAt(new Date(CLOSES_AT));
   await syncLastDay(friend, round);
-  expect((await friend.get('/home')).streak.count).toBe(3);
+  expect(await getStreakCount(friend)).toBe(3);
 });
 
 test("a deleted user's score survives a recomputation", async () => {

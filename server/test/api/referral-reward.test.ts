@@ -12,7 +12,7 @@ const REWARD_END = '2027-01-18T05:00:00.000Z';
 const getProUntil = async (user: TestUser) => (await user.get('/me')).proUntil;
 
 /** The owner's pact has referred four friends, and two of them have checked in. */
-async function createProgress() {
+async function startPactWithTwoCredits() {
   const { owner, friend, others, round } = await startGroupPact(3);
   const [second, third, fourth] = others;
   for (const user of [friend, second]) await sendCheckIn(user, round).expect(200);
@@ -20,7 +20,7 @@ async function createProgress() {
 }
 
 test('two first check-ins give progress and no Pro', async () => {
-  const { owner } = await createProgress();
+  const { owner } = await startPactWithTwoCredits();
   expect([await owner.get('/me/referrals'), await getProUntil(owner)]).toMatchObject([
     { checkedInCount: 2, rewardedAt: null, friends: { length: 4 } },
     null,
@@ -28,7 +28,7 @@ test('two first check-ins give progress and no Pro', async () => {
 });
 
 test('the third first check-in gives 7 days of Pro', async () => {
-  const { owner, third, round } = await createProgress();
+  const { owner, third, round } = await startPactWithTwoCredits();
   await sendCheckIn(third, round).expect(200);
   expect(await owner.get('/me')).toMatchObject({
     proUntil: REWARD_END,
@@ -37,20 +37,20 @@ test('the third first check-in gives 7 days of Pro', async () => {
 });
 
 test('the inviter is told at once', async () => {
-  const { owner, third, round } = await createProgress();
+  const { owner, third, round } = await startPactWithTwoCredits();
   const { waitForEvent } = await connectSocket(owner);
   await sendCheckIn(third, round).expect(200);
   await waitForEvent('inbox:new', { type: 'referral_rewarded', proUntil: REWARD_END });
 });
 
 test('a fourth friend gives no second reward', async () => {
-  const { owner, third, fourth, round } = await createProgress();
+  const { owner, third, fourth, round } = await startPactWithTwoCredits();
   for (const user of [third, fourth]) await sendCheckIn(user, round).expect(200);
   expect(await getProUntil(owner)).toBe(REWARD_END);
 });
 
 test('checking in again, even after the first check-in is deleted, earns no credit', async () => {
-  const { owner, friend, round } = await createProgress();
+  const { owner, friend, round } = await startPactWithTwoCredits();
   await querySql('DELETE FROM check_ins');
   await keepDays(friend, round, [11, 12]);
   expect((await owner.get('/me/referrals')).checkedInCount).toBe(2);
@@ -68,7 +68,7 @@ test.each([3, 5])(
 );
 
 test("a first check-in does not deadlock with the inviter's zone change", async () => {
-  const { owner, third, round } = await createProgress();
+  const { owner, third, round } = await startPactWithTwoCredits();
   const responses = await Promise.all([
     sendCheckIn(third, round),
     owner.send('patch', '/me', { timeZone: 'Europe/Paris' }),
@@ -77,7 +77,7 @@ test("a first check-in does not deadlock with the inviter's zone change", async 
 });
 
 test("a subscriber's reward follows the paid time", async () => {
-  const { owner, third, round } = await createProgress();
+  const { owner, third, round } = await startPactWithTwoCredits();
   await grantPro(owner);
   await sendCheckIn(third, round).expect(200);
   expect(await getProUntil(owner)).toBe('2027-02-17T05:00:00.000Z');
@@ -87,7 +87,7 @@ test.each([
   ['a restore', '2027-01-11T05:00:00Z', '2027-02-17T05:00:00.000Z'],
   ['a renewal', '2027-02-10T05:00:00Z', '2027-03-19T05:00:00.000Z'],
 ])('%s keeps the reward days', async (_description, periodStart, expected) => {
-  const { owner, third, round } = await createProgress();
+  const { owner, third, round } = await startPactWithTwoCredits();
   const subscription = { subscriptionId: 'subscription-1' };
   await owner.post('/me/purchases', { receipt: issueReceipt('monthly', getTime(), subscription) });
   await sendCheckIn(third, round).expect(200);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createClient, expectError } from '../support/client.js';
 import { addInstanceWithoutMail } from '../support/mail.js';
-import { buildCheer, sendCheckIn, startPact } from '../support/pacts.js';
+import { buildCheer, QUIT, sendCheckIn, startPact } from '../support/pacts.js';
 import { askForHelp, buildReport, replyToHelp, uploadPhoto } from '../support/requests.js';
 import { addInstance, server, settleAt, setUpServer } from '../support/server.js';
 import { createUser } from '../support/users.js';
@@ -26,7 +26,7 @@ test('OPERATOR_EMAIL receives the reports when it is set', async () => {
 
 test('a report of a cheer quotes it on one line', async () => {
   const { owner, friend, round } = await startPact();
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   const cheer = await friend.post('/cheers', buildCheer(owner, round, { text: 'a\nReason: b' }));
   await owner.post('/reports', buildReport('cheer', cheer));
   expect(listMails()[0]?.text).toContain('Content: "👏 a\\nReason: b"');
@@ -42,7 +42,7 @@ test('a report of a check-in attaches its photo', async () => {
 });
 
 test("a report of a help reply names the reply's author", async () => {
-  const { owner, friend, pact } = await startPact({ habit: { type: 'quit' } });
+  const { owner, friend, pact } = await startPact({ habit: QUIT });
   const reply = await replyToHelp(friend, await askForHelp(owner, pact));
   expect((await owner.post('/reports', buildReport('help_reply', reply))).person.id).toBe(
     friend.id,

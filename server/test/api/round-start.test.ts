@@ -3,12 +3,13 @@ import { expect, test } from 'vitest';
 import { expectError, listOutcomes } from '../support/client.js';
 import {
   createPact,
+  createRequester,
   createSharedPact,
   getOwnRound,
-  requestToJoin,
   sendApproval,
   sendRoundStart,
   startPact,
+  WAKE,
   WEEKDAYS,
 } from '../support/pacts.js';
 import { setTime, setUpServer } from '../support/server.js';
@@ -23,7 +24,7 @@ test('a round needs two members', async () => {
 
 test('starting a round activates the pact with the chosen length', async () => {
   const { owner, friend, pact } = await createSharedPact({ roundDays: 7 });
-  await sendRoundStart(owner, pact, 3);
+  await sendRoundStart(owner, pact, 3).expect(200);
   const round = { index: 1, state: 'active', startDate: '2027-01-11', endDate: '2027-01-13' };
   const expected = [{ state: 'active', terms: { roundDays: 3 }, round }];
   expect((await friend.get('/home')).pacts).toMatchObject(expected);
@@ -34,7 +35,7 @@ test.each([
   ['2027-01-11T06:15:01Z', '2027-01-12'],
 ])('a 07:00 wake pact started at %s begins on %s', async (instant, startDate) => {
   setTime(instant);
-  const { round } = await startPact({ habit: { type: 'wake', time: '07:00' } });
+  const { round } = await startPact({ habit: WAKE });
   expect(round.startDate).toBe(startDate);
 });
 
@@ -95,8 +96,7 @@ test("two owners can start each other's pacts concurrently", async () => {
 
 test('a member approved during the start takes part in the round', async () => {
   const { owner, pact } = await createSharedPact();
-  const newcomer = await createUser();
-  await requestToJoin(newcomer, pact);
+  const newcomer = await createRequester(pact);
   await Promise.all([sendRoundStart(owner, pact), sendApproval(owner, pact, newcomer)]);
   expect((await owner.get(`/pacts/${pact.id}`)).grid).toHaveLength(3);
 });
@@ -104,7 +104,7 @@ test('a member approved during the start takes part in the round', async () => {
 test('the next round can start before the settle job has run', async () => {
   const { owner, pact, round } = await startPact();
   setTime(round.endsAt);
-  await sendRoundStart(owner, pact);
+  await sendRoundStart(owner, pact).expect(200);
   expect((await owner.get(`/pacts/${pact.id}`)).rounds).toMatchObject([
     { index: 2, state: 'active', startDate: '2027-01-18' },
     { index: 1, state: 'recap' },

@@ -1,55 +1,55 @@
 import { expect, test } from 'vitest';
 import { expectError } from '../support/client.js';
-import { sendCheckIn, sendRoundStart, startPact } from '../support/pacts.js';
+import { getRecap, sendCheckIn, sendRoundStart, startPact } from '../support/pacts.js';
 import { listInboxItems, openChallenge, sendChallenge, sendVote } from '../support/requests.js';
 import { setTime, settleAt, setUpServer } from '../support/server.js';
 
 setUpServer();
 
 /** Both have kept the only day of a round that ends at midnight on 12 January. */
-async function startLastDay() {
+async function startRoundWithCheckIns() {
   const scenario = await startPact({ roundDays: 1 });
   const { owner, friend, round } = scenario;
   setTime('2027-01-11T20:00:00Z');
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   const { body: checkIn } = await sendCheckIn(friend, round);
-  return { ...scenario, checkIn, getRecap: () => owner.get(`/rounds/${round.id}/recap`) };
+  return { ...scenario, checkIn };
 }
 
 async function endWithChallenge() {
-  const scenario = await startLastDay();
+  const scenario = await startRoundWithCheckIns();
   const challenge = await openChallenge(scenario.owner, scenario.checkIn);
   await settleAt(scenario.round.endsAt);
   return { ...scenario, challenge };
 }
 
 async function challengeDuringRecap() {
-  const scenario = await startLastDay();
+  const scenario = await startRoundWithCheckIns();
   await settleAt(scenario.round.endsAt);
   setTime('2027-01-12T10:00:00Z');
   return { ...scenario, challenge: await openChallenge(scenario.owner, scenario.checkIn) };
 }
 
 test('a round that ends with an open challenge is in voting for 24 hours', async () => {
-  const { getRecap, challenge } = await endWithChallenge();
-  expect(await getRecap()).toMatchObject({
+  const { owner, round, challenge } = await endWithChallenge();
+  expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'voting', settlesAt: '2027-01-13T00:00:00.000Z' },
     challenges: [{ id: challenge.id }],
   });
 });
 
 test('an early result does not shorten those 24 hours', async () => {
-  const { owner, getRecap, challenge } = await endWithChallenge();
-  await sendVote(owner, challenge, 'no');
+  const { owner, round, challenge } = await endWithChallenge();
+  await sendVote(owner, challenge, 'no').expect(200);
   await settleAt('2027-01-12T23:59:59Z');
-  expect((await getRecap()).round.state).toBe('voting');
+  expect((await getRecap(owner, round)).round.state).toBe('voting');
 });
 
 test('the recap that follows counts the result, and is not a revision', async () => {
-  const { owner, getRecap, challenge } = await endWithChallenge();
-  await sendVote(owner, challenge, 'no');
+  const { owner, round, challenge } = await endWithChallenge();
+  await sendVote(owner, challenge, 'no').expect(200);
   await settleAt('2027-01-13T00:00:00Z');
-  expect(await getRecap()).toMatchObject({
+  expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'recap', settlesAt: '2027-01-16T00:00:00.000Z' },
     outcome: 'treaters',
     revisedAt: null,
@@ -57,41 +57,47 @@ test('the recap that follows counts the result, and is not a revision', async ()
 });
 
 test('a later challenge extends the voting', async () => {
-  const { owner, friend, pact, getRecap } = await endWithChallenge();
+  const { owner, friend, pact, round } = await endWithChallenge();
   setTime('2027-01-12T10:00:00Z');
   const { items } = await friend.get(`/pacts/${pact.id}/feed`);
   const ownerItem = items.find((item: { person: { id: string } }) => item.person.id === owner.id);
   const { closesAt } = await openChallenge(friend, ownerItem.checkIn);
   await settleAt('2027-01-13T00:00:00Z');
-  expect((await getRecap()).round).toMatchObject({ state: 'voting', settlesAt: closesAt });
+  expect((await getRecap(owner, round)).round).toMatchObject({
+    state: 'voting',
+    settlesAt: closesAt,
+  });
 });
 
 test('a challenge that resolved before the end causes no voting', async () => {
-  const { owner, round, checkIn, getRecap } = await startLastDay();
-  await sendVote(owner, await openChallenge(owner, checkIn), 'yes');
+  const { owner, round, checkIn } = await startRoundWithCheckIns();
+  await sendVote(owner, await openChallenge(owner, checkIn), 'yes').expect(200);
   await settleAt(round.endsAt);
-  expect((await getRecap()).round.state).toBe('recap');
+  expect((await getRecap(owner, round)).round.state).toBe('recap');
 });
 
 test('a job that first runs after the challenge has expired still holds the round', async () => {
-  const { owner, checkIn, getRecap } = await startLastDay();
+  const { owner, round, checkIn } = await startRoundWithCheckIns();
   await openChallenge(owner, checkIn);
   await settleAt('2027-01-12T22:00:00Z');
-  expect(await getRecap()).toMatchObject({ round: { state: 'voting' }, challenges: [] });
+  expect(await getRecap(owner, round)).toMatchObject({
+    round: { state: 'voting' },
+    challenges: [],
+  });
 });
 
 test('a challenge during the recap returns the round to voting', async () => {
-  const { getRecap, challenge } = await challengeDuringRecap();
-  expect((await getRecap()).round).toMatchObject({
+  const { owner, round, challenge } = await challengeDuringRecap();
+  expect((await getRecap(owner, round)).round).toMatchObject({
     state: 'voting',
     settlesAt: challenge.closesAt,
   });
 });
 
 test('its rejection restores the recap at once, as revised', async () => {
-  const { owner, friend, getRecap, challenge } = await challengeDuringRecap();
-  await sendVote(owner, challenge, 'no');
-  expect(await getRecap()).toMatchObject({
+  const { owner, friend, round, challenge } = await challengeDuringRecap();
+  await sendVote(owner, challenge, 'no').expect(200);
+  expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'recap', settlesAt: '2027-01-15T10:00:00.000Z' },
     outcome: 'treaters',
     revisedAt: '2027-01-12T10:00:00.000Z',
@@ -101,7 +107,7 @@ test('its rejection restores the recap at once, as revised', async () => {
 
 test('a recap that a vote leaves unchanged is announced once', async () => {
   const { owner, friend, challenge } = await challengeDuringRecap();
-  await sendVote(owner, challenge, 'yes');
+  await sendVote(owner, challenge, 'yes').expect(200);
   expect(await listInboxItems(friend, 'recap_ready')).toHaveLength(1);
   expect(await listInboxItems(friend, 'recap_revised')).toEqual([]);
 });
@@ -112,9 +118,12 @@ test('the next round can start during voting', async () => {
 });
 
 test("deleting the challenged member's account releases the round", async () => {
-  const { friend, getRecap } = await challengeDuringRecap();
+  const { owner, friend, round } = await challengeDuringRecap();
   await friend.delete('/me');
-  expect(await getRecap()).toMatchObject({ round: { state: 'recap' }, revisedAt: null });
+  expect(await getRecap(owner, round)).toMatchObject({
+    round: { state: 'recap' },
+    revisedAt: null,
+  });
 });
 
 test('a check-in that syncs into a closed round cannot be challenged', async () => {

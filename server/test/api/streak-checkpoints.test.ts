@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { upsertCheckpoint } from '../../src/modules/streaks/queries.js';
-import { keepDays, sendCheckIn, startGroupPact, startPact } from '../support/pacts.js';
+import {
+  getStreakCount,
+  keepDays,
+  sendCheckIn,
+  startGroupPact,
+  startPact,
+} from '../support/pacts.js';
 import {
   openChallenge,
   requestDayOff,
@@ -9,14 +15,11 @@ import {
   sendVote,
 } from '../support/requests.js';
 import { querySql, server, setTime, setUpServer } from '../support/server.js';
-import type { TestUser } from '../support/users.js';
 
 setUpServer();
 
 const LATER_TIME = '2027-01-25T12:00:00Z';
 const SECOND_DAY = { checkedInAt: '2027-01-12T12:00:00Z' };
-
-const getStreakCount = async (user: TestUser) => (await user.get('/home')).streak.count;
 
 /** The owner kept the first and the last of three days, and a checkpoint covers all three. */
 async function storeCheckpointWithMiss() {

@@ -1,13 +1,19 @@
 import { expect, test } from 'vitest';
-import { keepDays, sendRoundStart, startPact, WEEKDAYS } from '../support/pacts.js';
+import {
+  getStreakCount,
+  keepDays,
+  sendRoundStart,
+  startPact,
+  WAKE,
+  WEEKDAYS,
+  WORKOUT,
+} from '../support/pacts.js';
 import { setTime, setUpServer } from '../support/server.js';
-import { createUser, type TestUser } from '../support/users.js';
+import { createUser } from '../support/users.js';
 
 setUpServer();
 
-const WORKOUT = { type: 'workout', weeklyTarget: 2, targetMinutes: 30 } as const;
-
-const getStreakCount = async (user: TestUser) => (await user.get('/home')).streak.count;
+const TWICE_WEEKLY_WORKOUT = { ...WORKOUT, weeklyTarget: 2 };
 
 test('a new user has no streak', async () => {
   const user = await createUser();
@@ -44,20 +50,20 @@ test('a date kept in two pacts counts once', async () => {
 
 test("another pact's passed deadline breaks today", async () => {
   const { owner, round } = await startPact();
-  await startPact({ habit: { type: 'wake', time: '07:00' } }, { owner });
+  await startPact({ habit: WAKE }, { owner });
   await keepDays(owner, round, [11]);
   expect(await getStreakCount(owner)).toBe(0);
 });
 
 test('workout rest days do not break it', async () => {
-  const { owner, round } = await startPact({ habit: WORKOUT });
+  const { owner, round } = await startPact({ habit: TWICE_WEEKLY_WORKOUT });
   await keepDays(owner, round, [11, 15], { minutes: 30 });
   setTime(round.endsAt);
   expect(await getStreakCount(owner)).toBe(2);
 });
 
 test("a workout week's shortfall breaks it on the week's last date", async () => {
-  const { owner, round } = await startPact({ habit: WORKOUT, roundDays: 14 });
+  const { owner, round } = await startPact({ habit: TWICE_WEEKLY_WORKOUT, roundDays: 14 });
   await keepDays(owner, round, [11, 18], { minutes: 30 });
   expect(await getStreakCount(owner)).toBe(1);
 });
@@ -66,13 +72,13 @@ test('it continues across months without a round', async () => {
   const { owner, pact, round } = await startPact({ roundDays: 2 });
   await keepDays(owner, round, [11, 12]);
   setTime('2027-06-01T05:00:00Z');
-  await sendRoundStart(owner, pact);
+  await sendRoundStart(owner, pact).expect(200);
   expect(await getStreakCount(owner)).toBe(2);
 });
 
 test('workout weeks are scored whole wherever a checkpoint splits the history', async () => {
   const owner = await createUser({ isPro: true });
-  const { round } = await startPact({ habit: WORKOUT, roundDays: 30 }, { owner });
+  const { round } = await startPact({ habit: TWICE_WEEKLY_WORKOUT, roundDays: 30 }, { owner });
   await keepDays(owner, round, [11, 17, 18, 24, 25, 31, 32, 38, 39], { minutes: 30 });
   const counts = [];
   for (let day = 10; day < 24; day++) {

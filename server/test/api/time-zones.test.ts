@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { expectError } from '../support/client.js';
-import { addMember, getOwnRound, sendCheckIn, startPact } from '../support/pacts.js';
+import { addMember, getOwnRound, sendCheckIn, startPact, WAKE } from '../support/pacts.js';
 import { setTime, setUpServer } from '../support/server.js';
 import { createUser, signIn, type TestUser } from '../support/users.js';
 
@@ -40,7 +40,7 @@ test('a 02:30 wake pact closes at 03:45 on 14 March in New York', async () => {
 
 test('a check-in dated 11 January stays on that date when viewed in Los Angeles', async () => {
   const { owner, pact, round } = await startPactIn('Asia/Seoul', { roundDays: 1 });
-  await sendCheckIn(owner, round);
+  await sendCheckIn(owner, round).expect(200);
   await owner.patch('/me', { timeZone: 'America/Los_Angeles' });
   const expected = [{ date: '2027-01-11', status: 'kept' }];
   expect((await getOwnRound(owner, pact)).days).toMatchObject(expected);
@@ -48,7 +48,7 @@ test('a check-in dated 11 January stays on that date when viewed in Los Angeles'
 
 test("deadlines use each member's own zone", async () => {
   const friend = await createUser({ timeZone: 'America/New_York' });
-  const terms = { habit: { type: 'wake', time: '07:00' }, roundDays: 1 } as const;
+  const terms = { habit: WAKE, roundDays: 1 };
   const { owner, pact } = await startPact(terms, { friend });
   expect((await getOwnRound(owner, pact)).days[0].closesAt).toBe('2027-01-11T07:15:00.000Z');
   expect((await getOwnRound(friend, pact)).days[0].closesAt).toBe('2027-01-11T12:15:00.000Z');

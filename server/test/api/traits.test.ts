@@ -5,6 +5,7 @@ import {
   buildCheer,
   createPact,
   keepDays,
+  QUIT,
   sendCheckIn,
   startGroupPact,
   startPact,
@@ -27,7 +28,7 @@ test('only the first pact of a type makes the pet more curious', async () => {
   const user = await createUser();
   await createPact(user);
   await createPact(user);
-  await createPact(user, { habit: { type: 'quit' } });
+  await createPact(user, { habit: QUIT });
   expect((await getScores(user)).curious).toBe(30);
 });
 
@@ -40,7 +41,7 @@ test('a first pact alone leaves a new pet gentle', async () => {
 test('a second pact type makes the pet curious', async () => {
   const user = await createUser();
   await createPact(user);
-  await createPact(user, { habit: { type: 'quit' } });
+  await createPact(user, { habit: QUIT });
   expect(await getPersonality(user)).toBe('curious');
 });
 

@@ -9,7 +9,7 @@ import {
   startGroupPact,
   startPact,
 } from '../support/pacts.js';
-import { buildSlot, requestDayOff } from '../support/requests.js';
+import { proposeSlot, requestDayOff } from '../support/requests.js';
 import { settleAt, setUpServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 import type { TestUser } from '../support/users.js';
@@ -68,8 +68,7 @@ test('a round that returns to voting has no treat meanwhile', async () => {
 
 test('a treat shows the confirmed meal time', async () => {
   const { owner, friend, round } = await finishRound();
-  const slot = buildSlot();
-  await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+  const slot = await proposeSlot(owner, round);
   await owner.post(`/meal-slots/${slot.id}/confirm`);
   expect(await listTreats(friend)).toMatchObject([{ mealTime: slot.startsAt }]);
 });
@@ -116,8 +115,7 @@ test('refuses a mark by another treater', async () => {
 test('a treater who has left still owes, without the meal time', async () => {
   const { owner, friend, pact, round } = await finishRound();
   await friend.post(`/pacts/${pact.id}/leave`);
-  const slot = buildSlot();
-  await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+  const slot = await proposeSlot(owner, round);
   await owner.post(`/meal-slots/${slot.id}/confirm`);
   expect(await listTreats(friend)).toMatchObject([{ isMember: false, mealTime: null }]);
 });

@@ -3,6 +3,7 @@ import { expectError, listOutcomes } from '../support/client.js';
 import {
   buildCheckIn,
   buildCheer,
+  getRecap,
   keepDays,
   listStatuses,
   sendCheckIn,
@@ -12,6 +13,7 @@ import {
 import {
   listInboxItems,
   openChallenge,
+  rejectCheckIn,
   sendChallenge,
   sendUndo,
   sendVote,
@@ -26,20 +28,20 @@ const DEADLINE = '2027-01-11T23:59:59.999Z';
 const RACE_OPTIONS = { repeats: 4 };
 
 /** The friend has kept the round's only day. */
-async function startKeptDay() {
+async function startPactWithCheckIn() {
   const scenario = await startPact({ roundDays: 1 });
   const request = buildCheckIn(scenario.round, { photoId: await uploadPhoto(scenario.friend) });
   return { ...scenario, request, checkIn: await scenario.friend.post('/checkins', request) };
 }
 
 test('an undo makes the day pending again', async () => {
-  const { friend, pact, checkIn } = await startKeptDay();
+  const { friend, pact, checkIn } = await startPactWithCheckIn();
   await sendUndo(friend, checkIn).expect(204);
   expect(await listStatuses(friend, pact)).toEqual(['pending']);
 });
 
 test('a repeated undo leaves the redone check-in', async () => {
-  const { friend, pact, round, checkIn } = await startKeptDay();
+  const { friend, pact, round, checkIn } = await startPactWithCheckIn();
   await sendUndo(friend, checkIn).expect(204);
   await sendCheckIn(friend, round).expect(200);
   await sendUndo(friend, checkIn).expect(204);
@@ -47,7 +49,7 @@ test('a repeated undo leaves the redone check-in', async () => {
 });
 
 test('refuses a delayed resend of the undone id', async () => {
-  const { friend, request } = await startKeptDay();
+  const { friend, request } = await startPactWithCheckIn();
   await sendUndo(friend, request).expect(204);
   expectError(await friend.send('post', '/checkins', request), 409, 'check_in_undone');
 });
@@ -77,24 +79,24 @@ test('a check-in that is concurrent with its undo is not stored', RACE_OPTIONS, 
 });
 
 test("refuses another member's check-in", async () => {
-  const { owner, checkIn } = await startKeptDay();
+  const { owner, checkIn } = await startPactWithCheckIn();
   expectError(await sendUndo(owner, checkIn), 404, 'not_found');
 });
 
 test('refuses a challenged check-in', async () => {
-  const { owner, friend, checkIn } = await startKeptDay();
+  const { owner, friend, checkIn } = await startPactWithCheckIn();
   await openChallenge(owner, checkIn);
   expectError(await sendUndo(friend, checkIn), 409, 'undo_challenged');
 });
 
 test('refuses a rejected check-in', async () => {
-  const { owner, friend, checkIn } = await startKeptDay();
-  await sendVote(owner, await openChallenge(owner, checkIn), 'no').expect(200);
+  const { owner, friend, checkIn } = await startPactWithCheckIn();
+  await rejectCheckIn(owner, checkIn);
   expectError(await sendUndo(friend, checkIn), 409, 'undo_challenged');
 });
 
 test('a day says that its upheld check-in was challenged', async () => {
-  const { owner, friend, checkIn } = await startKeptDay();
+  const { owner, friend, checkIn } = await startPactWithCheckIn();
   await sendVote(owner, await openChallenge(owner, checkIn), 'yes').expect(200);
   const home = await friend.get('/home');
   expect(home.pacts[0].round.days[0].checkIn).toMatchObject({
@@ -104,7 +106,7 @@ test('a day says that its upheld check-in was challenged', async () => {
 });
 
 test('of an undo and a concurrent challenge, one succeeds', RACE_OPTIONS, async () => {
-  const { owner, friend, checkIn } = await startKeptDay();
+  const { owner, friend, checkIn } = await startPactWithCheckIn();
   const outcomes = await listOutcomes([sendUndo(friend, checkIn), sendChallenge(owner, checkIn)]);
   expect([
     ['not_found', 'ok'],
@@ -119,31 +121,31 @@ test.each([
   ['2027-01-12T08:00:00Z', '2027-01-12T00:00:00Z', 'undo_too_late'],
   [DEADLINE, '2027-01-12T00:03:00Z', 'ok'],
 ])('an undo received at %s with the device time %s gives %s', async (now, undoneAt, expected) => {
-  const { friend, checkIn } = await startKeptDay();
+  const { friend, checkIn } = await startPactWithCheckIn();
   setTime(now);
   expect(await listOutcomes([sendUndo(friend, checkIn, undoneAt)])).toEqual([expected]);
 });
 
 test('a refused undo leaves a resend its first result', async () => {
-  const { friend, request, checkIn } = await startKeptDay();
+  const { friend, request, checkIn } = await startPactWithCheckIn();
   setTime('2027-01-12T08:00:00Z');
   await sendUndo(friend, checkIn).expect(422);
   expect(await friend.post('/checkins', request)).toEqual(checkIn);
 });
 
 test('an undo that syncs during the recap revises the treaters', async () => {
-  const { owner, friend, round, checkIn } = await startKeptDay();
+  const { owner, friend, round, checkIn } = await startPactWithCheckIn();
   await keepDays(owner, round, [11]);
   await settleAt(round.endsAt);
   await sendUndo(friend, checkIn, DEADLINE).expect(204);
-  expect(await owner.get(`/rounds/${round.id}/recap`)).toMatchObject({
+  expect(await getRecap(owner, round)).toMatchObject({
     outcome: 'treaters',
     revisedAt: round.endsAt,
   });
 });
 
 test('its photo is deleted', async () => {
-  const { friend, checkIn } = await startKeptDay();
+  const { friend, checkIn } = await startPactWithCheckIn();
   await sendUndo(friend, checkIn).expect(204);
   expectError(await friend.send('get', `/photos/${checkIn.photoId}`), 404, 'not_found');
 });
@@ -152,7 +154,7 @@ test(
   'its cheers and their inbox items are deleted, even a concurrent one',
   RACE_OPTIONS,
   async () => {
-    const { owner, friend, round, checkIn } = await startKeptDay();
+    const { owner, friend, round, checkIn } = await startPactWithCheckIn();
     await owner.post('/cheers', buildCheer(friend, round));
     const cheer = owner.send('post', '/cheers', buildCheer(friend, round));
     await Promise.all([cheer, sendUndo(friend, checkIn).expect(204)]);
@@ -183,7 +185,7 @@ test('the event reaches the members, except a blocked one', async () => {
 });
 
 test('a redo earns no second referral credit', async () => {
-  const { owner, friend, round, checkIn } = await startKeptDay();
+  const { owner, friend, round, checkIn } = await startPactWithCheckIn();
   await sendUndo(friend, checkIn).expect(204);
   await sendCheckIn(friend, round).expect(200);
   expect((await owner.get('/me/referrals')).checkedInCount).toBe(1);

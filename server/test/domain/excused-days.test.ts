@@ -49,8 +49,8 @@ test('excusing every unkept date leaves no miss', () => {
 });
 
 test("an excused date lowers its workout week's requirement", () => {
-  const otherDays = fc.array(kindArbitrary, { minLength: 6, maxLength: 6 });
-  const property = fc.property(weeklyRuleArbitrary, otherDays, (rule, otherKinds) => {
+  const otherKindsArbitrary = fc.array(kindArbitrary, { minLength: 6, maxLength: 6 });
+  const property = fc.property(weeklyRuleArbitrary, otherKindsArbitrary, (rule, otherKinds) => {
     const kinds: DayKind[] = ['excused', ...otherKinds];
     const [week] = scoreRound(rule, kinds).weeks;
     const [fullWeek] = scoreRound(rule, replaceKind(kinds, 'excused', 'unkept')).weeks;

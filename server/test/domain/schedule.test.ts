@@ -46,12 +46,16 @@ test('a round ends after its last date and its last window', () => {
 });
 
 test('a round starts on the first date that leaves every member an hour', () => {
-  const instants = fc.date({ min: new Date('2027'), max: new Date('2029'), noInvalidDate: true });
+  const instantArbitrary = fc.date({
+    min: new Date('2027'),
+    max: new Date('2029'),
+    noInvalidDate: true,
+  });
   const arbitraries = [
     dailyHabitArbitrary,
     timeZoneArbitrary,
     timeZoneArbitrary,
-    instants,
+    instantArbitrary,
   ] as const;
   const property = fc.property(...arbitraries, (habit, ownerZone, friendZone, now) => {
     const zones = [ownerZone, friendZone];

@@ -4,12 +4,12 @@ import { getPersonality, TRAITS } from '../../src/domain/traits.js';
 import { PROPERTY_OPTIONS } from './arbitraries.js';
 
 // A narrow range makes ties frequent.
-const score = fc.nat(3);
+const scoreArbitrary = fc.nat(3);
 const scoresArbitrary = fc.record({
-  energetic: score,
-  gentle: score,
-  curious: score,
-  disciplined: score,
+  energetic: scoreArbitrary,
+  gentle: scoreArbitrary,
+  curious: scoreArbitrary,
+  disciplined: scoreArbitrary,
 });
 const traitArbitrary = fc.constantFrom(...TRAITS);
 

@@ -7,14 +7,14 @@ import { requestCode } from '../support/users.js';
 
 setUpServer();
 
-const email = 'sam@example.com';
+const EMAIL = 'sam@example.com';
 
 test.each(['refuse', 'stall'] as const)(
   'sign-in says so when SMTP connections %s',
   async (outage) => {
     const client = await addInstanceWithoutMail('', outage);
     expectError(
-      await client.send('post', '/auth/email/request', { email }),
+      await client.send('post', '/auth/email/request', { email: EMAIL }),
       503,
       'mail_unavailable',
     );
@@ -24,7 +24,7 @@ test.each(['refuse', 'stall'] as const)(
 test('failed attempts do not hold back a code once SMTP is back', async () => {
   const client = await addInstanceWithoutMail();
   for (let count = 0; count < RATE_LIMITS.signInCodeByEmail.points; count++) {
-    await client.send('post', '/auth/email/request', { email });
+    await client.send('post', '/auth/email/request', { email: EMAIL });
   }
-  expect(await requestCode(email)).toMatch(/^\d{6}$/);
+  expect(await requestCode(EMAIL)).toMatch(/^\d{6}$/);
 });

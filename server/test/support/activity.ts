@@ -1,4 +1,4 @@
-import { buildCheer, sendCheckIn, startGroupPact } from './pacts.js';
+import { buildCheer, QUIT, sendCheckIn, startGroupPact } from './pacts.js';
 import { askForHelp, openChallenge, replyToHelp, uploadPhoto } from './requests.js';
 import { setTime } from './server.js';
 import type { TestUser } from './users.js';
@@ -7,8 +7,8 @@ import type { TestUser } from './users.js';
  * The second evening of a quit pact of five, all of whom missed the first day. `bystander` has
  * checked in and asked for help.
  */
-export async function startBusyPact() {
-  const { others, ...scenario } = await startGroupPact(3, { habit: { type: 'quit' } });
+export async function startPactWithActivity() {
+  const { others, ...scenario } = await startGroupPact(3, { habit: QUIT });
   const [bystander] = others;
   setTime('2027-01-12T19:00:00Z');
   const { body: bystanderCheckIn } = await sendCheckIn(bystander, scenario.round);
@@ -16,10 +16,10 @@ export async function startBusyPact() {
   return { ...scenario, others, bystander, bystanderCheckIn, bystanderRequest };
 }
 
-type BusyPact = Awaited<ReturnType<typeof startBusyPact>>;
+type PactWithActivity = Awaited<ReturnType<typeof startPactWithActivity>>;
 
-/** Gives `author` one of each kind of content. `traces` are the ids and the text that identify it. */
-export async function createContent(scenario: BusyPact, author: TestUser) {
+/** Gives `author` one of each kind of content. `markers` are the ids and the text that identify it. */
+export async function createContent(scenario: PactWithActivity, author: TestUser) {
   const { pact, round, bystander, bystanderRequest } = scenario;
   const text = 'Words of the author';
   const photoId = await uploadPhoto(author);
@@ -35,15 +35,16 @@ export async function createContent(scenario: BusyPact, author: TestUser) {
     await replyToHelp(bystander, helpRequest),
   ];
   const ownChallenge = await openChallenge(author, scenario.bystanderCheckIn, text);
-  const traces = [
+  const markers = [
     text,
     photoId,
     ...[checkIn, helpRequest, challenge, ...items].map(({ id }) => id),
   ];
-  return { photoId, checkIn, helpRequest, challenge, ownChallenge, traces };
+  return { photoId, checkIn, helpRequest, challenge, ownChallenge, markers };
 }
 
-export function findTraces(value: unknown, traces: string[]) {
+/** Those of `substrings` that occur in the JSON of `value`. */
+export function findSubstrings(value: unknown, substrings: string[]) {
   const json = JSON.stringify(value);
-  return traces.filter((trace) => json.includes(trace));
+  return substrings.filter((substring) => json.includes(substring));
 }

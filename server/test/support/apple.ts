@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { jwtVerify } from 'jose';
 import { onTestFinished } from 'vitest';
+import { hashText } from '../../src/hash.js';
 import { getTime, server, startTestInstance } from './server.js';
 
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -13,6 +14,13 @@ export const APPLE_SETTINGS = {
   APPLE_KEY_ID: 'KEY1234567',
   APPLE_PRIVATE_KEY: String(privateKey.export({ type: 'pkcs8', format: 'pem' })),
 };
+
+/** A valid body for `POST /auth/apple`, whose identity token also has `claims`. */
+export async function buildAppleRequest(claims = {}, signer = server.appleSigner) {
+  const defaults = { aud: 'com.pawpact.app', sub: 'apple-1', nonce: hashText('raw-nonce') };
+  const identityToken = await signer.signToken({ ...defaults, ...claims }, getTime());
+  return { identityToken, nonce: 'raw-nonce', timeZone: 'UTC' };
+}
 
 async function isValidClient(form: Record<string, string>) {
   const { protectedHeader } = await jwtVerify(String(form.client_secret), publicKey, {

@@ -6,6 +6,9 @@ import { getTime, setTime } from './server.js';
 import { createUser, type TestUser } from './users.js';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5];
+export const WAKE = { type: 'wake', time: '07:00' } as const;
+export const QUIT = { type: 'quit' } as const;
+export const WEIGHT = { type: 'weight' } as const;
 export const WORKOUT = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 } as const;
 export const STAKES = { text: 'Dinner', amountNote: null };
 
@@ -29,6 +32,13 @@ export function createPact(owner: TestUser, terms: Partial<Terms> = {}) {
 
 export function requestToJoin(user: TestUser, pact: Pact) {
   return user.post(`/pacts/${pact.id}/join`, { code: pact.invite?.code });
+}
+
+/** Returns a new user who has a pending request to join `pact`. */
+export async function createRequester(pact: Pact) {
+  const requester = await createUser({ displayName: 'Sora' });
+  await requestToJoin(requester, pact);
+  return requester;
 }
 
 export function sendApproval(owner: TestUser, pact: Pact, user: TestUser) {
@@ -110,4 +120,12 @@ export async function getOwnRound(user: TestUser, pact: { id: string }) {
 
 export async function listStatuses(user: TestUser, pact: { id: string }) {
   return (await getOwnRound(user, pact)).days.map((day: { status: string }) => day.status);
+}
+
+export function getRecap(user: TestUser, round: { id: string }) {
+  return user.get(`/rounds/${round.id}/recap`);
+}
+
+export async function getStreakCount(user: TestUser) {
+  return (await user.get('/home')).streak.count;
 }

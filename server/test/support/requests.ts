@@ -24,6 +24,11 @@ export function sendVote(user: TestUser, challenge: Entity, choice: 'yes' | 'no'
   return user.send('post', `/challenges/${challenge.id}/vote`, { choice });
 }
 
+/** In a pact of two members, where the vote of `voter` decides the challenge. */
+export async function rejectCheckIn(voter: TestUser, checkIn: Entity) {
+  await sendVote(voter, await openChallenge(voter, checkIn), 'no').expect(200);
+}
+
 export function buildDayOffRequest(round: Entity, dates: string[], reason = 'I have the flu') {
   return { id: randomUUID(), roundId: round.id, dates, reason };
 }
@@ -52,8 +57,12 @@ export function sendNudge(user: TestUser, target: Entity, round: Entity, date?: 
   return user.send('post', '/nudges', buildNudge(target, round, date));
 }
 
-export function askForHelp(user: TestUser, pact: Entity) {
-  return user.post(`/pacts/${pact.id}/help-requests`, { id: randomUUID() });
+export function sendHelpRequest(user: TestUser, pact: Entity, id: string = randomUUID()) {
+  return user.send('post', `/pacts/${pact.id}/help-requests`, { id });
+}
+
+export async function askForHelp(user: TestUser, pact: Entity) {
+  return (await sendHelpRequest(user, pact).expect(200)).body;
 }
 
 export function buildReply(text = '') {
@@ -70,6 +79,13 @@ export function buildReport(subjectType: string, subject: Entity, details = 'Ple
 
 export function buildSlot(startsAt = '2027-02-01T19:00:00.000Z') {
   return { id: randomUUID(), startsAt };
+}
+
+/** Returns the slot. */
+export async function proposeSlot(owner: TestUser, round: Entity) {
+  const slot = buildSlot();
+  await owner.post(`/rounds/${round.id}/meal-slots`, slot);
+  return slot;
 }
 
 export function createImage(width = 40, height = 30) {

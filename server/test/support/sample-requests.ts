@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { issueReceipt } from '../../dev/receipts.js';
-import { hashText } from '../../src/hash.js';
 import type { Route } from '../../src/http/route.js';
+import { buildAppleRequest } from './apple.js';
 import { buildCheckIn, buildCheer, buildPactRequest, sendCheckIn } from './pacts.js';
 import {
   buildChallenge,
@@ -12,7 +12,7 @@ import {
   buildSlot,
 } from './requests.js';
 import { createSampleScenario } from './sample-scenario.js';
-import { getTime, server, setTime, settleAt } from './server.js';
+import { getTime, setTime, settleAt } from './server.js';
 import { grantPro, requestCode, type TestUser } from './users.js';
 
 interface Sample {
@@ -52,12 +52,9 @@ export async function createSampleRequest(route: Route) {
     signInWithCode: async () => ({
       body: { email: owner.email, code: await requestCode(owner.email), timeZone },
     }),
-    async signInWithApple() {
-      const claims = { aud: 'com.pawpact.app', sub: 'apple-1', nonce: hashText('nonce') };
-      const identityToken = await server.appleSigner.signToken(claims, getTime());
-      const optionalFields = { authorizationCode: 'code', displayName: 'Sam' };
-      return { body: { identityToken, nonce: 'nonce', timeZone, ...optionalFields } };
-    },
+    signInWithApple: async () => ({
+      body: { ...(await buildAppleRequest()), authorizationCode: 'code', displayName: 'Sam' },
+    }),
     updateUser: () => ({ body: { displayName: 'Sam', timeZone } }),
     savePet: () => ({ body: { name: 'Nabi', species: 'cat' } }),
     createPact: () => ({

@@ -1,18 +1,16 @@
-import { buildCheer, requestToJoin, sendCheckIn, STAKES, startPact } from './pacts.js';
+import { buildCheer, createRequester, QUIT, sendCheckIn, STAKES, startPact } from './pacts.js';
 import { askForHelp, openChallenge, requestDayOff, sendNudge } from './requests.js';
 import { setTime } from './server.js';
-import { createUser } from './users.js';
 
 /** On the last evening of a round: both missed yesterday, and the friend has two open votes. */
 export async function createSampleScenario() {
   setTime('2027-01-11T05:00:00Z');
   const { owner, friend, pact, round } = await startPact({
-    habit: { type: 'quit' },
+    habit: QUIT,
     roundDays: 2,
     stakes: STAKES,
   });
-  const requester = await createUser();
-  await requestToJoin(requester, pact);
+  const requester = await createRequester(pact);
   setTime('2027-01-12T19:00:00Z');
   await sendNudge(owner, friend, round).expect(200);
   const { body: checkIn } = await sendCheckIn(friend, round).expect(200);
