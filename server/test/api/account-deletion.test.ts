@@ -43,7 +43,7 @@ async function dumpDatabase() {
     .map((value) => (Buffer.isBuffer(value) ? value.toString() : value));
 }
 
-test("afterwards no table holds the user's id, address or content", async () => {
+test("after the deletion, no table holds the user's id, address or content", async () => {
   const scenario = await startPactWithActivity();
   const { owner, friend: user, bystander, pact, round } = scenario;
   await user.patch('/me', { displayName: 'Leaving User', usageStats: true });
@@ -167,11 +167,16 @@ test('a challenge outlives its opener, with the vote and without the reason', as
   expect(await owner.get(`/challenges/${challenge.id}`)).toMatchObject(expected);
 });
 
-test('the sockets are disconnected and the token is refused', async () => {
+test("the user's sockets are disconnected", async () => {
   const user = await createUser();
   const { socket } = await connectSocket(user);
   await user.delete('/me');
   await expect.poll(() => socket.connected).toBe(false);
+});
+
+test("the user's token is refused", async () => {
+  const user = await createUser();
+  await user.delete('/me');
   expectError(await user.send('get', '/me'), 401, 'unauthorized');
 });
 

@@ -18,7 +18,7 @@ import { createUser, grantPro } from '../support/users.js';
 
 setUpServer();
 
-test('every list holds what the user has done', async () => {
+test('each kind of activity fills its list in the export', async () => {
   const scenario = await startPactWithActivity();
   const { owner, friend: user, others, pact, round } = scenario;
   const { ownChallenge } = await createContent(scenario, user);
@@ -40,7 +40,7 @@ test('every list holds what the user has done', async () => {
   expect(emptyLists).toEqual([['treats', []]]);
 });
 
-test("it holds no token, and nothing that is another member's", async () => {
+test("the export holds no token, and nothing that is another member's", async () => {
   const scenario = await startPactWithActivity();
   const { owner, friend, round } = scenario;
   const { photoId, ownChallenge } = await createContent(scenario, friend);
@@ -51,7 +51,7 @@ test("it holds no token, and nothing that is another member's", async () => {
   expect(findSubstrings(await owner.get('/me/export'), markers)).toEqual([]);
 });
 
-test('it does not name someone who has blocked the user', async () => {
+test('the export does not name someone who has blocked the user', async () => {
   const scenario = await startPactWithActivity();
   const { friend, bystander } = scenario;
   await createContent(scenario, friend);

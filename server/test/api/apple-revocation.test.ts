@@ -17,6 +17,11 @@ test('deletion revokes the refresh token from the sign-in', async () => {
   const { apple, url } = await addInstanceWithApple();
   await (await signInWithApple(url)).delete('/me');
   expect(apple.revokedTokens).toEqual(['refresh-apple-1']);
+});
+
+test('a revoked refresh token is no longer stored', async () => {
+  const { url } = await addInstanceWithApple();
+  await (await signInWithApple(url)).delete('/me');
   expect(await querySql('SELECT * FROM apple_revocations')).toEqual([]);
 });
 

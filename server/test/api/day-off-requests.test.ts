@@ -30,13 +30,16 @@ test('the dates are sorted, without duplicates', async () => {
   expect(request).toMatchObject({ dates: [DATE, '2027-01-14'], outcome: 'open', canVote: false });
 });
 
-test.each(['/home', '/pacts/{pactId}'])('%s lists it apart from the challenges', async (path) => {
-  const { owner, pact, request } = await openRequest();
-  expect(await owner.get(path.replace('{pactId}', pact.id))).toMatchObject({
-    dayOffRequests: [{ id: request.id, reason: 'I have the flu', canVote: true }],
-    challenges: [],
-  });
-});
+test.each(['/home', '/pacts/{pactId}'])(
+  '%s lists a request apart from the challenges',
+  async (path) => {
+    const { owner, pact, request } = await openRequest();
+    expect(await owner.get(path.replace('{pactId}', pact.id))).toMatchObject({
+      dayOffRequests: [{ id: request.id, reason: 'I have the flu', canVote: true }],
+      challenges: [],
+    });
+  },
+);
 
 test('a resend notifies the others once', async () => {
   const { owner, friend, round } = await startPact();
@@ -133,7 +136,7 @@ test('a vote is final', async () => {
   expectError(await sendDayOffVote(owner, request, 'no'), 409, 'already_voted');
 });
 
-test('refuses a vote after the deadline', async () => {
+test('refuses a vote at closesAt', async () => {
   const { owner, request } = await openRequest();
   setTime(request.closesAt);
   expectError(await sendDayOffVote(owner, request, 'yes'), 409, 'vote_closed');

@@ -59,6 +59,11 @@ test('a member who rejoins keeps the past, and is due again from then', async ()
   await sendCheckIn(friend, round).expect(200);
   const expected = ['kept', 'missed', 'off', 'off', 'kept', 'pending', 'pending'];
   expect(await listStatuses(friend, pact)).toEqual(expected);
+});
+
+test('a member who rejoins is no longer shown as having left', async () => {
+  const { owner, friend, pact } = await leaveMidRound();
+  await addMember(owner, pact, friend);
   expect((await getGridRow(owner, pact, friend)).hasLeft).toBe(false);
 });
 
@@ -86,7 +91,7 @@ test.each(['the same', 'another'])(
 
     const { body: checkIn } = await sendCheckIn(owner, otherPact.round);
     await socket.waitForEvent('checkin:new', { checkIn });
-    expect(socket.listPayloads('checkin:new')).toHaveLength(1);
+    expect(socket.listPayloads('checkin:new')).toMatchObject([{ checkIn }]);
   },
 );
 

@@ -66,8 +66,8 @@ test.each([
   async (choices, outcome, status) => {
     const { friend, others, pact, round } = await startGroupPact(2);
     const request = await requestDayOff(friend, round, [DATE]);
-    for (const [index, voter] of others.entries()) {
-      if (choices[index]) await sendDayOffVote(voter, request, choices[index]).expect(200);
+    for (const [index, choice] of choices.entries()) {
+      await sendDayOffVote(others[index]!, request, choice).expect(200);
     }
     await settleAt(request.closesAt);
     expect((await friend.get(`/day-off-requests/${request.id}`)).outcome).toBe(outcome);
@@ -83,7 +83,7 @@ test('a date that was kept during the vote stays kept', async () => {
   expect(await listStatuses(friend, pact)).toEqual(['kept', 'off']);
 });
 
-test('an approved date with a check-in shows that an undo would excuse it', async () => {
+test('an approved date with a check-in has the offReason excused', async () => {
   const { owner, friend, pact, round } = await startPact();
   const request = await requestDayOff(friend, round, ['2027-01-11']);
   await sendCheckIn(friend, round).expect(200);
@@ -158,7 +158,7 @@ test('an open request holds the round in voting', async () => {
   });
 });
 
-test('its approval rescores the standings', async () => {
+test('an approval during the recap rescores the standings', async () => {
   const { owner, round, request } = await requestDuringRecap();
   await sendDayOffVote(owner, request, 'yes').expect(200);
   expect(await getRecap(owner, round)).toMatchObject({

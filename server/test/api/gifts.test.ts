@@ -30,8 +30,8 @@ test('a gift appears on Home', async () => {
 
 test('concurrent requests on one date return one gift', async () => {
   const user = await createUser();
-  const [first, ...others] = await Promise.all([1, 2, 3].map(() => openGift(user)));
-  expect([first.ownedCount, ...others]).toEqual([1, first, first]);
+  const gifts = await Promise.all([1, 2, 3].map(() => openGift(user)));
+  expect(gifts).toMatchObject(Array(3).fill({ gift: { decoration: 'ball' }, ownedCount: 1 }));
 });
 
 test('the next gift comes at local midnight', async () => {

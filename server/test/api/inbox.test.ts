@@ -29,12 +29,18 @@ async function startPactWithCheers(count: number) {
   return { ...scenario, checkIn };
 }
 
-test('the owner gets the request, and the requester the approval', async () => {
+test('the owner is told of a request', async () => {
   const { owner, friend, pact } = await createSharedPact();
-  const item = { pact: { id: pact.id, title: 'Read daily' }, isRead: false };
-  const request = { ...item, type: 'join_requested', person: { id: friend.id } };
-  expect((await owner.get('/inbox')).items).toMatchObject([request]);
-  expect((await friend.get('/inbox')).items).toMatchObject([{ ...item, type: 'join_approved' }]);
+  expect((await owner.get('/inbox')).items).toMatchObject([
+    { type: 'join_requested', pact: { id: pact.id }, person: { id: friend.id }, isRead: false },
+  ]);
+});
+
+test('an approved requester is told', async () => {
+  const { friend, pact } = await createSharedPact();
+  expect((await friend.get('/inbox')).items).toMatchObject([
+    { type: 'join_approved', pact: { id: pact.id, title: 'Read daily' } },
+  ]);
 });
 
 test('a denied requester is told', async () => {
@@ -74,7 +80,8 @@ test('the live item equals the stored one', async () => {
   const { owner, friend, round } = await startPactWithCheers(0);
   const socket = await connectSocket(friend);
   await owner.post('/cheers', buildCheer(friend, round));
-  await socket.waitForEvent('inbox:new', (await listInboxItems(friend, 'cheer'))[0]);
+  const [item] = await listInboxItems(friend, 'cheer');
+  await expect.poll(() => socket.listPayloads('inbox:new')).toContainEqual(item);
 });
 
 test('the pages hold every item once, newest first', async () => {
@@ -117,7 +124,7 @@ test('the job deletes expired items', async () => {
   expect((await friend.get('/inbox')).items).toEqual([]);
 });
 
-test("a cancelled request leaves the owner's inbox, and another user's stays", async () => {
+test("cancelling a request removes only its own item from the owner's inbox", async () => {
   const owner = await createUser();
   const pact = await createPact(owner);
   const requester = await createRequester(pact);

@@ -64,7 +64,7 @@ test('a time can be confirmed after the round has closed', async () => {
   });
 });
 
-test('members hear of a pick live', async () => {
+test('members receive a pick live', async () => {
   const { owner, friend, round, first } = await startRecap();
   const socket = await connectSocket(owner);
   await friend.put(`/meal-slots/${first.id}/pick`);

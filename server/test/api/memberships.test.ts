@@ -16,8 +16,8 @@ import { createUser } from '../support/users.js';
 
 setUpServer();
 
-async function createPendingRequest(terms = {}) {
-  const members = await createSharedPact(terms);
+async function createPendingRequest() {
+  const members = await createSharedPact();
   const requester = await createRequester(members.pact);
   return { ...members, requester };
 }
@@ -72,6 +72,11 @@ test("a cancelled request disappears from the owner's Home", async () => {
   const { owner, requester, pact } = await createPendingRequest();
   await requester.delete(`/pacts/${pact.id}/join`);
   expect((await owner.get('/home')).joinRequests).toEqual([]);
+});
+
+test('a cancelled request has the status cancelled', async () => {
+  const { requester, pact } = await createPendingRequest();
+  await requester.delete(`/pacts/${pact.id}/join`);
   const rows = await querySql('SELECT status FROM memberships WHERE user_id = $1', [requester.id]);
   expect(rows).toEqual([{ status: 'cancelled' }]);
 });
@@ -104,7 +109,7 @@ test('a repeated approval succeeds, even once it has filled the pact', async () 
   expect((await sendApproval(owner, pact, friend)).status).toBe(204);
 });
 
-test('concurrent approvals for the last seat admit one member', async () => {
+test('concurrent approvals with one vacancy admit one member', async () => {
   const { owner, pact } = await createSharedPact({ maxMembers: 3 });
   const users = await Promise.all([createUser(), createUser(), createUser()]);
   for (const user of users) await requestToJoin(user, pact);

@@ -53,7 +53,7 @@ test('a check-in queued at 23:50 and synced at 08:00 leaves no miss', async () =
   expect(await listUnseenMisses(friend)).toEqual([]);
 });
 
-test('the list holds the last seven days, newest first', async () => {
+test('the list omits misses older than seven days, and starts with the newest', async () => {
   const { friend } = await startPactWithMiss();
   setTime('2027-01-23T08:00:00Z');
   expect(await listUnseenMisses(friend)).toMatchObject([

@@ -46,3 +46,41 @@ test.each(SPECIES)('the page of an inviter with a %s has its picture', async (sp
   const picture = readAsset(`${species}-happy.svg`).toString('base64');
   expect((await anonymous.send('get', `/invite/${code}`)).text).toContain(picture);
 });
+
+test('markup in a title is escaped on the invite page', async () => {
+  const { invite } = await createPact(await createUser(), { title: '<b>"Run"</b> & co' });
+  const { text } = await anonymous.send('get', `/join/${invite.code}`);
+  expect(text).toContain('<h1>&lt;b&gt;&quot;Run&quot;&lt;/b&gt; &amp; co</h1>');
+  expect(text).not.toContain('"Run"');
+});
+
+test('the invite page links to the app', async () => {
+  const { invite } = await createPact(await createUser());
+  const { text } = await anonymous.send('get', `/join/${invite.code.toLowerCase()}`);
+  expect(text).toContain(`href="pawpact://join/${invite.code}"`);
+});
+
+test.each(['/join/ABC010', '/invite/ABCD0101'])(
+  'the unknown code of %s gets a page',
+  async (path) => {
+    expect(await anonymous.send('get', path)).toMatchObject({ status: 404, type: 'text/html' });
+  },
+);
+
+test('the referral page links to the app', async () => {
+  const { code } = await (await createUser()).get('/me/referrals');
+  const { text } = await anonymous.send('get', `/invite/${code}`);
+  expect(text).toContain(`href="pawpact://invite/${code}"`);
+});
+
+test("markup in the inviter's name is escaped on the referral page", async () => {
+  const { code } = await (await createUser({ displayName: '<b>Ada</b>' })).get('/me/referrals');
+  const { text } = await anonymous.send('get', `/invite/${code}`);
+  expect(text).toContain('&lt;b&gt;Ada&lt;/b&gt;');
+});
+
+test('the contact page links to the operator', async () => {
+  expect((await anonymous.send('get', '/contact')).text).toContain(
+    'href="mailto:hello@example.com"',
+  );
+});

@@ -40,7 +40,7 @@ test('concurrent starts on one date return one chat', async () => {
   expect(second).toEqual(first);
 });
 
-test('on the next date a chat can start, and the earlier script is listed', async () => {
+test('on the next date the state has no chat, and lists the earlier script', async () => {
   const user = await createUser();
   await startChat(user);
   advanceTime(DAY_MS);

@@ -46,15 +46,18 @@ test('a friend cannot get a photo before its check-in', async () => {
   expectError(await owner.send('get', `/photos/${await uploadPhoto(friend)}`), 404, 'not_found');
 });
 
-test('a photo loses its metadata and stays upright', async () => {
+test('a photo loses its metadata', async () => {
   const user = await createUser();
-  const file = await createImage(40, 30)
-    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '37/1 33/1 0/1' } })
-    .withMetadata({ orientation: 6 })
-    .jpeg()
-    .toBuffer();
-  const { width, height, exif } = await getMetadata(user, await uploadPhoto(user, file));
-  expect({ width, height, exif }).toEqual({ width: 30, height: 40, exif: undefined });
+  const exif = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '37/1 33/1 0/1' } };
+  const photoId = await uploadPhoto(user, await createImage().withExif(exif).jpeg().toBuffer());
+  expect((await getMetadata(user, photoId)).exif).toBeUndefined();
+});
+
+test('a photo is rotated by its orientation tag', async () => {
+  const user = await createUser();
+  const file = await createImage(40, 30).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const photoId = await uploadPhoto(user, file);
+  expect(await getMetadata(user, photoId)).toMatchObject({ width: 30, height: 40 });
 });
 
 test.each(['jpeg', 'png', 'webp'] as const)('a wide %s is scaled down', async (format) => {

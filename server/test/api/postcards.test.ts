@@ -65,7 +65,7 @@ test.each([
   expect((await getAlbum(owner)).unseenPostcards).toMatchObject(expected);
 });
 
-test('a seen postcard no longer waits', async () => {
+test('marking the postcard as seen clears unseenPostcardAt', async () => {
   const { owner, postcard } = await startAdventure();
   setTime(RETURNS_AT);
   expect((await sendPostcardSeen(owner, postcard)).body).toMatchObject({ unseenPostcardAt: null });

@@ -58,14 +58,14 @@ test('a pending requester receives no check-in', async () => {
   expect(connection.listPayloads('checkin:new')).toEqual([]);
 });
 
-test('an owner who connected before creating the pact hears of a request', async () => {
+test('an owner who connected before creating the pact receives pact:update for a request', async () => {
   const owner = await createUser();
   const connection = await connectSocket(owner);
   await requestToJoin(await createUser(), await createPact(owner));
   await expect.poll(() => connection.listPayloads('pact:update')).toHaveLength(2);
 });
 
-test('a requester hears of a denial', async () => {
+test('a requester receives pact:update for a denial', async () => {
   const { owner, pact } = await createSharedPact();
   const requester = await createRequester(pact);
   const connection = await connectSocket(requester);
@@ -91,7 +91,7 @@ test('a subscription applies to the sockets of this instance before any later ev
   expect(await socketServer.local.in(getPactRoom(pactId)).fetchSockets()).toHaveLength(1);
 });
 
-test('members hear that a round has ended', async () => {
+test('members receive pact:update when a round ends', async () => {
   const { friend, pact, round } = await startPact();
   const connection = await connectSocket(friend);
   await settleAt(round.endsAt);

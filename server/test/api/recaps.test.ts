@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/domain/dates.js';
 import { getRecap, getStreakCount, keepDays, sendCheckIn, startPact } from '../support/pacts.js';
-import { querySql, setTime, settleAt, setUpServer } from '../support/server.js';
+import { setTime, settleAt, setUpServer } from '../support/server.js';
 import type { TestUser } from '../support/users.js';
 
 setUpServer();
@@ -56,7 +56,7 @@ test.each([
   expect((await getRecap(owner, round)).round.state).toBe(state);
 });
 
-test('concurrent settle runs advance a round once', async () => {
+test('concurrent settle runs do not mark the recap as revised', async () => {
   const { owner, round } = await startRoundWithCheckIns([11]);
   await Promise.all([1, 2, 3].map(() => settleAt(round.endsAt)));
   expect(await getRecap(owner, round)).toMatchObject({
@@ -105,7 +105,7 @@ test("a deleted user's score survives a recomputation", async () => {
   const { owner, friend, round } = await startPact({ roundDays: 3 });
   await keepDays(friend, round, [11, 12, 13]);
   await settleAt(round.endsAt);
-  await querySql('DELETE FROM users WHERE id = $1', [friend.id]);
+  await friend.delete('/me');
   await syncLastDay(owner, round);
   const { standings } = await getRecap(owner, round);
   expect(standings[0]).toMatchObject({ person: null, keptCount: 3, missCount: 0 });

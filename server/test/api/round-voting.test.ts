@@ -38,14 +38,14 @@ test('a round that ends with an open challenge is in voting for 24 hours', async
   });
 });
 
-test('an early result does not shorten those 24 hours', async () => {
+test('an early result does not shorten the 24 hours of voting', async () => {
   const { owner, round, challenge } = await endWithChallenge();
   await sendVote(owner, challenge, 'no').expect(200);
   await settleAt('2027-01-12T23:59:59Z');
   expect((await getRecap(owner, round)).round.state).toBe('voting');
 });
 
-test('the recap that follows counts the result, and is not a revision', async () => {
+test('the recap after the voting counts the result, and is not a revision', async () => {
   const { owner, round, challenge } = await endWithChallenge();
   await sendVote(owner, challenge, 'no').expect(200);
   await settleAt('2027-01-13T00:00:00Z');
@@ -94,14 +94,19 @@ test('a challenge during the recap returns the round to voting', async () => {
   });
 });
 
-test('its rejection restores the recap at once, as revised', async () => {
-  const { owner, friend, round, challenge } = await challengeDuringRecap();
+test('a rejection during the recap restores it at once, as revised', async () => {
+  const { owner, round, challenge } = await challengeDuringRecap();
   await sendVote(owner, challenge, 'no').expect(200);
   expect(await getRecap(owner, round)).toMatchObject({
     round: { state: 'recap', settlesAt: '2027-01-15T10:00:00.000Z' },
     outcome: 'treaters',
     revisedAt: '2027-01-12T10:00:00.000Z',
   });
+});
+
+test('a recap that a vote revises is announced as revised', async () => {
+  const { owner, friend, challenge } = await challengeDuringRecap();
+  await sendVote(owner, challenge, 'no').expect(200);
   expect(await listInboxItems(friend, 'recap_revised')).toHaveLength(1);
 });
 

@@ -55,20 +55,20 @@ test("another pact's passed deadline breaks today", async () => {
   expect(await getStreakCount(owner)).toBe(0);
 });
 
-test('workout rest days do not break it', async () => {
+test('workout rest days do not break the streak', async () => {
   const { owner, round } = await startPact({ habit: TWICE_WEEKLY_WORKOUT });
   await keepDays(owner, round, [11, 15], { minutes: 30 });
   setTime(round.endsAt);
   expect(await getStreakCount(owner)).toBe(2);
 });
 
-test("a workout week's shortfall breaks it on the week's last date", async () => {
+test("a workout week's shortfall breaks the streak on the week's last date", async () => {
   const { owner, round } = await startPact({ habit: TWICE_WEEKLY_WORKOUT, roundDays: 14 });
   await keepDays(owner, round, [11, 18], { minutes: 30 });
   expect(await getStreakCount(owner)).toBe(1);
 });
 
-test('it continues across months without a round', async () => {
+test('the streak continues across months without a round', async () => {
   const { owner, pact, round } = await startPact({ roundDays: 2 });
   await keepDays(owner, round, [11, 12]);
   setTime('2027-06-01T05:00:00Z');

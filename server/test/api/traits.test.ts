@@ -104,18 +104,24 @@ test('a fourth workout makes the pet energetic', async () => {
   expect(await getPersonality(owner)).toBe('energetic');
 });
 
-test.each([
-  ['early check-ins', 'owner', 'disciplined'],
-  ['cheers', 'friend', 'gentle'],
-] as const)('eight days of %s make the pet of the %s %s', async (_cause, role, expected) => {
-  const scenario = await startPact({ roundDays: 14 });
-  const { owner, friend, round } = scenario;
+test('eight early check-ins make the pet disciplined', async () => {
+  const { owner, round } = await startPact({ roundDays: 14 });
   for (let day = 11; day <= 18; day++) {
     setTime(`2027-01-${day}T08:00:00Z`);
     await sendCheckIn(owner, round).expect(200);
+  }
+  expect(await getPersonality(owner)).toBe('disciplined');
+});
+
+test('eight cheers make a curious pet gentle', async () => {
+  const { owner, friend, round } = await startPact({ roundDays: 14 });
+  await createPact(friend, { habit: QUIT });
+  expect(await getPersonality(friend)).toBe('curious');
+  for (let day = 11; day <= 18; day++) {
+    await keepDays(owner, round, [day]);
     await friend.post('/cheers', buildCheer(owner, round));
   }
-  expect(await getPersonality(scenario[role])).toBe(expected);
+  expect(await getPersonality(friend)).toBe('gentle');
 });
 
 test('the events say what raised each trait, newest first', async () => {

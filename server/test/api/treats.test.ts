@@ -73,6 +73,12 @@ test('a treat shows the confirmed meal time', async () => {
   expect(await listTreats(friend)).toMatchObject([{ mealTime: slot.startsAt }]);
 });
 
+test('a treat is final once its round has closed', async () => {
+  const { friend } = await finishRound();
+  await settleAt('2027-01-15T00:00:00Z');
+  expect(await listTreats(friend)).toMatchObject([{ isFinal: true }]);
+});
+
 test('a late sync turns a treater into a recipient', async () => {
   const { friend, coTreater, round } = await finishRound();
   await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T12:00:00Z' }).expect(200);
@@ -155,10 +161,11 @@ test('the pages hold every treat once, newest first', async () => {
     for (const user of [owner, guest]) await sendCheckIn(user, round).expect(200);
     await settleAt(round.endsAt);
   }
-  const { items, nextCursor } = await owner.get('/me/treats');
-  expect(items).toHaveLength(LIMITS.treatPageSize);
-  expect(await owner.get(`/me/treats?cursor=${nextCursor}`)).toMatchObject({
-    items: [{ roundIndex: 1, isFinal: true }, { roundIndex: 1 }],
-    nextCursor: null,
-  });
+  const firstPage = await owner.get('/me/treats');
+  const lastPage = await owner.get(`/me/treats?cursor=${firstPage.nextCursor}`);
+  const treats = [...firstPage.items, ...lastPage.items];
+  const roundIndexes = treats.map((treat) => treat.roundIndex);
+  expect(new Set(treats.map((treat) => treat.id)).size).toBe(2 * roundCount);
+  expect(roundIndexes).toEqual(roundIndexes.toSorted((first, second) => second - first));
+  expect(lastPage).toMatchObject({ items: { length: 2 }, nextCursor: null });
 });

@@ -144,14 +144,14 @@ test('an undo that syncs during the recap revises the treaters', async () => {
   });
 });
 
-test('its photo is deleted', async () => {
+test('an undo deletes the photo', async () => {
   const { friend, checkIn } = await startPactWithCheckIn();
   await sendUndo(friend, checkIn).expect(204);
   expectError(await friend.send('get', `/photos/${checkIn.photoId}`), 404, 'not_found');
 });
 
 test(
-  'its cheers and their inbox items are deleted, even a concurrent one',
+  'an undo deletes the cheers and their inbox items, even a concurrent one',
   RACE_OPTIONS,
   async () => {
     const { owner, friend, round, checkIn } = await startPactWithCheckIn();
@@ -163,7 +163,7 @@ test(
   },
 );
 
-test('a message from before its late sync stays', async () => {
+test('an undo keeps a message from before the late sync', async () => {
   const { owner, friend, round } = await startPact();
   setTime('2027-01-12T07:00:00Z');
   await owner.post('/cheers', buildCheer(friend, round, { date: '2027-01-11' }));
@@ -173,7 +173,7 @@ test('a message from before its late sync stays', async () => {
   expect((await friend.get('/me/misses')).misses).toMatchObject([{ messages: { length: 1 } }]);
 });
 
-test('the event reaches the members, except a blocked one', async () => {
+test('checkin:undone reaches the members, except a blocked one', async () => {
   const { owner, friend, others, round } = await startGroupPact(1);
   const { body: checkIn } = await sendCheckIn(friend, round);
   await friend.put(`/blocks/${others[0].id}`);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { normalizeInviteCode } from '../../src/domain/invite-codes.js';
+import { INVITE_CODE_ALPHABET, normalizeInviteCode } from '../../src/domain/invite-codes.js';
 
 test.each([
   'abc234',
@@ -12,4 +12,8 @@ test.each([
   'Join my pact: https://pawpact.example/join/ABC234. See you there!',
 ])('%j is the code ABC234', (input) => {
   expect(normalizeInviteCode(input)).toBe('ABC234');
+});
+
+test('the alphabet omits look-alike characters', () => {
+  expect(INVITE_CODE_ALPHABET).not.toMatch(/[01ILO]/);
 });

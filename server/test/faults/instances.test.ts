@@ -52,9 +52,8 @@ test('an event above the size limit of NOTIFY arrives unchanged', async () => {
 
 test('a block filters events on the other instance', async () => {
   const { owner, friend, others, round } = await startGroupPact(1);
-  const [blocker, bystander] = await Promise.all(
-    [friend, others[0]].map((user) => connectSocket(user, secondUrl)),
-  );
+  const blocker = await connectSocket(friend, secondUrl);
+  const bystander = await connectSocket(others[0], secondUrl);
   await getFirstClient(friend).put(`/blocks/${owner.id}`);
   await getFirstClient(owner).post('/checkins', buildCheckIn(round));
   await bystander.waitForEvent('checkin:new');

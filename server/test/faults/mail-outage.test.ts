@@ -10,7 +10,7 @@ setUpServer();
 const EMAIL = 'sam@example.com';
 
 test.each(['refuse', 'stall'] as const)(
-  'sign-in says so when SMTP connections %s',
+  'a code request fails with 503 when SMTP connections %s',
   async (outage) => {
     const client = await addInstanceWithoutMail('', outage);
     expectError(
@@ -21,7 +21,7 @@ test.each(['refuse', 'stall'] as const)(
   },
 );
 
-test('failed attempts do not hold back a code once SMTP is back', async () => {
+test('requests that failed in an SMTP outage do not count toward the rate limit', async () => {
   const client = await addInstanceWithoutMail();
   for (let count = 0; count < RATE_LIMITS.signInCodeByEmail.points; count++) {
     await client.send('post', '/auth/email/request', { email: EMAIL });

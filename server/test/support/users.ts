@@ -27,7 +27,11 @@ export function grantPro(user: TestUser) {
 /** Returns the code that arrived over SMTP. */
 export async function requestCode(email: string) {
   await anonymous.post('/auth/email/request', { email });
-  return String(server.inbox.listMessages()[0]?.code);
+  return String(server.inbox.listMessages(email.trim().toLowerCase())[0]?.code);
+}
+
+export function getIncorrectCode(code: string) {
+  return code === '000000' ? '111111' : '000000';
 }
 
 export function verifyCode(email: string, code: string, timeZone = 'UTC') {
