@@ -7,7 +7,11 @@ import { getHabitRules } from '../../domain/habits/registry.js';
 import { createCheerEvent } from '../../domain/traits.js';
 import { listParticipantDays } from '../days/queries.js';
 import { notifyMembers } from '../inbox/notify.js';
-import { findFriendParticipantId, lockMemberRound } from '../rounds/access.js';
+import {
+  createNotFriendError,
+  findFriendParticipantId,
+  lockMemberRound,
+} from '../rounds/access.js';
 import type { RoundRecord } from '../rounds/queries.js';
 import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
@@ -23,18 +27,6 @@ async function hasCheckInOrMiss(
   const days = await listParticipantDays(database, participantId);
   const { missedDates } = getHabitRules(round.habit).scoreDays(days, round.startDate, now);
   return missedDates.includes(date) || days.some((day) => day.date === date && day.checkIn);
-}
-
-/** A hidden participant is refused like someone outside the round. */
-async function requireTarget(
-  database: Database,
-  callerId: string,
-  request: CheerRequest,
-): Promise<string> {
-  const participantId = await findFriendParticipantId(database, callerId, request);
-  if (participantId) return participantId;
-  const message = 'targetUserId: must be another participant of the round';
-  throw new ApiError('cheer_not_allowed', message, { field: 'targetUserId' });
 }
 
 async function publishCheer(change: Change, cheer: Cheer): Promise<void> {
@@ -55,7 +47,8 @@ export function createCheer(
     const { transaction, now } = change;
     // The lock holds back an undo, which deletes the cheers of its check-in.
     const { round, pact } = await lockMemberRound(transaction, request.roundId, caller.id);
-    const participantId = await requireTarget(transaction, caller.id, request);
+    const participantId = await findFriendParticipantId(transaction, caller.id, request);
+    if (!participantId) throw createNotFriendError('cheer_not_allowed');
     const newCheer = { ...request, participantId, pactId: pact.id, fromUserId: caller.id };
     if (!(await hasCheckInOrMiss(transaction, round, newCheer, now))) {
       const message = `date: ${request.date} has neither a check-in nor a miss`;

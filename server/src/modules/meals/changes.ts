@@ -1,16 +1,15 @@
 import { runChange, type Change } from '../../change.js';
 import type { Dependencies } from '../../dependencies.js';
 import { ApiError } from '../../domain/errors.js';
-import { createNotMemberError, requireMember, requireOwner } from '../pacts/access.js';
-import { lockRound, type RoundRecord } from '../rounds/queries.js';
+import { assertOwner, createNotMemberError } from '../pacts/access.js';
+import { lockMemberRound } from '../rounds/access.js';
+import type { RoundRecord } from '../rounds/queries.js';
 import { findSlot, getMeal, type SlotRecord } from './queries.js';
 import type { Meal } from './schemas.js';
 
-const ROLE_CHECKS = { member: requireMember, owner: requireOwner };
-
 interface Actor {
   userId: string;
-  role: keyof typeof ROLE_CHECKS;
+  role: 'member' | 'owner';
 }
 
 /** Runs `action` under the lock of an ended round, and returns the resulting meal. */
@@ -20,10 +19,9 @@ export function changeMeal(
   action: (change: Change, round: RoundRecord) => Promise<void>,
 ): Promise<Meal> {
   return runChange(dependencies, async (change) => {
-    const round = await lockRound(change.transaction, roundId);
-    if (!round) throw createNotMemberError();
+    const { round, pact } = await lockMemberRound(change.transaction, roundId, userId);
+    if (role === 'owner') assertOwner(pact, userId);
     const { pactId } = round;
-    await ROLE_CHECKS[role](change.transaction, pactId, userId);
     if (round.state === 'active' && change.now < round.endsAt) {
       throw new ApiError('round_not_ended', `Round ${round.index} is still active`);
     }

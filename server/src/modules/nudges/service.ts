@@ -4,16 +4,14 @@ import { getDayStatus } from '../../domain/days.js';
 import { ApiError } from '../../domain/errors.js';
 import { listParticipantDays } from '../days/queries.js';
 import { notifyMembers } from '../inbox/notify.js';
-import { findFriendParticipantId, lockMemberRound } from '../rounds/access.js';
+import {
+  createNotFriendError,
+  findFriendParticipantId,
+  lockMemberRound,
+} from '../rounds/access.js';
 import type { Caller } from '../users/caller.js';
 import { findNudge, insertNudge, type NudgeKey } from './queries.js';
 import type { Nudge, NudgeRequest } from './schemas.js';
-
-/** A hidden participant is refused like someone outside the round. */
-function createNotFriendError(): ApiError {
-  const message = 'targetUserId: must be another participant of the round';
-  return new ApiError('nudge_not_allowed', message, { field: 'targetUserId' });
-}
 
 async function assertWindowOpen({ transaction, now }: Change, key: NudgeKey): Promise<void> {
   const days = await listParticipantDays(transaction, key.participantId);
@@ -34,7 +32,7 @@ export function createNudge(
     const { transaction, now } = change;
     const { pact } = await lockMemberRound(transaction, roundId, caller.id);
     const participantId = await findFriendParticipantId(transaction, caller.id, request);
-    if (!participantId) throw createNotFriendError();
+    if (!participantId) throw createNotFriendError('nudge_not_allowed');
     const key = { participantId, date, fromUserId: caller.id };
     const existingNudge = await findNudge(transaction, key);
     if (existingNudge) return existingNudge;
@@ -43,7 +41,7 @@ export function createNudge(
     await insertNudge(transaction, { ...key, targetUserId }, now);
     // A block may have been committed since the first check.
     const nudge = await findNudge(transaction, key);
-    if (!nudge) throw createNotFriendError();
+    if (!nudge) throw createNotFriendError('nudge_not_allowed');
     const notice = { type: 'nudge', personId: caller.id, roundId, date } as const;
     await notifyMembers(change, { pactId: pact.id, userId: targetUserId }, notice);
     change.afterCommit((publisher) =>

@@ -75,6 +75,11 @@ export async function countMoneyPacts(
   return count;
 }
 
+/** The pacts that count against the plan when `ownerId` creates another with stakes. */
+export function countOpenMoneyPacts(database: Database, ownerId: string): Promise<number> {
+  return countMoneyPacts(database, ownerId, ['recruiting', 'active']);
+}
+
 /** Returns false when the id or the invite code is taken. */
 export async function insertPact(
   transaction: Transaction,

@@ -10,7 +10,7 @@ import { upsertMembership } from '../memberships/queries.js';
 import { recordTraitEvent } from '../traits/service.js';
 import type { Caller } from '../users/caller.js';
 import { lockAccount, type Account } from '../users/queries.js';
-import { countMoneyPacts, findPactWithMembership, insertPact } from './queries.js';
+import { countOpenMoneyPacts, findPactWithMembership, insertPact } from './queries.js';
 import type { CreatePactRequest, Pact } from './schemas.js';
 import { getPact } from './views.js';
 
@@ -28,7 +28,7 @@ async function insertPactOnce(
   assertPactWithinPlan(getPlan(owner.proUntil, now), {
     ...terms,
     hasMoney: terms.stakes !== null,
-    otherMoneyPactCount: await countMoneyPacts(transaction, owner.id, ['recruiting', 'active']),
+    otherMoneyPactCount: await countOpenMoneyPacts(transaction, owner.id),
   });
   const timeZone = getHabitRules(terms.habit).hasSharedTimeZone ? owner.timeZone : null;
   const inviteCode = generateInviteCode(LIMITS.inviteCodeLength);

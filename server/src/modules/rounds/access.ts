@@ -1,5 +1,6 @@
 import type { Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
+import { ApiError } from '../../domain/errors.js';
 import { isVisible } from '../blocks/queries.js';
 import { createNotMemberError, requireMember } from '../pacts/access.js';
 import type { PactRecord } from '../pacts/queries.js';
@@ -35,4 +36,10 @@ export async function findFriendParticipantId(
 ): Promise<string | null> {
   const isFriend = targetUserId !== callerId && (await isVisible(database, callerId, targetUserId));
   return isFriend ? findParticipantId(database, roundId, targetUserId) : null;
+}
+
+/** For a target that `findFriendParticipantId` does not find. */
+export function createNotFriendError(code: 'cheer_not_allowed' | 'nudge_not_allowed'): ApiError {
+  const message = 'targetUserId: must be another participant of the round';
+  return new ApiError(code, message, { field: 'targetUserId' });
 }

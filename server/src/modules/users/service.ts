@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { getProSource } from '../../domain/entitlements.js';
 import { ApiError } from '../../domain/errors.js';
 import { getPlan, PRO_PLAN, type Plan } from '../../domain/plans.js';
-import { countMoneyPacts } from '../pacts/queries.js';
+import { countOpenMoneyPacts } from '../pacts/queries.js';
 import { findSubscription } from '../purchases/queries.js';
 import { moveUnopenedWindows } from '../rounds/participation.js';
 import { getAccount, lockAccount, updateProfile, upsertPet, type Account } from './queries.js';
@@ -17,7 +17,7 @@ export async function getUser({ pool, clock }: Dependencies, userId: string): Pr
   const [{ hasCheckedIn, ...account }, subscription, moneyPactCount] = await Promise.all([
     getAccount(pool, userId),
     findSubscription(pool, userId),
-    countMoneyPacts(pool, userId, ['recruiting', 'active']),
+    countOpenMoneyPacts(pool, userId),
   ]);
   const now = clock.now();
   const plan = getPlan(account.proUntil, now);
