@@ -22,7 +22,10 @@ function compareScores(first: Score, second: Score): number {
 function getOutcome(scores: Score[], maxMissCount: number): Standings<Score>['outcome'] {
   if (maxMissCount === 0) return 'nobody';
   const dueScores = scores.filter((score) => getDueCount(score) > 0);
-  return dueScores.every((score) => score.missCount === maxMissCount) ? 'everyone' : 'treaters';
+  // A member with nothing due does not break a tie, but a tie takes two.
+  const comparedScores = dueScores.length > 1 ? dueScores : scores;
+  const isTie = comparedScores.every((score) => score.missCount === maxMissCount);
+  return isTie ? 'everyone' : 'treaters';
 }
 
 /** Everyone tied on the most misses treats, unless that is all members: then each covers their own. */

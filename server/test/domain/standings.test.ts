@@ -24,3 +24,9 @@ test('a member with nothing due ranks last and does not break a tie', () => {
   const standings = [{ rank: 1 }, { rank: 1 }, { rank: 3, dueCount: 0 }];
   expect(result).toMatchObject({ outcome: 'everyone', standings });
 });
+
+test('the only member with anything due treats after a miss', () => {
+  const result = computeStandings([{ keptCount: 0, missCount: 0 }, ...scoreMisses([1])]);
+  const standings = [{ isTreater: true }, { isTreater: false }];
+  expect(result).toMatchObject({ outcome: 'treaters', standings });
+});
