@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { CheckInSheetHost } from '@/features/check-ins/ui/CheckInSheetHost';
 import { usePendingInvite } from '@/features/invites/model/pendingInvite';
 import { useNotificationTaps } from '@/features/local-notifications/model/useNotificationTaps';
-import { useDeletionVerification } from '@/features/me/model/useDeletionVerification';
 import { useTemporaryFileCleanup } from '@/features/my-data/model/useTemporaryFileCleanup';
 import { PushPermissionPrompt } from '@/features/reminders/ui/PushPermissionPrompt';
 
@@ -15,7 +14,6 @@ export function SignedInLayout(): ReactNode {
   usePendingInvite();
   useNotificationTaps();
   useTemporaryFileCleanup();
-  useDeletionVerification();
   return (
     <>
       <StackLayout />

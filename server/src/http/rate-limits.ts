@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
   signInCodeByIp: { points: 150, duration: 600 },
   signInByIp: { points: 300, duration: 600 },
   invitePageByIp: { points: 200, duration: 600 },
+  accountStatusByIp: { points: 60, duration: 600 },
   inviteLookup: { points: 60, duration: 600 },
   pactCreation: { points: 60, duration: 3600 },
   profileUpdate: { points: 120, duration: 600 },

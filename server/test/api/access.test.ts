@@ -11,13 +11,14 @@ setUpServer();
 const selectRoutes = (operationIds: string[]) =>
   operations.filter((route) => operationIds.includes(route.operationId));
 
-test('only sign-in, health, the HTML pages and the app links are public', () => {
+test('only sign-in, health, the account status, the HTML pages and the app links are public', () => {
   const publicPaths = operations.filter((route) => route.isPublic).map(({ path }) => path);
   expect(publicPaths).toEqual([
     '/health',
     '/auth/email/request',
     '/auth/email/verify',
     '/auth/apple',
+    '/accounts/{userId}/status',
     '/join/{code}',
     '/invite/{code}',
     '/terms',

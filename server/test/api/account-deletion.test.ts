@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createContent, findSubstrings, startPactWithActivity } from '../support/activity.js';
-import { expectError, listOutcomes } from '../support/client.js';
+import { anonymous, expectError, listOutcomes } from '../support/client.js';
 import {
   createPact,
   createSharedPact,
@@ -184,4 +184,17 @@ test('the same address signs in to a new account', async () => {
   const user = await createUser();
   await user.delete('/me');
   expect((await signIn(user.email)).user).toMatchObject({ displayName: null, pet: null });
+});
+
+test('the status of a deleted account says so, without a session', async () => {
+  const user = await createUser();
+  await user.delete('/me');
+  expect(await anonymous.get(`/accounts/${user.id}/status`)).toEqual({ isDeleted: true });
+});
+
+test('an account whose sessions have expired is not reported as deleted', async () => {
+  const user = await createUser();
+  await settleAt('2028-01-01T00:00:00Z');
+  expectError(await user.send('get', '/me'), 401, 'unauthorized');
+  expect(await anonymous.get(`/accounts/${user.id}/status`)).toEqual({ isDeleted: false });
 });

@@ -1,5 +1,9 @@
-import { executeSql } from '../../db/query.js';
+import { executeSql, type Database } from '../../db/query.js';
 import type { Transaction } from '../../db/transaction.js';
+
+export async function hasUser(database: Database, userId: string): Promise<boolean> {
+  return (await executeSql(database, 'SELECT FROM users WHERE id = $1', [userId])) > 0;
+}
 
 export async function ownsOpenPact(transaction: Transaction, userId: string): Promise<boolean> {
   const text = `SELECT FROM pacts WHERE owner_id = $1 AND state IN ('recruiting', 'active')`;

@@ -8,8 +8,9 @@ import { lockPactsOfUsers } from '../pacts/management-queries.js';
 import { advanceRound } from '../rounds/lifecycle.js';
 import { findRound, lockUserRounds } from '../rounds/queries.js';
 import { freezeScore } from '../rounds/scores.js';
-import { deleteUser, ownsOpenPact } from './deletion-queries.js';
+import { deleteUser, hasUser, ownsOpenPact } from './deletion-queries.js';
 import { incrementContentVersions } from './queries.js';
+import type { AccountStatus } from './schemas.js';
 
 /** The user stays in each round's standings as a former member, with the score so far. */
 export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
@@ -38,4 +39,11 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
     return queuedToken;
   });
   if (refreshToken) await sendRevocation(dependencies, refreshToken);
+}
+
+export async function getAccountStatus(
+  { pool }: Dependencies,
+  userId: string,
+): Promise<AccountStatus> {
+  return { isDeleted: !(await hasUser(pool, userId)) };
 }

@@ -1,6 +1,8 @@
+import { z } from 'zod';
+import { IdSchema } from '../../http/fields.js';
 import { defineRoute } from '../../http/route.js';
-import { deleteAccount } from './deletion.js';
-import { PetSchema, UpdateUserRequestSchema, UserSchema } from './schemas.js';
+import { deleteAccount, getAccountStatus } from './deletion.js';
+import { AccountStatusSchema, PetSchema, UpdateUserRequestSchema, UserSchema } from './schemas.js';
 import { getUser, savePet, updateUser } from './service.js';
 
 export const userRoutes = [
@@ -31,6 +33,18 @@ export const userRoutes = [
     summary: 'Delete the account; refused while the caller owns a recruiting or active pact',
     access: 'session',
     handle: ({ dependencies, caller }) => deleteAccount(dependencies, caller.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/accounts/{userId}/status',
+    operationId: 'getAccountStatus',
+    summary: 'Tell whether a deletion succeeded, after its response was lost',
+    // A deletion also removes the account's sessions.
+    access: 'public',
+    rateLimit: 'accountStatusByIp',
+    params: z.object({ userId: IdSchema }),
+    response: AccountStatusSchema,
+    handle: ({ dependencies, params }) => getAccountStatus(dependencies, params.userId),
   }),
   defineRoute({
     method: 'put',

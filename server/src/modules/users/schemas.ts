@@ -62,3 +62,13 @@ export const UpdateUserRequestSchema = z
   })
   .meta({ id: 'UpdateUserRequest' });
 export type UpdateUserRequest = z.infer<typeof UpdateUserRequestSchema>;
+
+export const AccountStatusSchema = z
+  .object({
+    isDeleted: z.boolean().meta({
+      description:
+        'A deletion leaves no record, so this is also true for an id that was never used.',
+    }),
+  })
+  .meta({ id: 'AccountStatus' });
+export type AccountStatus = z.infer<typeof AccountStatusSchema>;

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
 
-/**
- * Holds the id of the user whose deletion was sent and not refused. The response can be lost, so
- * the end of that user's session is what confirms the deletion.
- */
+import { fetchAccountStatus } from '@/features/session/api/sessionApi';
+
+/** Holds the id of the user who requested a deletion. The request can have failed. */
 const STORAGE_KEY = 'pawpact.pending-deletion';
+
+const confirmationStore = create<{ deletedUserId: string | null }>(() => ({ deletedUserId: null }));
 
 export function getPendingDeletionUserId(): Promise<string | null> {
   return AsyncStorage.getItem(STORAGE_KEY);
@@ -16,4 +18,15 @@ export function savePendingDeletion(userId: string): Promise<void> {
 
 export function clearPendingDeletion(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** Records a successful response to the deletion, so that `isAccountDeleted` needs no request. */
+export function confirmDeletion(userId: string): void {
+  confirmationStore.setState({ deletedUserId: userId });
+}
+
+/** A 401 proves nothing, because an expired or revoked session gets the same response. */
+export async function isAccountDeleted(userId: string): Promise<boolean> {
+  if (confirmationStore.getState().deletedUserId === userId) return true;
+  return (await fetchAccountStatus(userId)).isDeleted;
 }

@@ -9,9 +9,6 @@ import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Section } from '@/shared/ui/Section';
-import { showErrorToast } from '@/shared/ui/toast';
-
-import { clearPendingDeletion } from '../model/pendingDeletion';
 
 function useSignOutMessage(): string {
   const checkInCount = useUnsentCheckIns().length;
@@ -24,11 +21,6 @@ export function AccountSection(): ReactNode {
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOutMessage = useSignOutMessage();
-
-  // With a deletion still pending, the end of the session would be taken for its confirmation.
-  function confirmSignOut(): void {
-    void clearPendingDeletion().catch(showErrorToast).then(signOut);
-  }
 
   return (
     <Section title={t('me.account')}>
@@ -53,7 +45,7 @@ export function AccountSection(): ReactNode {
           message={signOutMessage}
           confirmTitle={t('me.signOut.action')}
           isDestructive
-          onConfirm={confirmSignOut}
+          onConfirm={signOut}
           onClose={() => setIsConfirming(false)}
         />
       )}

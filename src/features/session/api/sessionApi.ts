@@ -15,6 +15,10 @@ export async function deleteCurrentUser(): Promise<void> {
   await httpClient.delete('/me', { signal: new AbortController().signal });
 }
 
+export function fetchAccountStatus(userId: string): Promise<Schemas['AccountStatus']> {
+  return callApi('get', '/accounts/{userId}/status', { path: { userId } });
+}
+
 export async function revokeSession(): Promise<void> {
   // Its own signal exempts this request from the abort that ending the session triggers.
   await httpClient.post('/auth/sign-out', undefined, { signal: new AbortController().signal });
