@@ -4,28 +4,16 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   requestForegroundPermissionsAsync,
-  type LocationObject,
 } from 'expo-location';
 import { Platform } from 'react-native';
 
 import type { Location } from '@/shared/adapters/Location';
+import { runWithTimeout } from '@/shared/time/runWithTimeout';
 
+/** expo-location has no timeout, and indoors a request can stay pending for minutes. */
 const FIX_TIMEOUT_MS = 20_000;
 
 const LAST_ANSWER_KEY = 'location.last-answer';
-
-/** expo-location has no timeout, and indoors a request can stay pending for minutes. */
-function requestFix(): Promise<LocationObject> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`The location request timed out after ${FIX_TIMEOUT_MS} ms.`)),
-      FIX_TIMEOUT_MS,
-    );
-    getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 export const location: Location = {
   async getPermission() {
@@ -40,7 +28,10 @@ export const location: Location = {
     return status;
   },
   async getPosition() {
-    const { latitude, longitude, accuracy } = (await requestFix()).coords;
+    const fix = await runWithTimeout('location request', FIX_TIMEOUT_MS, () =>
+      getCurrentPositionAsync({ accuracy: Accuracy.High }),
+    );
+    const { latitude, longitude, accuracy } = fix.coords;
     return { latitude, longitude, accuracyMeters: accuracy };
   },
 };

@@ -14,6 +14,8 @@ import {
   waitForSentCheckIn,
 } from '@test/renderPactType';
 
+import { READ_TIMEOUT_MS } from './model/useHealthQuery';
+
 const WORKOUT_HABIT = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 };
 const ACCEPT_LABEL = 'Check in with this result from Apple Health';
 const FILL_IN_LABEL = /^Fill in from Apple Health/;
@@ -131,6 +133,18 @@ describe('access', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
     expect(screen.getByLabelText('Check in')).toBeEnabled();
   });
+
+  test.each(['getPermission', 'readWorkouts'] as const)(
+    'offers the manual check-in when %s times out',
+    async (methodName) => {
+      const health = { ...createFakeHealth(), [methodName]: () => new Promise(() => {}) };
+      await renderWorkoutSheet(health);
+      await screen.findByLabelText('Check in');
+      await act(() => jest.advanceTimersByTimeAsync(READ_TIMEOUT_MS));
+      expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Check in')).toBeEnabled();
+    },
+  );
 
   test('retries a failed read', async () => {
     const health = createFakeHealth({ workouts });

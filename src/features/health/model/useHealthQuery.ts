@@ -3,8 +3,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { HealthPermission, HealthSource } from '@/shared/adapters/HealthSource';
 import { queryClient } from '@/shared/api/queryClient';
+import { runWithTimeout } from '@/shared/time/runWithTimeout';
 
 const KEY_PREFIX = 'health';
+
+/** Neither HealthKit nor Health Connect limits how long a read can take. */
+export const READ_TIMEOUT_MS = 15_000;
 
 export type HealthQuery<Data> = {
   /** Undefined until the first read has finished, and after a failed one. */
@@ -27,11 +31,12 @@ export function useHealthQuery<Data>(
   const { health } = useAdapters();
   const query = useQuery({
     queryKey: [KEY_PREFIX, ...key],
-    async queryFn() {
-      const permission = await health.getPermission();
-      const canRead = permission === 'granted' || permission === 'undisclosed';
-      return { permission, data: canRead ? await read(health) : undefined };
-    },
+    queryFn: () =>
+      runWithTimeout('health read', READ_TIMEOUT_MS, async () => {
+        const permission = await health.getPermission();
+        const canRead = permission === 'granted' || permission === 'undisclosed';
+        return { permission, data: canRead ? await read(health) : undefined };
+      }),
     networkMode: 'always',
     retry: false,
     staleTime: 0,
