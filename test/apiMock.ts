@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { httpClient } from '@/shared/api/httpClient';
@@ -5,6 +6,8 @@ import type { User } from '@/shared/api/types';
 
 import { buildHome } from './builders';
 import { createCalendarReply } from './calendarMock';
+
+type Response = [status: number, body?: unknown];
 
 const defaultsMock = new MockAdapter(httpClient);
 
@@ -31,6 +34,16 @@ export function mockDefaultResponses(user: User): void {
 export function getRequestBodies(method: 'post' | 'put' | 'patch', url: string): unknown[] {
   const requests = apiMock.history[method].filter((request) => request.url === url);
   return requests.map((request) => request.data && JSON.parse(request.data));
+}
+
+/** A handler whose requests stay pending until the test calls `respond`. */
+export function createDeferredReply() {
+  let resolveResponse: (response: Response) => void;
+  const pendingResponse = new Promise<Response>((resolve) => (resolveResponse = resolve));
+  return {
+    handleRequest: () => pendingResponse,
+    respond: (...response: Response) => act(async () => resolveResponse(response)),
+  };
 }
 
 beforeEach(() => {
