@@ -4,10 +4,14 @@ import { apiMock, getRequestBodies } from '@test/apiMock';
 import { buildUser } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 
+async function openEditor() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Your name, Mina' }));
+  return screen.findByLabelText('Your name');
+}
+
 async function editName(text: string, buttonName: 'Save' | 'Back') {
   const app = await renderApp('/me');
-  fireEvent.press(await screen.findByRole('button', { name: 'Your name, Mina' }));
-  fireEvent.changeText(await screen.findByLabelText('Your name'), text);
+  fireEvent.changeText(await openEditor(), text);
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
   return app;
 }
@@ -23,11 +27,34 @@ test('shows the saved name on Me', async () => {
   expect(await screen.findByRole('button', { name: 'Your name, Mina K' })).toBeOnTheScreen();
 });
 
-test('keeps the text when the save fails', async () => {
-  apiMock.onPatch('/me').networkError();
+test('shows the name on Me before the server answers', async () => {
+  apiMock.onPatch('/me').reply(() => new Promise(() => {}));
   await editName('Mina K', 'Save');
-  await screen.findByText(/We can’t reach Pawpact/);
-  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mina K');
+  expect(await screen.findByRole('button', { name: 'Your name, Mina K' })).toBeOnTheScreen();
+  expect(screen.queryByText('Name saved')).toBeNull();
+});
+
+describe('when the save fails', () => {
+  beforeEach(async () => {
+    apiMock.onPatch('/me').networkError();
+    await editName('Mina K', 'Save');
+    await screen.findByText(/^We couldn’t save the name\. We can’t reach Pawpact/);
+  });
+
+  test('shows the previous name', async () => {
+    expect(await screen.findByRole('button', { name: 'Your name, Mina' })).toBeOnTheScreen();
+  });
+
+  test('reopens with the typed name', async () => {
+    expect(await openEditor()).toHaveDisplayValue('Mina K');
+  });
+
+  test('forgets the typed name once it is discarded', async () => {
+    await openEditor();
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+    expect(await openEditor()).toHaveDisplayValue('Mina');
+  });
 });
 
 test('closes without a request when the name is unchanged', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCurrentUser, useUpdateDisplayName } from '@/features/session/model/useCurrentUser';
+import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { DisplayNameField } from '@/features/session/ui/DisplayNameField';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
 import { t } from '@/shared/i18n/i18n';
@@ -10,7 +10,6 @@ import { NameEditor } from './ui/NameEditor';
 
 export function DisplayNameScreen(): ReactNode {
   const query = useCurrentUser();
-  const mutation = useUpdateDisplayName();
   const title = t('me.editName.displayNameTitle');
   const user = query.data;
   if (!user) return <EditorFallback title={title} query={query} />;
@@ -20,7 +19,8 @@ export function DisplayNameScreen(): ReactNode {
       title={title}
       illustration={<PetAvatar species={user.pet?.species ?? null} size={96} />}
       savedName={user.displayName ?? ''}
-      mutation={mutation}
+      draftKey="name/user"
+      createChange={(displayName) => ({ displayName })}
       renderField={(fieldProps) => (
         <DisplayNameField {...fieldProps} hint={t('me.editName.displayNameHint')} />
       )}

@@ -16,8 +16,22 @@ test('renames the pet and keeps its species', async () => {
   const expectedPet = { species: 'cat', name: 'Nori' } as const;
   apiMock.onPut('/me/pet').reply(200, buildUser({ pet: expectedPet }));
   await renamePet('Nori');
-  await screen.findByRole('button', { name: 'Pet’s name, Nori' });
+  await screen.findByText('Name saved');
   expect(getRequestBodies('put', '/me/pet')).toEqual([expectedPet]);
+});
+
+test('shows the name on Me before the server answers', async () => {
+  apiMock.onPut('/me/pet').reply(() => new Promise(() => {}));
+  await renamePet('Nori');
+  expect(await screen.findByRole('button', { name: 'Pet’s name, Nori' })).toBeOnTheScreen();
+});
+
+test('reopens with the typed name when the save fails', async () => {
+  apiMock.onPut('/me/pet').networkError();
+  await renamePet('Nori');
+  await screen.findByText(/^We couldn’t save the name/);
+  fireEvent.press(await screen.findByRole('button', { name: 'Pet’s name, Miso' }));
+  expect(await screen.findByLabelText('Pet’s name')).toHaveDisplayValue('Nori');
 });
 
 test('refuses a name over the limit', async () => {

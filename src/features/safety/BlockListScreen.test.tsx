@@ -57,7 +57,7 @@ test('lists the person again when the unblock fails', async () => {
   apiMock.onDelete(`/blocks/${friend.id}`).reply(500, { code: 'internal_error' });
   await renderWithBlock();
   await confirmUnblock();
-  await screen.findByText(/^Something went wrong/);
+  await screen.findByText(/^We couldn’t unblock Theo\. Something went wrong/);
   expect(await screen.findByText('Theo')).toBeOnTheScreen();
 });
 

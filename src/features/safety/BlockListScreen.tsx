@@ -1,15 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import type { Person } from '@/shared/api/types';
 
-import { blocksQuery } from './model/safetyQueries';
+import { useBlocks } from './model/useBlocks';
 import { BlockCard } from './ui/BlockCard';
 import { SafetyListScreen } from './ui/SafetyListScreen';
 import { UnblockSheet } from './ui/UnblockSheet';
 
 export function BlockListScreen(): ReactNode {
-  const query = useQuery(blocksQuery);
+  const query = useBlocks();
   const [selectedPerson, setSelectedPerson] = useState<Person | null>(null);
 
   return (

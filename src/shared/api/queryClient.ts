@@ -1,15 +1,20 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 
-import { showErrorToast } from '../ui/toast';
+import { showToast } from '../ui/toast';
 import { isRefusal } from './ApiError';
+import { getErrorMessage } from './getErrorMessage';
 import { getRetryDelayMs } from './getRetryDelayMs';
 import { isProRequiredError } from './proRequiredError';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `showsOwnError` suppresses the toast, for a screen that shows the error in place. */
-    mutationMeta: { showsOwnError?: boolean };
+    mutationMeta: {
+      /** Suppresses the toast, for a screen that shows the error in place. */
+      showsOwnError?: boolean;
+      /** Names what failed in the toast, for an action whose screen has already closed. */
+      describeFailure?: (reason: string) => string;
+    };
   }
 }
 
@@ -29,10 +34,12 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
   mutationCache: new MutationCache({
-    onError: (error, _variables, _result, mutation) => {
+    onError: (error, _variables, _result, { meta }) => {
       // `usePaywallOnProLimit` answers a Pro limit with the Paywall.
       if (isProRequiredError(error)) return;
-      if (!mutation.meta?.showsOwnError && !isCancel(error)) showErrorToast(error);
+      if (meta?.showsOwnError || isCancel(error)) return;
+      const reason = getErrorMessage(error);
+      showToast(meta?.describeFailure?.(reason) ?? reason, 'error');
     },
   }),
 });

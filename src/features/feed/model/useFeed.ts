@@ -2,6 +2,8 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useEffect, useMemo } from 'react';
 
 import { useUnsentCheckIns, useUnsentUndos } from '@/features/check-ins/model/useQueuedViews';
+import { hideBlockedContent } from '@/features/safety/model/blockChange';
+import { usePendingBlockChanges } from '@/features/safety/model/useBlocks';
 import type { Pact } from '@/shared/api/types';
 
 import { buildFeedRows, type FeedRow } from './buildFeedRows';
@@ -22,6 +24,7 @@ export function useFeed(pact: Pact): FeedState {
   const { data: feed, hasNextPage, fetchNextPage } = query;
   const unsentCheckIns = useUnsentCheckIns();
   const unsentUndos = useUnsentUndos();
+  const blockChanges = usePendingBlockChanges();
   const isWall = pact.round?.days.some((day) => day.targetAt !== null) ?? false;
 
   const rows = useMemo(() => {
@@ -30,11 +33,11 @@ export function useFeed(pact: Pact): FeedState {
       if (!person || checkIn.pactId !== pact.id) return [];
       return [{ checkIn, person, cheers: [], challenge: null, challengeableUntil: null }];
     });
-    const items = (feed ? getFeedItems(feed) : []).filter(
+    const items = hideBlockedContent(feed ? getFeedItems(feed) : [], blockChanges).filter(
       ({ checkIn }) => !unsentUndos.some(({ id }) => id === checkIn.id),
     );
     return buildFeedRows({ items, unsentItems, hasNextPage, isWall });
-  }, [feed, hasNextPage, isWall, pact.id, pact.members, unsentCheckIns, unsentUndos]);
+  }, [blockChanges, feed, hasNextPage, isWall, pact.id, pact.members, unsentCheckIns, unsentUndos]);
 
   const canLoadNextPage = hasNextPage && query.fetchStatus === 'idle' && !query.isError;
   // A wall starts with the earliest check-in, which is on the second page of a large pact.

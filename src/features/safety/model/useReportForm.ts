@@ -5,6 +5,7 @@ import type { Control } from 'react-hook-form';
 
 import { queryClient } from '@/shared/api/queryClient';
 import type { Schemas } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
 import { clearDraft } from '@/shared/storage/drafts';
 import { useDraftForm } from '@/shared/storage/useDraftForm';
 
@@ -16,8 +17,8 @@ export type ReportValues = { reason: Schemas['ReportReason'] | null; details: st
 
 type ReportForm = {
   control: Control<ReportValues>;
-  isSending: boolean;
-  isSent: boolean;
+  /** True from the tap on, and false again when the request fails. */
+  isSubmitted: boolean;
   submitReport: () => void;
 };
 
@@ -31,6 +32,7 @@ export function useReportForm(reference: SubjectReference): ReportForm {
   });
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: createReport,
+    meta: { describeFailure: (reason) => t('safety.report.failed', { reason }) },
     onSuccess: () => {
       clearDraft(draftKey);
       void queryClient.invalidateQueries(reportsQuery);
@@ -39,8 +41,7 @@ export function useReportForm(reference: SubjectReference): ReportForm {
 
   return {
     control,
-    isSending: isPending,
-    isSent: isSuccess,
+    isSubmitted: isPending || isSuccess,
     submitReport: handleSubmit(({ reason, details }) => {
       if (reason) mutate({ id, ...reference, reason, details: details.trim() || undefined });
     }),

@@ -8,7 +8,7 @@ import { EffectList } from '@/shared/ui/EffectList';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Column } from '@/shared/ui/Stack';
 
-import { useBlockPerson } from '../model/useBlocks';
+import { useChangeBlock } from '../model/useBlocks';
 
 const EFFECTS = [
   { key: 'hidden', icon: 'eye-off' },
@@ -20,7 +20,13 @@ const EFFECTS = [
 type Props = { person: Person; onClose: () => void };
 
 export function BlockSheet({ person, onClose }: Props): ReactNode {
-  const { mutate, isPending } = useBlockPerson(person);
+  const blockPerson = useChangeBlock(person, 'block');
+
+  function confirmBlock(): void {
+    blockPerson();
+    onClose();
+  }
+
   return (
     <Sheet
       title={t('safety.block.title', { name: person.displayName })}
@@ -31,12 +37,7 @@ export function BlockSheet({ person, onClose }: Props): ReactNode {
         effects={EFFECTS.map(({ key, icon }) => ({ icon, text: t(`safety.block.effects.${key}`) }))}
       />
       <Column gap="sm">
-        <Button
-          title={t('safety.block.confirm')}
-          variant="danger"
-          isLoading={isPending}
-          onPress={() => mutate(undefined, { onSuccess: onClose })}
-        />
+        <Button title={t('safety.block.confirm')} variant="danger" onPress={confirmBlock} />
         <Button title={t('common.cancel')} variant="outlined" onPress={onClose} />
       </Column>
     </Sheet>

@@ -16,9 +16,9 @@ export type ReportSheetProps = { person: Person; subject: ReportSubject; onClose
 
 export function ReportSheet({ person, subject, onClose }: ReportSheetProps): ReactNode {
   const reference = getSubjectReference(person, subject);
-  const { control, isSending, isSent, submitReport } = useReportForm(reference);
+  const { control, isSubmitted, submitReport } = useReportForm(reference);
   const name = person.displayName;
-  if (isSent) return <ReportSentSheet person={person} onClose={onClose} />;
+  if (isSubmitted) return <ReportSentSheet person={person} onClose={onClose} />;
 
   return (
     <Sheet
@@ -35,7 +35,7 @@ export function ReportSheet({ person, subject, onClose }: ReportSheetProps): Rea
         characterLimit={LIMITS.reportDetailsLength}
         multiline
       />
-      <Button title={t('safety.report.send')} isLoading={isSending} onPress={submitReport} />
+      <Button title={t('safety.report.send')} onPress={submitReport} />
     </Sheet>
   );
 }

@@ -77,6 +77,14 @@ test('refuses details over the limit', async () => {
   expect(await screen.findByText('Keep it to 500 characters.')).toBeOnTheScreen();
 });
 
+test('thanks the user before the server answers', async () => {
+  apiMock.onPost('/reports').reply(() => new Promise(() => {}));
+  renderSheet();
+  await fillReport();
+  await pressControl('Send report');
+  expect(await screen.findByText('Thanks for telling us')).toBeOnTheScreen();
+});
+
 test('retries a failed report with the same id and text', async () => {
   apiMock.onPost('/reports').reply(500, { code: 'internal_error' });
   renderSheet();
@@ -86,6 +94,7 @@ test('retries a failed report with the same id and text', async () => {
   await waitFor(() => expect(screen.getByLabelText('Send report')).toBeEnabled());
   apiMock.onPost('/reports').reply(200, {});
   await sendReport();
+  await waitFor(() => expect(apiMock.history.post).toHaveLength(2));
   const [firstBody, secondBody] = getRequestBodies('post', '/reports');
   expect(secondBody).toEqual(firstBody);
 });
@@ -111,11 +120,18 @@ test('drops cached content when a block succeeds', async () => {
   const queryKey = ['pact', 'pact-1', 'feed'];
   queryClient.setQueryData(queryKey, 'cached content');
   apiMock.onPut(`/blocks/${friend.id}`).reply(204);
+  renderSheet();
+  await pressControl(/^Block Theo/);
+  await pressControl('Block');
+  await waitFor(() => expect(queryClient.getQueryData(queryKey)).toBeUndefined());
+});
+
+test('closes before the server answers a block', async () => {
+  apiMock.onPut(`/blocks/${friend.id}`).reply(() => new Promise(() => {}));
   const { onClose } = renderSheet();
   await pressControl(/^Block Theo/);
   await pressControl('Block');
-  await waitFor(() => expect(onClose).toHaveBeenCalled());
-  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+  expect(onClose).toHaveBeenCalled();
 });
 
 test('offers an unblock for a person who is already blocked', async () => {

@@ -4,12 +4,12 @@ import type { Person } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { ConfirmSheet } from '@/shared/ui/ConfirmSheet';
 
-import { useUnblockPerson } from '../model/useBlocks';
+import { useChangeBlock } from '../model/useBlocks';
 
 type Props = { person: Person; onClose: () => void };
 
 export function UnblockSheet({ person, onClose }: Props): ReactNode {
-  const unblockPerson = useUnblockPerson(person);
+  const unblockPerson = useChangeBlock(person, 'unblock');
 
   function confirmUnblock(): void {
     unblockPerson();

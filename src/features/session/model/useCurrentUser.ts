@@ -1,20 +1,33 @@
 import {
   queryOptions,
-  useMutation,
+  useMutationState,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { queryClient } from '@/shared/api/queryClient';
-import type { User } from '@/shared/api/types';
+import type { Schemas, User } from '@/shared/api/types';
 
-import { fetchCurrentUser, updateCurrentUser } from '../api/sessionApi';
+import { fetchCurrentUser } from '../api/sessionApi';
+
+export type ProfileChange = { displayName: string } | { pet: Schemas['Pet'] };
+
+export const PROFILE_MUTATION_ID = 'profile-change';
 
 export const currentUserQuery = queryOptions({ queryKey: ['me'], queryFn: fetchCurrentUser });
 
+/** Applies the profile changes in flight to the cached user, so a failure needs no rollback. */
 export function useCurrentUser(): UseQueryResult<User> {
-  return useQuery(currentUserQuery);
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: [PROFILE_MUTATION_ID], status: 'pending' },
+    select: (mutation) => mutation.state.variables as ProfileChange,
+  });
+  const applyPendingChanges = useCallback(
+    (user: User): User => Object.assign({}, user, ...pendingChanges),
+    [pendingChanges],
+  );
+  return useQuery({ ...currentUserQuery, select: applyPendingChanges });
 }
 
 export function cacheCurrentUser(user: User): void {
@@ -23,15 +36,4 @@ export function cacheCurrentUser(user: User): void {
 
 export function invalidateCurrentUser(): Promise<void> {
   return queryClient.invalidateQueries(currentUserQuery);
-}
-
-export function useUpdateDisplayName(): UseMutationResult<User, Error, string> {
-  return useMutation({
-    mutationFn: (displayName: string) => updateCurrentUser({ displayName }),
-    onSuccess: (user) => {
-      cacheCurrentUser(user);
-      // The name also appears in member lists and feeds.
-      void queryClient.invalidateQueries();
-    },
-  });
 }
