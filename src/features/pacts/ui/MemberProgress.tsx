@@ -37,7 +37,7 @@ export function MemberProgress({ pact, date }: Props): ReactNode {
   return (
     <Row>
       <AvatarStack avatars={pact.membership === 'requested' ? [pact.owner] : avatars} />
-      <Text variant="caption" tone="neutral" numberOfLines={2} style={styles.text}>
+      <Text variant="caption" tone="neutral" style={styles.text}>
         {describeMembers(pact, keptCount)}
       </Text>
     </Row>
@@ -45,5 +45,5 @@ export function MemberProgress({ pact, date }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

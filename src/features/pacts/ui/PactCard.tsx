@@ -27,7 +27,6 @@ type Props = { pact: Pact; now: Date };
 
 /** Below this width, divided by the text scale, a button beside the title leaves it too little room. */
 const MIN_INLINE_BUTTON_WIDTH = 360;
-const MIN_PROGRESS_WIDTH = 152;
 
 function getSubtitle({ terms, round }: Pact, now: Date): string {
   const progress = round?.state === 'active' ? getRoundProgress(round, now) : null;
@@ -54,6 +53,7 @@ export const PactCard = memo(function PactCard({ pact, now }: Props): ReactNode 
       size="medium"
       variant={action === 'checkIn' && !DayAccessory ? 'filled' : 'tinted'}
       label={t('pacts.card.actionLabel', { action: buttonProps.title, title })}
+      style={isStacked && styles.stackedButton}
     />
   );
   const inlineButton = !isStacked && button;
@@ -89,10 +89,8 @@ export const PactCard = memo(function PactCard({ pact, now }: Props): ReactNode 
         </Row>
         {keptButton || (accessory ? <View style={styles.passive}>{accessory}</View> : inlineButton)}
       </Row>
-      <Row style={[styles.controls, styles.footer]}>
-        <View
-          style={[styles.passive, styles.progress, { flexBasis: MIN_PROGRESS_WIDTH * fontScale }]}
-        >
+      <Row wrap gap="md" style={styles.controls}>
+        <View style={[styles.passive, styles.progress]}>
           <MemberProgress pact={pact} date={startedDay?.date ?? null} />
         </View>
         {(accessory && inlineButton) || (
@@ -100,8 +98,8 @@ export const PactCard = memo(function PactCard({ pact, now }: Props): ReactNode 
             <Pill {...badge} />
           </View>
         )}
+        {isStacked && button}
       </Row>
-      {isStacked && button}
     </Card>
   );
 });
@@ -110,7 +108,7 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 14, gap: space.md },
   controls: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
-  footer: { flexWrap: 'wrap' },
-  progress: { flexGrow: 1 },
+  progress: { flexGrow: 1, flexShrink: 1 },
   badge: { flexShrink: 1 },
+  stackedButton: { flexGrow: 1, flexShrink: 1 },
 });
