@@ -17,11 +17,13 @@ const HEADROOM = 16;
 type Props = {
   /** A null value draws neither a bar nor a number, and screen readers skip its description. */
   columns: { name: string; value: number | null; description: string }[];
+  /** The value of a full-height bar. Defaults to the largest value in `columns`. */
+  maxValue?: number;
   tone?: Tone;
   height?: number;
 };
 
-export function ColumnChart({ columns, tone = 'brand', height = 120 }: Props): ReactNode {
+export function ColumnChart({ columns, maxValue, tone = 'brand', height = 120 }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const [width, setWidth] = useState(0);
   const bars = columns.map(({ value }) => ({
@@ -33,7 +35,7 @@ export function ColumnChart({ columns, tone = 'brand', height = 120 }: Props): R
         </Text>
       ),
   }));
-  const maxValue = Math.max(1, ...bars.map(({ value }) => value));
+  const topValue = maxValue ?? Math.max(1, ...bars.map(({ value }) => value));
   const columnWidth = width / columns.length;
   const spacing = Math.max(MIN_BAR_SPACING, columnWidth - MAX_BAR_WIDTH);
 
@@ -49,7 +51,7 @@ export function ColumnChart({ columns, tone = 'brand', height = 120 }: Props): R
             data={bars}
             width={width - spacing}
             height={height}
-            maxValue={(maxValue * height) / (height - HEADROOM)}
+            maxValue={(topValue * height) / (height - HEADROOM)}
             barWidth={columnWidth - spacing}
             spacing={spacing}
             initialSpacing={0}

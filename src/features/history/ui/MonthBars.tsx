@@ -6,6 +6,8 @@ import { formatDate } from '@/shared/time/format';
 import type { YearSummary } from '../api/historyApi';
 import { ColumnChart } from './ColumnChart';
 
+const MAX_DAYS_PER_MONTH = 31;
+
 type Props = { months: YearSummary['months'] };
 
 /** The days kept in each month. */
@@ -18,5 +20,5 @@ export function MonthBars({ months }: Props): ReactNode {
       count: totals.keptDayCount,
     }),
   }));
-  return <ColumnChart columns={columns} />;
+  return <ColumnChart columns={columns} maxValue={MAX_DAYS_PER_MONTH} />;
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
@@ -9,6 +9,8 @@ import { useTheme } from '@/shared/theme/useTheme';
 import { Pill, type PillProps } from '@/shared/ui/Pill';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
+
+const MIN_STATISTIC_WIDTH = 72;
 
 type Props = {
   figure: string;
@@ -20,6 +22,7 @@ type Props = {
 /** A period's headline figure beside the pet, above its other statistics. */
 export function PeriodHero({ figure, caption, badge, statistics }: Props): ReactNode {
   const { colors, gradients } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const pet = useCurrentUser().data?.pet;
   return (
     <LinearGradient colors={gradients.hero} style={styles.hero}>
@@ -43,17 +46,22 @@ export function PeriodHero({ figure, caption, badge, statistics }: Props): React
           <Pill {...badge} />
         </Row>
       )}
-      <Row wrap role="list">
+      <Row wrap role="list" style={styles.statistics}>
         {statistics.map(({ name, value }) => (
           <Column
             key={name}
             accessible
             role="listitem"
             aria-label={`${name}: ${value}`}
-            style={[styles.statistic, { backgroundColor: colors.surface }]}
+            style={[
+              styles.statistic,
+              { flexBasis: MIN_STATISTIC_WIDTH * fontScale, backgroundColor: colors.surface },
+            ]}
           >
-            <Text variant="heading">{value}</Text>
-            <Text variant="caption" tone="neutral">
+            <Text variant="heading" align="center">
+              {value}
+            </Text>
+            <Text variant="caption" tone="neutral" align="center">
               {name}
             </Text>
           </Column>
@@ -67,5 +75,6 @@ const styles = StyleSheet.create({
   hero: { gap: space.sm, padding: space.md, borderRadius: radius.xl },
   inset: { paddingLeft: space.sm },
   figure: { fontSize: 50, lineHeight: 58 },
-  statistic: { flexGrow: 1, padding: space.sm, borderRadius: radius.lg, alignItems: 'center' },
+  statistics: { alignItems: 'stretch' },
+  statistic: { flexGrow: 1, paddingVertical: space.sm, borderRadius: radius.lg },
 });

@@ -16,7 +16,7 @@ export function PeriodStepper({ title, previous, next }: Props): ReactNode {
     <Row>
       <IconButton icon="chevron-back" variant="muted" {...previous} />
       <Column fill>
-        <Text variant="label" role="heading" align="center">
+        <Text variant="label" role="heading" align="center" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
       </Column>

@@ -14,7 +14,6 @@ import type { TrendSlot } from '../model/moodTrend';
 
 const BAND_HEIGHT = 26;
 const PLOT_HEIGHT = BAND_HEIGHT * MAX_MOOD;
-/** LineChart adds this much space above its plot. */
 const PLOT_TOP_INSET = 10;
 const AXIS_LABEL_WIDTH = 24;
 
@@ -76,6 +75,7 @@ export function MoodLineChart({ slots }: Props): ReactNode {
               data={data}
               width={width}
               height={PLOT_HEIGHT}
+              yAxisExtraHeight={PLOT_TOP_INSET}
               maxValue={MAX_MOOD}
               noOfSections={MAX_MOOD}
               initialSpacing={points[0]?.x}

@@ -24,7 +24,7 @@ export function WeekdaySection({ weekdays }: Props): ReactNode {
   return (
     <Section title={t('reports.byWeekday')} caption={t('reports.percentKept')}>
       <Card>
-        <ColumnChart columns={columns} />
+        <ColumnChart columns={columns} maxValue={100} />
       </Card>
     </Section>
   );
