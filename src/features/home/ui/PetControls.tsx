@@ -33,7 +33,7 @@ function SceneButton({ icon, label, href, position, title, hasDot }: SceneButton
         style={[
           styles.face,
           title !== undefined && styles.titled,
-          { backgroundColor: colors.surface },
+          { backgroundColor: colors.surface, borderColor: colors.borderStrong },
         ]}
       >
         <Icon name={icon} size={18} color={title ? accentColor : colors.text} />
@@ -99,12 +99,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: space.xs,
     minWidth: 36,
     height: 36,
+    borderWidth: 1,
     borderRadius: radius.full,
   },
-  titled: { paddingHorizontal: space.md },
+  titled: { paddingHorizontal: 10 },
   dot: {
     position: 'absolute',
     top: 2,

@@ -33,7 +33,12 @@ export function PetHero({ home, now }: Props): ReactNode {
         onPress={reactToTap}
       />
       <View style={styles.bubbleArea}>
-        <View style={[styles.bubble, { backgroundColor: colors.surface }]}>
+        <View
+          style={[
+            styles.bubble,
+            { backgroundColor: colors.surface, borderColor: colors.borderStrong },
+          ]}
+        >
           <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {greeting.text}
           </Text>
@@ -61,8 +66,9 @@ const styles = StyleSheet.create({
   },
   bubble: {
     maxWidth: '100%',
-    paddingHorizontal: 14,
-    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderWidth: 1,
     borderRadius: radius.lg,
     borderBottomRightRadius: 4,
   },

@@ -7,6 +7,7 @@ import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import type { Expression } from '@/shared/art/pet/types';
 import { RoamingPet } from '@/shared/art/scene/RoamingPet';
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 
 type Props = {
   pet: PetSummary;
@@ -26,6 +27,7 @@ export const PetStage = memo(function PetStage({
 }: Props): ReactNode {
   const { haptics } = useAdapters();
   const { petName, species } = usePetIdentity();
+  const isBubbleTall = useIsTextLarge() || Boolean(getRunningAdventure(pet, now));
 
   function handlePress(): void {
     haptics.playEffect('selection');
@@ -40,7 +42,7 @@ export const PetStage = memo(function PetStage({
         species={species}
         personality={pet.personality}
         expression={expression}
-        size={getRunningAdventure(pet, now) ? 132 : 156}
+        size={isBubbleTall ? 132 : 156}
         reactionKey={reactionCount}
         accessibilityLabel={t('pet.controls.pet', { pet: petName })}
         onPress={handlePress}

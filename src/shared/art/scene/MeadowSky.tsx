@@ -9,6 +9,8 @@ import type { ScenePalette } from './scenePalettes';
 
 /** To the left of the buttons in the top right corner of Home's scene. */
 const SUN_AND_MOON_X = 272;
+/** Above the sleeping pet's z's, which share the moon's x on a narrow screen. */
+const MOON_Y = 30;
 const MOONLIGHT = '#FFE9A8';
 const STARS = [
   [200, 24, 1.5],
@@ -17,7 +19,7 @@ const STARS = [
   [130, 86, 1.2],
   [34, 74, 1.4],
   [88, 62, 1],
-  [246, 18, 1],
+  [300, 72, 1],
   [342, 22, 1.2],
   [150, 14, 1],
   [60, 22, 1.3],
@@ -36,7 +38,7 @@ export function MeadowSky({ palette, widthRatio }: Props): ReactElement {
         <Sun x={SUN_AND_MOON_X * widthRatio} {...palette.sun} />
       ) : (
         <>
-          <Moon x={SUN_AND_MOON_X * widthRatio} y={64} color={MOONLIGHT} />
+          <Moon x={SUN_AND_MOON_X * widthRatio} y={MOON_Y} color={MOONLIGHT} />
           <Dots
             circles={STARS.map(([x, y, radius]) => [x * widthRatio, y, radius])}
             color={MOONLIGHT}

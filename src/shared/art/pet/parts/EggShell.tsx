@@ -5,6 +5,7 @@ import { artColors } from '../../artColors';
 import { Dots } from '../../shapes/Dots';
 import { Stroke } from '../../shapes/Stroke';
 
+const SHELL_PATH = 'M100 34c32 0 56 56 56 96c0 36-25 56-56 56s-56-20-56-56c0-40 24-96 56-96z';
 const CRACK_SEGMENTS = 'l20 9l15-14l17 15l16-15l15 13l20-9';
 
 // The halves overlap by one unit, so that anti-aliasing leaves no seam between them.
@@ -27,16 +28,12 @@ export function EggShell({ half }: { half: 'top' | 'bottom' }): ReactElement {
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${clipId})`}>
-        <Path
-          d="M100 34c32 0 56 56 56 96c0 36-25 56-56 56s-56-20-56-56c0-40 24-96 56-96z"
-          fill={artColors.cream}
-          stroke={artColors.sand}
-          strokeWidth={1.5}
-        />
+        <Path d={SHELL_PATH} fill={artColors.cream} />
         <Path
           d="M148 92q8 20 8 38c0 36-25 56-56 56q-24 0-40-15c50 12 94-20 88-79z"
           fill="#F8DDB8"
         />
+        <Stroke d={SHELL_PATH} color="#EBBE8A" width={2} />
         <Dots
           circles={[
             [80, 78, 9],

@@ -6,15 +6,15 @@ import { Scarf } from '../parts/Scarf';
 import { createCoatColors } from './createCoatColors';
 import type { SpeciesArt } from './types';
 
-const FUR = '#EBD9C6';
-const DARK_FUR = '#DCC5AD';
+const FUR = '#DEC2A5';
+const DARK_FUR = '#CBAB8A';
 const LIGHT_FUR = '#FFFDF9';
 const INNER_EAR = '#FFC9C2';
 
 export const rabbit: SpeciesArt = {
   colors: {
     ...createCoatColors(FUR, DARK_FUR, LIGHT_FUR),
-    brow: '#B99B7C',
+    brow: '#A07E5D',
     avatarBackground: '#D9F0EC',
   },
   tail: <Circle cx={150} cy={168} r={12} fill={LIGHT_FUR} stroke={FUR} />,

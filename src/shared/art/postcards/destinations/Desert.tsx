@@ -50,7 +50,7 @@ export function Desert(): ReactElement {
       <Birds x={166} y={66} scale={0.8} color="#B4583C" />
       <Pyramid x={330} y={140} scale={0.65} />
       <Pyramid x={270} y={144} scale={1.1} />
-      <Path d="M0 134q60-20 130-2t228 6v82H0z" fill="#EDA35F" />
+      <Path d="M0 134q60-20 130-2t228 6v82H0z" fill="#D2745A" />
       <Camel x={84} y={126} scale={0.8} color="#96502F" />
       <Camel x={114} y={130} scale={0.95} color="#96502F" />
       <Path d="M0 166q90-4 170-16t188 16v54H0z" fill="#F6BD72" />
