@@ -43,6 +43,12 @@ test('says when there is nothing to compare', async () => {
   expect(await screen.findByText('Nothing to compare yet')).toBeOnTheScreen();
 });
 
+test('opens the calendar to add tags when there is nothing to compare', async () => {
+  await renderClues(NOISE_DAYS.map((day) => ({ ...day, tags: [] })));
+  fireEvent.press(await screen.findByText('Add tags'));
+  expect(await screen.findByLabelText(/^Edit mood/)).toBeOnTheScreen();
+});
+
 test('counts a mood that is logged from the progress card', async () => {
   await renderClues(NOISE_DAYS.slice(0, 4));
   fireEvent.press(await screen.findByText('Add today’s mood'));

@@ -35,7 +35,12 @@ export function EmptyState({
       <Text variant={isScreen ? 'title' : 'label'} align="center" role="heading">
         {title}
       </Text>
-      <Text variant={isScreen ? 'paragraph' : 'body'} tone="neutral" align="center">
+      <Text
+        variant={isScreen ? 'paragraph' : 'body'}
+        tone="neutral"
+        align="center"
+        style={!isTextLarge && styles.message}
+      >
         {message}
       </Text>
       {action && <Button size={isScreen ? 'large' : 'medium'} {...action} style={styles.action} />}
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
   screen: { flexGrow: 1, paddingHorizontal: space.xl, paddingBottom: 64 },
   largeText: { paddingHorizontal: 0, paddingBottom: space.lg },
-  action: { marginTop: space.md, minWidth: 180 },
+  message: { maxWidth: 280 },
+  action: { marginTop: space.md, minWidth: 180, paddingHorizontal: space.xl },
 });

@@ -39,7 +39,7 @@ export function HomeContent({ home }: Props): ReactNode {
           ))}
         </Section>
       ) : (
-        <FirstPactPrompt />
+        <FirstPactPrompt size="section" />
       )}
       {otherPacts.length > 0 && (
         <Section title={t('home.otherPacts')}>

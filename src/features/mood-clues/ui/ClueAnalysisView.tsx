@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useDailyHealth } from '@/features/health/model/useDailyHealth';
 import { shiftDate } from '@/features/history/model/calendarDates';
+import { openCalendar } from '@/features/history/model/openCalendar';
 import type { MoodEntry } from '@/features/mood/model/moodStore';
 import { useIsOffline } from '@/shared/api/connectivity';
 import { t } from '@/shared/i18n/i18n';
@@ -43,7 +44,11 @@ export function ClueAnalysisView({ moodEntries, firstDate, today }: Props): Reac
           }
         />
       )}
-      <ClueList analysis={findClues(days)} dayCount={days.length} />
+      <ClueList
+        analysis={findClues(days)}
+        dayCount={days.length}
+        onAddTags={() => openCalendar(today)}
+      />
       <HealthOffer health={health} />
       <Notice icon="lock-closed" text={t('moodClues.privacy')} />
     </>

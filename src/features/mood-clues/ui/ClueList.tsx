@@ -14,9 +14,13 @@ import { Text } from '@/shared/ui/Text';
 import { MIN_SIDE_DAY_COUNT, type ClueAnalysis } from '../model/findClues';
 import { ClueCard } from './ClueCard';
 
-type Props = { analysis: ClueAnalysis; dayCount: number };
+type Props = { analysis: ClueAnalysis; dayCount: number; onAddTags: () => void };
 
-export function ClueList({ analysis: { clues, comparisonCount }, dayCount }: Props): ReactNode {
+export function ClueList({
+  analysis: { clues, comparisonCount },
+  dayCount,
+  onAddTags,
+}: Props): ReactNode {
   const { gradients } = useTheme();
   const isTextLarge = useIsTextLarge();
   if (comparisonCount === 0) {
@@ -25,6 +29,7 @@ export function ClueList({ analysis: { clues, comparisonCount }, dayCount }: Pro
         illustration="calendar"
         title={t('moodClues.noComparison.title')}
         message={t('moodClues.noComparison.message', { minDayCount: MIN_SIDE_DAY_COUNT })}
+        action={{ title: t('moodClues.noComparison.action'), onPress: onAddTags }}
       />
     );
   }
@@ -33,7 +38,7 @@ export function ClueList({ analysis: { clues, comparisonCount }, dayCount }: Pro
       <EmptyState
         illustration="search"
         title={t('moodClues.none.title')}
-        message={t('moodClues.none.message', { count: comparisonCount, dayCount })}
+        message={t('moodClues.none.message', { dayCount })}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
@@ -8,12 +8,14 @@ import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Column } from '@/shared/ui/Stack';
 
+type Props = Pick<ComponentProps<typeof EmptyState>, 'size'>;
+
 /** The empty state of a user without pacts. */
-export function FirstPactPrompt(): ReactNode {
+export function FirstPactPrompt({ size }: Props): ReactNode {
   return (
     <Column gap="sm" style={styles.container}>
       <EmptyState
-        size="section"
+        size={size}
         illustration="pact"
         title={t('pacts.empty.title')}
         message={t('pacts.empty.message')}
