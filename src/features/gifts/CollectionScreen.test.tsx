@@ -29,6 +29,14 @@ test('shows the gifts still to come as silhouettes', async () => {
   expect(screen.getAllByLabelText('Still to come')).toHaveLength(2);
 });
 
+test('does not ask for a tap before the first decoration', async () => {
+  const collection = [{ item: { type: 'decoration', decoration: 'kite' }, isOwned: false }];
+  apiMock.onGet('/me/pet').reply(200, buildPetDetail({ collection }));
+  await renderApp('/pet/collection');
+  await screen.findByText('0 of 1 collected');
+  expect(screen.queryByText('Tap to show or hide')).toBeNull();
+});
+
 test('a decoration switches back on when the request fails', async () => {
   apiMock.onPut('/me/pet/decorations/ball').networkError();
   await renderCollection();

@@ -37,7 +37,9 @@ function AlbumSkeleton(): ReactNode {
 function AlbumContent({ entries, unseenPostcards }: Schemas['Album']): ReactNode {
   const { petName } = usePetIdentity();
   const columnCount = useIsTextLarge() ? 1 : 2;
-  const foundCount = entries.filter(({ visitCount }) => visitCount > 0).length;
+  const foundEntries = entries.filter(({ visitCount }) => visitCount > 0);
+  const lockedEntries = entries.filter(({ visitCount }) => visitCount === 0);
+  const foundCount = foundEntries.length;
   return (
     <>
       <CollectionProgress
@@ -55,7 +57,7 @@ function AlbumContent({ entries, unseenPostcards }: Schemas['Album']): ReactNode
         />
       )}
       <TileGrid columnCount={columnCount}>
-        {entries.map((entry) => (
+        {[...foundEntries, ...lockedEntries].map((entry) => (
           <AlbumTile key={entry.destination} entry={entry} />
         ))}
       </TileGrid>

@@ -60,6 +60,14 @@ test('the album hints at a destination still to find', async () => {
   expect(await screen.findByText('Somewhere that blinks')).toBeOnTheScreen();
 });
 
+test('the album lists found destinations first', async () => {
+  const [foundEntry, lockedEntry] = buildAlbum().entries;
+  apiMock.onGet('/me/pet/postcards').reply(200, buildAlbum({ entries: [lockedEntry, foundEntry] }));
+  await renderApp('/pet/album');
+  const [firstTitle] = await screen.findAllByText(/^(Sandy Cove|Somewhere that blinks)$/);
+  expect(firstTitle).toHaveTextContent('Sandy Cove');
+});
+
 test('the album opens a destination’s postcards', async () => {
   await renderWithAlbum('/pet/album');
   fireEvent.press(await screen.findByRole('button', { name: 'Sandy Cove, 1 of 3 postcards' }));

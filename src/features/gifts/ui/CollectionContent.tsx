@@ -24,6 +24,9 @@ export function CollectionContent({ detail: { summary, collection } }: Props): R
   const switchDecoration = useSwitchDecoration();
   const ownedCount = collection.filter(({ isOwned }) => isOwned).length;
   const totalCount = collection.length;
+  const hasDecoration = collection.some(
+    ({ item, isOwned }) => isOwned && item.type === 'decoration',
+  );
 
   const decorationTiles = collection.map(({ item, isOwned }) => {
     if (item.type !== 'decoration') return null;
@@ -58,7 +61,11 @@ export function CollectionContent({ detail: { summary, collection } }: Props): R
       )}
       <Section
         title={t('gifts.collection.decorations')}
-        caption={t('gifts.collection.decorationsHint')}
+        caption={t(
+          hasDecoration
+            ? 'gifts.collection.decorationsHint'
+            : 'gifts.collection.decorationsEmptyHint',
+        )}
       >
         <TileGrid columnCount={columnCount}>{decorationTiles}</TileGrid>
       </Section>
