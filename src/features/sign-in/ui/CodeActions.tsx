@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import { useNow } from '@/shared/time/useNow';
@@ -11,12 +11,16 @@ import { showErrorToast, showToast } from '@/shared/ui/toast';
 import { getSecondsUntilResend, useSendCode, type CodeRequest } from '../model/codeRequest';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
+const MIN_BUTTON_WIDTH = 132;
 
 type Props = { request: CodeRequest };
 
 export function CodeActions({ request }: Props): ReactNode {
   const sendCode = useSendCode();
   const seconds = getSecondsUntilResend(request, useNow(COUNTDOWN_INTERVAL_MS));
+  const { fontScale } = useWindowDimensions();
+  // An equal basis keeps the widths constant while the countdown changes the title.
+  const buttonStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
 
   function resendCode(): void {
     sendCode.mutate(request.email, {
@@ -32,21 +36,17 @@ export function CodeActions({ request }: Props): ReactNode {
         variant="outlined"
         size="medium"
         onPress={() => router.dismissTo('/sign-in/email')}
-        style={styles.button}
+        style={buttonStyle}
       />
       <Button
         title={seconds > 0 ? t('signIn.code.resendIn', { seconds }) : t('signIn.code.resend')}
-        variant="tinted"
+        variant="outlined"
         size="medium"
         isDisabled={seconds > 0}
         isLoading={sendCode.isPending}
         onPress={resendCode}
-        style={styles.button}
+        style={buttonStyle}
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
-});
