@@ -11,10 +11,9 @@ import {
 } from '@/features/history/model/reviewSchedule';
 import { useWeekReview } from '@/features/history/model/useWeekReview';
 import { t } from '@/shared/i18n/i18n';
-import { useTheme } from '@/shared/theme/useTheme';
 import { formatTime } from '@/shared/time/format';
 import { Card } from '@/shared/ui/Card';
-import { Icon } from '@/shared/ui/Icon';
+import { IconTile } from '@/shared/ui/IconTile';
 import { ListRow } from '@/shared/ui/ListRow';
 
 type Props = { selectedDate: string; now: Date };
@@ -30,7 +29,6 @@ function describeReview(weekStart: string, review: WeekReview | null): string {
  * review instead, unless that one is empty.
  */
 export function WeekReviewRow({ selectedDate, now }: Props): ReactNode {
-  const { tones } = useTheme();
   const selectedWeek = getWeekStart(selectedDate);
   const isAvailable = isReviewAvailable(selectedWeek, now);
   const reviewWeek = isAvailable ? selectedWeek : getLatestReviewWeek(now);
@@ -46,7 +44,7 @@ export function WeekReviewRow({ selectedDate, now }: Props): ReactNode {
       <ListRow
         title={t('weekReview.yourReview')}
         caption={caption}
-        leading={<Icon name="sparkles" size={26} color={tones.brand.graphic} />}
+        leading={<IconTile icon="sparkles" />}
         onPress={() => router.push(`/week/${weekStart}`)}
       />
     </Card>

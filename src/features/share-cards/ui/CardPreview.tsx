@@ -7,7 +7,8 @@ import { FixedThemeContext, useTheme } from '@/shared/theme/useTheme';
 
 /** On a 3× screen these give 1080×1350 and 1080×1920 pixels. */
 const CARD_SIZES = { post: { width: 360, height: 450 }, story: { width: 360, height: 640 } };
-const MAX_WINDOW_HEIGHT_RATIO = 0.56;
+/** Leaves room for two switches and the share button on an 844-point window. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.52;
 
 export type CardFormat = keyof typeof CARD_SIZES;
 

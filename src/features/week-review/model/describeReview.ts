@@ -12,11 +12,14 @@ export const VERDICT_STYLES: Record<WeekVerdict, { expression: Expression; hasCo
   };
 
 /** "6 days kept · 14 check-ins". A count of zero is left out. */
-export function describeTotals({ keptDayCount, checkInCount }: WeekReview): string {
+export function describeTotals(
+  { keptDayCount, checkInCount }: WeekReview,
+  separator = ' · ',
+): string {
   return [
     keptDayCount > 0 && t('weekReview.keptDays', { count: keptDayCount }),
     checkInCount > 0 && t('weekReview.checkIns', { count: checkInCount }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(separator);
 }

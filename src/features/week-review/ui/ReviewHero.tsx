@@ -8,6 +8,7 @@ import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
 import type { Species } from '@/shared/art/pet/types';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Text } from '@/shared/ui/Text';
 
@@ -17,6 +18,7 @@ type Props = { review: WeekReview; species: Species };
 
 export function ReviewHero({ review, species }: Props): ReactNode {
   const { gradients } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { expression, hasConfetti } = VERDICT_STYLES[review.verdict];
   return (
     <LinearGradient colors={gradients.hero} style={styles.hero}>
@@ -31,7 +33,7 @@ export function ReviewHero({ review, species }: Props): ReactNode {
       </Text>
       {review.checkInCount > 0 && (
         <Text tone="neutral" align="center">
-          {describeTotals(review)}
+          {describeTotals(review, isTextLarge ? '\n' : undefined)}
         </Text>
       )}
     </LinearGradient>
