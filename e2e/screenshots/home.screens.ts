@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { dismissMissedDay } from '../steps/missedDay';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
+import { FONT_SCALE } from '../support/fontScale';
 import { createRunningPact } from '../support/runningPact';
 import { createPact, createUser, requestToJoin, signInUser } from '../support/scenarios';
 
@@ -13,7 +14,8 @@ test('home and the check-in sheet', async ({ server, openPhone }) => {
   const { page } = await openPhone({ user: await signInUser(server, 'mina@example.com') });
   const checkInButton = page.getByRole('button', { name: 'Check in: Early Birds' });
   await expect(checkInButton).toBeVisible();
-  await expect(checkInButton).toBeInViewport({ ratio: 1 });
+  // With large text, the banners fill the first screen.
+  if (FONT_SCALE === 1) await expect(checkInButton).toBeInViewport({ ratio: 1 });
   await captureState(page, 'home');
 
   await checkInButton.click();
