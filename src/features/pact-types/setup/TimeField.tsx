@@ -12,14 +12,20 @@ import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
 
 const TIME_PATTERN = 'HH:mm';
-/** Today could be a daylight saving change, on which the picker would skip an hour. */
-const PICKER_DATE = new Date(2001, 0, 10);
+
+/**
+ * Today could be a daylight saving change, on which the picker would skip an hour. The year is the
+ * current one, because Hermes applies today's UTC offset to every year and the picker does not.
+ */
+function getPickerDate(now: Date): Date {
+  return new Date(now.getFullYear(), 0, 10);
+}
 
 type Props = { label: string; time: string; onChange: (time: string) => void };
 
 /** Shows a `HH:mm` time and opens the system's picker for it. */
 export function TimeField({ label, time, onChange }: Props): ReactNode {
-  const { DateTimePicker } = useAdapters();
+  const { clock, DateTimePicker } = useAdapters();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handleConfirm(value: Date): void {
@@ -47,7 +53,7 @@ export function TimeField({ label, time, onChange }: Props): ReactNode {
       {isPickerOpen && (
         <DateTimePicker
           mode="time"
-          initialValue={parse(time, TIME_PATTERN, PICKER_DATE)}
+          initialValue={parse(time, TIME_PATTERN, getPickerDate(clock.getNow()))}
           onConfirm={handleConfirm}
           onCancel={() => setIsPickerOpen(false)}
         />
