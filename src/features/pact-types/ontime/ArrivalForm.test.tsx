@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
 import { AppState } from 'react-native';
 
 import { savePlacePin } from '@/features/places/model/placePins';
-import { createFakeLocation } from '@test/fakeAdapters';
+import { createFakeClock, createFakeLocation } from '@test/fakeAdapters';
 import {
   buildHabitPact,
   pressControl,
@@ -22,8 +23,8 @@ function buildOntimePact(allowManualArrival = false) {
   });
 }
 
-async function tapArrival(location) {
-  await renderCheckInSheet(buildOntimePact(), { location });
+async function tapArrival(location, clock = createFakeClock()) {
+  await renderCheckInSheet(buildOntimePact(), { clock, location });
   await act(() => savePlacePin('pact-1', PIN));
   await pressControl('I’m here');
 }
@@ -45,6 +46,19 @@ test('offers the arrival once the place is pinned', async () => {
 test('sends an arrival at the pin', async () => {
   await tapArrival(createFakeLocation(POSITION_AT_PIN));
   expect(await waitForSentCheckIn()).toMatchObject({ source: 'arrival' });
+});
+
+test('times the arrival at the tap, not at the fix', async () => {
+  const clock = createFakeClock();
+  const fixInstant = addMinutes(clock.getNow(), 5).toISOString();
+  const location = createFakeLocation();
+  location.getPosition.mockImplementation(async () => {
+    clock.setNow(fixInstant);
+    return POSITION_AT_PIN;
+  });
+  await tapArrival(location, clock);
+  const { checkedInAt } = await waitForSentCheckIn();
+  expect(Date.parse(checkedInAt)).toBeLessThan(Date.parse(fixInstant));
 });
 
 test('states the distance outside the radius', async () => {
