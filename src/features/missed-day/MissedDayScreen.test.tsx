@@ -96,6 +96,12 @@ test('replies on the friend’s latest check-in', async () => {
   );
 });
 
+test('suggests thanks as a reply', async () => {
+  await renderMissedDay();
+  fireEvent.press(screen.getByLabelText('Reply'));
+  expect(await screen.findByText('I needed that')).toBeOnTheScreen();
+});
+
 test('keeps a sent reply on screen without a socket event', async () => {
   apiMock.onPost('/cheers').reply(200, buildCheer({ checkInId: null }));
   await renderMissedDay();

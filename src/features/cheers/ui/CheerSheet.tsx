@@ -18,17 +18,23 @@ import { getCheerDraftKey, type CheerDraft } from '../model/cheerDrafts';
 import type { CheerTarget } from '../model/cheerTarget';
 import { useSendCheer } from '../model/useSendCheer';
 
-type Props = { target: CheerTarget; onClose: () => void };
+type Props = {
+  target: CheerTarget;
+  /** Answers a friend's message instead of commenting on their day. */
+  isReply?: boolean;
+  onClose: () => void;
+};
 
 const DEFAULT_SEAL = '🧡';
 const SEALS = [DEFAULT_SEAL, APPLAUSE_SEAL, '🎉', '💪', '🔥', '🐾'];
 const MISS_SEALS = [DEFAULT_SEAL, '🌱', '🤗', '💪', '☀️', '🐾'];
 
 /** Closing the sheet, or a failed send, keeps the text for the next time it opens on `target`. */
-export function CheerSheet({ target, onClose }: Props): ReactNode {
+export function CheerSheet({ target, isReply, onClose }: Props): ReactNode {
   const sendCheer = useSendCheer();
   const isMiss = target.checkInId === null;
-  const textGroup = isMiss ? 'miss' : 'cheers';
+  const dayTextGroup = isMiss ? 'miss' : 'cheers';
+  const textGroup = isReply ? 'reply' : dayTextGroup;
   const phrases = Object.values(t(`feed.${textGroup}.phrases`, { returnObjects: true }));
   const draftKey = getCheerDraftKey(target);
   const { control, getValues, setValue, handleSubmit } = useDraftForm<CheerDraft>(draftKey, {
@@ -50,7 +56,7 @@ export function CheerSheet({ target, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t(`feed.${textGroup}.title`, { name: target.targetName })}
-      subtitle={formatDate(target.date, 'EEEE d MMMM')}
+      subtitle={isReply ? t('feed.reply.subtitle') : formatDate(target.date, 'EEEE d MMMM')}
       onClose={onClose}
     >
       <SealPicker

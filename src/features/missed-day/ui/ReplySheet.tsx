@@ -14,7 +14,7 @@ type Props = { targets: readonly ReplyTarget[]; onClose: () => void };
 /** The cheer sheet, preceded by a choice of friend when there are several. */
 export function ReplySheet({ targets, onClose }: Props): ReactNode {
   const [chosen, setChosen] = useState(targets.length === 1 ? targets[0] : undefined);
-  if (chosen) return <CheerSheet target={chosen.target} onClose={onClose} />;
+  if (chosen) return <CheerSheet isReply target={chosen.target} onClose={onClose} />;
   return (
     <Sheet
       title={t('missedDay.replyTitle')}
