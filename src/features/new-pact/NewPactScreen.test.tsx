@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { apiMock } from '@test/apiMock';
+import { buildPact } from '@test/builders';
 import {
   answerWithText,
   confirmPact,
@@ -87,6 +88,17 @@ test('retries a failed request with the same id and terms', async () => {
   await screen.findByText('Your pact is ready!');
   const [firstRequest, secondRequest] = getCreateRequests();
   expect(secondRequest).toEqual(firstRequest);
+});
+
+test('says when an edit came after the pact was created', async () => {
+  apiMock.onPost('/pacts').timeout();
+  await renderSuggestedChat();
+  await pressButtons('Bragging rights only', 'Create pact');
+  await pressButtons('Change answer: Bragging rights only', 'They treat the rest');
+  fireEvent.changeText(screen.getByLabelText('The treat'), 'Dumplings');
+  apiMock.onPost('/pacts').reply(201, buildPact(getCreateRequests()[0]));
+  await pressButtons('Continue', 'Create pact');
+  expect(await screen.findByText(/the pact has your earlier answers/)).toBeOnTheScreen();
 });
 
 test('closes at once without answers', async () => {

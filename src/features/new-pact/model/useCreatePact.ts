@@ -1,6 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { hashKey, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useIsPro } from '@/features/billing/model/useIsPro';
 import { getPactType } from '@/features/pact-types/pactTypes';
@@ -10,16 +10,26 @@ import { invalidateCurrentUser } from '@/features/session/model/useCurrentUser';
 import { isProRequiredError } from '@/shared/api/proRequiredError';
 import { queryClient } from '@/shared/api/queryClient';
 import type { Pact, PactDetail } from '@/shared/api/types';
+import { t } from '@/shared/i18n/i18n';
+import { showToast } from '@/shared/ui/toast';
 
 import { createPact } from '../api/newPactApi';
 import { extractTerms } from './pactDraft';
 
 export type CreatePactMutation = UseMutationResult<Pact, Error, PactDraft>;
 
-/** Every attempt sends the same id, so a retry after a lost response creates no second pact. */
+function hasTermsOf(pact: Pact, draft: PactDraft): boolean {
+  return hashKey([pact.terms]) === hashKey([extractTerms(draft)]);
+}
+
+/**
+ * Every attempt sends the same id, so a retry after a lost response creates no second pact. It
+ * returns the first one, without any answer that was edited in between.
+ */
 export function useCreatePact(): CreatePactMutation {
   const [pactId] = useState(() => randomUUID());
   const isPro = useIsPro();
+  const failedDraftsRef = useRef<PactDraft[]>([]);
   const mutation = useMutation({
     meta: { showsOwnError: true },
     mutationFn: async (draft: PactDraft) => {
@@ -27,7 +37,12 @@ export function useCreatePact(): CreatePactMutation {
       await getPactType(draft.habit.type).setup.saveDeviceData?.(pact.id, draft);
       return pact;
     },
-    onSuccess: (pact) => {
+    onError: (_error, draft) => void failedDraftsRef.current.push(draft),
+    onSuccess: (pact, draft) => {
+      const isFromEarlierDraft =
+        !hasTermsOf(pact, draft) &&
+        failedDraftsRef.current.some((failedDraft) => hasTermsOf(pact, failedDraft));
+      if (isFromEarlierDraft) showToast(t('newPact.confirm.earlierAnswers'), 'error');
       // The invite screen opens with this instead of waiting for a second request.
       const detail: PactDetail = {
         pact,
