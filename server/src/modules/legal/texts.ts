@@ -22,7 +22,7 @@ export const PRIVACY: Sections = {
   'What we keep': [
     'Your e-mail address or Apple sign-in identifier, your display name, your time zone and your pet.',
     'Your pacts and what you post in them: check-ins, photos, cheers, calls for help and their replies, nudges, challenges, requests for a day off with their reasons, votes, meal picks and the treats you mark as done.',
-    'If you take a check-in back, we keep only a random identifier and when you did it.',
+    'If you take a check-in back, we keep when you did it and what your pet earned from it, with the pact and the date.',
     'Your pet’s traits, gifts and postcards, and the replies you pick in its chat.',
     'Who invited you, and the plan and dates of your subscription, but never your payment details.',
     'Your inbox, your block list and your reports.',
@@ -30,7 +30,7 @@ export const PRIVACY: Sections = {
   'What stays on your phone': [
     'Your weight, your location and the places you pin, your savings, your moods and your health data.',
     'A weigh-in sends only the percentage change.',
-    'An arrival sends only that you arrived.',
+    'An arrival sends only that you arrived. To draw a street map, your phone asks the map’s providers for the area on screen.',
     'A check-in from health data sends only its result: when you woke up, how long you worked out, or that you reached your steps.',
     'We save a photo without its location or camera details.',
   ],
@@ -47,7 +47,7 @@ export const PRIVACY: Sections = {
     'They are off unless you switch them on under Me. When on, the app tells our own server how often each screen was opened. We keep daily totals that are not linked to you.',
   'What we never do': 'We do not sell your data, show ads or track you across other apps.',
   'Who helps us':
-    'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes and reports. Your app store bills Pro. To slow down abuse, we briefly keep a scrambled form of your network address.',
+    'Our hosting provider stores the data, and our e-mail provider delivers sign-in codes and reports. Your app store bills Pro. Street maps come from Mapbox, inside Apple’s or Google’s map view. To slow down abuse, we briefly keep a scrambled form of your network address.',
   'How long we keep it': `We keep your data while you have an account, and inbox items for ${LIMITS.inboxRetentionDays} days. A sign-in code lasts ${LIMITS.signInCodeMinutes} minutes, and a phone is signed out after at most six months without use.`,
   'Deleting your account':
     'You can delete your account under Me, once you have handed over or ended the pacts you own. That removes your profile, your pet and everything you posted. Your friends keep the pacts you shared, where your totals and votes stay without your name. Reports that were already e-mailed to us stay in our mailbox.',
