@@ -36,7 +36,7 @@ test('answers given step by step become the terms', async ({ server, openPhone }
   await choosePactType(page, 'workout');
   await chooseOption(page, 'Set it up my way');
   await answerWithText(page, 'Pact name', 'Lunch Lifters');
-  await page.getByRole('radio', { name: 'Weekdays only' }).click();
+  await page.getByRole('radio', { name: 'Weekdays' }).click();
   await chooseOption(page, 'Continue');
   await chooseOption(page, 'Increase Workouts a week');
   await chooseOption(page, 'Decrease Minutes each');

@@ -33,7 +33,7 @@ export function pickDays(...toggledWeekdays: string[]) {
 
 /** Accepts the defaults for holidays, round length and members, and chooses no money. */
 export function answerCommonQuestions() {
-  return pressButtons('No days off', '14 days', 'Continue', 'Bragging rights only');
+  return pressButtons('Holidays count', '14 days', 'Continue', 'Bragging rights only');
 }
 
 /** Creates the pact, waits for the invite screen and returns the last request. */

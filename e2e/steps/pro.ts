@@ -34,7 +34,7 @@ export async function buyPro(page: Page): Promise<void> {
 export async function goToRoundLength(page: Page): Promise<void> {
   await choosePactType(page, 'custom');
   await answerWithText(page, 'Habit', 'Practise cello');
-  for (const title of ['Set it up my way', 'Continue', 'No step goal', 'No days off']) {
+  for (const title of ['Set it up my way', 'Continue', 'No step goal', 'Holidays count']) {
     await chooseOption(page, title);
   }
 }

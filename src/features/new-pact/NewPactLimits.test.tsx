@@ -16,7 +16,7 @@ async function renderRoundLengthQuestion() {
   await renderApp('/new-pact');
   await pressButtons('Something else');
   await answerWithText('Habit', 'Read');
-  await pressButtons('Set it up my way', 'Continue', 'No step goal', 'No days off');
+  await pressButtons('Set it up my way', 'Continue', 'No step goal', 'Holidays count');
 }
 
 async function submitRefusedForfeit() {

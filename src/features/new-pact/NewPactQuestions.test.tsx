@@ -149,7 +149,7 @@ test('a long list of regions is cut to its first 20', async () => {
 
 test('round lengths are the plan’s', async () => {
   await goToHolidays();
-  await pressButtons('No days off');
+  await pressButtons('Holidays count');
   const buttons = screen.getAllByRole('button', { name: /^\d+ days$/ });
   const labels = buttons.map((button) => button.props.accessibilityLabel);
   expect(labels).toEqual(['3 days', '7 days', '14 days']);
@@ -157,6 +157,6 @@ test('round lengths are the plan’s', async () => {
 
 test('the member limit stops at the plan’s', async () => {
   await goToHolidays();
-  await pressButtons('No days off', '14 days', ...Array(8).fill('Increase Members'), 'Continue');
+  await pressButtons('Holidays count', '14 days', ...Array(8).fill('Increase Members'), 'Continue');
   expect(screen.getByText('Up to 12 of us')).toBeOnTheScreen();
 });

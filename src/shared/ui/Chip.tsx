@@ -13,9 +13,11 @@ type Props = {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: IconName;
+  /** Shares the row's width with its siblings, for a short fixed set of options. */
+  fill?: boolean;
 };
 
-export function Chip({ text, onPress, role = 'button', isSelected, icon }: Props): ReactNode {
+export function Chip({ text, onPress, role = 'button', isSelected, icon, fill }: Props): ReactNode {
   const { colors, tones } = useTheme();
   const textColor = isSelected ? tones.brand.text : colors.text;
   return (
@@ -26,6 +28,7 @@ export function Chip({ text, onPress, role = 'button', isSelected, icon }: Props
       onPress={onPress}
       style={[
         styles.chip,
+        fill && styles.fill,
         isSelected
           ? { backgroundColor: tones.brand.fill, borderColor: tones.brand.graphic }
           : { backgroundColor: colors.surface, borderColor: colors.borderStrong },
@@ -51,5 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.xl,
     borderWidth: 1,
   },
+  fill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
   text: { flexShrink: 1 },
 });

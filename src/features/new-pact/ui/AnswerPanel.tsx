@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
@@ -28,10 +28,14 @@ export function AnswerPanel({
   onStopEditing,
   children,
 }: Props): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
   const maxHeight = availableHeight && availableHeight * MAX_HEIGHT_RATIO;
   return (
     <BottomPanel>
       <ScrollView
+        ref={scrollRef}
+        // The visible options can end exactly at the edge, with no other sign that more follow.
+        onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={[styles.list, { maxHeight }]}

@@ -59,6 +59,7 @@ export function ReminderSheet({ pact, day, setting, onClose }: Props): ReactNode
           <Chip
             key={mode}
             role="radio"
+            fill
             text={t(`reminders.settings.mode.${mode}`)}
             isSelected={mode === setting.mode}
             onPress={() => selectMode(mode)}

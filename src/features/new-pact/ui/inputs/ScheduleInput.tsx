@@ -35,6 +35,7 @@ export function ScheduleInput({ question, draft, onAnswer }: Props): ReactNode {
           <Chip
             key={item.label}
             role="radio"
+            fill
             text={item.label}
             isSelected={item === preset}
             onPress={() => selectPreset(item)}
@@ -42,6 +43,7 @@ export function ScheduleInput({ question, draft, onAnswer }: Props): ReactNode {
         ))}
         <Chip
           role="radio"
+          fill
           text={t('newPact.days.pick')}
           isSelected={!preset}
           onPress={() => setPreset(undefined)}
