@@ -11,6 +11,7 @@ import type { TestServer } from '../support/testServer';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LONG_TITLE = 'Up before the sun, every single weekday';
+const LONG_PUBLIC_URL = 'https://pawpact-production.eu-central.apps.example.com/friends';
 
 async function createInvitation(server: TestServer, terms: Partial<Terms> = {}) {
   const owner = await createUser(server, 'Mina');
@@ -44,6 +45,18 @@ test('invite from the pact', async ({ server, openPhone }) => {
   await requestToJoin(await createUser(server, 'Ava'), pact);
   const { page } = await openPhone({ user: owner, path: `/pact/${pact.id}/invite` });
   await captureWithText(page, 'Who’s in', 'invite');
+});
+
+test('invite with a long link', async ({ server, openPhone }) => {
+  const { owner, pact } = await createInvitation(server);
+  const { page, restart } = await openPhone({ user: owner });
+  await page.route(`**/pacts/${pact.id}`, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(server.url, LONG_PUBLIC_URL);
+    await route.fulfill({ response, body });
+  });
+  await restart(`/pact/${pact.id}/invite`);
+  await captureWithText(page, LONG_PUBLIC_URL, 'invite-long-link');
 });
 
 test('a full pact', async ({ server, openPhone }) => {

@@ -78,6 +78,12 @@ test('withholds the code of an ended pact', async () => {
   expect(screen.queryByText('K7M2QX')).toBeNull();
 });
 
+test('offers a new pact in place of an ended one', async () => {
+  const app = await renderInvite(buildPactDetail({ pact: buildPact({ state: 'ended' }) }));
+  await pressButton('Start a new pact');
+  expect(app.getPathname()).toBe('/new-pact');
+});
+
 test('offers a retry when the pact does not load', async () => {
   await renderApp('/pact/pact-1/invite');
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getPactDetailQuery } from '@/features/pacts/model/pactQueries';
@@ -23,6 +23,11 @@ const SKELETON = (
   </Column>
 );
 
+const UNAVAILABLE_ACTIONS = {
+  ended: { title: t('invite.endedAction'), onPress: () => router.replace('/new-pact') },
+  notMember: { title: t('common.done'), onPress: navigateBack },
+};
+
 function UnavailableInvite({ reason }: { reason: 'ended' | 'notMember' }): ReactNode {
   return (
     <ScrollContent>
@@ -30,7 +35,7 @@ function UnavailableInvite({ reason }: { reason: 'ended' | 'notMember' }): React
         illustration="lock"
         title={t(`invite.${reason}Title`)}
         message={t(`invite.${reason}Message`)}
-        action={{ title: t('common.done'), onPress: navigateBack }}
+        action={UNAVAILABLE_ACTIONS[reason]}
       />
     </ScrollContent>
   );

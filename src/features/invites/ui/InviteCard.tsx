@@ -28,13 +28,21 @@ export function InviteCard({ invite }: Props): ReactNode {
           selectable
           testID="invite-code"
           maxFontSizeMultiplier={1.1}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           aria-label={t('invite.codeLabel', { spelledCode: [...invite.code].join(' ') })}
           style={[styles.code, isReferralCode(invite.code) && styles.longCode]}
         >
           {invite.code}
         </Text>
         <InviteQrCode url={invite.url} size={148} />
-        <Text variant="caption" tone="neutral" align="center" selectable style={styles.url}>
+        <Text
+          variant="caption"
+          tone="neutral"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.url}
+        >
           {invite.url}
         </Text>
       </Column>
