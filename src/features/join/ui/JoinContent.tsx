@@ -41,7 +41,7 @@ export function JoinContent({ invite, isFresh, onRefresh }: Props): ReactNode {
   return (
     <>
       <ScrollContent onRefresh={onRefresh}>
-        {isTextLarge && statusMessage}
+        {isTextLarge && statusMessage && <Card>{statusMessage}</Card>}
         <Row wrap>
           <PactTypePill type={terms.habit.type} />
           {(state === 'recruiting' || state === 'active') && (
