@@ -11,7 +11,7 @@ import { test } from '../support/fixtures';
 test('picking a meal time', async ({ server, clock, openPhone }) => {
   const { mina, joon, round, recapPath } = await createFinishedRound(server, clock);
   const { page } = await openPhone({ user: mina, path: recapPath });
-  await expect(page.getByText('Get everyone round a table')).toBeVisible();
+  await expect(page.getByText('Pick a time to meet')).toBeVisible();
   await captureState(page, 'meal-empty');
   await page.getByRole('button', { name: /^Rank \d+, Joon/ }).click();
   await expect(page.getByText('Thursday 21 January')).toBeVisible();

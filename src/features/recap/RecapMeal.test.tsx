@@ -66,7 +66,7 @@ test('removes a slot', async () => {
   apiMock.onDelete('/meal-slots/slot-1').reply(200, { slots: [] });
   fireEvent.press(screen.getByLabelText(/^Options for/));
   fireEvent.press(screen.getByLabelText('Remove this time'));
-  expect(await screen.findByText('Get everyone round a table')).toBeOnTheScreen();
+  expect(await screen.findByText('Pick a time to meet')).toBeOnTheScreen();
 });
 
 test('shows a live confirmation', async () => {

@@ -47,3 +47,9 @@ test('gives no total for a round with nothing due', () => {
     'The round ended before anything was due',
   );
 });
+
+test('encourages the group when keptCount is 0', () => {
+  expect(getRecapSummary(buildRecap({ keptCount: 0, dueCount: 2 }))).toBe(
+    'A tough round. The next is a fresh start',
+  );
+});

@@ -45,6 +45,7 @@ export function getRecapHeadline(recap: Recap, viewerId: string | null): string 
 
 export function getRecapSummary({ pact, keptCount, dueCount }: Recap): string {
   if (dueCount === 0) return t('recap.nothingDue');
+  if (keptCount === 0) return t('recap.nothingKept');
   const unit = t(`pactTypes.${pact.terms.habit.type}.dayUnit`, { count: dueCount });
   return t('recap.together', { keptCount, dueCount, unit });
 }

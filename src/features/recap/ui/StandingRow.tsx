@@ -32,7 +32,7 @@ export function StandingRow({ standing, hasStakes, onExplain }: Props): ReactNod
         {rank}
       </Text>
       <PetAvatar species={person?.species ?? null} size={36} isMuted={hasLeft} />
-      <Column fill gap="xs">
+      <Column fill gap="xs" style={styles.details}>
         <View style={styles.labels}>
           <Text variant="bodyStrong" style={styles.shrinking}>
             {name}
@@ -70,6 +70,7 @@ export function StandingRow({ standing, hasStakes, onExplain }: Props): ReactNod
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: space.xs },
   rank: { minWidth: 18 },
+  details: { marginLeft: space.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
