@@ -11,10 +11,11 @@ type Props = { primary: ButtonProps; secondary?: ButtonProps };
 /** The fixed bar of a detail screen: one button, or two at a ratio of 1:2. Large text stacks them. */
 export function ActionBar({ primary, secondary }: Props): ReactNode {
   if (useIsTextLarge()) {
+    // Without its icon a title has the full width, and stays centred when it wraps.
     return (
       <BottomPanel>
-        <Button {...primary} />
-        {secondary && <Button variant="outlined" size="medium" {...secondary} />}
+        <Button {...primary} icon={undefined} />
+        {secondary && <Button variant="outlined" size="medium" {...secondary} icon={undefined} />}
       </BottomPanel>
     );
   }
