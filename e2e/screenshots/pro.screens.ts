@@ -54,7 +54,7 @@ test('the offer without prices', async ({ server, openPhone }) => {
 });
 
 test('a purchase from pending to Pro', async ({ server, openPhone }) => {
-  const user = await createUser(server, 'Mina');
+  const user = await createUser(server, 'Mina', { email: 'mina@example.com' });
   const { page, restart } = await openPhone({ user, path: '/me' });
   await setPurchaseOutcome(page, 'unavailable');
   await chooseOption(page, 'Subscription');
@@ -123,7 +123,7 @@ test('a friend’s invite', async ({ server, openPhone }) => {
   const { page, restart } = await openPhone({ user, path });
   await captureText(page, 'Joon invited you', 'referral-open');
   await chooseOption(page, 'Accept invite');
-  await captureText(page, 'Friends already!', 'referral-redeemed');
+  await captureText(page, 'Your pets have met!', 'referral-redeemed');
   await restart(`/invite/${(await fetchReferrals(theo)).code}`);
   await captureText(page, 'Someone got there first', 'referral-refused');
   await restart('/invite/ZZZZZZZZ');

@@ -16,7 +16,7 @@ test('redeems a link from a cold start', async () => {
   apiMock.onPost(/\/seen$/).reply(200, buildPetSummary());
   await renderApp('/invite/t9h3e6wb');
   await pressButtons('Accept invite');
-  await screen.findByText('Friends already!');
+  await screen.findByText('Your pets have met!');
   expect(getRequestBodies('post', '/referrals')).toEqual([{ code: 'T9H3E6WB' }]);
 });
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { UnknownInviteState } from '@/features/invites/ui/UnknownInviteState';
 import { hasErrorCode } from '@/shared/api/ApiError';
@@ -38,7 +39,7 @@ export function ReferralInviteScreen(): ReactNode {
     }
     if (query.data) return <ReferralInviteView invite={query.data} />;
     return (
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={styles.centered}>
         <QueryFallback query={query} skeleton={SKELETON} />
       </ScrollContent>
     );
@@ -50,3 +51,7 @@ export function ReferralInviteScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+});

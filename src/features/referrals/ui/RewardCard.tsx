@@ -18,7 +18,7 @@ import { getProgressSlots, type ProgressSlot } from '../model/getProgressSlots';
 
 const AVATAR_SIZE = 60;
 
-function FriendSlot({ slot }: { slot: ProgressSlot }): ReactNode {
+function FriendSlot({ slot, slotNumber }: { slot: ProgressSlot; slotNumber: number }): ReactNode {
   const { colors, tones } = useTheme();
   const borderColor = slot?.hasCheckedIn ? tones.success.graphic : colors.surface;
   return (
@@ -47,7 +47,7 @@ function FriendSlot({ slot }: { slot: ProgressSlot }): ReactNode {
       >
         {slot
           ? (slot.person?.displayName ?? t('referrals.friends.hidden'))
-          : t('referrals.reward.openSlot')}
+          : t('referrals.reward.openSlot', { slotNumber })}
       </Text>
     </Column>
   );
@@ -72,7 +72,7 @@ export function RewardCard({ referrals }: Props): ReactNode {
       </Column>
       <Row aria-hidden style={styles.slots}>
         {getProgressSlots(referrals).map((slot, index) => (
-          <FriendSlot key={index} slot={slot} />
+          <FriendSlot key={index} slot={slot} slotNumber={index + 1} />
         ))}
       </Row>
       <Pill
