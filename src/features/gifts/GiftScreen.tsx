@@ -11,6 +11,7 @@ import { GiftBox } from '@/shared/art/GiftBox';
 import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
 import { space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useNow } from '@/shared/time/useNow';
 import { ActionBar } from '@/shared/ui/ActionBar';
 import { Header } from '@/shared/ui/Header';
@@ -26,6 +27,7 @@ export function GiftScreen(): ReactNode {
   const { petName } = usePetIdentity();
   const pet = usePetSummary();
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const { status, error, revealedGift, unwrapGift, finishAnimation } = useUnwrapGift();
   const wasOpenedEarlier = status === 'idle' && pet !== undefined && !isGiftWaiting(pet, now);
   const isOpen = wasOpenedEarlier || status === 'pending' || status === 'success';
@@ -67,7 +69,7 @@ export function GiftScreen(): ReactNode {
               onPress={unwrapGift}
               style={styles.box}
             >
-              <GiftBox size={260} isOpen={isOpen} onOpened={finishAnimation} />
+              <GiftBox size={isTextLarge ? 160 : 260} isOpen={isOpen} onOpened={finishAnimation} />
             </Touchable>
             <StepHeading
               align="center"

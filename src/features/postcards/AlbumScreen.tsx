@@ -7,6 +7,7 @@ import { CollectionProgress } from '@/features/pet/ui/CollectionProgress';
 import { TileGrid } from '@/features/pet/ui/TileGrid';
 import { LIMITS } from '@/shared/api/limits.gen';
 import type { Schemas } from '@/shared/api/types';
+import { SCENE_HEIGHT } from '@/shared/art/scene/SceneFrame';
 import { t } from '@/shared/i18n/i18n';
 import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Banner } from '@/shared/ui/Banner';
@@ -19,7 +20,10 @@ import { Skeleton } from '@/shared/ui/Skeleton';
 import { Column } from '@/shared/ui/Stack';
 
 import { albumQuery } from './model/albumQuery';
-import { ALBUM_PICTURE_HEIGHT, AlbumTile } from './ui/AlbumTile';
+import { AlbumTile } from './ui/AlbumTile';
+
+/** The height of a picture at half the screen's width. */
+const PICTURE_HEIGHT = 112;
 
 function AlbumSkeleton(): ReactNode {
   return (
@@ -27,7 +31,7 @@ function AlbumSkeleton(): ReactNode {
       <Skeleton height={104} />
       <TileGrid columnCount={2}>
         {[0, 1, 2, 3, 4, 5].map((index) => (
-          <Skeleton key={index} height={ALBUM_PICTURE_HEIGHT} />
+          <Skeleton key={index} height={PICTURE_HEIGHT} />
         ))}
       </TileGrid>
     </Column>
@@ -58,7 +62,11 @@ function AlbumContent({ entries, unseenPostcards }: Schemas['Album']): ReactNode
       )}
       <TileGrid columnCount={columnCount}>
         {[...foundEntries, ...lockedEntries].map((entry) => (
-          <AlbumTile key={entry.destination} entry={entry} />
+          <AlbumTile
+            key={entry.destination}
+            entry={entry}
+            pictureHeight={columnCount === 1 ? SCENE_HEIGHT : PICTURE_HEIGHT}
+          />
         ))}
       </TileGrid>
     </>

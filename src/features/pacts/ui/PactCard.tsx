@@ -79,7 +79,7 @@ export const PactCard = memo(function PactCard({ pact, now }: Props): ReactNode 
         <Row fill gap="md" aria-hidden style={styles.passive}>
           <IconTile icon={icon} tone={tone} />
           <Column fill>
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={isStacked ? undefined : 2}>
               {title}
             </Text>
             <Text variant="caption" tone="neutral">

@@ -16,8 +16,6 @@ import { Touchable } from '@/shared/ui/Touchable';
 
 import { PostcardPicture } from './PostcardPicture';
 
-export const ALBUM_PICTURE_HEIGHT = 112;
-
 function TileCaption({ title, caption }: { title: string; caption: string }): ReactNode {
   return (
     <Column style={styles.caption}>
@@ -29,18 +27,23 @@ function TileCaption({ title, caption }: { title: string; caption: string }): Re
   );
 }
 
-type Props = { entry: Schemas['AlbumEntry'] };
+type Props = { entry: Schemas['AlbumEntry']; pictureHeight: number };
 
-export function AlbumTile({ entry: { destination, postcards } }: Props): ReactNode {
+export function AlbumTile({ entry: { destination, postcards }, pictureHeight }: Props): ReactNode {
   const { colors } = useTheme();
   const [latestPostcard] = postcards;
 
   if (!latestPostcard) {
     return (
       <View accessible>
-        <View style={[styles.hiddenPicture, { backgroundColor: colors.mutedFill }]}>
+        <View
+          style={[
+            styles.hiddenPicture,
+            { height: pictureHeight, backgroundColor: colors.mutedFill },
+          ]}
+        >
           <View style={styles.faintScene}>
-            <DestinationScene destination={destination} height={ALBUM_PICTURE_HEIGHT} />
+            <DestinationScene destination={destination} height={pictureHeight} />
           </View>
           <Icon name="help" size={32} />
         </View>
@@ -62,7 +65,7 @@ export function AlbumTile({ entry: { destination, postcards } }: Props): ReactNo
       label={`${title}, ${caption}`}
       onPress={() => router.push(`/pet/album/${destination}`)}
     >
-      <PostcardPicture postcard={latestPostcard} height={ALBUM_PICTURE_HEIGHT} />
+      <PostcardPicture postcard={latestPostcard} height={pictureHeight} />
       <TileCaption title={title} caption={caption} />
     </Touchable>
   );
@@ -70,7 +73,6 @@ export function AlbumTile({ entry: { destination, postcards } }: Props): ReactNo
 
 const styles = StyleSheet.create({
   hiddenPicture: {
-    height: ALBUM_PICTURE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SCENE_RADIUS,

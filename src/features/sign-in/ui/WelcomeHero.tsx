@@ -4,13 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AnimatedPet } from '@/shared/art/pet/AnimatedPet';
 import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { Wordmark } from '@/shared/ui/Wordmark';
 
 export function WelcomeHero(): ReactNode {
   const { width, height } = useWindowDimensions();
-  const shibaSize = Math.min(width / 2, height / 4);
+  const isTextLarge = useIsTextLarge();
+  const shibaSize = Math.min(width / 2, height / (isTextLarge ? 6 : 4));
   return (
     <Column gap="md" style={styles.hero}>
       <View style={styles.pets}>
