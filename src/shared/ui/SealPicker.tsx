@@ -1,5 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+// On Android, a sheet's pan gesture takes every drag from React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { useAdapters } from '../adapters/AdaptersContext';
 import { t } from '../i18n/i18n';

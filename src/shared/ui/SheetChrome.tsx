@@ -14,7 +14,8 @@ import { Touchable } from './Touchable';
 
 /** The library's backdrop listens for a tap gesture, which TalkBack's double tap does not send. */
 export function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { close } = useBottomSheet();
+  // A keyboard that hides during a plain `close` cancels the animation, and with it `onDismiss`.
+  const { forceClose } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -25,7 +26,7 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <Touchable label={t('common.close')} onPress={() => close()} style={styles.backdrop} />
+      <Touchable label={t('common.close')} onPress={() => forceClose()} style={styles.backdrop} />
     </BottomSheetBackdrop>
   );
 }
