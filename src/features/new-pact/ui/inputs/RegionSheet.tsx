@@ -25,18 +25,18 @@ type Props = { onSelect: (region: HolidayRegion) => void; onClose: () => void };
 /** There are about 200 regions, and a sheet mounts all of its rows. */
 const MAX_ROW_COUNT = 20;
 
-export function RegionSheet({ onSelect, onClose }: Props): ReactNode {
+/**
+ * Holds the search text inside the sheet. A sheet renders its children one commit late, so state
+ * held outside it would reset the native field on each keystroke.
+ */
+function RegionSearch({ onSelect }: Pick<Props, 'onSelect'>): ReactNode {
   const query = useQuery(holidayRegionsQuery);
   const [searchText, setSearchText] = useState('');
   // The sheet fits its content, so without a minimum it would resize on every keystroke.
   const minHeight = useWindowDimensions().height;
   const regions = query.data && searchRegions(query.data, searchText);
   return (
-    <Sheet
-      title={t('newPact.holidays.regionTitle')}
-      subtitle={t('newPact.holidays.regionSubtitle')}
-      onClose={onClose}
-    >
+    <>
       <TextField
         label={t('newPact.holidays.searchLabel')}
         placeholder={t('newPact.holidays.searchPlaceholder')}
@@ -75,6 +75,18 @@ export function RegionSheet({ onSelect, onClose }: Props): ReactNode {
           </Text>
         )}
       </Column>
+    </>
+  );
+}
+
+export function RegionSheet({ onSelect, onClose }: Props): ReactNode {
+  return (
+    <Sheet
+      title={t('newPact.holidays.regionTitle')}
+      subtitle={t('newPact.holidays.regionSubtitle')}
+      onClose={onClose}
+    >
+      <RegionSearch onSelect={onSelect} />
     </Sheet>
   );
 }
