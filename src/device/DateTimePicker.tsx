@@ -16,7 +16,9 @@ export function DateTimePicker({
   return (
     <ModalDateTimePicker
       isVisible
+      // Android reads `is24Hour`, and iOS takes the hour format from `locale`.
       is24Hour
+      locale="en_GB"
       mode={mode}
       date={initialValue}
       minimumDate={minimumValue}
