@@ -1,20 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files } from '@/shared/adapters/Files';
 
-function getTemporaryDirectory(): Directory {
-  return new Directory(Paths.cache, 'transfers');
-}
-
-function prepareTemporaryFile(fileName: string): File {
-  const directory = getTemporaryDirectory();
-  directory.create({ idempotent: true });
-  const file = new File(directory, fileName);
-  if (file.exists) file.delete();
-  return file;
-}
+import { deleteTemporaryFiles, prepareTemporaryFile } from './temporaryFiles';
 
 export const files: Files = {
   // The file outlives this call, because an Android app may read it after the share sheet closes.
@@ -31,8 +21,5 @@ export const files: Files = {
     new File(asset.uri).move(file);
     return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
   },
-  async deleteTemporaryFiles() {
-    const directory = getTemporaryDirectory();
-    if (directory.exists) directory.delete();
-  },
+  deleteTemporaryFiles,
 };

@@ -8,7 +8,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'base64-image' }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({ uri: `${directory}/${name}`, write: jest.fn() })),
+  Directory: jest.fn((parentUri, name) => ({ uri: `${parentUri}/${name}`, create: jest.fn() })),
+  File: jest.fn((directory, name) => ({ uri: `${directory.uri}/${name}`, write: jest.fn() })),
 }));
 
 test('hands text to the share sheet', async () => {
@@ -23,10 +24,10 @@ test('writes the captured view to the file', async () => {
   expect(file.write).toHaveBeenCalledWith('base64-image', { encoding: 'base64' });
 });
 
-test('shares the named file as a PNG', async () => {
+test('shares a PNG from the directory that is cleaned up', async () => {
   await sharing.shareViewImage({}, 'recap.png');
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/recap.png',
+    'file:///cache/transfers/recap.png',
     expect.objectContaining({ mimeType: 'image/png' }),
   );
 });

@@ -1,9 +1,10 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Sharing } from '@/shared/adapters/Sharing';
+
+import { prepareTemporaryFile } from './temporaryFiles';
 
 export const sharing: Sharing = {
   async shareText(text) {
@@ -11,7 +12,7 @@ export const sharing: Sharing = {
   },
   async shareViewImage(view, fileName) {
     const image = await captureRef(view, { format: 'png', result: 'base64' });
-    const file = new File(Paths.cache, fileName);
+    const file = prepareTemporaryFile(fileName);
     file.write(image, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },

@@ -5,6 +5,6 @@ export type Files = {
   shareJsonFile: (fileName: string, text: string) => Promise<void>;
   /** Opens the document picker and makes a temporary copy. Resolves to null on a cancellation. */
   pickFile: () => Promise<PickedFile | null>;
-  /** Deletes every file that `shareJsonFile` and `pickFile` created. */
+  /** Deletes every file that `shareJsonFile`, `pickFile` and `shareViewImage` created. */
   deleteTemporaryFiles: () => Promise<void>;
 };

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
 
-/** Deletes exported and picked files on mount, in case the app was killed, and on unmount. */
+/** Deletes shared and picked files on mount, in case the app was killed, and on unmount. */
 export function useTemporaryFileCleanup(): void {
   const { files } = useAdapters();
   useEffect(() => {
