@@ -21,14 +21,16 @@ export function useReminderBanners(): ReactElement[] {
   const icon = <Icon name="alarm" size={24} color={tones.warning.graphic} />;
 
   if (permission !== 'granted') {
-    return plan.due.map(({ id, title, target }) => (
+    // Home has its own banner for a ready review.
+    const checkInReminders = plan.due.filter(({ target }) => target.type === 'checkIn');
+    return checkInReminders.map(({ id, title, target }) => (
       <Banner
         key={id}
         tone="warning"
         leading={icon}
         text={t('reminders.due', { title })}
         emphasis={title}
-        actionTitle={t(`reminders.action.${target.type}`)}
+        actionTitle={t('reminders.action')}
         onPress={() => openNotificationTarget(target)}
       />
     ));
