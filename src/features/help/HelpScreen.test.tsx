@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { apiMock, getRequestBodies } from '@test/apiMock';
+import { apiMock, createDeferredReply, getRequestBodies } from '@test/apiMock';
 import { buildFriend, buildHome, buildPact, buildPactDetail, buildTerms } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { buildHelpReply, buildHelpRequest } from '@test/requestBuilders';
@@ -52,6 +52,12 @@ describe('the member who asks', () => {
     await renderHome();
     askForHelp();
     expect(await screen.findByText(/they already know/)).toBeOnTheScreen();
+  });
+
+  test('is not told to wait in a pact without friends', async () => {
+    apiMock.onGet('/home').reply(200, buildHome({ pacts: [{ ...pact, memberCount: 1 }] }));
+    await renderRequest();
+    expect(await screen.findByText(/^Nobody else is in this pact/)).toBeOnTheScreen();
   });
 
   test('finishes the exercise after a minute', async () => {
@@ -110,6 +116,21 @@ describe('a friend', () => {
     fireEvent.changeText(await screen.findByLabelText('Your message'), ' Call me ');
     fireEvent.press(screen.getByLabelText('Send'));
     expect(await screen.findByText(/“Call me” wasn’t sent/)).toBeOnTheScreen();
+  });
+
+  test('gets the words back when a reply fails after the screen has closed', async () => {
+    const deferredReply = createDeferredReply();
+    apiMock.onPost(REPLIES_URL).reply(deferredReply.handleRequest);
+    await renderRequest(friendRequest);
+    fireEvent.press(screen.getByLabelText('Write your own'));
+    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Call me');
+    await act(async () => fireEvent.press(screen.getByLabelText('Send')));
+    await act(async () => router.replace('/'));
+    await deferredReply.respond(500, { code: 'internal_error', message: '' });
+    await screen.findByText(/^Your reply wasn’t sent/);
+    await act(async () => router.push('/help/help-1'));
+    fireEvent.press(await screen.findByLabelText('Write your own'));
+    expect(await screen.findByDisplayValue('Call me')).toBeOnTheScreen();
   });
 
   test('has the reply sheet closed when a link opens another screen', async () => {

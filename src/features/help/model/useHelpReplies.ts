@@ -3,10 +3,12 @@ import { randomUUID } from 'expo-crypto';
 
 import { useViewer } from '@/features/session/model/useViewer';
 import { useAdapters } from '@/shared/adapters/AdaptersContext';
+import { t } from '@/shared/i18n/i18n';
 
 import { createHelpReply, type HelpReply, type HelpRequest } from '../api/helpApi';
 import { addReply } from './helpRequests';
 import { receiveHelpReply } from './receiveHelpReply';
+import { clearRestoredDraft, restoreReplyDraft } from './replyDraft';
 
 export type ReplyContent = Pick<HelpReply, 'seal' | 'text'>;
 
@@ -25,8 +27,13 @@ export function useHelpReplies(request: HelpRequest): HelpReplies {
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: createHelpReply,
-    meta: { showsOwnError: true },
-    onSuccess: receiveHelpReply,
+    // The screen lists a failure too, but can have closed by then.
+    meta: { describeFailure: (reason) => t('help.replyFailedToast', { reason }) },
+    onSuccess: (reply) => {
+      clearRestoredDraft(reply);
+      receiveHelpReply(reply);
+    },
+    onError: (_error, reply) => restoreReplyDraft(reply),
   });
   const attempts = useMutationState({
     filters: { mutationKey },

@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 
+import { useHomePact } from '@/features/check-ins/model/useQueuedViews';
 import { useCurrentUser } from '@/features/session/model/useCurrentUser';
 import { t } from '@/shared/i18n/i18n';
 import { navigateBack } from '@/shared/navigation/navigateBack';
@@ -32,6 +33,7 @@ const AUTO_START_MINUTES = 5;
 export function HoldOnView({ request, delivery }: Props): ReactNode {
   const now = useNow();
   const pet = useCurrentUser().data?.pet;
+  const isAlone = useHomePact(request.pact.id)?.memberCount === 1;
   const isCurrent = isRecent(request, now);
   const latestReply = request.replies.at(-1);
   useAnnouncement(
@@ -57,7 +59,11 @@ export function HoldOnView({ request, delivery }: Props): ReactNode {
         )}
         {delivery && <DeliveryNotice delivery={delivery} />}
         {!delivery && isCurrent && request.replies.length === 0 && (
-          <Notice tone="teal" icon="people-outline" text={t('help.delivery.waiting')} />
+          <Notice
+            tone="teal"
+            icon="people-outline"
+            text={t(isAlone ? 'help.delivery.alone' : 'help.delivery.waiting')}
+          />
         )}
         <ReplyBubbles replies={request.replies} />
       </ScrollContent>

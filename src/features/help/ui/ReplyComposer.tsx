@@ -12,6 +12,7 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { Row } from '@/shared/ui/Stack';
 
 import type { HelpRequest } from '../api/helpApi';
+import { getReplyDraftKey, WRITTEN_REPLY_SEAL, type ReplyDraft } from '../model/replyDraft';
 import type { ReplyContent } from '../model/useHelpReplies';
 
 type Props = { request: HelpRequest; onSend: (content: ReplyContent) => void };
@@ -23,15 +24,13 @@ const READY_REPLIES = [
   { key: 'walk', seal: '🐾' },
 ] as const;
 
-const WRITTEN_REPLY_SEAL = '🧡';
-
 /** One-tap replies, and a sheet for the friend's own words. */
 export function ReplyComposer({ request, onSend }: Props): ReactNode {
-  const draftKey = `help-reply/${request.id}`;
+  const draftKey = getReplyDraftKey(request.id);
   const [isWriting, setIsWriting] = useState(false);
-  const { control, handleSubmit, reset } = useDraftForm<{ text: string }>(draftKey, { text: '' });
+  const { control, handleSubmit, reset } = useDraftForm<ReplyDraft>(draftKey, { text: '' });
 
-  function submitText({ text }: { text: string }): void {
+  function submitText({ text }: ReplyDraft): void {
     onSend({ seal: WRITTEN_REPLY_SEAL, text: text.trim() });
     reset({ text: '' });
     clearDraft(draftKey);
