@@ -41,3 +41,26 @@ test('saves a baseline before the round starts', async () => {
   await pressControl('Save');
   expect(await screen.findByText('Kept on this phone only')).toBeOnTheScreen();
 });
+
+describe('a change of unit', () => {
+  async function openSavedBaseline() {
+    await renderPactDetail({ pact });
+    await pressControl('Your starting weight, Not set on this phone yet');
+    await fillField('Starting weight', '176');
+    await pressControl('Save');
+    await pressControl('Your starting weight, Kept on this phone only');
+  }
+
+  test('converts the saved baseline', async () => {
+    await openSavedBaseline();
+    await pressControl('kg');
+    expect(screen.getByLabelText('Starting weight')).toHaveDisplayValue('79.83');
+  });
+
+  test('leaves a typed baseline as it is', async () => {
+    await openSavedBaseline();
+    await fillField('Starting weight', '78');
+    await pressControl('kg');
+    expect(screen.getByLabelText('Starting weight')).toHaveDisplayValue('78');
+  });
+});

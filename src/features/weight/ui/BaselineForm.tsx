@@ -27,7 +27,9 @@ export function BaselineForm(props: Props): ReactNode {
   const { baselineKg, submitTitle, onSave } = props;
   const unit = useWeightUnit();
   const { control, handleSubmit } = useForm({
-    defaultValues: { text: baselineKg === null ? '' : String(convertWeight(baselineKg, unit)) },
+    // A change of unit converts the saved weight, and leaves a typed one as it is.
+    resetOptions: { keepDirtyValues: true },
+    values: { text: baselineKg === null ? '' : String(convertWeight(baselineKg, unit)) },
   });
 
   const saveBaseline = handleSubmit(({ text }) => {
