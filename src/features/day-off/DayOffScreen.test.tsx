@@ -40,6 +40,31 @@ test('shows the new request before its own query has loaded', async () => {
   expect(await screen.findByText('Your friends are voting')).toBeOnTheScreen();
 });
 
+describe('after a lost response', () => {
+  const submitForm = () => act(async () => fireEvent.press(screen.getByLabelText(/^Ask for/)));
+  const countSentIds = () => new Set(getRequestBodies('post', URL).map(({ id }) => id)).size;
+
+  beforeEach(async () => {
+    apiMock.onPost(URL).timeout();
+    await renderForm(`?date=${TODAY}`);
+    fireEvent.press(screen.getByLabelText('Travelling'));
+    await submitForm();
+    await screen.findByRole('button', { name: 'Ask for the day off', busy: false });
+  });
+
+  test('the same dates are sent with the same id', async () => {
+    await submitForm();
+    const [firstBody] = getRequestBodies('post', URL);
+    expect(getRequestBodies('post', URL)).toEqual([firstBody, firstBody]);
+  });
+
+  test('other dates are sent with a new id', async () => {
+    fireEvent.press(screen.getByLabelText('Tomorrow'));
+    await submitForm();
+    expect(countSentIds()).toBe(2);
+  });
+});
+
 test('requires a date', async () => {
   await renderForm();
   fireEvent.press(screen.getByLabelText('Ask for the day off'));

@@ -17,13 +17,21 @@ export function getDayOffDraftKey(roundId: string): string {
   return `day-off/${roundId}`;
 }
 
-/** Every attempt sends one id, so a retry after a lost response returns the same request. */
+/** Attempts for the same dates send one id, so a retry after a lost response returns the same request. */
 export function useRequestDayOff(
   pactId: string,
 ): UseMutationResult<Schemas['DayOffRequest'], Error, DayOffInput> {
-  const [id] = useState(() => randomUUID());
+  const [idsByDates] = useState(() => new Map<string, string>());
+
+  function getRequestId(dates: readonly string[]): string {
+    const id = idsByDates.get(dates.join()) ?? randomUUID();
+    idsByDates.set(dates.join(), id);
+    return id;
+  }
+
   return useMutation({
-    mutationFn: (input: DayOffInput) => createDayOffRequest({ id, ...input }),
+    mutationFn: (input: DayOffInput) =>
+      createDayOffRequest({ id: getRequestId(input.dates), ...input }),
     onSuccess: (request) => {
       clearDraft(getDayOffDraftKey(request.roundId));
       cacheOpenedPoll(request);
