@@ -68,6 +68,13 @@ test.each([
   expect(getStateAt([pact], instant).streakCount).toBe(expected);
 });
 
+test('nothing is due once a workout week’s target is met', () => {
+  const week = { startDate: TODAY, endDate: DATES[2], requiredCount: 1, sessionCount: 1 };
+  const habit = { type: 'workout', weeklyTarget: 1, targetMinutes: 30 };
+  const pact = buildDailyPact(['kept', 'pending', 'pending'], habit, [week]);
+  expect(getStateAt([pact], '2027-01-20T12:00:00Z').todayStatus).toBe('free');
+});
+
 test('the timeline equals the state computed at any instant', () => {
   const statusesArbitrary = fc.array(fc.constantFrom('kept', 'pending', 'off'), { maxLength: 3 });
   const pactArbitrary = fc.oneof(

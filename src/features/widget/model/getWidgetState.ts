@@ -1,4 +1,5 @@
 import { getPactType } from '@/features/pact-types/pactTypes';
+import { findWeek, isTargetMet } from '@/features/pact-types/workout/weeks';
 import { getDayState } from '@/features/pacts/model/dayState';
 import { getPactPresentation } from '@/features/pacts/model/getPactPresentation';
 import type { WidgetState } from '@/shared/adapters/Widget';
@@ -34,11 +35,18 @@ function getStreakCount({ pacts, streak }: Home, instant: Date): number {
 }
 
 function getTodayStatus(pacts: readonly Pact[], instant: Date): WidgetState['todayStatus'] {
-  const days = pacts.map((pact) => ({
-    state: getPactPresentation(pact, instant).today?.state,
-    isOptional: getPactType(pact.terms.habit.type).hasRestDays,
-  }));
-  const pendingDays = days.filter(({ state }) => state === 'open' || state === 'upcoming');
+  const days = pacts.map((pact) => {
+    const { today } = getPactPresentation(pact, instant);
+    const week = today && findWeek(pact.round?.weeks ?? [], today.day.date);
+    return {
+      state: today?.state,
+      isOptional: getPactType(pact.terms.habit.type).hasRestDays,
+      isWeekDone: week ? isTargetMet(week) : false,
+    };
+  });
+  const pendingDays = days.filter(
+    ({ state, isWeekDone }) => (state === 'open' || state === 'upcoming') && !isWeekDone,
+  );
   if (pendingDays.some(({ isOptional }) => !isOptional)) return 'due';
   if (days.some(({ state }) => state === 'missed')) return 'missed';
   if (days.some(({ state }) => state === 'kept')) return 'done';
