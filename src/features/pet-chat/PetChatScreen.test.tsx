@@ -88,6 +88,14 @@ test.each([
   expect(getRequestBodies('put', REPLIES_URL)).toEqual([{ replyIndexes: [0] }]);
 });
 
+test('does not ask yesterday’s mood question offline', async () => {
+  const app = await renderChat({ scriptId: 'mood-weather' });
+  await app.setOnline(false);
+  await app.setNow('2027-01-20T08:00:00Z');
+  await screen.findByText(/^Today’s chat will start/);
+  expect(screen.queryByRole('radio', { name: 'Great' })).toBeNull();
+});
+
 test('answers the mood that was picked', async () => {
   await renderChat({ scriptId: 'mood-weather' });
   fireEvent.press(screen.getByRole('radio', { name: 'Low' }));

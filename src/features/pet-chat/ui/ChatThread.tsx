@@ -29,6 +29,7 @@ export function ChatThread({ query, rows, latestChat }: Props): ReactNode {
   const { petName } = usePetIdentity();
   const { messages, openTurn } = useConversation(latestChat);
   const { visibleMessages, isTyping } = useTypedMessages(messages);
+  const isToday = latestChat.date >= toDateString(now);
 
   function loadNextPage(): void {
     if (query.hasNextPage && query.fetchStatus === 'idle' && !query.isError)
@@ -37,9 +38,10 @@ export function ChatThread({ query, rows, latestChat }: Props): ReactNode {
 
   function renderPanel(): ReactNode {
     if (isTyping) return null;
-    if (openTurn)
+    // An earlier chat takes no reply, or its mood question would overwrite that day's mood.
+    if (isToday && openTurn)
       return <ReplyChoices chat={latestChat} turn={openTurn} onReply={scrollToLatest} />;
-    if (latestChat.date >= toDateString(now)) {
+    if (isToday) {
       return (
         <Text tone="neutral" align="center">
           {t('petChat.finished', { pet: petName })}
