@@ -42,6 +42,11 @@ test.each<[Outcome, string]>([
   expect(getHeadline(null, outcome, ['Ada'])).toBe(expectedHeadline);
 });
 
+test('does not call a round with nothing due perfect', () => {
+  const recap = buildRecap({ outcome: 'nobody', keptCount: 0, dueCount: 0 });
+  expect(getRecapHeadline(recap, null)).toBe('No result this time');
+});
+
 test('gives no total for a round with nothing due', () => {
   expect(getRecapSummary(buildRecap({ keptCount: 0, dueCount: 0 }))).toBe(
     'The round ended before anything was due',

@@ -39,6 +39,7 @@ function formatNames(standings: readonly Standing[], viewerId: string | null): s
 
 /** The headline never includes the forfeit, which is free text and fits no fixed sentence. */
 export function getRecapHeadline(recap: Recap, viewerId: string | null): string {
+  if (recap.dueCount === 0) return t('recap.noResult');
   const names = formatNames(getFeaturedStandings(recap, viewerId), viewerId);
   return t(`recap.${recap.pact.terms.stakes ? 'stakes' : 'noStakes'}.${recap.outcome}`, { names });
 }

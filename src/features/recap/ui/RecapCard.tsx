@@ -39,7 +39,7 @@ export function RecapCard({ recap, isTitleShown }: Props): ReactNode {
         </CardText>
       </Column>
       <View style={styles.pets}>
-        <Confetti />
+        {dueCount > 0 && <Confetti />}
         {people.map(({ id, species }) => (
           <PetFigure
             key={id}
@@ -54,7 +54,9 @@ export function RecapCard({ recap, isTitleShown }: Props): ReactNode {
           {getRecapHeadline(recap, null)}
         </CardText>
         <CardText tone="neutral" align="center">
-          {t('shareCards.recap.summary', { keptCount, dueCount })}
+          {dueCount === 0
+            ? t('recap.nothingDue')
+            : t('shareCards.recap.summary', { keptCount, dueCount })}
           {hiddenCount > 0 && ` · ${t('pactDetail.members.count', { count: standings.length })}`}
         </CardText>
       </Column>

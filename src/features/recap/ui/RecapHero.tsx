@@ -49,9 +49,7 @@ export function RecapHero({ recap }: Props): ReactNode {
           <Pill tone="violet" icon="hourglass" text={t('recap.provisional')} />
         </View>
       ) : (
-        <View style={styles.confetti}>
-          <Confetti />
-        </View>
+        <View style={styles.confetti}>{recap.dueCount > 0 && <Confetti />}</View>
       )}
       <View style={styles.pets}>
         {people.length === 0 && <SpotIllustration name="friends" size={PET_AREA_HEIGHT} />}
