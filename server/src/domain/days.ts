@@ -24,12 +24,18 @@ export function hasClosed(day: ScorableDay, now: Date): boolean {
   return now.getTime() > day.closesAt.getTime();
 }
 
+/** A check-in that stands makes an excused date count again. A rejected one does not. */
+export function isExcused({ offReason, checkIn }: ScorableDay): boolean {
+  return offReason === 'excused' && (checkIn === null || checkIn.status === 'rejected');
+}
+
 /** `unkeptStatus` is the status of a due day that can no longer be kept. */
 export function getDayStatus(
   day: ScorableDay,
   now: Date,
   unkeptStatus: 'missed' | 'rest',
 ): DayStatus {
+  if (isExcused(day)) return 'off';
   if (day.checkIn) return day.checkIn.status === 'rejected' ? unkeptStatus : 'kept';
   if (day.offReason) return 'off';
   return hasClosed(day, now) ? unkeptStatus : 'pending';

@@ -1,6 +1,6 @@
 import { sumBy } from './collections.js';
 import { addDays, countDaysBetween, type LocalDate } from './dates.js';
-import { getDayStatus, hasClosed, type DayStatus, type ScorableDay } from './days.js';
+import { getDayStatus, hasClosed, isExcused, type DayStatus, type ScorableDay } from './days.js';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -49,11 +49,6 @@ export const scoreDaily: ScoringRule = (storedDays, _roundStartDate, now) => {
   const keptCount = filterByStatus(days, 'kept').length;
   return { days, weeks: [], keptCount, missCount: missedDates.length, missedDates };
 };
-
-/** A check-in that was made before the vote's result, and synced after it, makes its date due again. */
-function isExcused(day: ScorableDay): boolean {
-  return day.offReason === 'excused' && day.checkIn === null;
-}
 
 function isDue(day: ScorableDay): boolean {
   return day.offReason === null || (day.offReason === 'excused' && !isExcused(day));

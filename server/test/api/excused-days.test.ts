@@ -12,7 +12,14 @@ import {
   startPact,
   WORKOUT,
 } from '../support/pacts.js';
-import { listInboxItems, requestDayOff, sendDayOffVote, sendUndo } from '../support/requests.js';
+import {
+  listInboxItems,
+  openChallenge,
+  requestDayOff,
+  sendDayOffVote,
+  sendUndo,
+  sendVote,
+} from '../support/requests.js';
 import { setTime, settleAt, setUpServer } from '../support/server.js';
 
 setUpServer();
@@ -81,6 +88,15 @@ test('a date that was kept during the vote stays kept', async () => {
   await sendCheckIn(friend, round).expect(200);
   await sendDayOffVote(owner, request, 'yes').expect(200);
   expect(await listStatuses(friend, pact)).toEqual(['kept', 'off']);
+});
+
+test('an approved date whose check-in is rejected is off', async () => {
+  const { owner, friend, pact, round } = await startPact({ roundDays: 1 });
+  const request = await requestDayOff(friend, round, ['2027-01-11']);
+  const { body: checkIn } = await sendCheckIn(friend, round).expect(200);
+  await sendDayOffVote(owner, request, 'yes').expect(200);
+  await sendVote(owner, await openChallenge(owner, checkIn), 'no').expect(200);
+  expect(await listStatuses(friend, pact)).toEqual(['off']);
 });
 
 test('an approved date with a check-in has the offReason excused', async () => {

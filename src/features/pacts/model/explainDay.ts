@@ -52,7 +52,8 @@ function explainMissedDay({ pact, day }: DayContext): string[] {
 
 function getReasons(context: DayContext, state: DayState): string[] {
   const { day, now } = context;
-  if (day.checkIn?.status === 'rejected') return [t('pactDetail.day.rejected')];
+  if (day.checkIn?.status === 'rejected' && day.status !== 'off')
+    return [t('pactDetail.day.rejected')];
   switch (state) {
     case 'kept':
       return explainKeptDay(context);
