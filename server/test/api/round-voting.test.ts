@@ -117,6 +117,19 @@ test('a recap that a vote leaves unchanged is announced once', async () => {
   expect(await listInboxItems(friend, 'recap_revised')).toEqual([]);
 });
 
+test('a late sync counts while the recap is back in voting', async () => {
+  const { owner, friend, round } = await startPact({ roundDays: 1 });
+  setTime('2027-01-11T20:00:00Z');
+  const { body: checkIn } = await sendCheckIn(owner, round).expect(200);
+  await settleAt(round.endsAt);
+  await openChallenge(friend, checkIn);
+  await sendCheckIn(friend, round, { checkedInAt: '2027-01-11T21:00:00Z' }).expect(200);
+  expect(await getRecap(owner, round)).toMatchObject({
+    round: { state: 'voting' },
+    outcome: 'nobody',
+  });
+});
+
 test('the next round can start during voting', async () => {
   const { owner, pact } = await endWithChallenge();
   expect((await sendRoundStart(owner, pact)).body).toMatchObject({ index: 2, state: 'active' });

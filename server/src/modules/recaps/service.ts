@@ -30,7 +30,7 @@ async function listResults(
   }
   return (await scoreParticipants(database, round, now)).map((participant) => ({
     ...participant,
-    misses: participant.storedMisses ?? describeMisses(participant.scorecard),
+    misses: describeMisses(participant.scorecard),
   }));
 }
 

@@ -20,7 +20,7 @@ import { listScoringDaysByParticipant, type ScoringDay } from './score-queries.j
 export interface ScoredParticipant extends Participant {
   /** Computed from the days and check-ins as they are now. */
   scorecard: Scorecard<ScoringDay>;
-  /** What counts in the standings: the stored score once there is one. */
+  /** What counts in the standings: a former member's stored score, and everyone's from the recap on. */
   score: Score;
 }
 
@@ -41,10 +41,13 @@ export async function scoreParticipants(
   const range = { startDate: getLaterDate(round.startDate, fromDate), endDate: round.endDate };
   const daysByParticipant = await listScoringDaysByParticipant(database, round.id, range);
   const { scoreDays } = getHabitRules(round.habit);
+  // A round that has returned to voting has stored scores, which a late sync does not update.
+  const isProvisional = round.state === 'active' || round.state === 'voting';
   return participants.map((participant) => {
     const days = daysByParticipant.get(participant.participantId) ?? [];
     const scorecard = scoreDays(days, round.startDate, now);
-    return { ...participant, scorecard, score: participant.storedScore ?? toScore(scorecard) };
+    const storedScore = isProvisional && participant.person ? null : participant.storedScore;
+    return { ...participant, scorecard, score: storedScore ?? toScore(scorecard) };
   });
 }
 
@@ -62,7 +65,10 @@ function computeTreaters(scores: ParticipantScore[]): { outcome: string; treater
 export async function storeScores(change: Change, round: RoundRecord): Promise<void> {
   const { transaction, now } = change;
   const participants = await scoreParticipants(transaction, round, now);
-  const oldScores = participants.map(({ participantId, score }) => ({ participantId, ...score }));
+  const oldScores = participants.map(({ participantId, storedScore, score }) => ({
+    participantId,
+    ...(storedScore ?? score),
+  }));
   const newScores = participants.map(({ participantId, person, score, scorecard }) => ({
     participantId,
     ...(person ? { ...toScore(scorecard), misses: describeMisses(scorecard) } : score),
