@@ -145,6 +145,13 @@ test('a finished recap is unchanged but for the former member', async () => {
   });
 });
 
+test("the grid no longer holds a former member's time zone", async () => {
+  const { owner, friend, pact } = await startPact();
+  await friend.patch('/me', { timeZone: 'America/Chicago' });
+  await friend.delete('/me');
+  expect(JSON.stringify(await owner.get(`/pacts/${pact.id}`))).not.toContain('America/Chicago');
+});
+
 test('a deletion mid-round adds no miss to anyone', async () => {
   const { owner, friend, round } = await startPact({ roundDays: 3 });
   await keepDays(friend, round, [11]);

@@ -99,7 +99,8 @@ export function listLastDays(
     database,
     `SELECT DISTINCT date, time_zone AS "timeZone", closes_at AS "closesAt"
      FROM participants JOIN round_days ON round_days.participant_id = participants.id
-     WHERE participants.round_id = $1 AND round_days.date = $2`,
+     WHERE participants.round_id = $1 AND round_days.date = $2
+       AND round_days.user_id IS NOT NULL`,
     [round.id, round.endDate],
   );
 }

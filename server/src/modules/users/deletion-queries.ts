@@ -19,8 +19,11 @@ const DELETION_STATEMENTS = [
      ORDER BY status <> 'active', joined_at, user_id LIMIT 1), $1)
    WHERE owner_id = $1`,
   'DELETE FROM pacts WHERE owner_id = $1',
-  // Without their check-ins, the days would read as missed.
-  `UPDATE round_days SET off_reason = 'not_member', holiday_name = NULL WHERE user_id = $1`,
+  // Without their check-ins, the days would read as missed. Their windows would show where they were.
+  `UPDATE round_days SET off_reason = 'not_member', holiday_name = NULL, time_zone = 'UTC',
+     opens_at = date::timestamp AT TIME ZONE 'UTC',
+     closes_at = (date + time '23:59:59.999') AT TIME ZONE 'UTC', target_at = NULL
+   WHERE user_id = $1`,
   'UPDATE participants SET has_left = true, misses = NULL WHERE user_id = $1',
   `UPDATE polls SET reason = '' WHERE opened_by = $1`,
   `UPDATE reports SET details = '' WHERE reporter_id = $1`,
