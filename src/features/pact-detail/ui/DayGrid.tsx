@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { useNamedRows } from '@/features/pact-types/model/useNamedRows';
 import type { PactDetail, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
@@ -17,6 +18,7 @@ import {
   getWeekDates,
   listWeekStartDates,
 } from '../model/gridLayout';
+import { useGridHeading } from '../model/useGridHeading';
 import { usePrefetchedGridWeek } from '../model/useGridWeek';
 import { GridLine } from './GridLine';
 import { GridRows } from './GridRows';
@@ -30,6 +32,7 @@ type Props = {
 
 export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
   const [selectedStartDate, setSelectedStartDate] = useState<string>();
+  const heading = useGridHeading(useNamedRows(detail.grid).map(({ name }) => name));
   const today = toDateString(now);
   const weekStartDate = selectedStartDate ?? getNearestWeekStartDate(round, today);
   const dates = getWeekDates(weekStartDate);
@@ -59,7 +62,7 @@ export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
   return (
     <Card isFlush style={styles.card}>
       <Row gap="xs" style={styles.titleRow}>
-        <Column fill>
+        <Column fill style={styles.title}>
           <Text variant="label" role="heading">
             {dates.includes(today) ? t('pactDetail.grid.thisWeek') : describeDateRange(dates)}
           </Text>
@@ -81,10 +84,11 @@ export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
           </>
         )}
       </Row>
-      <GridLine dates={dates} renderCell={renderWeekday} />
+      <GridLine heading={heading} dates={dates} renderCell={renderWeekday} />
       <GridRows
         detail={detail}
         round={round}
+        heading={heading}
         weekStartDate={weekStartDate}
         now={now}
         onOpenSheet={onOpenSheet}
@@ -95,5 +99,6 @@ export function DayGrid({ detail, round, now, onOpenSheet }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 2, paddingBottom: 6 },
+  title: { paddingVertical: space.sm },
   titleRow: { minHeight: MIN_TOUCH_SIZE, paddingLeft: space.lg, paddingRight: space.xs },
 });

@@ -3,22 +3,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/shared/theme/metrics';
 
-import { useGridHeading } from '../model/useGridHeading';
+import type { GridHeading } from '../model/useGridHeading';
 
 type Props = {
-  heading?: ReactNode;
+  heading: GridHeading;
   dates: readonly string[];
   renderCell: (date: string) => ReactNode;
+  /** The heading's content. */
+  children?: ReactNode;
 };
 
 /** One line of the day grid. The cells share all the width that the heading leaves. */
-export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
-  const { width } = useGridHeading();
-  const isInline = width !== null;
+export function GridLine({ heading, dates, renderCell, children }: Props): ReactNode {
+  const isInline = heading.layout !== 'stacked';
   return (
     <View style={isInline && styles.line}>
-      {isInline && <View style={{ width }}>{heading}</View>}
-      {!isInline && heading && <View style={styles.stackedHeading}>{heading}</View>}
+      {isInline && <View style={{ width: heading.width }}>{children}</View>}
+      {!isInline && children && <View style={styles.stackedHeading}>{children}</View>}
       <View style={[styles.line, isInline && styles.fill]}>
         {dates.map((date) => (
           <View key={date} style={styles.fill}>
@@ -33,5 +34,5 @@ export function GridLine({ heading, dates, renderCell }: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  stackedHeading: { paddingTop: space.sm },
+  stackedHeading: { paddingTop: space.sm, paddingRight: space.md },
 });

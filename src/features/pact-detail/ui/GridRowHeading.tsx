@@ -7,13 +7,17 @@ import { t } from '@/shared/i18n/i18n';
 import { space } from '@/shared/theme/metrics';
 import { Text } from '@/shared/ui/Text';
 
-import { useGridHeading } from '../model/useGridHeading';
+import type { GridHeading } from '../model/useGridHeading';
 
-type Props = { row: GridRow; name: string };
+type Props = { row: GridRow; name: string; layout: GridHeading['layout'] };
 
 /** A screen reader hears the member's totals here, before the seven days. */
-export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props): ReactNode {
-  const { width, isNameBelowAvatar } = useGridHeading();
+export const GridRowHeading = memo(function GridRowHeading({
+  row,
+  name,
+  layout,
+}: Props): ReactNode {
+  const isNameBelowAvatar = layout === 'belowAvatar';
   const { person, hasLeft, keptCount, missCount } = row;
   const labelKey = hasLeft ? 'pactDetail.grid.formerRow' : 'pactDetail.grid.row';
   return (
@@ -26,9 +30,9 @@ export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props)
       <PetAvatar species={person?.species ?? null} size={24} isMuted={hasLeft} />
       <View style={styles.name}>
         <Text
-          variant={width === null ? 'bodyStrong' : 'captionStrong'}
+          variant={layout === 'stacked' ? 'bodyStrong' : 'captionStrong'}
           tone={hasLeft ? 'neutral' : undefined}
-          numberOfLines={1}
+          numberOfLines={layout === 'stacked' ? 2 : 1}
         >
           {name}
         </Text>
@@ -44,6 +48,6 @@ export const GridRowHeading = memo(function GridRowHeading({ row, name }: Props)
 
 const styles = StyleSheet.create({
   wide: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: 10 },
-  narrow: { alignItems: 'center', paddingLeft: space.xs, paddingVertical: space.xs },
+  narrow: { alignItems: 'center', paddingLeft: 2, paddingVertical: space.xs },
   name: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -13,6 +13,7 @@ import { Column } from '@/shared/ui/Stack';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
 import { COLLAPSED_ROW_COUNT, getWeekDates, sortGridRows } from '../model/gridLayout';
+import type { GridHeading } from '../model/useGridHeading';
 import { useGridWeek } from '../model/useGridWeek';
 import { GridRowsSkeleton } from './GridSkeleton';
 import { MemberWeek } from './MemberWeek';
@@ -20,12 +21,20 @@ import { MemberWeek } from './MemberWeek';
 type Props = {
   detail: PactDetail;
   round: Round;
+  heading: GridHeading;
   weekStartDate: string;
   now: Date;
   onOpenSheet: SetDetailSheet;
 };
 
-export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Props): ReactNode {
+export function GridRows({
+  detail,
+  round,
+  heading,
+  weekStartDate,
+  now,
+  onOpenSheet,
+}: Props): ReactNode {
   const userId = useUserId();
   const isOffline = useIsOffline();
   const { rows, query } = useGridWeek(detail, round, weekStartDate);
@@ -54,6 +63,7 @@ export function GridRows({ detail, round, weekStartDate, now, onOpenSheet }: Pro
             key={row.participantId}
             detail={detail}
             row={row}
+            heading={heading}
             dates={dates}
             now={now}
             onOpenSheet={onOpenSheet}

@@ -10,6 +10,7 @@ import { getPersonName } from '@/shared/text/getPersonName';
 import { Column } from '@/shared/ui/Stack';
 
 import type { SetDetailSheet } from '../model/DetailSheet';
+import type { GridHeading } from '../model/useGridHeading';
 import { DayMark } from './DayMark';
 import { GridCell } from './GridCell';
 import { GridLine } from './GridLine';
@@ -18,12 +19,13 @@ import { GridRowHeading } from './GridRowHeading';
 type Props = {
   detail: PactDetail;
   row: GridRow;
+  heading: GridHeading;
   dates: readonly string[];
   now: Date;
   onOpenSheet: SetDetailSheet;
 };
 
-export function MemberWeek({ detail, row, dates, now, onOpenSheet }: Props): ReactNode {
+export function MemberWeek({ detail, row, heading, dates, now, onOpenSheet }: Props): ReactNode {
   const { pact, dayOffRequests } = detail;
   const name = getPersonName(row.person, useUserId());
 
@@ -50,8 +52,11 @@ export function MemberWeek({ detail, row, dates, now, onOpenSheet }: Props): Rea
     );
   }
 
-  const heading = <GridRowHeading row={row} name={name} />;
-  return <GridLine heading={heading} dates={dates} renderCell={renderCell} />;
+  return (
+    <GridLine heading={heading} dates={dates} renderCell={renderCell}>
+      <GridRowHeading row={row} name={name} layout={heading.layout} />
+    </GridLine>
+  );
 }
 
 const styles = StyleSheet.create({
