@@ -1,6 +1,6 @@
 import { buildTerms } from '@test/builders';
 
-import { describeDays, getRuleSentences } from './describeTerms';
+import { describeDays, getRuleSentences, getScheduleFacts } from './describeTerms';
 
 test.each([
   [[0, 1, 2, 3, 4, 5, 6], 'Every day'],
@@ -9,6 +9,12 @@ test.each([
   [[0, 1, 4], 'Mon, Thu, Sun'],
 ])('days %j read as "%s"', (days, expected) => {
   expect(describeDays(days)).toBe(expected);
+});
+
+test('the days of a workout pact read as "Any day"', () => {
+  const habit = { type: 'workout', weeklyTarget: 3, targetMinutes: 30 } as const;
+  const facts = getScheduleFacts(buildTerms({ habit, days: [0, 1, 2, 3, 4, 5, 6] }));
+  expect(facts).toContainEqual(expect.objectContaining({ name: 'Days', value: 'Any day' }));
 });
 
 test('the rules of a no-money pact never say owes or treats', () => {

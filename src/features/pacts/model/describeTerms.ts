@@ -27,9 +27,12 @@ export function describeDays(days: readonly number[]): string {
 
 /** What to do and when. */
 export function getScheduleFacts({ habit, days, holidayRegion }: Terms): Fact[] {
+  const { getFacts, hasRestDays } = getPactType(habit.type);
+  const isAnyDay = hasRestDays && days.length === WEEKDAYS_FROM_MONDAY.length;
+  const daysValue = isAnyDay ? t('pactTypes.anyDay') : describeDays(days);
   const facts: Fact[] = [
-    ...getPactType(habit.type).getFacts(habit),
-    { icon: 'calendar-outline', name: t('pacts.facts.days'), value: describeDays(days) },
+    ...getFacts(habit),
+    { icon: 'calendar-outline', name: t('pacts.facts.days'), value: daysValue },
   ];
   if (holidayRegion !== null) {
     const value = t('pacts.facts.holidaysOff', { region: holidayRegion });
