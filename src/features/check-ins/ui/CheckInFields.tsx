@@ -21,6 +21,8 @@ type Props = {
   photoDraft: PhotoDraft;
   onSubmit: (details: CheckInDetails) => void;
   onClose: () => void;
+  /** The choice of seal. It is left out when the day cannot be sealed. */
+  children: ReactNode;
 };
 
 /** The ways to check in: from health data where the round allows it, and the type's own form. */
@@ -31,6 +33,7 @@ export function CheckInFields({
   photoDraft,
   onSubmit,
   onClose,
+  children,
 }: Props): ReactNode {
   const { habit } = pact.terms;
   const { acceptsPhotos, CheckInForm = OneTapForm } = getPactType(habit.type);
@@ -38,6 +41,7 @@ export function CheckInFields({
   const hasHealthCheckIns = pact.round?.hasHealthCheckIns;
   return (
     <>
+      {!isLate && children}
       {healthRule && hasHealthCheckIns && (
         <HealthOffer
           pactId={pact.id}
@@ -45,7 +49,9 @@ export function CheckInFields({
           day={day}
           isLate={isLate}
           onAccept={(result) => onSubmit({ ...result, source: 'health' })}
-        />
+        >
+          {isLate && children}
+        </HealthOffer>
       )}
       {isLate ? (
         <Button title={t('common.close')} variant="outlined" onPress={onClose} />

@@ -5,6 +5,7 @@ import { getPactPresentation } from '@/features/pacts/model/getPactPresentation'
 import { usePhotoDraft } from '@/features/photos/model/usePhotoDraft';
 import type { Pact } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { formatWeekday, toDateString } from '@/shared/time/format';
 import { useNow } from '@/shared/time/useNow';
 import { Button } from '@/shared/ui/Button';
@@ -27,12 +28,14 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
   const now = useNow();
   const { action, badge, today } = getPactPresentation(pact, now);
   const isLate = action === 'lateCheckIn';
+  const isTextLarge = useIsTextLarge();
   const seals = useAvailableSeals();
   const [seal, setSeal] = useState(defaultSeal);
   const photoDraft = usePhotoDraft();
   const { isSubmitted, submitCheckIn } = useSubmitCheckIn(pact, photoDraft.state);
   const keptCheckIn = !isSubmitted && today?.state === 'kept' ? today.day.checkIn : null;
   const weekday = formatWeekday(today?.day.date ?? toDateString(now));
+  const formTitleKey = isLate ? 'checkIns.lateTitle' : 'checkIns.title';
 
   function renderContent(): ReactNode {
     if (keptCheckIn) {
@@ -48,24 +51,23 @@ export function CheckInSheet({ pact, onClose }: Props): ReactNode {
       );
     }
     return (
-      <>
-        <SealPreview seal={seal} />
+      <CheckInFields
+        pact={pact}
+        day={today.day}
+        isLate={isLate}
+        photoDraft={photoDraft}
+        onSubmit={(details) => submitCheckIn(today.day, seal, details)}
+        onClose={onClose}
+      >
+        {!isTextLarge && <SealPreview seal={seal} />}
         <SealPicker seals={seals} value={seal} onChange={setSeal} />
-        <CheckInFields
-          pact={pact}
-          day={today.day}
-          isLate={isLate}
-          photoDraft={photoDraft}
-          onSubmit={(details) => submitCheckIn(today.day, seal, details)}
-          onClose={onClose}
-        />
-      </>
+      </CheckInFields>
     );
   }
 
   return (
     <Sheet
-      title={t(keptCheckIn ? 'undo.keptTitle' : 'checkIns.title', { weekday })}
+      title={t(keptCheckIn ? 'undo.keptTitle' : formTitleKey, { weekday })}
       subtitle={t('checkIns.subtitle', { title, status: badge.text })}
       accessory={today && DayAccessory && <DayAccessory pact={pact} day={today.day} />}
       onClose={onClose}

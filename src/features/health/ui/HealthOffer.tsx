@@ -21,10 +21,12 @@ type Props = {
   /** True once the window has closed, when no manual check-in is left. */
   isLate: boolean;
   onAccept: (result: HealthResult) => void;
+  /** Drawn above a finding that can be checked in. */
+  children?: ReactNode;
 };
 
 /** Offers to fill in a check-in from health data, or says why it cannot. */
-export function HealthOffer({ pactId, rule, day, isLate, onAccept }: Props): ReactNode {
+export function HealthOffer({ pactId, rule, day, isLate, onAccept, children }: Props): ReactNode {
   const { name, openSettings } = useAdapters().health;
   const query = useHealthQuery(['finding', pactId, day.date], (health) =>
     rule.readFinding(health, day),
@@ -38,7 +40,12 @@ export function HealthOffer({ pactId, rule, day, isLate, onAccept }: Props): Rea
 
   if (query.isPending) return <Skeleton height={66} />;
   if (query.data) {
-    return <FindingCard finding={query.data} isPrimary={isLate} onAccept={onAccept} />;
+    return (
+      <>
+        {query.data.result && children}
+        <FindingCard finding={query.data} isPrimary={isLate} onAccept={onAccept} />
+      </>
+    );
   }
 
   switch (query.permission) {

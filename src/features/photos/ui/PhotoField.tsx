@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
@@ -21,6 +22,7 @@ type Props = { draft: PhotoDraft };
 /** The "Add a photo" row of the check-in sheet. */
 export function PhotoField({ draft }: Props): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { state, showSources, pickPhoto, removePhoto } = draft;
 
   if (state.status === 'picked') {
@@ -64,9 +66,10 @@ export function PhotoField({ draft }: Props): ReactNode {
           <Text variant="paragraph" style={styles.title}>
             {t('photos.add')}
           </Text>
-          {isPicking ? (
+          {isPicking && (
             <ActivityIndicator color={colors.textMuted} aria-label={t('common.loading')} />
-          ) : (
+          )}
+          {!isPicking && !isTextLarge && (
             <Text variant="caption" tone="neutral">
               {t('photos.optional')}
             </Text>
