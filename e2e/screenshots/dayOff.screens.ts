@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { captureSection } from '../steps/captureStates';
 import { pressButton } from '../steps/checkIn';
 import { requestDayOff, voteOnDayOff } from '../steps/dayOff';
 import { captureState } from '../support/captureState';
@@ -19,8 +20,10 @@ test('asking for a day off', async ({ server, clock, openPhone }) => {
   await page.getByRole('checkbox', { name: 'Today' }).click();
   await captureState(page, 'day-off-form');
   await pressButton(page, 'Ask for 2 days off');
+  await expect(page.getByRole('textbox')).toBeFocused();
   await captureState(page, 'day-off-form-invalid');
   await pressButton(page, 'Feeling ill');
+  await captureSection(page, 'What happens next', 'day-off-form-next-steps');
   await pressButton(page, 'Ask for 2 days off');
   await expect(page.getByText('Your friends are voting')).toBeVisible();
   await captureState(page, 'day-off-own');
@@ -75,7 +78,7 @@ test('voting on a day off', async ({ server, clock, openPhone }) => {
   await expect(page.getByText('Joon asks for time off')).toBeVisible();
   await captureState(page, 'day-off-inbox');
   await phone.restart(`/pact/${pact.id}/day-off`);
-  await expect(page.getByText('No day to ask for')).toBeVisible();
+  await expect(page.getByText('No days to take off')).toBeVisible();
   await captureState(page, 'day-off-empty');
 });
 

@@ -95,5 +95,5 @@ test('keeps the reason after the screen closes', async () => {
 
 test('explains when no date can be requested', async () => {
   await renderApp(PATH);
-  expect(await screen.findByText('No day to ask for')).toBeOnTheScreen();
+  expect(await screen.findByText('No days to take off')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ type Props<Values extends FieldValues> = Omit<TextFieldProps, 'value' | 'error'>
   findError?: (text: string) => string | undefined;
 };
 
-/** A text field bound to react-hook-form, which enforces `characterLimit`. */
+/** A text field bound to react-hook-form, which enforces `characterLimit` and focuses it when invalid. */
 export function FormTextField<Values extends FieldValues>({
   control,
   name,
@@ -22,8 +22,8 @@ export function FormTextField<Values extends FieldValues>({
   findError,
   ...fieldProps
 }: Props<Values>): ReactNode {
-  function validateText(value: string): string | undefined {
-    const text = value.trim();
+  function validateText(rawText: string): string | undefined {
+    const text = rawText.trim();
     if (text === '') return requiredMessage;
     const { characterLimit } = fieldProps;
     if (characterLimit !== undefined && countCharacters(text) > characterLimit) {
@@ -33,10 +33,12 @@ export function FormTextField<Values extends FieldValues>({
   }
 
   const { field, fieldState } = useController({ control, name, rules: { validate: validateText } });
+  const { ref, value, onChange } = field;
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
       error={fieldState.error?.message}
       {...fieldProps}
     />

@@ -18,6 +18,7 @@ export type TextFieldProps = Omit<TextInputProps, 'value' | 'onFocus' | 'onBlur'
   error?: string;
   /** Shows a counter of user-perceived characters. Longer text is kept, for the form to refuse. */
   characterLimit?: number;
+  ref?: (input: unknown) => void;
 };
 
 export function TextField({
