@@ -7,10 +7,10 @@ import { useAndroidBackButton } from '../navigation/useAndroidBackButton';
 import { useScreenBlur } from '../navigation/useScreenBlur';
 import { GUTTER, space } from '../theme/metrics';
 import { AccessibilityLayer } from './AccessibilityLayer';
-import { AdaptiveRow } from './AdaptiveRow';
 import { IsInsideSheetContext } from './IsInsideSheetContext';
 import { useRegisterOpenSheet } from './openSheets';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { useFocusedInputScroll } from './useFocusedInputScroll';
 
@@ -85,14 +85,15 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: Math.max(insets.bottom + space.sm, space.lg) }]}
         >
-          <AdaptiveRow trailing={accessory}>
-            <View ref={headingRef} accessible>
+          <Row gap="md">
+            <View ref={headingRef} accessible style={styles.heading}>
               <Text variant="title" role="heading">
                 {title}
               </Text>
               {subtitle !== undefined && <Text tone="neutral">{subtitle}</Text>}
             </View>
-          </AdaptiveRow>
+            {accessory}
+          </Row>
           <IsInsideSheetContext value>{children}</IsInsideSheetContext>
         </AccessibilityLayer>
       </BottomSheetScrollView>
@@ -102,4 +103,5 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: Props):
 
 const styles = StyleSheet.create({
   content: { gap: space.lg, paddingHorizontal: GUTTER, paddingTop: space.sm },
+  heading: { flex: 1 },
 });
