@@ -69,7 +69,7 @@ test('"I slipped" takes the check-in back, and the pet answers', async ({
   await checkIn(mina, pact);
   const { page } = await openPhone({ user: mina, path: `/pact/${pact.id}` });
 
-  await page.getByRole('button', { name: /^Kept at .* · I slipped$/ }).click();
+  await page.getByRole('button', { name: /^Kept at .* · Slipped\?$/ }).click();
   await pressButton(page, 'Yes, I slipped');
 
   await expect(page.getByRole('dialog', { name: 'Mochi is right here' })).toBeVisible();

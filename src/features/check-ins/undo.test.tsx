@@ -106,7 +106,7 @@ test('an undo from another device reopens the day', async () => {
 });
 
 describe('a refused undo', () => {
-  const REASON = /is still there\. Someone asked for a vote/;
+  const REASON = /is still there\. .* up for a vote/;
 
   beforeEach(async () => {
     const app = await undoOffline();

@@ -41,7 +41,7 @@ export function UndoSheet({ pact, onClose }: Props): ReactNode {
   if (hasSlipped) return <SlipAnswerSheet pactTitle={pact.terms.title} onClose={onClose} />;
   if (!offer) {
     return (
-      <Sheet title={pact.terms.title} onClose={onClose}>
+      <Sheet title={t('undo.unavailableTitle')} subtitle={pact.terms.title} onClose={onClose}>
         <Notice icon="lock-closed-outline" text={t('undo.unavailable')} />
         <Button variant="outlined" title={t('common.done')} onPress={onClose} />
       </Sheet>

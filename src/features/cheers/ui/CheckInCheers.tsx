@@ -21,6 +21,8 @@ import { CheerMessage } from './CheerMessage';
 type Props = {
   item: FeedItem;
   canCheer: boolean;
+  /** Takes the position of the cheer buttons on the viewer's own check-in. */
+  undoButton: ReactNode;
   /** Drawn at the end of the row of buttons. */
   menuButton: ReactNode;
   onWriteCheer: (target: CheerTarget) => void;
@@ -33,6 +35,7 @@ const COLLAPSED_MESSAGE_COUNT = 3;
 export function CheckInCheers({
   item,
   canCheer,
+  undoButton,
   menuButton,
   onWriteCheer,
   onOpenCheerMenu,
@@ -53,6 +56,7 @@ export function CheckInCheers({
     <>
       <Row>
         <Row fill wrap style={styles.buttons}>
+          {undoButton}
           {canCheer && (
             <>
               <PillButton

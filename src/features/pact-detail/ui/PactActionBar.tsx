@@ -25,9 +25,8 @@ export function PactActionBar({ pact, now }: Props): ReactNode {
 
   function getPrimaryButton(): ButtonProps {
     if (undoOffer) {
-      const undoAction = t(`undo.${undoOffer.kind}.action`);
       return {
-        title: t('undo.statusWithAction', { status: badge.text, action: undoAction }),
+        title: t(`undo.${undoOffer.kind}.statusAction`, { status: badge.text }),
         variant: 'tinted',
         onPress: () => openUndoSheet(pact.id),
       };

@@ -40,7 +40,8 @@ export const PactFeedEntry = memo(function PactFeedEntry(props: Props): ReactNod
       <CheckInCheers
         item={item}
         canCheer={canCheer}
-        menuButton={undoButton ?? menuButton}
+        undoButton={undoButton}
+        menuButton={menuButton}
         onWriteCheer={(target) => onOpenSheet({ kind: 'cheer', target })}
         onOpenCheerMenu={(cheer) => onOpenSheet({ kind: 'cheerMenu', cheer })}
       />
