@@ -7,6 +7,7 @@ import {
   openCheckInSheet,
   pressButton,
 } from '../steps/checkIn';
+import { captureSection } from '../steps/captureStates';
 import { captureState } from '../support/captureState';
 import { test } from '../support/fixtures';
 import { createRunningPact } from '../support/runningPact';
@@ -25,10 +26,10 @@ test('wake', async ({ server, clock, openPhone }) => {
 
   await clock.set('2027-01-20T06:52:00-05:00');
   await expect(page.getByText('Time left to check in')).toBeVisible();
-  await captureState(page, 'wake-open');
+  await captureSection(page, 'Time left to check in', 'wake-open');
 
   await checkInToPact(page, 'wake');
-  await captureState(page, 'wake-kept');
+  await captureSection(page, 'Next check-in opens in', 'wake-kept');
 });
 
 test('quit', async ({ server, clock, openPhone }) => {
@@ -77,7 +78,7 @@ test('workout', async ({ server, clock, openPhone }) => {
   await captureState(page, 'workout-met');
 
   await pressButton(page, 'Earlier workouts');
-  await captureState(page, 'workout-past-week');
+  await captureSection(page, 'Week 1 of 2', 'workout-past-week');
 });
 
 test('weight form', async ({ server, openPhone }) => {

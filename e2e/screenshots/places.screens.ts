@@ -30,7 +30,7 @@ test('place picker', async ({ server, clock, openPhone }) => {
   await pressButton(picker, 'Save pin');
   await captureState(page, 'place-picker-error');
 
-  await pressButton(picker, 'Use my position');
+  await pressButton(picker, 'Use my location');
   await picker.getByLabel(/^Grid with your pin/).tap({ position: { x: 140, y: 130 } });
   await expect(picker.getByLabel('Coordinates')).toHaveValue(/, -73\.9833/);
   await captureState(page, 'place-picker');
@@ -61,7 +61,7 @@ test('arrival', async ({ server, clock, openPhone }) => {
 
   await page.context().setGeolocation(null);
   await pressButton(sheet, 'Try again');
-  await expect(sheet.getByText('No position yet')).toBeVisible();
+  await expect(sheet.getByText('Can’t find you yet')).toBeVisible();
   await captureState(page, 'arrival-no-fix');
 });
 

@@ -7,15 +7,18 @@ import { Banner } from '@/shared/ui/Banner';
 import type { HelpRequest } from '../api/helpApi';
 import { openHelpRequest } from '../model/openHelpRequest';
 
-type Props = { request: HelpRequest };
+type Props = { request: HelpRequest; hidesPactTitle?: boolean };
 
-export function HelpBanner({ request }: Props): ReactNode {
+export function HelpBanner({ request, hidesPactTitle }: Props): ReactNode {
   const { displayName: name, species } = request.person;
   return (
     <Banner
       tone="teal"
       leading={<PetAvatar species={species} size={28} />}
-      text={t('help.banner', { name, title: request.pact.title })}
+      text={t(hidesPactTitle ? 'help.answerTitle' : 'help.banner', {
+        name,
+        title: request.pact.title,
+      })}
       emphasis={name}
       actionTitle={t('help.answer')}
       onPress={() => openHelpRequest(request)}

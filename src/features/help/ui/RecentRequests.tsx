@@ -10,7 +10,6 @@ import { Button } from '@/shared/ui/Button';
 import { EmphasisText } from '@/shared/ui/EmphasisText';
 import { Icon } from '@/shared/ui/Icon';
 import { RowGroup } from '@/shared/ui/RowGroup';
-import { Section } from '@/shared/ui/Section';
 import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -38,7 +37,7 @@ function RequestRow({ request, now }: { request: HelpRequest; now: Date }): Reac
     >
       <PetAvatar species={person.species} size={40} />
       <Column fill>
-        <Text variant="label">{title}</Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" tone="neutral">
           {caption}
         </Text>
@@ -64,25 +63,27 @@ export function RecentRequests({ requests, now }: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRequests = isExpanded ? requests : requests.slice(0, COLLAPSED_REQUEST_COUNT);
   return (
-    <Section title={t('help.recent')}>
-      <RowGroup>
-        {visibleRequests.map((request) => (
-          <RequestRow key={request.id} request={request} now={now} />
-        ))}
-        {visibleRequests.length < requests.length && (
-          <Button
-            variant="plain"
-            size="medium"
-            title={t('help.showAll', { count: requests.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      <Text variant="label" role="heading" style={styles.title}>
+        {t('help.recent')}
+      </Text>
+      {visibleRequests.map((request) => (
+        <RequestRow key={request.id} request={request} now={now} />
+      ))}
+      {visibleRequests.length < requests.length && (
+        <Button
+          variant="plain"
+          size="medium"
+          title={t('help.showAll', { count: requests.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: 14 },
+  title: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.lg },
   reply: { marginTop: space.xs },
 });

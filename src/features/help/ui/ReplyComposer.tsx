@@ -19,8 +19,8 @@ type Props = { request: HelpRequest; onSend: (content: ReplyContent) => void };
 
 const READY_REPLIES = [
   { key: 'strong', seal: '💪' },
-  { key: 'here', seal: '🤝' },
   { key: 'wave', seal: '🌊' },
+  { key: 'here', seal: '🤝' },
   { key: 'walk', seal: '🐾' },
 ] as const;
 

@@ -65,7 +65,12 @@ export function NudgeRow({ targets }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: space.lg, paddingTop: space.md },
-  chips: { gap: space.sm, padding: space.md, paddingTop: space.sm },
+  chips: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -52,7 +52,7 @@ export function DaySheet({ detail, row, day, now, onChange }: Props): ReactNode 
 
   return (
     <Sheet
-      title={formatDate(day.date, 'EEEE d MMMM')}
+      title={formatDate(day.date, 'EEEE d MMM')}
       subtitle={getPersonName(person, userId)}
       accessory={<PetAvatar species={person?.species ?? null} size={48} />}
       onClose={() => onChange(null)}

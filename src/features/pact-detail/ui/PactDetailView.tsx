@@ -80,6 +80,8 @@ export function PactDetailView({ pact, detail, detailQuery }: Props): ReactNode 
     >
       <FlashList
         testID="pact-detail-list"
+        // A pending member's view has no control, so a hardware keyboard needs the list to take focus.
+        tabIndex={0}
         data={feed.rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}

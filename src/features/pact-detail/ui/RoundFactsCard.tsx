@@ -6,6 +6,7 @@ import { getRoundProgress } from '@/features/pacts/model/getRoundProgress';
 import type { Pact, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { formatDate } from '@/shared/time/format';
 import { Card } from '@/shared/ui/Card';
@@ -38,6 +39,7 @@ function describeProgress(round: Round, now: Date): string {
 
 export function RoundFactsCard({ pact, round, rounds, now, onOpenSheet }: Props): ReactNode {
   const borderColor = useTheme().colors.border;
+  const isStacked = useIsTextLarge();
   const { dayNumber, dayCount } = getRoundProgress(round, now);
   // The rules sheet lists the holidays by name.
   const facts = [
@@ -71,20 +73,25 @@ export function RoundFactsCard({ pact, round, rounds, now, onOpenSheet }: Props)
           </Text>
         </Row>
       </Column>
-      <Row wrap style={[styles.links, { borderColor }]}>
+      <Column style={!isStacked && styles.linkRow}>
         {links.map(({ title, sheet }, index) => (
           <Touchable
             key={sheet.kind}
             label={title}
             onPress={() => onOpenSheet(sheet)}
-            style={[styles.link, index > 0 && styles.dividedLink, { borderColor }]}
+            style={[
+              styles.link,
+              !isStacked && styles.inlineLink,
+              !isStacked && index > 0 && styles.dividedLink,
+              { borderColor },
+            ]}
           >
             <Text variant="bodyStrong" tone="brand" align="center">
               {title}
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </Column>
     </Card>
   );
 }
@@ -92,7 +99,13 @@ export function RoundFactsCard({ pact, round, rounds, now, onOpenSheet }: Props)
 const styles = StyleSheet.create({
   facts: { padding: space.lg, paddingBottom: space.md },
   progressText: { maxWidth: '70%' },
-  links: { gap: 0, alignItems: 'stretch', borderTopWidth: 1 },
-  link: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: space.sm },
+  linkRow: { flexDirection: 'row' },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderTopWidth: 1,
+  },
+  inlineLink: { flex: 1 },
   dividedLink: { borderLeftWidth: 1 },
 });

@@ -30,6 +30,7 @@ export function StepGoalInput({ draft, onAnswer }: AnswerInputProps<'custom'>): 
       />
       <Button
         title={t('pactTypes.custom.stepGoal.none')}
+        variant="outlined"
         onPress={() => onAnswer({ habit: { targetSteps: null } })}
       />
     </Column>

@@ -37,7 +37,7 @@ function renderDeniedSheet(allowManualArrival) {
 test('offers the arrival once the place is pinned', async () => {
   await renderCheckInSheet(buildOntimePact());
   await pressControl('Pin the place');
-  await pressControl('Use my position');
+  await pressControl('Use my location');
   await screen.findByDisplayValue('37.56650, 126.97800');
   await pressControl('Save pin');
   expect(await screen.findByLabelText('I’m here')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ test('explains a failed fix', async () => {
   const location = createFakeLocation();
   location.getPosition.mockRejectedValue(new Error('Timeout.'));
   await tapArrival(location);
-  expect(await screen.findByText('No position yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t find you yet')).toBeOnTheScreen();
 });
 
 test('explains a denial at the prompt', async () => {

@@ -53,7 +53,7 @@ test('changes the scale with the zoom', async () => {
 test('warns that an inaccurate position is approximate', async () => {
   const location = createFakeLocation({ latitude: 37.5, longitude: 127, accuracyMeters: 900 });
   await openPicker({ location });
-  await pressControl('Use my position');
+  await pressControl('Use my location');
   expect(await screen.findByText(/only a rough one/)).toBeOnTheScreen();
 });
 

@@ -27,7 +27,7 @@ export function QuitSection({ detail }: DetailSectionProps<'quit'>): ReactNode {
       {canAskForHelp(pact) && (
         <>
           {selectWaitingRequests(requests, userId, now).map((request) => (
-            <HelpBanner key={request.id} request={request} />
+            <HelpBanner key={request.id} request={request} hidesPactTitle />
           ))}
           <AskForHelpCard pact={pact} />
         </>

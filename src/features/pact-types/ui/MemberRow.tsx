@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Person } from '@/shared/api/types';
 import { PetAvatar } from '@/shared/art/pet/PetAvatar';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { Column, Row } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 
@@ -15,11 +16,12 @@ type Props = {
 };
 
 export function MemberRow({ name, person, caption, label, children }: Props): ReactNode {
+  const isStacked = useIsTextLarge();
   return (
     <Row gap="md" accessible role="listitem" aria-label={label}>
       <PetAvatar species={person?.species ?? null} size={32} />
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {name}
         </Text>
         {caption !== undefined && (
@@ -27,8 +29,9 @@ export function MemberRow({ name, person, caption, label, children }: Props): Re
             {caption}
           </Text>
         )}
+        {isStacked && <Row gap="md">{children}</Row>}
       </Column>
-      {children}
+      {!isStacked && children}
     </Row>
   );
 }

@@ -68,7 +68,9 @@ test('says how many workouts remain', async () => {
 
 test('shows the week of a friend with the earlier shortfall', async () => {
   await renderSection();
-  expect(await screen.findByLabelText(/^Theo, 2 of 3 workouts, 2 short/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Theo, 2 of 3 workouts, 2 earlier misses/),
+  ).toBeOnTheScreen();
 });
 
 test('shows the shortfall of a past week as misses', async () => {

@@ -23,7 +23,7 @@ export function SavingsCard({ detail }: { detail: PactDetail }): ReactNode {
         <SavingsTotal detail={detail} rate={rate} onEdit={openSheet} />
       ) : (
         <>
-          <AdaptiveRow gap="lg" leading={<IconTile icon="wallet" tone="success" size={56} />}>
+          <AdaptiveRow leading={<IconTile icon="wallet" tone="success" />}>
             <Text variant="label">{t('quit.savings.emptyTitle')}</Text>
             <Text tone="neutral">{t('quit.savings.emptyMessage')}</Text>
           </AdaptiveRow>
