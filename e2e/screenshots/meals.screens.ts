@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { Schemas } from '@/shared/api/types';
 
+import { captureSection } from '../steps/captureStates';
 import { pressButton } from '../steps/checkIn';
 import { confirmMealTime, proposeMealTime } from '../steps/recap';
 import { captureState } from '../support/captureState';
@@ -24,9 +25,8 @@ test('picking a meal time', async ({ server, clock, openPhone }) => {
   const { meal } = await joon.api.get<Schemas['Recap']>(`/rounds/${round.id}/recap`);
   for (const { id } of meal.slots) await joon.api.put(`/meal-slots/${id}/pick`);
   await page.getByRole('checkbox').first().click();
-  await page.mouse.wheel(0, 400);
   await expect(page.getByText('2 picks')).toBeVisible();
-  await captureState(page, 'meal-slots');
+  await captureSection(page, 'When shall we eat?', 'meal-slots');
   await pressButton(page, 'Go with Sat 30 Jan, 11:00');
   await captureState(page, 'meal-slot-options');
   await confirmMealTime(page);

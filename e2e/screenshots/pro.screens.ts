@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { STORAGE_KEYS } from '../../dev/browser/controls';
-import { captureLoadingAndError, failRequests } from '../steps/captureStates';
+import { captureLoadingAndError, captureSection, failRequests } from '../steps/captureStates';
 import { chooseOption } from '../steps/newPact';
 import {
   fetchReferrals,
@@ -28,6 +28,7 @@ test('the offer and its outcomes', async ({ server, openPhone }) => {
   const user = await createUser(server, 'Mina');
   const { page, goOffline } = await openPhone({ user, path: '/paywall?benefit=members' });
   await captureText(page, 'Start 7-day free trial', 'paywall');
+  await captureSection(page, 'Yearly', 'paywall-plans');
   await chooseOption(page, 'Restore');
   await captureText(page, 'We found no subscription', 'paywall-nothing-to-restore');
   await setPurchaseOutcome(page, 'cancelled');
