@@ -5,6 +5,7 @@ import { getStakesFact } from '@/features/pacts/model/describeTerms';
 import type { Schemas } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { radius, space } from '@/shared/theme/metrics';
+import { useIsTextLarge } from '@/shared/theme/useIsTextLarge';
 import { useTheme } from '@/shared/theme/useTheme';
 import { Icon } from '@/shared/ui/Icon';
 import { Column, Row } from '@/shared/ui/Stack';
@@ -15,9 +16,12 @@ type Props = { recap: Schemas['Recap'] };
 /** The agreed forfeit, and whether it is due. */
 export function Forfeit({ recap: { pact, outcome } }: Props): ReactNode {
   const { colors, tones } = useTheme();
+  const isTextLarge = useIsTextLarge();
   return (
     <Row accessible gap="md" style={[styles.forfeit, { backgroundColor: colors.surface }]}>
-      <Icon name="restaurant" color={outcome === 'treaters' ? tones.brand.graphic : undefined} />
+      {!isTextLarge && (
+        <Icon name="restaurant" color={outcome === 'treaters' ? tones.brand.graphic : undefined} />
+      )}
       <Column style={styles.text}>
         <Text variant="bodyStrong">{getStakesFact(pact.terms).value}</Text>
         <Text variant="caption" tone="neutral">
