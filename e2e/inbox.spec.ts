@@ -11,7 +11,7 @@ test('an inbox item arrives live and opens its subject', async ({ server, openPh
   await expect(page.getByText('All quiet for now')).toBeVisible();
 
   await requestToJoin(await createUser(server, 'Sora'), pact);
-  await page.getByRole('button', { name: /^Unread: Sora asks to join/ }).click();
+  await page.getByRole('button', { name: /^Unread: Sora asked to join/ }).click();
 
   await expect(page).toHaveURL(`/pact/${pact.id}/requests`);
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, space } from '../theme/metrics';
 import type { Tone } from '../theme/tones';
+import { useIsTextLarge } from '../theme/useIsTextLarge';
 import { useTheme } from '../theme/useTheme';
 import { AdaptiveRow } from './AdaptiveRow';
 import { Icon, type IconName } from './Icon';
@@ -22,9 +23,14 @@ type Props = {
 /** A compact tinted message with an optional action. */
 export function Notice({ icon, text, tone = 'neutral', isAnnounced, action }: Props): ReactNode {
   const { tones } = useTheme();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(isAnnounced ? text : undefined);
   const actionButton = action && (
-    <Touchable label={action.title} onPress={action.onPress} style={styles.action}>
+    <Touchable
+      label={action.title}
+      onPress={action.onPress}
+      style={[styles.action, !isTextLarge && styles.inlineAction]}
+    >
       <Text variant="bodyStrong">{action.title}</Text>
     </Touchable>
   );
@@ -45,9 +51,9 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    // The touch target reaches into the padding instead of making the notice taller.
-    marginVertical: -space.sm,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  // The touch target reaches into the padding instead of making the notice taller.
+  inlineAction: { marginVertical: -space.sm },
 });

@@ -38,7 +38,7 @@ const MIN_STEP_COUNT = 4;
 
 function describeAnswer(question: Question, draft: PactDraft): string {
   if ('describeAnswer' in question) return question.describeAnswer(draft);
-  const days = describeDays(draft.days);
+  const days = describeDays(draft);
   if (!question.timeLabel || !('time' in draft.habit)) return days;
   return t('newPact.days.withTime', { days, time: formatClockTime(draft.habit.time) });
 }

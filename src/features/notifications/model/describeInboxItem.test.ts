@@ -4,7 +4,7 @@ import { buildInboxItem } from '@test/inboxBuilders';
 import { describeInboxItem } from './describeInboxItem';
 
 test.each([
-  ['join_requested', 'Theo asks to join', '/pact/pact-1/requests'],
+  ['join_requested', 'Theo asked to join', '/pact/pact-1/requests'],
   ['join_approved', 'You’re in!', '/pact/pact-1'],
   ['join_denied', 'Not this time', '/pacts'],
   ['round_started', 'Round 2 is on', '/pact/pact-1'],
@@ -39,5 +39,5 @@ test('states the outcome of a vote', () => {
 test('keeps a name as typed', () => {
   const person = buildFriend({ displayName: '<b>Al</b> & co' });
   const { title } = describeInboxItem(buildInboxItem({ type: 'join_requested', person }));
-  expect(title).toBe('<b>Al</b> & co asks to join');
+  expect(title).toBe('<b>Al</b> & co asked to join');
 });

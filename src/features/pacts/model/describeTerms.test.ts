@@ -8,7 +8,7 @@ test.each([
   [[0, 6], 'Weekends'],
   [[0, 1, 4], 'Mon, Thu, Sun'],
 ])('days %j read as "%s"', (days, expected) => {
-  expect(describeDays(days)).toBe(expected);
+  expect(describeDays(buildTerms({ days }))).toBe(expected);
 });
 
 test('the days of a workout pact read as "Any day"', () => {

@@ -5,6 +5,7 @@ import { getPactType } from '@/features/pact-types/pactTypes';
 import type { Schemas, Terms } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { formatList } from '@/shared/text/formatList';
+import { getFlagEmoji } from '@/shared/text/getFlagEmoji';
 import { formatDate, formatTimeZoneCity } from '@/shared/time/format';
 import type { Fact } from '@/shared/ui/FactList';
 
@@ -16,10 +17,12 @@ export function formatWeekdayNumber(weekday: number, pattern: string): string {
   return format(setDay(0, weekday), pattern);
 }
 
-export function describeDays(days: readonly number[]): string {
+export function describeDays({ habit, days }: Pick<Terms, 'habit' | 'days'>): string {
   const orderedDays = WEEKDAYS_FROM_MONDAY.filter((weekday) => days.includes(weekday));
   const signature = orderedDays.join('');
-  if (signature === '1234560') return t('pacts.days.everyDay');
+  if (signature === '1234560') {
+    return t(getPactType(habit.type).hasRestDays ? 'pacts.days.anyDay' : 'pacts.days.everyDay');
+  }
   if (signature === '12345') return t('pacts.days.weekdays');
   if (signature === '60') return t('pacts.days.weekends');
   return orderedDays.map((weekday) => formatWeekdayNumber(weekday, 'EEE')).join(', ');
@@ -27,15 +30,12 @@ export function describeDays(days: readonly number[]): string {
 
 /** What to do and when. */
 export function getScheduleFacts({ habit, days, holidayRegion }: Terms): Fact[] {
-  const { getFacts, hasRestDays } = getPactType(habit.type);
-  const isAnyDay = hasRestDays && days.length === WEEKDAYS_FROM_MONDAY.length;
-  const daysValue = isAnyDay ? t('pactTypes.anyDay') : describeDays(days);
   const facts: Fact[] = [
-    ...getFacts(habit),
-    { icon: 'calendar-outline', name: t('pacts.facts.days'), value: daysValue },
+    ...getPactType(habit.type).getFacts(habit),
+    { icon: 'calendar-outline', name: t('pacts.facts.days'), value: describeDays({ habit, days }) },
   ];
   if (holidayRegion !== null) {
-    const value = t('pacts.facts.holidaysOff', { region: holidayRegion });
+    const value = t('pacts.facts.holidaysOff', { flag: getFlagEmoji(holidayRegion) });
     facts.push({ icon: 'cafe-outline', name: t('pacts.facts.holidays'), value });
   }
   return facts;

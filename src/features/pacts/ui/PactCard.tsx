@@ -32,7 +32,7 @@ function getSubtitle({ terms, round }: Pact, now: Date): string {
   const progress = round?.state === 'active' ? getRoundProgress(round, now) : null;
   return t('pacts.card.subtitle', {
     summary: getPactType(terms.habit.type).summarizeHabit(terms.habit),
-    detail: progress?.dayNumber ? t('pacts.card.dayNumber', progress) : describeDays(terms.days),
+    detail: progress?.dayNumber ? t('pacts.card.dayNumber', progress) : describeDays(terms),
   });
 }
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { t } from '@/shared/i18n/i18n';
+import { getFlagEmoji } from '@/shared/text/getFlagEmoji';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListRow } from '@/shared/ui/ListRow';
 import { QueryFallback } from '@/shared/ui/QueryFallback';
@@ -13,12 +14,7 @@ import { Column } from '@/shared/ui/Stack';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 
-import {
-  getFlagEmoji,
-  holidayRegionsQuery,
-  searchRegions,
-  type HolidayRegion,
-} from '../../model/holidayRegions';
+import { holidayRegionsQuery, searchRegions, type HolidayRegion } from '../../model/holidayRegions';
 
 type Props = { onSelect: (region: HolidayRegion) => void; onClose: () => void };
 

@@ -1,0 +1,5 @@
+import { getFlagEmoji } from './getFlagEmoji';
+
+test('turns a code into its flag', () => {
+  expect(getFlagEmoji('JP')).toBe('🇯🇵');
+});
