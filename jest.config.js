@@ -30,6 +30,9 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   maxWorkers: '100%',
+  // Each screen test file loads the whole app, so a worker grows past 1.5 GB. Releasing that takes
+  // longer than the 500 ms that Jest allows a worker to exit. This restarts a worker earlier.
+  workerIdleMemoryLimit: '512MB',
   // React Native loads its components lazily, so a cold cache is filled inside the first test.
   testTimeout: 60_000,
 };
