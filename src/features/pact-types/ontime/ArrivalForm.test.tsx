@@ -61,6 +61,19 @@ test('times the arrival at the tap, not at the fix', async () => {
   expect(Date.parse(checkedInAt)).toBeLessThan(Date.parse(fixInstant));
 });
 
+test('times the arrival after the permission prompt', async () => {
+  const clock = createFakeClock();
+  const answerInstant = addMinutes(clock.getNow(), 5).toISOString();
+  const location = createFakeLocation(POSITION_AT_PIN, 'undetermined');
+  location.requestPermission.mockImplementation(async () => {
+    clock.setNow(answerInstant);
+    return 'granted';
+  });
+  await tapArrival(location, clock);
+  const { checkedInAt } = await waitForSentCheckIn();
+  expect(Date.parse(checkedInAt)).toBeGreaterThanOrEqual(Date.parse(answerInstant));
+});
+
 test('states the distance outside the radius', async () => {
   await tapArrival(createFakeLocation({ ...POSITION_AT_PIN, latitude: 37.5027 }));
   expect(await screen.findByText('You’re 300 m away')).toBeOnTheScreen();

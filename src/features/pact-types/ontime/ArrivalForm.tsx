@@ -5,7 +5,6 @@ import { useArrivalCheck } from '@/features/places/model/useArrivalCheck';
 import { ArrivalStatusCard } from '@/features/places/ui/ArrivalStatusCard';
 import { LocationDeniedActions } from '@/features/places/ui/LocationDeniedActions';
 import { PactPinSheet } from '@/features/places/ui/PactPinSheet';
-import { useAdapters } from '@/shared/adapters/AdaptersContext';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
 import { Column } from '@/shared/ui/Stack';
@@ -18,14 +17,12 @@ export function ArrivalForm({
   children,
   onSubmit,
 }: CheckInFormProps<'ontime'>): ReactNode {
-  const { clock } = useAdapters();
   const { status, isLocating, verifyArrival } = useArrivalCheck(usePlacePin(pact.id));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   async function submitArrival(): Promise<void> {
-    // The tap sets the time, so that a slow fix cannot make the arrival late.
-    const checkedInAt = clock.getNow().toISOString();
-    if (await verifyArrival()) onSubmit({ source: 'arrival', checkedInAt });
+    const arrivedAt = await verifyArrival();
+    if (arrivedAt) onSubmit({ source: 'arrival', checkedInAt: arrivedAt.toISOString() });
   }
 
   function renderActions(): ReactNode {

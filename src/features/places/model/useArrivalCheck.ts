@@ -10,12 +10,12 @@ export type ArrivalStatus = ArrivalCheck | { outcome: 'ready' | 'noPin' | 'noFix
 type ArrivalChecker = {
   status: ArrivalStatus;
   isLocating: boolean;
-  /** Resolves to true when a new fix is within the radius of the pin. */
-  verifyArrival: () => Promise<boolean>;
+  /** Resolves to the time of arrival when a new fix is within the radius of the pin, or to null. */
+  verifyArrival: () => Promise<Date | null>;
 };
 
 export function useArrivalCheck(pin: Coordinates | null): ArrivalChecker {
-  const { isDenied, isLocating, hasFailed, requestPosition } = useLocator();
+  const { isDenied, isLocating, hasFailed, requestFix } = useLocator();
   const [lastResult, setLastResult] = useState<{ pin: Coordinates; check: ArrivalCheck }>();
 
   function getStatus(): ArrivalStatus {
@@ -26,12 +26,13 @@ export function useArrivalCheck(pin: Coordinates | null): ArrivalChecker {
     return lastResult?.pin === pin ? lastResult.check : { outcome: 'ready' };
   }
 
-  async function verifyArrival(): Promise<boolean> {
-    const position = await requestPosition();
-    if (!position || !pin) return false;
-    const check = checkArrival(position, pin);
+  async function verifyArrival(): Promise<Date | null> {
+    const fix = await requestFix();
+    if (!fix || !pin) return null;
+    const check = checkArrival(fix.position, pin);
     setLastResult({ pin, check });
-    return check.outcome === 'arrived';
+    // The time is the request's, so that a slow fix cannot make the arrival late.
+    return check.outcome === 'arrived' ? fix.requestedAt : null;
   }
 
   return { status: getStatus(), isLocating, verifyArrival };

@@ -5,17 +5,20 @@ import type { Position } from '@/shared/adapters/Location';
 import { useForegroundEffect } from '@/shared/navigation/useForegroundEffect';
 import { showErrorToast } from '@/shared/ui/toast';
 
+/** `requestedAt` is after the permission prompt, which can stay open for long, and before the fix. */
+type Fix = { position: Position; requestedAt: Date };
+
 type Locator = {
   isDenied: boolean;
   isLocating: boolean;
   /** True when the latest request had the permission but got no fix. */
   hasFailed: boolean;
   /** Asks for the permission if needed. Resolves to null when it is denied or no fix arrives. */
-  requestPosition: () => Promise<Position | null>;
+  requestFix: () => Promise<Fix | null>;
 };
 
 export function useLocator(): Locator {
-  const { location } = useAdapters();
+  const { clock, location } = useAdapters();
   const [isDenied, setIsDenied] = useState(false);
   const [status, setStatus] = useState<'idle' | 'locating' | 'failed'>('idle');
 
@@ -26,14 +29,15 @@ export function useLocator(): Locator {
       .then((permission) => setIsDenied(permission === 'denied'), showErrorToast);
   });
 
-  async function requestPosition(): Promise<Position | null> {
+  async function requestFix(): Promise<Fix | null> {
     setStatus('locating');
     try {
       const isGranted = (await location.requestPermission()) === 'granted';
       setIsDenied(!isGranted);
+      const requestedAt = clock.getNow();
       const position = isGranted ? await location.getPosition() : null;
       setStatus('idle');
-      return position;
+      return position && { position, requestedAt };
     } catch (error) {
       console.warn('The location request failed.', error);
       setStatus('failed');
@@ -45,6 +49,6 @@ export function useLocator(): Locator {
     isDenied,
     isLocating: status === 'locating',
     hasFailed: status === 'failed',
-    requestPosition,
+    requestFix,
   };
 }

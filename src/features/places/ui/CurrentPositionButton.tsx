@@ -14,15 +14,15 @@ import { useLocator } from '../model/useLocator';
 type Props = { onLocate: (coordinates: Coordinates) => void };
 
 export function CurrentPositionButton({ onLocate }: Props): ReactNode {
-  const { isDenied, isLocating, hasFailed, requestPosition } = useLocator();
+  const { isDenied, isLocating, hasFailed, requestFix } = useLocator();
   const [isInaccurate, setIsInaccurate] = useState(false);
   const inaccuracyWarning = isInaccurate ? t('places.picker.inaccurate') : undefined;
   const warning = hasFailed ? t('places.noFix') : inaccuracyWarning;
   useAnnouncement(warning);
 
   async function locateUser(): Promise<void> {
-    const position = await requestPosition();
-    setIsInaccurate(position !== null && !isAccurate(position));
+    const position = (await requestFix())?.position;
+    setIsInaccurate(position !== undefined && !isAccurate(position));
     if (position) onLocate({ latitude: position.latitude, longitude: position.longitude });
   }
 
