@@ -118,6 +118,16 @@ describe('a friend', () => {
     expect(await screen.findByText(/“Call me” wasn’t sent/)).toBeOnTheScreen();
   });
 
+  test('resends a failed reply under its id when it is sent again', async () => {
+    apiMock.onPost(REPLIES_URL).networkError();
+    await renderRequest(friendRequest);
+    fireEvent.press(screen.getByLabelText('🌊 It will pass'));
+    await screen.findByText(/“It will pass” wasn’t sent/);
+    await act(async () => fireEvent.press(screen.getByLabelText('🌊 It will pass')));
+    const [{ id }] = getRequestBodies('post', REPLIES_URL);
+    expect(getRequestBodies('post', REPLIES_URL)).toMatchObject([{ id }, { id }]);
+  });
+
   test('gets the words back when a reply fails after the screen has closed', async () => {
     const deferredReply = createDeferredReply();
     apiMock.onPost(REPLIES_URL).reply(deferredReply.handleRequest);

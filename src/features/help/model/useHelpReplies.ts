@@ -43,13 +43,16 @@ export function useHelpReplies(request: HelpRequest): HelpReplies {
     ...new Map(attempts.map((attempt) => [attempt.reply.id, attempt])).values(),
   ].filter(({ reply }) => request.replies.every(({ id }) => id !== reply.id));
   const pendingReplies = undeliveredAttempts.flatMap(({ reply, error }) => (error ? [] : [reply]));
+  const failures = undeliveredAttempts.filter(({ error }) => error !== null);
 
   function sendReply(content: ReplyContent): void {
     if (!viewer) throw new Error('A help reply requires an onboarded user.');
     haptics.playEffect('selection');
+    // The same words as a failed reply are its resend.
+    const failure = failures.find(({ reply }) => reply.text === content.text);
     mutate({
       ...content,
-      id: randomUUID(),
+      id: failure?.reply.id ?? randomUUID(),
       helpRequestId: request.id,
       pactId: request.pact.id,
       from: viewer,
@@ -59,7 +62,7 @@ export function useHelpReplies(request: HelpRequest): HelpReplies {
 
   return {
     replies: pendingReplies.reduce(addReply, request).replies,
-    failures: undeliveredAttempts.filter(({ error }) => error !== null),
+    failures,
     sendReply,
     resendReply: mutate,
   };
