@@ -47,6 +47,13 @@ test('does not call a round with nothing due perfect', () => {
   expect(getRecapHeadline(recap, null)).toBe('No result this time');
 });
 
+test('gives no bragging rights to the only member who missed', () => {
+  const standings = [buildStanding({ rank: 1, isTreater: true })];
+  const pact = { ...buildRecap().pact, terms: buildTerms({ stakes: null }) };
+  const recap = buildRecap({ pact, outcome: 'treaters', standings });
+  expect(getRecapHeadline(recap, null)).toBe('No result this time');
+});
+
 test('gives no total for a round with nothing due', () => {
   expect(getRecapSummary(buildRecap({ keptCount: 0, dueCount: 0 }))).toBe(
     'The round ended before anything was due',

@@ -39,8 +39,12 @@ function formatNames(standings: readonly Standing[], viewerId: string | null): s
 
 /** The headline never includes the forfeit, which is free text and fits no fixed sentence. */
 export function getRecapHeadline(recap: Recap, viewerId: string | null): string {
-  if (recap.dueCount === 0) return t('recap.noResult');
-  const names = formatNames(getFeaturedStandings(recap, viewerId), viewerId);
+  const featuredStandings = getFeaturedStandings(recap, viewerId);
+  // The only member with anything due ranks first even with misses, and has beaten nobody.
+  const hasNoWinner =
+    !recap.pact.terms.stakes && featuredStandings.some(({ isTreater }) => isTreater);
+  if (recap.dueCount === 0 || hasNoWinner) return t('recap.noResult');
+  const names = formatNames(featuredStandings, viewerId);
   return t(`recap.${recap.pact.terms.stakes ? 'stakes' : 'noStakes'}.${recap.outcome}`, { names });
 }
 
