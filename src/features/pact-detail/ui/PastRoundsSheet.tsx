@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { getDateRange } from '@/features/pacts/model/roundDates';
 import type { Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Button } from '@/shared/ui/Button';
@@ -28,13 +29,13 @@ export function PastRoundsSheet({ pactId, rounds, onClose }: Props): ReactNode {
   return (
     <Sheet title={t('pactDetail.rounds.title')} onClose={onClose}>
       <RowGroup>
-        {pastRounds.slice(0, shownCount).map(({ id, index, startDate, endDate }) => (
+        {pastRounds.slice(0, shownCount).map((round) => (
           <ListRow
-            key={id}
+            key={round.id}
             leading={<IconTile icon="trophy" tone="warning" />}
-            title={t('pactDetail.round', { index })}
-            caption={describeDateRange([startDate, endDate])}
-            onPress={() => openRecap(id)}
+            title={t('pactDetail.round', { index: round.index })}
+            caption={describeDateRange(getDateRange(round))}
+            onPress={() => openRecap(round.id)}
           />
         ))}
         {pastRounds.length > shownCount && (

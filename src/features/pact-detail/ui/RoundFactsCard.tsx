@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { getScheduleFacts, getStakesFact } from '@/features/pacts/model/describeTerms';
 import { getRoundProgress } from '@/features/pacts/model/getRoundProgress';
+import { getLastDate } from '@/features/pacts/model/roundDates';
 import type { Pact, Round } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { MIN_TOUCH_SIZE, space } from '@/shared/theme/metrics';
@@ -31,7 +32,10 @@ function describeProgress(round: Round, now: Date): string {
   const progress = getRoundProgress(round, now);
   const length = t('pacts.facts.roundDays', { count: progress.dayCount });
   if (isFinished(round)) {
-    return t('pactDetail.progress.finished', { length, date: formatDate(round.endDate, 'd MMM') });
+    return t('pactDetail.progress.finished', {
+      length,
+      date: formatDate(getLastDate(round), 'd MMM'),
+    });
   }
   if (progress.dayNumber > 0) return t('pactDetail.progress.running', progress);
   return t('pactDetail.progress.upcoming', { length, date: formatDate(round.startDate) });

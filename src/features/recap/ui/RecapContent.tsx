@@ -5,6 +5,7 @@ import { useMeal } from '@/features/meals/model/useMeal';
 import { ConfirmedMealCard } from '@/features/meals/ui/ConfirmedMealCard';
 import { MealPicker } from '@/features/meals/ui/MealPicker';
 import { getPactType } from '@/features/pact-types/pactTypes';
+import { getDateRange } from '@/features/pacts/model/roundDates';
 import { listOpenPolls } from '@/features/polls/model/poll';
 import { OpenVoteBanners } from '@/features/polls/ui/OpenVoteBanners';
 import type { Schemas } from '@/shared/api/types';
@@ -25,6 +26,7 @@ type Props = { recap: Schemas['Recap']; now: Date };
 export function RecapContent({ recap, now }: Props): ReactNode {
   const { pact, round, revisedAt } = recap;
   const meal = useMeal(recap);
+  const [startDate, lastDate] = getDateRange(round);
   const { icon, tone } = getPactType(pact.terms.habit.type);
 
   return (
@@ -55,8 +57,8 @@ export function RecapContent({ recap, now }: Props): ReactNode {
           leading={<IconTile icon={icon} tone={tone} />}
           title={pact.terms.title}
           caption={t('recap.dates', {
-            start: formatDate(round.startDate),
-            end: formatDate(round.endDate),
+            start: formatDate(startDate),
+            end: formatDate(lastDate),
           })}
           onPress={() => router.dismissTo(`/pact/${pact.id}`)}
         />
