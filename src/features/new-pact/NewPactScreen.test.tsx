@@ -78,6 +78,14 @@ test('keeps typed text while an earlier answer is open', async () => {
   expect(screen.getByLabelText('The treat')).toHaveDisplayValue('Dumpl');
 });
 
+test('keeps a typed forfeit after Back', async () => {
+  await renderSuggestedChat();
+  await pressButtons('They treat the rest');
+  fireEvent.changeText(screen.getByLabelText('The treat'), 'Dumplings');
+  await pressButtons('Back', 'They treat the rest');
+  expect(screen.getByLabelText('The treat')).toHaveDisplayValue('Dumplings');
+});
+
 test('retries a failed request with the same id and terms', async () => {
   apiMock.onPost('/pacts').networkError();
   await renderSuggestedChat();

@@ -13,11 +13,12 @@ import { Column, Row } from '@/shared/ui/Stack';
 type Props = {
   initialStakes: Terms['stakes'];
   onSubmit: (stakes: Terms['stakes']) => void;
-  onBack: () => void;
+  /** Receives the typed values, which are not validated. */
+  onBack: (typedStakes: Terms['stakes']) => void;
 };
 
 export function ForfeitForm({ initialStakes, onSubmit, onBack }: Props): ReactNode {
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, getValues, handleSubmit, setValue } = useForm({
     defaultValues: { text: initialStakes?.text ?? '', amountNote: initialStakes?.amountNote ?? '' },
   });
   const forfeitText = useWatch({ control, name: 'text' });
@@ -49,7 +50,12 @@ export function ForfeitForm({ initialStakes, onSubmit, onBack }: Props): ReactNo
         onSubmitEditing={() => void submitForm()}
       />
       <Row wrap gap="md">
-        <Button title={t('common.back')} variant="outlined" onPress={onBack} style={styles.back} />
+        <Button
+          title={t('common.back')}
+          variant="outlined"
+          onPress={() => onBack(getValues())}
+          style={styles.back}
+        />
         <Button
           title={t('common.continue')}
           onPress={() => void submitForm()}

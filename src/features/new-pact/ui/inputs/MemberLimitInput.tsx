@@ -10,11 +10,12 @@ import { Stepper } from '@/shared/ui/Stepper';
 
 export function MemberLimitInput({ draft, plan, onAnswer }: AnswerInputProps): ReactNode {
   const [maxMembers, setMaxMembers] = useState(Math.min(draft.maxMembers, plan.maxMembers));
+  const needsPro = maxMembers > LIMITS.freeMaxMembers;
   return (
     <Column gap="sm">
       <Stepper
         label={t('newPact.members.label')}
-        caption={t('newPact.members.caption')}
+        caption={t(needsPro ? 'newPact.members.proCaption' : 'newPact.members.caption')}
         value={maxMembers}
         minValue={LIMITS.minMembers}
         maxValue={plan.maxMembers}

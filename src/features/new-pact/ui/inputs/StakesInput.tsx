@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { LockedOption } from '@/features/billing/ui/LockedOption';
 import { OptionCard } from '@/features/pact-types/setup/OptionCard';
 import type { AnswerInputProps } from '@/features/pact-types/setup/PactSetup';
+import type { Terms } from '@/shared/api/types';
 import { t } from '@/shared/i18n/i18n';
 import { Column } from '@/shared/ui/Stack';
 
@@ -10,12 +11,19 @@ import { ForfeitForm } from './ForfeitForm';
 
 export function StakesInput({ draft, plan, onAnswer }: AnswerInputProps): ReactNode {
   const [isFormOpen, setIsFormOpen] = useState(false);
+  const [typedStakes, setTypedStakes] = useState(draft.stakes);
+
+  function closeForm(stakes: Terms['stakes']): void {
+    setTypedStakes(stakes);
+    setIsFormOpen(false);
+  }
+
   if (isFormOpen) {
     return (
       <ForfeitForm
-        initialStakes={draft.stakes}
+        initialStakes={typedStakes}
         onSubmit={(stakes) => onAnswer({ stakes })}
-        onBack={() => setIsFormOpen(false)}
+        onBack={closeForm}
       />
     );
   }
