@@ -43,16 +43,17 @@ export function getEntryContext(
   };
 }
 
-/** "6:21 · 45 min · 9 days running". */
+/** "6:21 · 45 min · 9 days in a row". */
 export function getEntryCaption(
   habit: Habit,
   checkIn: CheckIn,
   { runningDayCount: dayCount = 0, isOtherTimeZone = false }: EntryContext,
 ): string {
+  const unit = t(`pactTypes.${habit.type}.dayUnit`, { count: dayCount });
   return [
     formatCheckInTime(checkIn, isOtherTimeZone),
     getPactType(habit.type).describeCheckIn?.(checkIn),
-    dayCount >= MIN_SHOWN_RUN_LENGTH && t('feed.daysRunning', { dayCount }),
+    dayCount >= MIN_SHOWN_RUN_LENGTH && t('feed.daysRunning', { dayCount, unit }),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -20,6 +20,7 @@ export function MemberMenuSheet({ pact, person, onChange }: Props): ReactNode {
       onClose={() => onChange(null)}
     >
       {pact.isOwner &&
+        pact.state !== 'archived' &&
         OWNER_ACTION_KINDS.map((kind) => (
           <ManageRow
             key={kind}

@@ -31,17 +31,19 @@ export function WeightField({ control, label, findError }: Props): ReactNode {
     name: 'text',
     rules: { validate: findError },
   });
+  const { ref, value, onChange } = field;
   // The message is derived on each render, because a change of unit can resolve or alter it.
-  const error = fieldState.invalid ? findError(field.value) : undefined;
+  const error = fieldState.invalid ? findError(value) : undefined;
 
   return (
     <Column gap="sm">
       <Row wrap style={styles.row}>
         <Column style={styles.field}>
           <TextField
+            ref={ref}
             label={label}
-            value={field.value}
-            onChangeText={field.onChange}
+            value={value}
+            onChangeText={onChange}
             keyboardType="decimal-pad"
             accessibilityHint={error}
             style={[styles.input, error !== undefined && { borderColor: tones.danger.graphic }]}
