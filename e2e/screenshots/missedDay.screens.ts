@@ -35,6 +35,9 @@ test('a missed day, before and after friends write', async ({ server, clock, ope
   await captureState(page, 'missed-day-reply');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Joon' }).click();
+  await expect(page.getByRole('button', { name: 'Send reply' })).toBeInViewport();
+  await captureState(page, 'missed-day-reply-form');
+
   await page.getByRole('textbox').fill('Thank you. Tonight for sure!');
   await page.getByRole('button', { name: /^Send/ }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);

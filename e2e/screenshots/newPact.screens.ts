@@ -50,6 +50,8 @@ test('wake-up and the common questions', async ({ phone: { page } }) => {
   await captureQuestion(page, 'wake-days');
   await expect(page.getByRole('button', { name: /Holidays off, United States/ })).toBeVisible();
   await captureQuestion(page, 'holidays', 'Use another country’s holidays');
+  // Focusing a field that is still off screen makes the browser scroll the sheet's container.
+  await expect(page.getByLabel('Country or region')).toBeInViewport();
   await page.getByLabel('Country or region').fill('atlantis');
   await expect(page.getByText('Nothing by that name')).toBeInViewport();
   await captureState(page, 'new-pact-regions-empty');

@@ -16,11 +16,7 @@ export function ReplySheet({ targets, onClose }: Props): ReactNode {
   const [chosen, setChosen] = useState(targets.length === 1 ? targets[0] : undefined);
   if (chosen) return <CheerSheet isReply target={chosen.target} onClose={onClose} />;
   return (
-    <Sheet
-      title={t('missedDay.replyTitle')}
-      subtitle={t('missedDay.replySubtitle')}
-      onClose={onClose}
-    >
+    <Sheet title={t('missedDay.replyTitle')} subtitle={t('feed.reply.subtitle')} onClose={onClose}>
       <RowGroup>
         {targets.map((target) => (
           <ListRow
