@@ -110,3 +110,10 @@ describe('the permission sheet', () => {
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
 });
+
+test('a ready review gets no in-app reminder beside its own banner', async () => {
+  const app = await renderHome(createFakePush('denied'), '20:30');
+  await screen.findByLabelText(IN_APP_REMINDER);
+  await app.setNow('2027-01-24T19:15:00Z');
+  expect(screen.queryByLabelText(/review is ready is waiting/)).toBeNull();
+});

@@ -17,6 +17,10 @@ test.each([
   ['Missed', { status: 'missed', missCount: 1, checkIn: null }],
   ['Still to do', { status: 'pending', checkIn: null }],
   ['Excused by your friends’ vote', { status: 'off', offReason: 'excused', checkIn: null }],
+  [
+    'Excused by your friends’ vote',
+    { status: 'off', offReason: 'excused', checkIn: buildCheckIn({ status: 'rejected' }) },
+  ],
   ['Off for the holiday', { status: 'off', offReason: 'holiday', checkIn: null }],
   ['Rest day · week ended 2 sessions short', { pact, status: 'rest', missCount: 2, checkIn: null }],
 ])('describes an entry as “%s”', (expectedText, overrides) => {

@@ -4,12 +4,11 @@ import { t } from '@/shared/i18n/i18n';
 import { formatTime } from '@/shared/time/format';
 
 function describeStatus({ status, offReason, checkIn }: CalendarEntry, isFuture: boolean): string {
-  if (status === 'off') {
-    const isNamed = offReason === 'holiday' || offReason === 'excused';
-    return t(`calendar.entry.${isNamed ? offReason : 'off'}`);
+  if (status === 'kept' && checkIn) {
+    return t('calendar.entry.kept', { time: formatTime(checkIn.checkedInAt) });
   }
+  if (offReason === 'holiday' || offReason === 'excused') return t(`calendar.entry.${offReason}`);
   if (checkIn?.status === 'rejected') return t('calendar.entry.rejected');
-  if (checkIn) return t('calendar.entry.kept', { time: formatTime(checkIn.checkedInAt) });
   if (status === 'missed' || status === 'rest') return t(`calendar.entry.${status}`);
   if (status === 'pending') return t(`calendar.entry.${isFuture ? 'upcoming' : 'pending'}`);
   return t('calendar.entry.off');
